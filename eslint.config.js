@@ -1,0 +1,62 @@
+const expo = require('eslint-config-expo/flat');
+const {defineConfig} = require('eslint/config');
+
+// A folder imports only from the folders after it.
+const layers = [
+  'navigation',
+  'hooks',
+  'contexts',
+  'redux',
+  'markdown',
+  'components',
+  'apis',
+  'device',
+  'theme',
+  'domain',
+];
+const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+
+module.exports = defineConfig([
+  {ignores: ['dist', '.expo', 'android', 'ios', '**/*.generated.ts']},
+  expo,
+  {
+    settings: {
+      'import/resolver': {typescript: {}},
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      'react-hooks/exhaustive-deps': 'error',
+      'import/no-cycle': ['error', {ignoreExternal: true}],
+      // The compiler checks these, and they parse every dependency.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...layers.slice(1).map((layer, index) => ({
+              target: `src/${layer}`,
+              from: layers.slice(0, index + 1).map(above => `src/${above}`),
+            })),
+            {target: 'src', from: ['server', 'standin', 'test']},
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['*.js', 'test/**/*.js'],
+    languageOptions: {globals: {__dirname: 'readonly'}},
+  },
+  // Playwright's `use` is not a React hook.
+  {files: ['e2e/**'], rules: {'react-hooks/rules-of-hooks': 'off'}},
+]);

@@ -1,0 +1,10 @@
+const {app, server} = require('./test/projects');
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    app('ios', ['<rootDir>/src/**/*.test.{ts,tsx}', '!**/*.corpus.test.*']),
+    app('android', ['<rootDir>/src/**/*.phone.test.{ts,tsx}']),
+    server(['<rootDir>/{server,standin}/**/*.test.ts']),
+  ],
+};

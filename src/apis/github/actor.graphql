@@ -1,0 +1,5 @@
+fragment ActorFields on Actor {
+  __typename
+  login
+  avatarUrl(size: 96)
+}

@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import {DISABLED_OPACITY, PRESSED_OPACITY} from 'src/theme/metrics';
+
+type Props = Omit<PressableProps, 'style'> & {
+  label: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The base of every control: it has a name and a role, and shows a press. */
+export function Touchable({label, style, ...rest}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({pressed}) => [
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: {opacity: PRESSED_OPACITY},
+  disabled: {opacity: DISABLED_OPACITY},
+});
