@@ -36,6 +36,12 @@ export const light = {
   added: '#DAFBE1',
   removed: '#FFEBE9',
   hunk: '#DDF4FF',
+  syntaxKeyword: '#B82A7B',
+  syntaxString: '#0A3069',
+  syntaxConstant: '#0550AE',
+  syntaxProperty: '#6639BA',
+  syntaxTag: '#116329',
+  syntaxComment: '#59636E',
 };
 
 export type Colors = typeof light;
@@ -78,4 +84,10 @@ export const dark: Colors = {
   added: '#15301F',
   removed: '#3A1C1F',
   hunk: '#172A40',
+  syntaxKeyword: '#F78BC8',
+  syntaxString: '#A5D6FF',
+  syntaxConstant: '#79C0FF',
+  syntaxProperty: '#D2A8FF',
+  syntaxTag: '#7EE787',
+  syntaxComment: '#9AA4B2',
 };

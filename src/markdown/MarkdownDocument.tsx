@@ -1,0 +1,71 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {type ReactElement, useMemo, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {GUTTER} from 'src/theme/metrics';
+
+import {MarkdownCell} from './MarkdownCell';
+import {type Cell, markdownCells} from './cells';
+import type {MarkdownOptions} from './options';
+
+type Props = Pick<
+  FlashListProps<Cell>,
+  'contentContainerStyle' | 'refreshControl' | 'ListEmptyComponent' | 'testID'
+> & {
+  id: string;
+  body: string;
+  options: MarkdownOptions;
+  header?: ReactElement;
+};
+
+/** A whole text as a virtualised list that fills its parent. */
+export function MarkdownDocument({
+  id,
+  body,
+  options,
+  header,
+  ...rest
+}: Props): ReactElement {
+  const list = useRef<FlashListRef<Cell>>(null);
+  const cells = useMemo(() => markdownCells(id, body), [id, body]);
+  const withJump = useMemo(
+    (): MarkdownOptions => ({
+      ...options,
+      onJump: key => {
+        const index = cells.findIndex(cell => cell.key === key);
+        void list.current?.scrollToIndex({index});
+      },
+    }),
+    [options, cells],
+  );
+  return (
+    <FlashList
+      ref={list}
+      data={cells}
+      extraData={withJump}
+      keyExtractor={cell => cell.key}
+      ListHeaderComponent={header}
+      renderItem={({item}) => (
+        <View
+          style={[
+            styles.cell,
+            item.first && styles.first,
+            item.last && styles.last,
+          ]}>
+          <MarkdownCell cell={item} options={withJump} />
+        </View>
+      )}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {paddingHorizontal: GUTTER},
+  first: {paddingTop: GUTTER},
+  last: {paddingBottom: 2 * GUTTER},
+});

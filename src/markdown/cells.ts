@@ -1,0 +1,37 @@
+import {CELL_CHARACTERS, CELL_LINES, MAX_CHARACTERS} from './limits';
+
+/** One list row: it draws the blocks that start in its stretch of the text. */
+export type Cell = {
+  key: string;
+  id: string;
+  text: string;
+  from: number;
+  to: number;
+  first: boolean;
+  last: boolean;
+};
+
+function cellEnd(text: string, from: number): number {
+  const stretch = text.slice(from, from + CELL_CHARACTERS);
+  let end = 0;
+  for (let line = 0; line < CELL_LINES; line++) {
+    end = stretch.indexOf('\n', end) + 1;
+    if (end === 0) return from + stretch.length;
+  }
+  return from + end;
+}
+
+/** Cuts a body into cells by counting lines, with no parsing. A blank one has none. */
+export function markdownCells(id: string, body: string): Cell[] {
+  if (!/\S/.test(body)) return [];
+  const text = body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
+  const length = Math.min(text.length, MAX_CHARACTERS);
+  const cells: Cell[] = [];
+  for (let from = 0; from < length;) {
+    const to = Math.min(cellEnd(text, from), length);
+    const key = `${id}:${cells.length}`;
+    cells.push({key, id, text, from, to, first: !from, last: to === length});
+    from = to;
+  }
+  return cells;
+}

@@ -1,0 +1,9 @@
+/** GitHub itself cuts a README at 500 KiB. */
+export const MAX_CHARACTERS = 512_000;
+/** Levels of Markdown nesting: a quote takes one, and a list two. */
+export const MAX_NESTING = 32;
+/** Levels of Markdown and HTML elements together. */
+export const MAX_ELEMENT_DEPTH = 64;
+/** About one phone screen of source text. */
+export const CELL_CHARACTERS = 1200;
+export const CELL_LINES = 24;

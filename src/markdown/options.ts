@@ -1,0 +1,19 @@
+/** What the renderer needs to know about the place where a text is shown. */
+export type MarkdownOptions = {
+  /** A comment keeps its line breaks and links references; a README does not. */
+  mode: 'comment' | 'readme';
+  /** The account's website, such as https://github.com. */
+  webUrl: string;
+  /** `owner/name`. */
+  repository: string;
+  /** Where a README lives, for its relative links and images. */
+  file?: {ref: string; path: string};
+  /** The text's own page on GitHub. */
+  pageUrl: string;
+  /** Gets an absolute http, https or mailto address. */
+  onLink: (url: string) => void;
+  /** Gives GitHub's signed or proxied address for an image, if it has one. */
+  resolveImage?: (src: string) => Promise<string | null>;
+  /** Scrolls to the cell that holds an in-page anchor or a footnote. */
+  onJump?: (cellKey: string) => void;
+};
