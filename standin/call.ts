@@ -1,0 +1,16 @@
+import type {HttpBindings} from '@hono/node-server';
+
+import type {LoggedRequest} from './faults/requestLog';
+import type {World} from './world';
+import type {Actor, Token} from './world/types';
+
+/** The stand-in's addresses, as the caller reached it. */
+export type Site = {world: World; apiUrl: string; webUrl: string};
+
+/** One signed-in API call. */
+export type Call = Site & {token: Token; viewer: Actor};
+
+export type Env = {
+  Bindings: HttpBindings;
+  Variables: {site: Site; call: Call; logged: LoggedRequest};
+};

@@ -1,0 +1,39 @@
+import type {Context} from 'hono';
+
+import type {Env} from '../call';
+import {found} from '../refusal';
+import {canSee} from '../rights';
+import type {Repo} from '../world/types';
+
+/** One page of `items` by offset, with GitHub's Link header. */
+export function pageOf<T>(
+  c: Context<Env>,
+  items: T[],
+  {usual = 30, most = 100}: {usual?: number; most?: number} = {},
+): T[] {
+  const size = Math.min(Number(c.req.query('per_page')) || usual, most);
+  const page = Math.max(Number(c.req.query('page')) || 1, 1);
+  const last = Math.ceil(items.length / size);
+  const links = Object.entries({
+    ...(page > 1 && {prev: page - 1}),
+    ...(page < last && {next: page + 1, last}),
+    ...(page > 1 && {first: 1}),
+  }).map(([rel, number]) => {
+    const query = new URLSearchParams({...c.req.query(), page: `${number}`});
+    return `<${c.var.site.apiUrl}${c.var.logged.path}?${query}>; rel="${rel}"`;
+  });
+  if (links.length) c.header('Link', links.join(', '));
+  return items.slice((page - 1) * size, page * size);
+}
+
+/** The JSON body, unchecked; empty when there is none. */
+export const bodyOf = <T>(c: Context<Env>): Partial<T> =>
+  c.var.logged.body ?? {};
+
+/** The repository that the path names, if the caller may see it. */
+export function repoOf(c: Context<Env>): Repo {
+  const {call} = c.var;
+  const name = `${c.req.param('owner')}/${c.req.param('repo')}`;
+  const repo = call.world.findRepo(name);
+  return found(repo && canSee(call, repo) && repo);
+}

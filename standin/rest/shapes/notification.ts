@@ -1,0 +1,41 @@
+import type {Site} from '../../call';
+import {isComment} from '../../world/post';
+import type {Notification} from '../../world/types';
+import {repoApiUrl, repoJson} from './repo';
+
+const threadUrl = ({apiUrl}: Site, {id}: Notification): string =>
+  `${apiUrl}/notifications/threads/${id}`;
+
+export function notificationJson(site: Site, thread: Notification): object {
+  const repoUrl = repoApiUrl(site, thread.repository);
+  const url = thread.path && `${repoUrl}/${thread.path}`;
+  const latest = thread.topic?.timeline.at(-1);
+  return {
+    id: thread.id,
+    unread: thread.unread,
+    reason: thread.reason,
+    updated_at: thread.updatedAt,
+    last_read_at: thread.lastReadAt,
+    subject: {
+      title: thread.topic?.title ?? thread.title,
+      url,
+      latest_comment_url:
+        latest && isComment(latest)
+          ? `${repoUrl}/issues/comments/${latest.databaseId}`
+          : url,
+      type: thread.type,
+    },
+    repository: repoJson(site, thread.repository),
+    url: threadUrl(site, thread),
+    subscription_url: `${threadUrl(site, thread)}/subscription`,
+  };
+}
+
+export const subscriptionJson = (site: Site, thread: Notification): object => ({
+  subscribed: !thread.isMuted,
+  ignored: thread.isMuted,
+  reason: null,
+  created_at: thread.updatedAt,
+  url: `${threadUrl(site, thread)}/subscription`,
+  thread_url: threadUrl(site, thread),
+});

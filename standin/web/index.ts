@@ -1,0 +1,61 @@
+import {type Context, Hono} from 'hono';
+import {html} from 'hono/html';
+
+import type {Env} from '../call';
+import type {World} from '../world';
+import {USER_CODE, deviceFlow} from './deviceFlow';
+import {avatar, badge, picture} from './pictures';
+
+const PNG = {'Content-Type': 'image/png', 'Cache-Control': 'max-age=300'};
+
+const page = (c: Context, title: string, text: string): Promise<Response> =>
+  Promise.resolve(
+    c.html(
+      html`<!doctype html>
+        <html lang="en">
+          <meta name="viewport" content="width=device-width" />
+          <title>${title}</title>
+          <h1>${title}</h1>
+          <p>${text}</p>
+        </html>`,
+    ),
+  );
+
+const drawn = (c: Context): Response => c.body(picture(c.req.path), 200, PNG);
+
+/** What github.com, its image hosts and its status page serve. */
+export function web(world: World): Hono<Env> {
+  return new Hono<Env>()
+    .route('/login', deviceFlow(world))
+    .get('/login/device', c =>
+      page(
+        c,
+        'Demo sign-in',
+        `The demo approves ${USER_CODE} by itself. Go back to the app.`,
+      ),
+    )
+    .get('/status.json', c =>
+      c.json({
+        page: {id: 'standin', name: 'GitHub', updated_at: world.clock.now()},
+        status: world.status,
+      }),
+    )
+    .get('/avatars/:login', c => c.body(avatar(c.req.param('login')), 200, PNG))
+    .get('/badges/:label{\\w+}/:file{[\\w.]+\\.svg}', c =>
+      c.body(
+        badge(c.req.param('label'), c.req.param('file').slice(0, -4)),
+        200,
+        {
+          'Content-Type': 'image/svg+xml',
+        },
+      ),
+    )
+    .get('/images/*', drawn)
+    .get('*', c =>
+      page(
+        c,
+        'Demo page',
+        `With a real account, this opens ${c.var.logged.path} on GitHub.`,
+      ),
+    );
+}

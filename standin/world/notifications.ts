@@ -1,0 +1,119 @@
+import type {Time} from './clock';
+import {addUser} from './people';
+import type {PostSeed} from './post';
+import {addRepo} from './repos';
+import {type Store, sha} from './store';
+import {addComment, addIssue, addPull} from './topics';
+import type {Notification, Repo, Topic} from './types';
+
+type Seed = Partial<
+  Pick<Notification, 'id' | 'type' | 'title' | 'path' | 'reason' | 'unread'>
+> & {
+  /** Without one, an Issue or PullRequest notification makes its own. */
+  topic?: Topic;
+  repo?: string | Repo;
+  at?: Time;
+  lastReadAt?: Time | null;
+};
+
+const PATHS: Record<string, (id: number) => string> = {
+  Release: id => `releases/${id}`,
+  Commit: id => `commits/${sha(String(id))}`,
+  Discussion: id => `discussions/${id % 1000}`,
+};
+
+/** Moves the clock on, so that activity is later than any reply so far. */
+function nextSecond(store: Store): Time {
+  store.clock.advance(1);
+  return store.clock.now();
+}
+
+/** Adds a thread of any type and reason to a user's inbox. */
+export function notify(
+  store: Store,
+  login: string,
+  {repo, at = nextSecond(store), ...seed}: Seed = {},
+): Notification {
+  const type = seed.topic?.__typename ?? seed.type ?? 'Issue';
+  const add = {Issue: addIssue, PullRequest: addPull}[type];
+  const topic =
+    seed.topic ??
+    add?.(store, repo, {at, ...(seed.title && {title: seed.title})}) ??
+    null;
+  const id = ++store.lastId;
+  const notification: Notification = {
+    id: String(id),
+    user: addUser(store, login),
+    repository: topic?.repository ?? addRepo(store, repo),
+    title: topic?.title ?? type,
+    path: topic
+      ? `${type === 'Issue' ? 'issues' : 'pulls'}/${topic.number}`
+      : (PATHS[type]?.(id) ?? null),
+    reason: 'subscribed',
+    unread: true,
+    isDone: false,
+    isMuted: false,
+    updatedAt: at,
+    lastReadAt: null,
+    ...seed,
+    type,
+    topic,
+  };
+  store.notifications.set(notification.id, notification);
+  return notification;
+}
+
+/** Finishes the mark-alls that were answered 202 and are due by `ms`. */
+export function finishSweeps(store: Store, ms = Infinity): void {
+  for (const {dueAt, cutOff, threads} of store.sweeps) {
+    if (dueAt > ms) continue;
+    for (const thread of threads) {
+      if (thread.updatedAt <= cutOff) markRead(store, thread.id);
+    }
+  }
+  store.sweeps = store.sweeps.filter(sweep => sweep.dueAt > ms);
+}
+
+export function notification(store: Store, id: string): Notification {
+  const found = store.notifications.get(id);
+  if (!found) throw new Error(`The stand-in has no notification ${id}`);
+  return found;
+}
+
+/** New activity: the same id, unread again. A `body` adds a comment. */
+export function bump(
+  store: Store,
+  id: string,
+  {reason, at = nextSecond(store), ...post}: PostSeed & {reason?: string} = {},
+): Notification {
+  const thread = notification(store, id);
+  if (thread.topic && post.body) addComment(store, thread.topic, {...post, at});
+  if (thread.isMuted && reason !== 'mention') return thread;
+  return Object.assign(thread, {
+    unread: true,
+    isDone: false,
+    isMuted: false,
+    updatedAt: at,
+    reason: reason ?? thread.reason,
+  });
+}
+
+/** Reads a thread, as on the website. */
+export function markRead(store: Store, id: string): void {
+  const thread = notification(store, id);
+  thread.unread = false;
+  thread.lastReadAt = store.clock.now();
+}
+
+/** A user's threads, read and unread, newest first. */
+export function inboxOf(store: Store, login: string): Notification[] {
+  finishSweeps(store, store.clock.ms());
+  return [...store.notifications.values()]
+    .filter(thread => thread.user.login === login)
+    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+}
+
+export const unreadIds = (store: Store, login: string): string[] =>
+  inboxOf(store, login)
+    .filter(thread => thread.unread)
+    .map(thread => thread.id);

@@ -1,0 +1,55 @@
+import type {Time} from './clock';
+import {actorOf, addUser} from './people';
+import type {Store} from './store';
+import type {AnyPost, Comment, Repo, TimelineItem, Who} from './types';
+
+export type PostSeed = {
+  author?: Who;
+  /** `{{web}}` in it becomes the stand-in's web address. */
+  body?: string;
+  at?: Time;
+  editedAt?: Time;
+  /** Hides it as `spam`, `off-topic`, `outdated` and so on. */
+  minimizedReason?: string;
+  /** Logins by reaction, such as `{HEART: ['ines']}`. */
+  reactions?: Record<string, string[]>;
+};
+
+/** The fields that every kind of post has. */
+export function postFields(
+  store: Store,
+  repository: Repo,
+  {at = store.clock.now(), reactions = {}, ...seed}: PostSeed,
+): Omit<Comment, '__typename' | 'id' | 'databaseId' | 'topic'> {
+  return {
+    repository,
+    author: actorOf(store, seed.author),
+    body: seed.body ?? '',
+    createdAt: at,
+    updatedAt: seed.editedAt ?? at,
+    lastEditedAt: seed.editedAt ?? null,
+    minimizedReason: seed.minimizedReason ?? null,
+    reactions: Object.entries(reactions).flatMap(([content, logins]) =>
+      logins.map(login => ({content, user: addUser(store, login)})),
+    ),
+  };
+}
+
+/** Puts an item in its place in time. */
+export function append<Item extends TimelineItem>(item: Item): Item {
+  const {topic, createdAt} = item;
+  const before = topic.timeline.findLastIndex(
+    other => other.createdAt <= createdAt,
+  );
+  topic.timeline.splice(before + 1, 0, item);
+  if (topic.updatedAt < createdAt) topic.updatedAt = createdAt;
+  return item;
+}
+
+export const isComment = (item: TimelineItem): item is Comment =>
+  item.__typename === 'IssueComment';
+
+export const isReview = (
+  item: TimelineItem,
+): item is Extract<AnyPost, {__typename: 'PullRequestReview'}> =>
+  item.__typename === 'PullRequestReview';

@@ -1,0 +1,66 @@
+import {createHash} from 'node:crypto';
+
+import {Clock, type Time} from './clock';
+import type {Actor, Node, Notification, Repo, Team, Token} from './types';
+
+export const HOURLY_LIMIT = 5000;
+export type Budget = {remaining: number; reset: number};
+
+/** Everything the host knows. Tests may read and change any of it. */
+export class Store {
+  clock = new Clock();
+  nodes = new Map<string, Node>();
+  /** By login in lower case, a bot's with its `[bot]`. */
+  actors = new Map<string, Actor>();
+  teams: Team[] = [];
+  tokens = new Map<string, Token>();
+  /** By full name in lower case, former names included. */
+  repos = new Map<string, Repo>();
+  notifications = new Map<string, Notification>();
+  budgets = new Map<string, Budget>();
+  /** Mark-all calls that were answered 202 and have yet to finish. */
+  sweeps: {dueAt: number; cutOff: Time; threads: Notification[]}[] = [];
+
+  status = {indicator: 'none', description: 'All Systems Operational'};
+
+  inbox = {
+    pollInterval: 60,
+    /** A mark-all of more threads than this answers 202. */
+    sweepLimit: 100,
+    /** How long such a mark-all takes. */
+    sweepSeconds: 3,
+  };
+
+  device = {
+    interval: 1,
+    /** The error codes that each sign-in's polls get before a token. */
+    replies: ['authorization_pending', 'authorization_pending'],
+    /** Whether polling sooner than the interval earns `slow_down`. */
+    enforceInterval: false,
+    /** Who approves, in turn. */
+    logins: ['demo'],
+    /** When set, tokens expire and come with a refresh token. */
+    tokenSeconds: null as number | null,
+    /** Tokens to hand out by login, in place of new ones. */
+    fixedTokens: {} as Record<string, string>,
+  };
+
+  // GitHub's ids have passed what a 32-bit integer holds.
+  lastId = 3_000_000_000;
+}
+
+export const sha = (text: string | Buffer): string =>
+  createHash('sha1').update(text).digest('hex');
+
+/** Gives `fields` an identity, by which `node(id:)` then finds it. */
+export function register<Name extends string, Fields extends object>(
+  store: Store,
+  __typename: Name,
+  fields: Fields,
+): Node<Name> & Fields {
+  const databaseId = ++store.lastId;
+  const id = `${__typename.replace(/[a-z]/g, '')}_kw${databaseId.toString(36)}`;
+  const node = {__typename, id, databaseId, ...fields};
+  store.nodes.set(id, node);
+  return node;
+}

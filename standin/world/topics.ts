@@ -1,0 +1,155 @@
+import type {Time} from './clock';
+import {actorOf, addTeam, addUser} from './people';
+import {type PostSeed, append, postFields} from './post';
+import {addLabel, addMilestone, addRepo, findRepo} from './repos';
+import {type Store, register, sha} from './store';
+import type {
+  Comment,
+  Commit,
+  Issue,
+  Pull,
+  Repo,
+  TimelineEvent,
+  Topic,
+  Who,
+} from './types';
+
+type Seed<T extends Topic> = PostSeed &
+  Partial<
+    Omit<T, keyof PostSeed | 'labels' | 'assignees' | 'milestone' | 'reviewers'>
+  > & {labels?: string[]; assignees?: string[]; milestone?: string};
+
+/** `reviewers` are logins, or teams as `organization/slug`. */
+export type PullSeed = Seed<Pull> & {reviewers?: string[]};
+export type Deed = {actor?: Who; at?: Time};
+
+function addTopic(
+  store: Store,
+  type: Topic['__typename'],
+  where: string | Repo | undefined,
+  seed: Seed<Issue> | Omit<PullSeed, 'reviewers'>,
+): Topic {
+  const repo = addRepo(store, where);
+  const {number = repo.lastNumber + 1, state = 'OPEN', milestone} = seed;
+  const post = postFields(store, repo, seed);
+  const topic = register(store, type, {
+    number,
+    title: `${type === 'Issue' ? 'Issue' : 'Pull request'} ${number}`,
+    state,
+    stateReason: state === 'CLOSED' && type === 'Issue' ? 'COMPLETED' : null,
+    closedAt: state === 'OPEN' ? null : post.createdAt,
+    locked: false,
+    activeLockReason: null,
+    timeline: [],
+    ...seed,
+    ...post,
+    labels: (seed.labels ?? []).map(name => addLabel(store, repo, name)),
+    assignees: (seed.assignees ?? []).map(login => addUser(store, login)),
+    milestone: milestone ? addMilestone(store, repo, milestone) : null,
+  }) as Topic;
+  repo.topics.set(number, topic);
+  repo.lastNumber = Math.max(repo.lastNumber, number);
+  return topic;
+}
+
+export const addIssue = (
+  store: Store,
+  repo?: string | Repo,
+  seed: Seed<Issue> = {},
+): Issue => addTopic(store, 'Issue', repo, seed) as Issue;
+
+export function addPull(
+  store: Store,
+  repo?: string | Repo,
+  {reviewers = [], ...seed}: PullSeed = {},
+): Pull {
+  const pull = addTopic(store, 'PullRequest', repo, {
+    isDraft: false,
+    baseRefName: addRepo(store, repo).defaultBranch,
+    headRefName: 'patch-1',
+    headRefOid: sha(`head ${store.lastId}`),
+    mergeStateStatus: 'CLEAN',
+    unknownReads: 0,
+    isMergeQueueEnabled: false,
+    stack: null,
+    mergedBy: null,
+    mergedWith: null,
+    reviewThreads: [],
+    files: [],
+    checks: [],
+    ...seed,
+  }) as Pull;
+  pull.reviewers = reviewers.map(name =>
+    name.includes('/') ? addTeam(store, name) : addUser(store, name),
+  );
+  return pull;
+}
+
+export function topic(store: Store, repo: string, number: number): Topic {
+  const found = findRepo(store, repo)?.topics.get(number);
+  if (!found) throw new Error(`The stand-in has no ${repo}#${number}`);
+  return found;
+}
+
+export function addComment(
+  store: Store,
+  topic: Topic,
+  seed: PostSeed = {},
+): Comment {
+  const post = postFields(store, topic.repository, {body: 'Thanks!', ...seed});
+  return append(register(store, 'IssueComment', {...post, topic}));
+}
+
+/** Adds any member of the timeline unions, given its GraphQL fields. */
+export function addEvent(
+  store: Store,
+  topic: Topic,
+  type: string,
+  {
+    actor,
+    at = store.clock.now(),
+    ...fields
+  }: Deed & Record<string, unknown> = {},
+): TimelineEvent {
+  return append(
+    register(store, type, {
+      topic,
+      repository: topic.repository,
+      actor: actorOf(store, actor),
+      createdAt: at,
+      ...fields,
+    }),
+  );
+}
+
+/** A commit for events to refer to. */
+export function addCommit(
+  store: Store,
+  repo: Repo,
+  message: string,
+  {actor, at = store.clock.now()}: Deed = {},
+): Commit {
+  return register(store, 'Commit', {
+    repository: repo,
+    oid: sha(`commit ${store.lastId}`),
+    message,
+    user: actorOf(store, actor),
+    committedDate: at,
+    pull: null,
+  });
+}
+
+/** Pushes a commit, which moves the pull request's head. */
+export function push(
+  store: Store,
+  pull: Pull,
+  message: string,
+  deed: Deed = {},
+): Commit {
+  const by = {actor: pull.author, ...deed};
+  const commit = addCommit(store, pull.repository, message, by);
+  commit.pull = pull;
+  pull.headRefOid = commit.oid;
+  addEvent(store, pull, 'PullRequestCommit', {...by, commit});
+  return commit;
+}
