@@ -14,7 +14,7 @@ const untranspiled = [
   'lottie',
   'p-queue',
   'p-timeout',
-  '@mdit',
+  'markdown-it-emoji',
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',
@@ -37,6 +37,7 @@ exports.app = (platform, testMatch) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
