@@ -1,16 +1,100 @@
 import type {ExpoConfig} from 'expo/config';
+import {withEntitlementsPlist, withGradleProperties} from 'expo/config-plugins';
 
-import 'tsx/cjs';
+import {version} from './package.json';
 
-import {configFrom} from './src/domain/config';
+const SETTINGS = [
+  'BACKEND_URL',
+  'GITHUB_CLIENT_ID',
+  'GITHUB_API_URL',
+  'GITHUB_WEB_URL',
+  'GITHUB_STATUS_URL',
+  'SOURCE_URL',
+];
+const APP_ID = process.env.APP_ID?.trim() || 'app.notificationsclient';
 
 const config: ExpoConfig = {
   name: 'Notifications',
   slug: 'github-notifications-client',
-  version: '0.1.0',
+  scheme: 'github-notifications-client',
+  version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  web: {bundler: 'metro', output: 'single'},
-  extra: {app: configFrom(process.env)},
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: {usesNonExemptEncryption: false},
+    infoPlist: {
+      // The dev server is the one local address that the app ever picks itself.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+    },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: '#FFFFFF',
+    },
+    // The caches hold text from private repositories.
+    allowBackup: false,
+    // Drawn edge to edge, the window then reports the keyboard as an inset.
+    softwareKeyboardLayoutMode: 'resize',
+    // Expo's template and libraries ask for these; the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+  },
+  web: {bundler: 'metro', output: 'single', favicon: './assets/favicon.png'},
+  plugins: [
+    ['expo-secure-store', {faceIDPermission: false}],
+    'expo-notifications',
+    'expo-background-fetch',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: {backgroundColor: '#121317'},
+      },
+    ],
+  ],
+  extra: {
+    settings: Object.fromEntries(
+      SETTINGS.map(name => [name, process.env[name] ?? '']),
+    ),
+  },
 };
 
-export default config;
+/** The badge is set locally, so the app needs no right to receive pushes. */
+function withoutPush(base: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(base, mod => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
+/** Android gives AsyncStorage 6 MB, too little for several large inboxes. */
+function withRoomToStore(base: ExpoConfig): ExpoConfig {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(base, mod => {
+    mod.modResults = [
+      ...mod.modResults.filter(line => !('key' in line && line.key === key)),
+      {type: 'property', key, value: '32'},
+    ];
+    return mod;
+  });
+}
+
+export default withoutPush(withRoomToStore(config));
