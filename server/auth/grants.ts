@@ -1,0 +1,24 @@
+const KEEP_MS = 5 * 60_000;
+
+/**
+ * GitHub hands out each token once. Holding a grant in memory for a few minutes
+ * lets an app whose reply was lost ask again, and calls that overlap share one
+ * request to GitHub.
+ */
+export class Grants<Outcome extends {status: string}> {
+  private readonly held = new Map<string, Promise<Outcome>>();
+
+  obtain(key: string, request: () => Promise<Outcome>): Promise<Outcome> {
+    const known = this.held.get(key);
+    if (known) return known;
+
+    const outcome = request();
+    const forget = (): boolean => this.held.delete(key);
+    this.held.set(key, outcome);
+    outcome.then(({status}) => {
+      if (status === 'granted') setTimeout(forget, KEEP_MS).unref();
+      else forget();
+    }, forget);
+    return outcome;
+  }
+}

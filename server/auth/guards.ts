@@ -1,0 +1,61 @@
+import type {Context} from 'hono';
+import {bodyLimit} from 'hono/body-limit';
+import {createMiddleware} from 'hono/factory';
+import {HTTPException} from 'hono/http-exception';
+import {RateLimiterMemory, type RateLimiterRes} from 'rate-limiter-flexible';
+import type * as z from 'zod/mini';
+
+import {fingerprint} from 'server/store/fingerprint';
+
+export type InstallEnv = {Variables: {install: string}};
+
+const BODY_BYTES = 4096;
+
+/** Names the caller by the hash of its secret, which is all that we keep. */
+export const identifyInstall = createMiddleware<InstallEnv>(async (c, next) => {
+  const header = c.req.header('Authorization') ?? '';
+  const secret = /^Bearer +(\S{32,512})$/i.exec(header)?.[1];
+  if (!secret) {
+    throw new HTTPException(401, {
+      message: "Send the install's secret (32 to 512 characters) as a Bearer.",
+    });
+  }
+  c.set('install', fingerprint(secret));
+  c.header('Cache-Control', 'no-store');
+  await next();
+});
+
+export const limitBody = bodyLimit({
+  maxSize: BODY_BYTES,
+  onError: c => c.json({message: `The body is over ${BODY_BYTES} bytes.`}, 413),
+});
+
+export async function readBody<Body>(
+  c: Context,
+  schema: z.ZodMiniType<Body>,
+): Promise<Body> {
+  const {data, error} = schema.safeParse(await c.req.json().catch(() => null));
+  if (!error) return data;
+  const field = error.issues[0]?.path.join('.');
+  throw new HTTPException(400, {
+    message: field
+      ? `The body's "${field}" is missing or not valid.`
+      : 'The body must be a JSON object.',
+  });
+}
+
+/** Returns a check that throws a 429 once a key has used up its sign-ins. */
+export function signInAllowance(
+  points: number,
+  minutes: number,
+): (c: Context, key: string) => Promise<unknown> {
+  const limiter = new RateLimiterMemory({points, duration: minutes * 60});
+  return (c, key) =>
+    limiter.consume(key).catch(({msBeforeNext}: RateLimiterRes) => {
+      const seconds = Math.ceil(msBeforeNext / 1000);
+      c.header('Retry-After', String(seconds));
+      throw new HTTPException(429, {
+        message: `Too many sign-ins. Try again in ${Math.ceil(seconds / 60)} min.`,
+      });
+    });
+}

@@ -1,0 +1,84 @@
+import {HTTPException} from 'hono/http-exception';
+import * as z from 'zod/mini';
+
+import type {Credentials} from 'src/domain/backendContract';
+import {SCOPES} from 'src/domain/config';
+
+import {type Provider, ask} from './provider';
+
+// GitHub reports an OAuth failure in the body, mostly with status 200.
+const failure = z.object({error: z.string(), interval: z.optional(z.number())});
+
+const deviceCode = z.object({
+  device_code: z.string(),
+  user_code: z.string(),
+  verification_uri: z.string(),
+  expires_in: z.number(),
+  interval: z._default(z.number(), 5),
+});
+
+const tokens = z.object({
+  access_token: z.string(),
+  refresh_token: z.nullish(z.string()),
+});
+
+const user = z.object({
+  id: z.number(),
+  login: z.string(),
+  avatar_url: z.string(),
+});
+
+const UNKNOWN_APP = "GitHub does not know this server's GITHUB_CLIENT_ID.";
+const EXPLANATIONS = new Map([
+  ['device_flow_disabled', "Device flow is off in this server's OAuth app."],
+  ['incorrect_client_credentials', UNKNOWN_APP],
+  ['Not Found', UNKNOWN_APP],
+]);
+
+/** The error for an OAuth code that the user can do nothing about. */
+export function refusal(code: string): HTTPException {
+  const cause = EXPLANATIONS.get(code) ?? `GitHub refused sign-in (${code}).`;
+  return new HTTPException(502, {message: `${cause} Use a token instead.`});
+}
+
+function post<Reply>(
+  provider: Provider,
+  path: string,
+  fields: Record<string, string>,
+  schema: z.ZodMiniType<Reply>,
+): Promise<Reply | z.infer<typeof failure>> {
+  const body = new URLSearchParams({client_id: provider.clientId, ...fields});
+  return ask(
+    provider,
+    `${provider.host.webUrl}/login/${path}`,
+    {method: 'POST', body},
+    z.union([schema, failure]),
+  );
+}
+
+export async function requestCode(
+  provider: Provider,
+): Promise<z.infer<typeof deviceCode>> {
+  const fields = {scope: SCOPES.join(' ')};
+  const reply = await post(provider, 'device/code', fields, deviceCode);
+  if ('error' in reply) throw refusal(reply.error);
+  return reply;
+}
+
+/** Trades a device code or a refresh token for credentials. */
+export async function exchange(
+  provider: Provider,
+  grant: Record<string, string>,
+): Promise<Credentials | z.infer<typeof failure>> {
+  const reply = await post(provider, 'oauth/access_token', grant, tokens);
+  if ('error' in reply) return reply;
+  return {token: reply.access_token, refreshToken: reply.refresh_token || null};
+}
+
+export function readUser(
+  provider: Provider,
+  token: string,
+): Promise<z.infer<typeof user>> {
+  const headers = {Authorization: `Bearer ${token}`};
+  return ask(provider, `${provider.host.apiUrl}/user`, {headers}, user);
+}

@@ -1,0 +1,55 @@
+import {HTTPException} from 'hono/http-exception';
+import * as z from 'zod/mini';
+
+import type {Host} from 'src/domain/config';
+
+/** Who signs users in: GitHub, or the demo that speaks its protocol. */
+export type Provider = {
+  /** Names the provider in stored records, whatever address it was asked at. */
+  issuer: string;
+  host: Host;
+  clientId: string;
+  send: (request: Request) => Response | Promise<Response>;
+};
+
+// Under the app's 15 seconds, so that our message is the one that it shows.
+const TIMEOUT_MS = 10_000;
+
+/** Calls the provider; any failure becomes a 502 whose text suits a user. */
+export async function ask<Reply>(
+  provider: Provider,
+  url: string,
+  init: {method?: string; body?: URLSearchParams; headers?: object},
+  schema: z.ZodMiniType<Reply>,
+): Promise<Reply> {
+  let response: Response;
+  try {
+    response = await provider.send(
+      new Request(url, {
+        ...init,
+        headers: {
+          Accept: 'application/json',
+          'User-Agent': 'github-notifications-client',
+          ...init.headers,
+        },
+        // A redirect would carry a token to an address that nobody configured.
+        redirect: 'manual',
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      }),
+    );
+  } catch {
+    throw new HTTPException(502, {
+      message: 'The sign-in server cannot reach GitHub. Try again.',
+    });
+  }
+  const {data} = schema.safeParse(await response.json().catch(() => null));
+  if (data === undefined) {
+    throw new HTTPException(502, {
+      message:
+        response.status === 429
+          ? 'GitHub is limiting sign-ins. Try again later, or use a token.'
+          : `GitHub gave an unexpected reply (${response.status}). Try again.`,
+    });
+  }
+  return data;
+}

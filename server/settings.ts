@@ -1,0 +1,72 @@
+import {existsSync} from 'node:fs';
+import * as z from 'zod/mini';
+
+import {type AppConfig, configFrom} from 'src/domain/config';
+
+export type Environment = Record<string, string | undefined>;
+
+export type Settings = {
+  port: number;
+  hostname: string;
+  dataDir: string;
+  trustProxy: boolean;
+  app: AppConfig;
+};
+
+const address = z.optional(
+  z.url({
+    protocol: /^https?$/,
+    error: 'must be an address that starts with https:// or http://',
+  }),
+);
+
+const schema = z.object({
+  PORT: z._default(
+    z.string().check(
+      z.refine(port => /^\d+$/.test(port) && Number(port) <= 65_535, {
+        error: 'must be a number from 0 to 65535',
+      }),
+    ),
+    '8081',
+  ),
+  HOST: z._default(z.string(), '127.0.0.1'),
+  DATA_DIR: z._default(z.string(), 'data'),
+  TRUST_PROXY: z.optional(z.stringbool({error: 'must be true or false'})),
+  GITHUB_API_URL: address,
+  GITHUB_WEB_URL: address,
+  GITHUB_STATUS_URL: address,
+  SOURCE_URL: address,
+  BACKEND_URL: address,
+});
+
+/** The process's variables, with those of a `.env` file beneath them. */
+export function loadEnvironment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
+
+/** Throws an error that names each bad setting. A blank one counts as unset. */
+export function readSettings(env: Environment): Settings {
+  const given = Object.fromEntries(
+    Object.entries(env).map(([name, text]) => [
+      name,
+      text?.trim() || undefined,
+    ]),
+  );
+  const {data, error} = schema.safeParse(given);
+  if (error) {
+    const problems = error.issues.map(({path, message}) => {
+      const name = String(path[0]);
+      return `${name} ${message}, not "${given[name]}".`;
+    });
+    throw new Error(problems.join('\n'));
+  }
+  return {
+    port: Number(data.PORT),
+    hostname: data.HOST,
+    dataDir: data.DATA_DIR,
+    trustProxy: data.TRUST_PROXY ?? false,
+    // A served page always calls the backend that served it.
+    app: {...configFrom(env), backendUrl: null},
+  };
+}
