@@ -5,6 +5,6 @@ module.exports = {
   projects: [
     app('ios', ['<rootDir>/src/**/*.test.{ts,tsx}', '!**/*.corpus.test.*']),
     app('android', ['<rootDir>/src/**/*.phone.test.{ts,tsx}']),
-    server(['<rootDir>/{server,standin}/**/*.test.ts']),
+    server(['<rootDir>/{scripts,server,standin}/**/*.test.ts']),
   ],
 };
