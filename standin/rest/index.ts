@@ -1,10 +1,15 @@
 import {Hono} from 'hono';
 
 import type {Env} from '../call';
+import {graphql} from '../graphql';
 import {Refusal, restError} from '../refusal';
 import {authenticate} from './authenticate';
 import {notifications} from './notifications';
+import {redirectRenamed, repos} from './repos';
+import {REPO_PATHS} from './request';
 import {profileJson} from './shapes/user';
+
+const [BY_NAME, BY_ID] = REPO_PATHS;
 
 export const api = new Hono<Env>()
   .onError(error => {
@@ -12,6 +17,10 @@ export const api = new Hono<Env>()
     return restError(error.status, error.message, {errors: error.errors});
   })
   .use(authenticate)
+  .use(`${BY_NAME}/*`, redirectRenamed)
   .get('/user', c => c.json(profileJson(c.var.call, c.var.call.viewer)))
+  .post('/graphql', graphql)
   .route('/', notifications)
+  .route(BY_NAME, repos)
+  .route(BY_ID, repos)
   .all('*', () => restError(404, 'Not Found'));

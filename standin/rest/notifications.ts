@@ -4,11 +4,12 @@ import type {Env} from '../call';
 import {Refusal, found} from '../refusal';
 import {timeOf} from '../world/clock';
 import type {Notification} from '../world/types';
-import {bodyOf, pageOf, repoOf} from './request';
+import {REPO_PATHS, bodyOf, pageOf, repoOf} from './request';
 import {notificationJson, subscriptionJson} from './shapes/notification';
 
 const THREAD = '/notifications/threads/:id';
-const LISTS = ['/notifications', '/repos/:owner/:repo/notifications'];
+const INBOX = '/notifications';
+const LISTS = [INBOX, ...REPO_PATHS.map(path => path + INBOX)];
 
 function requireScope(c: Context<Env>): void {
   const {kind, scopes} = c.var.call.token;
@@ -23,7 +24,7 @@ function requireScope(c: Context<Env>): void {
 function threadsOf(c: Context<Env>): Notification[] {
   requireScope(c);
   const {world, viewer} = c.var.call;
-  const repo = c.req.param('repo') && repoOf(c);
+  const repo = c.var.logged.path !== INBOX && repoOf(c);
   return world
     .inboxOf(viewer.login)
     .filter(thread => !repo || thread.repository === repo);
@@ -75,7 +76,7 @@ function list(c: Context<Env>): Response {
   if (isUnchanged) return c.body(null, 304);
 
   threads.sort((a, b) => looseRank(b) - looseRank(a));
-  const most = c.req.param('repo') ? 100 : 50;
+  const most = c.var.logged.path === INBOX ? 50 : 100;
   const page = pageOf(c, threads, {usual: 50, most});
   return c.json(page.map(thread => notificationJson(call, thread)));
 }

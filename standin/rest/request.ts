@@ -30,10 +30,17 @@ export function pageOf<T>(
 export const bodyOf = <T>(c: Context<Env>): Partial<T> =>
   c.var.logged.body ?? {};
 
+export const REPO_PATHS = [
+  '/repos/:owner/:repo',
+  '/repositories/:repoId',
+] as const;
+
 /** The repository that the path names, if the caller may see it. */
 export function repoOf(c: Context<Env>): Repo {
   const {call} = c.var;
-  const name = `${c.req.param('owner')}/${c.req.param('repo')}`;
-  const repo = call.world.findRepo(name);
+  const {owner, repo: name, repoId} = c.req.param();
+  const repo = repoId
+    ? [...call.world.repos.values()].find(one => one.databaseId === +repoId)
+    : call.world.findRepo(`${owner}/${name}`);
   return found(repo && canSee(call, repo) && repo);
 }

@@ -4,9 +4,7 @@ import {html} from 'hono/html';
 import type {Env} from '../call';
 import type {World} from '../world';
 import {USER_CODE, deviceFlow} from './deviceFlow';
-import {avatar, badge, picture} from './pictures';
-
-const PNG = {'Content-Type': 'image/png', 'Cache-Control': 'max-age=300'};
+import {images} from './images';
 
 const page = (c: Context, title: string, text: string): Promise<Response> =>
   Promise.resolve(
@@ -20,8 +18,6 @@ const page = (c: Context, title: string, text: string): Promise<Response> =>
         </html>`,
     ),
   );
-
-const drawn = (c: Context): Response => c.body(picture(c.req.path), 200, PNG);
 
 /** What github.com, its image hosts and its status page serve. */
 export function web(world: World): Hono<Env> {
@@ -40,17 +36,7 @@ export function web(world: World): Hono<Env> {
         status: world.status,
       }),
     )
-    .get('/avatars/:login', c => c.body(avatar(c.req.param('login')), 200, PNG))
-    .get('/badges/:label{\\w+}/:file{[\\w.]+\\.svg}', c =>
-      c.body(
-        badge(c.req.param('label'), c.req.param('file').slice(0, -4)),
-        200,
-        {
-          'Content-Type': 'image/svg+xml',
-        },
-      ),
-    )
-    .get('/images/*', drawn)
+    .route('/', images)
     .get('*', c =>
       page(
         c,

@@ -1,7 +1,8 @@
+import {repoApiUrl} from '../../addresses';
 import type {Site} from '../../call';
 import {isComment} from '../../world/post';
 import type {Notification} from '../../world/types';
-import {repoApiUrl, repoJson} from './repo';
+import {repoJson} from './repo';
 
 const threadUrl = ({apiUrl}: Site, {id}: Notification): string =>
   `${apiUrl}/notifications/threads/${id}`;

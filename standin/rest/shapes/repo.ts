@@ -1,3 +1,4 @@
+import {repoApiUrl, repoUrl} from '../../addresses';
 import type {Site} from '../../call';
 import type {Repo} from '../../world/types';
 import {linksUnder, userJson} from './user';
@@ -15,9 +16,6 @@ const LINKS = `forks keys:keys{/key_id} collaborators:collaborators{/collaborato
   milestones:milestones{/number} labels:labels{/name} releases:releases{/id}
   notifications:notifications{?since,all,participating} deployments`;
 
-export const repoApiUrl = ({apiUrl}: Site, repo: Repo): string =>
-  `${apiUrl}/repos/${repo.nameWithOwner}`;
-
 /** The short form, as it comes inside a notification. */
 export const repoJson = (site: Site, repo: Repo): object => ({
   id: repo.databaseId,
@@ -26,9 +24,48 @@ export const repoJson = (site: Site, repo: Repo): object => ({
   full_name: repo.nameWithOwner,
   private: repo.isPrivate,
   owner: userJson(site, repo.owner),
-  html_url: `${site.webUrl}/${repo.nameWithOwner}`,
+  html_url: repoUrl(site, repo),
   description: repo.description,
   fork: false,
   url: repoApiUrl(site, repo),
   ...linksUnder(repoApiUrl(site, repo), LINKS),
 });
+
+export function fullRepoJson(site: Site, repo: Repo): object {
+  const url = repoUrl(site, repo);
+  const open = [...repo.topics.values()].filter(({state}) => state === 'OPEN');
+  const stars = repo.stargazerCount;
+  return {
+    ...repoJson(site, repo),
+    clone_url: `${url}.git`,
+    git_url: `${url}.git`,
+    ssh_url: `${url}.git`,
+    svn_url: url,
+    mirror_url: null,
+    homepage: null,
+    license: null,
+    language: repo.language,
+    default_branch: repo.defaultBranch,
+    archived: repo.isArchived,
+    disabled: false,
+    has_issues: repo.hasIssuesEnabled,
+    has_discussions: true,
+    has_downloads: false,
+    has_pages: false,
+    has_projects: false,
+    has_wiki: false,
+    size: 0,
+    forks: 0,
+    forks_count: 0,
+    network_count: 0,
+    subscribers_count: 0,
+    stargazers_count: stars,
+    watchers: stars,
+    watchers_count: stars,
+    open_issues: open.length,
+    open_issues_count: open.length,
+    created_at: repo.createdAt,
+    updated_at: repo.createdAt,
+    pushed_at: repo.createdAt,
+  };
+}

@@ -1,3 +1,4 @@
+import {avatarUrl} from '../../addresses';
 import type {Site} from '../../call';
 import type {Actor} from '../../world/types';
 
@@ -9,9 +10,6 @@ export const linksUnder = (url: string, list: string): Record<string, string> =>
       return [`${name}_url`, `${url}/${path}`];
     }),
   );
-
-export const avatarUrl = ({webUrl}: Site, login: string): string =>
-  `${webUrl}/avatars/${encodeURIComponent(login)}?v=4`;
 
 const LINKS = `followers following:following{/other_user} gists:gists{/gist_id}
   starred:starred{/owner}{/repo} subscriptions organizations:orgs repos

@@ -1,0 +1,46 @@
+import {
+  type GraphQLFieldResolver,
+  type GraphQLOutputType,
+  getNamedType,
+  isListType,
+  isNonNullType,
+} from 'graphql';
+
+import {Refusal} from '../refusal';
+import {connection} from './connection';
+import {mutations} from './mutations';
+import type {GraphqlCall} from './resolvers';
+import {resolversByType} from './types';
+import {eventFields} from './types/events';
+
+const BLANKS: Record<string, unknown> = {Boolean: false, Int: 0};
+
+/** What a field holds when the world does not model it. */
+function blank(type: GraphQLOutputType): unknown {
+  const {name} = getNamedType(type);
+  if (name.endsWith('Connection')) return [];
+  if (!isNonNullType(type)) return null;
+  return isListType(type.ofType) ? [] : BLANKS[name];
+}
+
+export const resolveField: GraphQLFieldResolver<
+  Record<string, unknown>,
+  GraphqlCall
+> = (source, args, call, {parentType, fieldName, returnType}) => {
+  if (parentType.name === 'Mutation') {
+    const mutate = mutations[fieldName];
+    if (!mutate) throw new Refusal(422, `The stand-in has no ${fieldName}`);
+    const {clientMutationId} = args.input;
+    return {clientMutationId, ...mutate(call, args.input as never)};
+  }
+  const isEvent = 'actor' in source && source[fieldName] === undefined;
+  const resolve =
+    resolversByType[parentType.name]?.[fieldName] ??
+    (isEvent ? eventFields[fieldName] : undefined);
+  const value =
+    (resolve
+      ? resolve(source as never, call, args as never)
+      : source[fieldName]) ?? blank(returnType);
+  const isPaged = getNamedType(returnType).name.endsWith('Connection');
+  return isPaged && Array.isArray(value) ? connection(value, args) : value;
+};

@@ -1,0 +1,58 @@
+import type {Call} from '../../call';
+import {can, canEdit, canJoin, hasRole} from '../../rights';
+import {positionOf} from '../../world/files';
+import type {Review, ReviewComment, ReviewThread} from '../../world/types';
+import type {Resolvers} from '../resolvers';
+import {postResolvers} from './post';
+import {isShown} from './topic';
+
+export const shownComments = (
+  thread: ReviewThread,
+  call: Call,
+): ReviewComment[] =>
+  thread.comments.filter(comment => isShown(comment.pullRequestReview, call));
+
+const lineOf = ({isOutdated, originalLine}: ReviewThread): number | null =>
+  isOutdated ? null : originalLine;
+
+export const PullRequestReview: Resolvers<Review> = {
+  ...postResolvers,
+  submittedAt: ({state, createdAt}) => (state === 'PENDING' ? null : createdAt),
+  authorCanPushToRepository: ({author, repository}) =>
+    !!author && hasRole(author, repository, 'WRITE'),
+  viewerCanDelete: (review, call) =>
+    review.state === 'PENDING' && canEdit(call, review),
+};
+
+export const PullRequestReviewThread: Resolvers<ReviewThread> = {
+  comments: shownComments,
+  line: lineOf,
+  subjectType: () => 'LINE',
+  pullRequest: ({topic}) => topic,
+  isCollapsed: ({isResolved}) => isResolved,
+  resolvedBy: ({isResolved, topic: {author}}) =>
+    isResolved && author?.__typename === 'User' ? author : null,
+  viewerCanReply: ({topic}, call) => canJoin(call, topic),
+  viewerCanResolve: ({isResolved, repository}, call) =>
+    !isResolved && can(call, repository, 'WRITE'),
+  viewerCanUnresolve: ({isResolved, repository}, call) =>
+    isResolved && can(call, repository, 'WRITE'),
+};
+
+export const PullRequestReviewComment: Resolvers<ReviewComment> = {
+  ...postResolvers,
+  path: ({thread}) => thread.path,
+  diffHunk: ({thread}) => thread.diffHunk,
+  line: ({thread}) => lineOf(thread),
+  originalLine: ({thread}) => thread.originalLine,
+  originalPosition: ({thread}) => positionOf(thread),
+  outdated: ({thread}) => thread.isOutdated,
+  subjectType: () => 'LINE',
+  draftedAt: ({createdAt}) => createdAt,
+  state: ({pullRequestReview: {state}}) =>
+    state === 'PENDING' ? state : 'SUBMITTED',
+  replyTo(comment) {
+    const [first] = comment.thread.comments;
+    return first === comment ? null : first;
+  },
+};

@@ -1,0 +1,25 @@
+import {Hono, type MiddlewareHandler} from 'hono';
+
+import type {Env} from '../call';
+import {contents} from './contents';
+import {pulls} from './pulls';
+import {repoOf} from './request';
+import {fullRepoJson} from './shapes/repo';
+
+/** Sends a call by a repository's former name on to its id. */
+export const redirectRenamed: MiddlewareHandler<Env> = async (c, next) => {
+  const {databaseId, nameWithOwner} = repoOf(c);
+  const asked = `${c.req.param('owner')}/${c.req.param('repo')}`;
+  if (asked.toLowerCase() === nameWithOwner.toLowerCase()) return next();
+  const rest = c.var.logged.path.slice(`/repos/${asked}`.length);
+  const {search} = new URL(c.req.url);
+  const url = `${c.var.site.apiUrl}/repositories/${databaseId}${rest}${search}`;
+  const status = c.req.method === 'GET' ? 301 : 307;
+  return c.json({message: 'Moved Permanently', url}, status, {Location: url});
+};
+
+/** The calls under one repository. */
+export const repos = new Hono<Env>()
+  .get('/', c => c.json(fullRepoJson(c.var.call, repoOf(c))))
+  .route('/', contents)
+  .route('/', pulls);

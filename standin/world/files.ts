@@ -1,0 +1,68 @@
+import {sha} from './store';
+import type {ChangedFile, Content, Repo, ReviewThread} from './types';
+
+export type Entry = {
+  repository: Repo;
+  kind: 'dir' | 'file' | 'symlink' | 'submodule';
+  path: string;
+  name: string;
+  oid: string;
+  /** A file's bytes, a link's target or a submodule's address. */
+  bytes: Buffer;
+};
+
+function unpack(content: Content): [Entry['kind'], Buffer] {
+  if (typeof content === 'string') return ['file', Buffer.from(content)];
+  if ('symlink' in content) return ['symlink', Buffer.from(content.symlink)];
+  if ('submodule' in content) {
+    return ['submodule', Buffer.from(content.submodule)];
+  }
+  return ['file', content];
+}
+
+function entry(repository: Repo, path: string): Entry {
+  const {contents} = repository;
+  const [kind, bytes] = Object.hasOwn(contents, path)
+    ? unpack(contents[path] as Content)
+    : (['dir', Buffer.alloc(0)] as const);
+  const name = path.slice(path.lastIndexOf('/') + 1);
+  const oid = sha(`${repository.id}:${path}`);
+  return {repository, kind, path, name, oid, bytes};
+}
+
+/** A folder's entries in git's order, which mixes files and folders. */
+export function entriesIn(repo: Repo, folder: string): Entry[] {
+  const prefix = folder && `${folder}/`;
+  const names = Object.keys(repo.contents)
+    .filter(path => path.startsWith(prefix))
+    .map(path => path.slice(prefix.length).split('/')[0]);
+  return [...new Set(names)].sort().map(name => entry(repo, prefix + name));
+}
+
+export function entryAt(repo: Repo, path: string): Entry | null {
+  const exists = Object.keys(repo.contents).some(
+    known => !path || known === path || known.startsWith(`${path}/`),
+  );
+  return exists ? entry(repo, path) : null;
+}
+
+export const headOid = (repo: Repo): string => sha(repo.id);
+
+/** A repository here has one branch. */
+export const hasRef = (repo: Repo, ref: string): boolean =>
+  ['HEAD', repo.defaultBranch, headOid(repo)].includes(
+    ref.replace('refs/heads/', ''),
+  );
+
+export const lineCounts = ({
+  patch = '',
+  additions = patch.match(/^\+/gm)?.length ?? 0,
+  deletions = patch.match(/^-/gm)?.length ?? 0,
+}: ChangedFile): {additions: number; deletions: number} => ({
+  additions,
+  deletions,
+});
+
+/** How far down its hunk a thread sits. */
+export const positionOf = ({diffHunk}: ReviewThread): number =>
+  diffHunk.split('\n').length - 1;
