@@ -1,9 +1,18 @@
 import type {World} from '../world';
 import {sha} from '../world/store';
+import {seedCast} from './cast';
+import {tell} from './everyday';
+import {seedIssues} from './issues';
+import {SWEEPABLE, seedOtherSubjects} from './noise';
+import {OPEN_THREADS} from './openThreads';
+import {seedProjects} from './projects';
+import {seedReview} from './review';
+import {seedWork} from './work';
 
 const LOGINS = ['demo', 'demo-work'];
 
 export function seedDemo(world: World): void {
+  seedCast(world);
   world.device.logins = LOGINS;
   for (const login of LOGINS) {
     // The same on every start, so that a restart signs nobody out.
@@ -11,6 +20,10 @@ export function seedDemo(world: World): void {
     world.device.fixedTokens[login] = value;
     world.addToken(login, {kind: 'oauth', value});
   }
-  world.populate('demo', 42);
-  world.populate('demo-work', 12, {seed: 2});
+  seedProjects(world);
+  seedReview(world);
+  seedIssues(world);
+  tell(world, 'demo', [...OPEN_THREADS, ...SWEEPABLE]);
+  seedOtherSubjects(world);
+  seedWork(world);
 }

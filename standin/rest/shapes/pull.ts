@@ -135,6 +135,8 @@ export function pullJson(site: Site, pull: Pull): object {
       color,
       description: description ?? '',
       default: false,
+      archived_at: null,
+      archived_by: null,
     })),
     assignee: assignees[0] ?? null,
     assignees,

@@ -1,0 +1,70 @@
+import type {World} from '../world';
+import type {Span} from '../world/clock';
+import type {Repo, Topic} from '../world/types';
+
+// Every name, project and conversation in the demo is invented.
+
+export const BOT = 'depbot[bot]';
+export const PEOPLE = ['mira', 'tomas', 'ines', 'kenji', 'noor', 'pavel'];
+
+const NAMES = {
+  demo: 'Demo Maintainer',
+  'demo-work': 'Demo at Work',
+  mira: 'Mira',
+  tomas: 'Tomás',
+  ines: 'Inês',
+  kenji: 'Kenji',
+  noor: 'Noor',
+  pavel: 'Pavel',
+};
+const LABELS = {
+  bug: 'd73a4a',
+  dependencies: '0366d6',
+  documentation: '0075ca',
+  enhancement: 'a2eeef',
+  'good first issue': '7057ff',
+  'needs repro': 'fbca04',
+  performance: 'f9d0c4',
+};
+
+export function seedCast(world: World): void {
+  for (const [login, name] of Object.entries(NAMES))
+    world.addUser(login, {name});
+}
+
+/** A repository with the usual labels, which the whole cast may write to. */
+export function project(
+  world: World,
+  name: string,
+  fields: Partial<Repo>,
+): Repo {
+  const repo = world.addRepo(name, {
+    permission: fields.isPrivate ? null : 'READ',
+    ...fields,
+    permissions: {
+      ...Object.fromEntries(PEOPLE.map(login => [login, 'WRITE' as const])),
+      ...fields.permissions,
+    },
+  });
+  for (const [label, color] of Object.entries(LABELS)) {
+    world.addLabel(repo, label, {color});
+  }
+  return repo;
+}
+
+/** Puts a topic in an inbox, as last read that long ago, if ever. */
+export function deliver(
+  world: World,
+  topic: Topic,
+  {
+    to = 'demo',
+    reason = 'subscribed',
+    read,
+  }: {to?: string; reason?: string; read?: Span} = {},
+): void {
+  const lastReadAt = read ? world.clock.ago(read) : null;
+  world.notify(to, {topic, reason, at: topic.updatedAt, lastReadAt});
+}
+
+export const passing = (...names: string[]): {name: string; state: string}[] =>
+  names.map(name => ({name, state: 'SUCCESS'}));

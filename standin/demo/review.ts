@@ -1,0 +1,113 @@
+import type {World} from '../world';
+import {deliver, passing} from './cast';
+import {RETRY_PATCH, UPLOAD_PATCH} from './texts';
+
+/** A pull request in the middle of its review, with every kind of thread. */
+export function seedReview(world: World): void {
+  const ago = world.clock.ago.bind(world.clock);
+  const repo = world.addRepo('harbor/engine');
+  const pull = world.addPull(repo, {
+    number: 482,
+    title: 'Retry uploads after a dropped connection',
+    body: 'A dropped connection used to fail the whole upload. Each chunk now gets **three tries**, with a growing wait between them.\n\nPart of #350. Thanks to @kenji for the packet captures.',
+    at: ago('2d'),
+    headRefName: 'retry',
+    milestone: '2.4',
+    assignees: ['mira'],
+    checks: [
+      ...passing(
+        'lint',
+        'types',
+        'test (linux)',
+        'test (macos)',
+        'test (windows)',
+      ),
+      {
+        name: 'coverage',
+        state: 'SUCCESS',
+        isStatus: true,
+        description: '94% of lines',
+      },
+    ],
+    files: [
+      {filename: 'docs/retries.png', status: 'added'},
+      {filename: 'src/retry.ts', status: 'added', patch: RETRY_PATCH},
+      {
+        filename: 'src/transport.ts',
+        status: 'renamed',
+        previous_filename: 'src/http.ts',
+      },
+      {filename: 'src/upload.ts', patch: UPLOAD_PATCH},
+    ],
+  });
+  world.push(pull, 'Retry a chunk when its connection drops', {at: ago('2d')});
+  world.setLabels(pull, [world.addLabel(repo, 'bug')], {at: ago('47h')});
+  const reviewers = ['demo', 'tomas', 'ines'].map(login =>
+    world.addUser(login),
+  );
+  world.setReviewers(pull, [...reviewers, world.addTeam('harbor/core')], {
+    at: ago('47h'),
+  });
+  world.addComment(pull, {
+    author: 'demo',
+    body: 'Good to see this. I will try it on the train tomorrow.',
+    at: ago('40h'),
+    reactions: {LAUGH: ['mira']},
+  });
+  world.addReview(pull, {
+    author: 'ines',
+    state: 'APPROVED',
+    body: 'Clear and small. A few thoughts, none of them blocking.',
+    at: ago('30h'),
+    threads: [
+      {
+        path: 'src/retry.ts',
+        line: 4,
+        body: 'Should `tries` come from the config?',
+        isResolved: true,
+        replies: [{body: 'Yes, in a follow-up.', at: ago('29h')}],
+      },
+      {
+        path: 'src/retry.ts',
+        line: 7,
+        diffHunk: '@@ -0,0 +6,2 @@\n+    try {\n+      return task();',
+        body: 'Without `await`, a rejection skips the `catch`.',
+        isOutdated: true,
+      },
+      {
+        path: 'src/retry.ts',
+        line: 10,
+        body: 'Doubling is kinder to a busy server:\n\n```suggestion\n      await sleep(250 * 2 ** attempt);\n```',
+        replies: [
+          {author: 'demo', body: 'Agreed, with a cap.', at: ago('28h')},
+          {body: 'I would cap it at eight seconds.', at: ago('20m')},
+        ],
+      },
+    ],
+  });
+  for (const message of [
+    'Await the task',
+    'Rename http to transport',
+    'Draw the retry timeline',
+  ]) {
+    world.push(pull, message, {at: ago('2h')});
+  }
+  world.addReview(pull, {
+    state: 'CHANGES_REQUESTED',
+    at: ago('1h'),
+    threads: [
+      {
+        path: 'src/upload.ts',
+        line: 9,
+        body: 'This can send a chunk twice. Could `retry` check the offset first?',
+        reactions: {THUMBS_UP: ['demo', 'ines'], EYES: ['kenji']},
+      },
+    ],
+  });
+  world.addComment(pull, {
+    body: 'Ready for another look, the race is **fixed**. See #471.\n\n- [x] Check the offset\n- [ ] Update the docs',
+    at: ago('4m'),
+    editedAt: ago('3m'),
+  });
+  deliver(world, pull, {reason: 'review_requested', read: '90m'});
+}
