@@ -1,12 +1,77 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, type ReactNode, memo, useMemo} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 
 import {Text} from 'src/components/labels/Text';
 
-import type {Cell} from './cells';
+import {type Cell, markdownCells} from './cells';
+import {layoutCell} from './layout/layoutCell';
+import {absoluteUrl} from './links';
 import type {MarkdownOptions} from './options';
+import {anchorPosition} from './parse/find';
+import {CellContext, type CellTools} from './views/CellContext';
+import {useToggledFolds} from './views/folds';
+import {draw} from './views/renderer';
 
 type Props = {cell: Cell; options: MarkdownOptions};
 
-export function MarkdownCell({cell}: Props): ReactElement {
-  return <Text selectable>{cell.text.slice(cell.from, cell.to)}</Text>;
+function follow(
+  href: string,
+  {id, text}: CellTools['cell'],
+  options: MarkdownOptions,
+): void {
+  const position =
+    href.startsWith('#') && options.onJump
+      ? anchorPosition(text, href)
+      : undefined;
+  if (position !== undefined) {
+    const target = markdownCells(id, text).find(
+      ({to, last}) => position < to || last,
+    );
+    return options.onJump?.(target!.key);
+  }
+  const url = absoluteUrl(href, options);
+  if (url) options.onLink(url.href);
 }
+
+function Blocks({cell: {id, text, from, to}, options}: Props): ReactNode {
+  const {mode, webUrl, repository, pageUrl} = options;
+  const toggled = useToggledFolds(id);
+  const views = useMemo(
+    () =>
+      draw(
+        layoutCell(
+          {text, from, to},
+          {mode, webUrl, repository, pageUrl},
+          toggled,
+        ),
+      ),
+    [text, from, to, mode, webUrl, repository, pageUrl, toggled],
+  );
+  const tools = useMemo(
+    (): CellTools => ({
+      cell: {id, text},
+      options,
+      follow: href => follow(href, {id, text}, options),
+    }),
+    [id, text, options],
+  );
+  return <CellContext value={tools}>{views}</CellContext>;
+}
+
+/** Draws one cell, or its plain text if that fails. */
+export const MarkdownCell = memo(function MarkdownCell({
+  cell,
+  options,
+}: Props): ReactElement {
+  return (
+    // The key keeps a recycled row from inheriting another cell's state.
+    <ErrorBoundary
+      key={cell.key}
+      resetKeys={[cell.text]}
+      fallbackRender={() => (
+        <Text selectable>{cell.text.slice(cell.from, cell.to)}</Text>
+      )}>
+      <Blocks cell={cell} options={options} />
+    </ErrorBoundary>
+  );
+});

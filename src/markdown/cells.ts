@@ -11,7 +11,8 @@ export type Cell = {
   last: boolean;
 };
 
-function cellEnd(text: string, from: number): number {
+/** Where a cell's worth of lines ends. */
+export function lineRunEnd(text: string, from: number): number {
   const stretch = text.slice(from, from + CELL_CHARACTERS);
   let end = 0;
   for (let line = 0; line < CELL_LINES; line++) {
@@ -19,6 +20,14 @@ function cellEnd(text: string, from: number): number {
     if (end === 0) return from + stretch.length;
   }
   return from + end;
+}
+
+/** A cell ends before a heading, so that a link to the heading lands on it. */
+function cellEnd(text: string, from: number): number {
+  const end = lineRunEnd(text, from);
+  if (from === 0 && end === text.length) return end;
+  const heading = text.slice(from, end + 2).indexOf('\n\n#');
+  return heading < 0 ? end : from + heading + 2;
 }
 
 /** Cuts a body into cells by counting lines, with no parsing. A blank one has none. */

@@ -7,3 +7,6 @@ export const MAX_ELEMENT_DEPTH = 64;
 /** About one phone screen of source text. */
 export const CELL_CHARACTERS = 1200;
 export const CELL_LINES = 24;
+
+export const TOO_DEEP = 'Text nested this deeply is shown without its layout.';
+export const TOO_LONG = 'This text is too long to show in full.';

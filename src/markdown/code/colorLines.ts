@@ -17,10 +17,36 @@ const COLORS: Partial<Record<TokenType, ColorName>> = {
   comment: 'syntaxComment',
 };
 
+/** Common endings and labels that the library does not know. */
+const MORE_NAMES = new Map(
+  Object.entries({
+    javascript: 'mjs cjs',
+    typescript: 'mts cts',
+    c: 'h m objc',
+    cpp: 'hpp hh mm',
+    css: 'less',
+    html: 'svg plist',
+    json: 'json5',
+    python: 'pyi',
+    java: 'gradle groovy',
+    ruby: 'gemfile podfile gemspec',
+    shell: 'console',
+  }).flatMap(([language, names]) =>
+    names.split(' ').map(name => [name, language] as const),
+  ),
+);
+
+const DIFF_COLORS: Record<string, ColorName> = {
+  '+': 'syntaxTag',
+  '-': 'danger',
+  '@': 'syntaxProperty',
+};
+
 /** The language for a fence's label or a file's path; undefined for plain text. */
 export function languageOf(labelOrPath: string): string | undefined {
   const name = labelOrPath.slice(labelOrPath.lastIndexOf('/') + 1);
-  const language = lang(name.slice(name.lastIndexOf('.') + 1));
+  const ending = name.slice(name.lastIndexOf('.') + 1).toLowerCase();
+  const language = lang(ending) ?? MORE_NAMES.get(ending);
   return language === 'plaintext' ? undefined : language;
 }
 
@@ -28,6 +54,9 @@ export function languageOf(labelOrPath: string): string | undefined {
 export function colorLines(code: string, language?: string): CodeToken[][] {
   const config = languages.find(({id}) => id === language)?.config;
   const lines = code.split('\n');
+  if (language === 'diff') {
+    return lines.map(text => [{text, color: DIFF_COLORS[text.charAt(0)]}]);
+  }
   const short = lines.map(line => (line.length > MAX_COLORED_LINE ? '' : line));
   const parsed = config ? parse(short.join('\n'), config).lines : [];
   return lines.map((line, index) => {

@@ -1,0 +1,94 @@
+import emojiByCode from 'markdown-it-emoji/lib/data/full.mjs';
+
+import {withoutTrailingPunctuation} from '../parse/inlineRules';
+import type {Place} from './scope';
+
+export type Phrase = {text: string; href?: string};
+
+type Rule = {
+  pattern: string;
+  /** GitHub links references in conversations, and not in files. */
+  commentsOnly?: boolean;
+  read: (text: string, place: Place) => Phrase | undefined;
+};
+
+const LOGIN = '[a-z\\d][\\w-]{0,38}';
+const REPOSITORY = `${LOGIN}/[\\w.-]{1,100}`;
+const HASH = '[\\da-f]{7,40}(?![\\w-])';
+
+const RULES: Rule[] = [
+  {
+    pattern: 'www\\.[\\w-]+[^\\s<]*',
+    read(match) {
+      const text = withoutTrailingPunctuation(match);
+      return {text, href: `http://${text}`};
+    },
+  },
+  {
+    pattern: `(?:${REPOSITORY}#|#|GH-)[1-9]\\d{0,8}(?!\\w)`,
+    commentsOnly: true,
+    read(text, {webUrl, repository}) {
+      const [named, number] = text.replace(/^GH-/i, '#').split('#');
+      return {text, href: `${webUrl}/${named || repository}/issues/${number}`};
+    },
+  },
+  {
+    pattern: '[\\w.+-]{1,64}@[\\w-]+(?:\\.[\\w-]+)*\\.[a-z]{2,}(?![\\w-])',
+    read: text => ({text, href: `mailto:${text}`}),
+  },
+  {
+    pattern: `(?:${REPOSITORY}@)?${HASH}`,
+    commentsOnly: true,
+    read(match, {webUrl, repository}) {
+      const hash = match.slice(match.indexOf('@') + 1);
+      const named = match.slice(0, -hash.length);
+      // Only GitHub knows which commits exist, so plain numbers and words are left alone.
+      if (!named && !(/\d/.test(hash) && /[a-f]/.test(hash))) return undefined;
+      const href = `${webUrl}/${named.slice(0, -1) || repository}/commit/${hash}`;
+      return {text: match, href};
+    },
+  },
+  {
+    pattern: `@${LOGIN}(?:/[\\w-]+)?(?![\\w/@])`,
+    commentsOnly: true,
+    read(text, {webUrl}) {
+      const [login, team] = text.slice(1).split('/');
+      return {
+        text,
+        href: `${webUrl}/${team ? `orgs/${login}/teams/${team}` : login}`,
+      };
+    },
+  },
+];
+
+// Each starts at the edge of a word, and not in the middle of a path or an id.
+const LINKABLE = new RegExp(
+  `(^|[^\\w/@&-])(?:${RULES.map(rule => `(${rule.pattern})`).join('|')})`,
+  'gi',
+);
+const MAY_LINK = /[@#]|www\.|gh-|[\da-f]{7}/i;
+
+export function withEmoji(text: string): string {
+  if (!text.includes(':')) return text;
+  return text.replace(/:([\w+-]{1,60}):/g, (code, name: string) =>
+    Object.hasOwn(emojiByCode, name) ? emojiByCode[name]! : code,
+  );
+}
+
+/** Splits plain text at its mentions, references, hashes and bare addresses. */
+export function phrases(text: string, place: Place): Phrase[] {
+  if (!MAY_LINK.test(text)) return [{text}];
+  const result: Phrase[] = [];
+  let done = 0;
+  for (const match of text.matchAll(LINKABLE)) {
+    const index = RULES.findIndex((_, group) => match[group + 2]);
+    const rule = RULES[index]!;
+    if (rule.commentsOnly && place.mode !== 'comment') continue;
+    const link = rule.read(match[index + 2]!, place);
+    if (!link) continue;
+    const start = match.index + match[1]!.length;
+    result.push({text: text.slice(done, start)}, link);
+    done = start + link.text.length;
+  }
+  return [...result, {text: text.slice(done)}];
+}

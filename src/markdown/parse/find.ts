@@ -1,0 +1,51 @@
+import {type Document, wholeDocument} from './document';
+import type {Element} from './element';
+import {expandInline, textOf} from './inline';
+
+function* elementsOf(element: Element, document: Document): Generator<Element> {
+  yield element;
+  const {children} =
+    element.tag === '#inline' && /<\w/.test(element.text)
+      ? expandInline(element, document.definitions)
+      : element;
+  for (const child of children) yield* elementsOf(child, document);
+}
+
+function slug(heading: string): string {
+  return heading
+    .trim()
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}_ -]/gu, '')
+    .replace(/ /g, '-');
+}
+
+/** The source position of a heading's slug, a footnote, or an element's id or name. */
+export function anchorPosition(text: string, hash: string): number | undefined {
+  const document = wholeDocument(text);
+  // URLSearchParams decodes without throwing on a stray percent sign.
+  const decoded = new URLSearchParams(`name=${hash.slice(1)}`).get('name');
+  const wanted = decoded?.toLowerCase().replace(/^user-content-/, '');
+  const repeats = new Map<string, number>();
+  for (const element of elementsOf(document.root, document)) {
+    const {id, name} = element.attributes;
+    const names = [id?.toLowerCase(), name?.toLowerCase()];
+    if (/^h\d$/.test(element.tag)) {
+      const base = slug(textOf(element, document.definitions));
+      const count = repeats.get(base) ?? 0;
+      repeats.set(base, count + 1);
+      names.push(count ? `${base}-${count}` : base);
+    }
+    if (names.includes(wanted)) return element.start;
+  }
+  return !wanted || wanted === 'top' || wanted === 'readme' ? 0 : undefined;
+}
+
+/** The whole of a code block, of which a cell may show only a part. */
+export function wholeCode(text: string, id: string): string {
+  const document = wholeDocument(text);
+  for (const element of elementsOf(document.root, document)) {
+    if (element.id === id)
+      return textOf(element, document.definitions).replace(/\n$/, '');
+  }
+  return '';
+}

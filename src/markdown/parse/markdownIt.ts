@@ -1,0 +1,54 @@
+import {identity, once} from 'es-toolkit';
+import MarkdownIt, {
+  type PluginSimple,
+  type StateBlock,
+  type Token,
+} from 'markdown-it';
+import footnotes from 'markdown-it-footnote';
+
+import {MAX_NESTING} from '../limits';
+import {githubInline} from './inlineRules';
+
+/** What the block pass learns for the inline pass: link targets and footnotes. */
+export type Definitions = {footnotes?: unknown};
+
+const parser = once(() => {
+  const md = new MarkdownIt({html: true, linkify: true})
+    .use(footnotes as unknown as PluginSimple)
+    .use(githubInline);
+  // Addresses are checked when they are drawn, and resolved when they are tapped.
+  md.validateLink = () => true;
+  md.normalizeLink = identity;
+  md.normalizeLinkText = identity;
+  md.inline.ruler.disable('footnote_inline');
+
+  // The library drops what lies past its own limit; this keeps it as text.
+  const paragraph = md.block.ruler.getRules('').at(-1)!;
+  md.block.ruler.before('table', 'too_deep', (state: StateBlock, from, to) => {
+    if (state.level < MAX_NESTING) return false;
+    state.push('too_deep', '', 0);
+    return paragraph(state, from, to, false);
+  });
+
+  // Inline text waits until it is drawn, but footnotes are numbered in order of use.
+  md.core.ruler.at('inline', ({tokens, env}) => {
+    if (!env.footnotes) return;
+    for (const token of tokens) {
+      if (token.type === 'inline' && token.content.includes('[^')) {
+        token.children = inlineTokens(token.content, env);
+      }
+    }
+  });
+  md.core.ruler.enableOnly(['normalize', 'block', 'inline', 'footnote_tail']);
+  return md;
+});
+
+export function blockTokens(text: string, definitions: Definitions): Token[] {
+  return parser().parse(text, definitions);
+}
+
+export function inlineTokens(text: string, definitions: Definitions): Token[] {
+  const tokens: Token[] = [];
+  parser().inline.parse(text, parser(), definitions, tokens);
+  return tokens;
+}

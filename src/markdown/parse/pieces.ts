@@ -1,0 +1,61 @@
+import {lineRunEnd} from '../cells';
+import {CELL_CHARACTERS} from '../limits';
+
+/** Text up to this length is never cut. */
+export const LONG_TEXT = 3000;
+
+const MARKUP_PAIRS = [
+  ['<', '>'],
+  ['[', ']'],
+  ['](', ')'],
+  ['<!--', '-->'],
+] as const;
+
+function endsInsideMarkup(text: string): boolean {
+  return (
+    MARKUP_PAIRS.some(
+      ([open, close]) => text.lastIndexOf(open) > text.lastIndexOf(close),
+    ) || ['`', '**'].some(mark => text.split(mark).length % 2 === 0)
+  );
+}
+
+/** The end of a piece that has no line or word to end on. */
+function forcedEnd(text: string, from: number): number {
+  const end = from + LONG_TEXT;
+  return /[\uDC00-\uDFFF]/.test(text.charAt(end)) ? end + 1 : end;
+}
+
+function proseEnd(text: string, from: number): number {
+  const ahead = text.slice(from, from + LONG_TEXT);
+  let fallback: number | undefined;
+  for (const gap of ['\n', ' ']) {
+    let end = CELL_CHARACTERS;
+    for (let tries = 0; tries < 12; tries++) {
+      end = ahead.indexOf(gap, end) + 1;
+      if (end === 0) break;
+      if (!endsInsideMarkup(ahead.slice(0, end))) return from + end;
+      fallback ??= from + end;
+    }
+    // A log's stray backtick is no reason to cut inside one of its lines.
+    if (fallback) return fallback;
+  }
+  return forcedEnd(text, from);
+}
+
+function codeEnd(text: string, from: number): number {
+  const end = text.indexOf('\n', lineRunEnd(text, from) - 1) + 1;
+  return end > 0 && end - from <= LONG_TEXT ? end : forcedEnd(text, from);
+}
+
+/** Cuts long text into pieces of about a cell, which join up to it again. */
+export function pieces(text: string, kind: 'prose' | 'code'): string[] {
+  if (text.length <= LONG_TEXT) return [text];
+  const endOf = kind === 'code' ? codeEnd : proseEnd;
+  const result: string[] = [];
+  for (let from = 0; from < text.length;) {
+    const end = endOf(text, from);
+    result.push(text.slice(from, end));
+    from = end;
+  }
+  return result;
+}

@@ -1,0 +1,121 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {AccessibilityInfo, View, useWindowDimensions} from 'react-native';
+
+import {IconButton} from 'src/components/buttons/IconButton';
+import {Text} from 'src/components/labels/Text';
+import {copyText} from 'src/device/clipboard';
+import {TOUCH_TARGET} from 'src/theme/metrics';
+import {textStyles} from 'src/theme/type';
+import {themedStyles} from 'src/theme/useColors';
+
+import {ColoredCode} from '../code/ColoredCode';
+import {languageOf} from '../code/colorLines';
+import type {Node} from '../layout/nodes';
+import {wholeCode} from '../parse/find';
+import {useCell} from './CellContext';
+import {Notice} from './Notice';
+import {Sideways} from './Sideways';
+
+/** Longer lines wrap: phones cannot draw text of any width. */
+const MAX_COLUMNS = 240;
+const COLUMN_WIDTH = textStyles.code.fontSize * 0.61;
+const FEEDBACK_MS = 2000;
+
+const DRAWN_BY_GITHUB = new Map([
+  ['mermaid', 'Mermaid diagram.'],
+  ['math', 'Maths.'],
+  ['geojson', 'Map.'],
+  ['topojson', 'Map.'],
+  ['stl', '3D model.'],
+]);
+
+const COPY_STATES = {
+  ready: {label: 'Copy code', icon: 'copy-outline', color: 'secondary'},
+  copied: {label: 'Copied', icon: 'checkmark', color: 'open'},
+  failed: {
+    label: 'Could not copy. Select the text instead',
+    icon: 'alert-circle-outline',
+    color: 'danger',
+  },
+} as const;
+
+function CopyButton({id}: {id: string}): ReactElement {
+  const {cell} = useCell();
+  const [state, setState] = useState<keyof typeof COPY_STATES>('ready');
+  useEffect(() => {
+    if (state === 'ready') return undefined;
+    AccessibilityInfo.announceForAccessibility(COPY_STATES[state].label);
+    const timer = setTimeout(() => setState('ready'), FEEDBACK_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+  async function copy(): Promise<void> {
+    setState((await copyText(wholeCode(cell.text, id))) ? 'copied' : 'failed');
+  }
+  return <IconButton {...COPY_STATES[state]} size={17} onPress={copy} />;
+}
+
+export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
+  const {id, content, label = '', columns, continued, last} = node;
+  const styles = useStyles();
+  const column = COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const suggestion = label === 'suggestion';
+  const drawing = DRAWN_BY_GITHUB.get(label);
+  const ground = suggestion ? styles.added : styles.ground;
+  return (
+    <View>
+      <View style={[ground, !continued && styles.top, last && styles.bottom]}>
+        {suggestion && !continued && (
+          <Text variant="caption" color="secondary" style={styles.title}>
+            {content
+              ? 'Suggested change'
+              : 'Suggested change: remove these lines'}
+          </Text>
+        )}
+        <Sideways id={id}>
+          <View style={styles.lines}>
+            <ColoredCode
+              selectable
+              code={content}
+              language={languageOf(label)}
+              style={{
+                minWidth: Math.min(columns, MAX_COLUMNS) * column,
+                maxWidth: MAX_COLUMNS * column,
+              }}
+            />
+          </View>
+        </Sideways>
+        {!continued && (
+          <View style={[ground, styles.copy]}>
+            <CopyButton id={id} />
+          </View>
+        )}
+      </View>
+      {drawing && last && <Notice text={drawing} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  ground: {backgroundColor: colors.code},
+  added: {backgroundColor: colors.added},
+  top: {
+    minHeight: TOUCH_TARGET,
+    paddingTop: 12,
+    borderTopLeftRadius: 8,
+    borderTopRightRadius: 8,
+  },
+  bottom: {
+    paddingBottom: 12,
+    borderBottomLeftRadius: 8,
+    borderBottomRightRadius: 8,
+  },
+  title: {paddingLeft: 12, paddingRight: TOUCH_TARGET, paddingBottom: 8},
+  lines: {paddingLeft: 12, paddingRight: TOUCH_TARGET},
+  copy: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    borderRadius: 8,
+    opacity: 0.92,
+  },
+}));

@@ -1,0 +1,154 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Icon, Octicon, type OcticonName} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import type {ColorName} from 'src/theme/colors';
+import {TOUCH_TARGET} from 'src/theme/metrics';
+import {themedStyles, useColors} from 'src/theme/useColors';
+
+import type {Node, NodeType} from '../layout/nodes';
+import {useCell} from './CellContext';
+import {toggleFold} from './folds';
+
+type Props<Type extends NodeType> = {node: Node<Type>; children: ReactNode[]};
+
+/** Deeper levels are indented less, to leave room for their text. */
+const ROOMY_DEPTH = 5;
+
+const ALERTS: Record<
+  string,
+  {title: string; icon: OcticonName; color: ColorName}
+> = {
+  note: {title: 'Note', icon: 'info', color: 'info'},
+  tip: {title: 'Tip', icon: 'light-bulb', color: 'open'},
+  important: {title: 'Important', icon: 'report', color: 'merged'},
+  warning: {title: 'Warning', icon: 'alert', color: 'warning'},
+  caution: {title: 'Caution', icon: 'stop', color: 'danger'},
+};
+
+export function Quote({node, children}: Props<'quote'>): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const alert = ALERTS[node.alert ?? ''];
+  return (
+    <View
+      style={[
+        styles.quote,
+        node.depth >= ROOMY_DEPTH && styles.deepQuote,
+        alert && {borderColor: colors[alert.color]},
+      ]}>
+      {alert && !node.continued && (
+        <View style={styles.alert}>
+          <Octicon name={alert.icon} color={alert.color} />
+          <Text variant="label" color={alert.color}>
+            {alert.title}
+          </Text>
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Item({node, children}: Props<'item'>): ReactElement {
+  const styles = useStyles();
+  const {marker, checked, continued, depth} = node;
+  return (
+    <View style={styles.item}>
+      <View
+        testID="marker"
+        aria-hidden={continued}
+        style={[
+          styles.marker,
+          depth >= ROOMY_DEPTH && styles.deepMarker,
+          continued && styles.unseen,
+        ]}>
+        {marker !== '' && (
+          <Text color="secondary" style={styles.number}>
+            {marker}
+          </Text>
+        )}
+        {checked !== undefined && (
+          <View
+            accessible
+            role="checkbox"
+            aria-checked={checked}
+            aria-disabled
+            aria-label={checked ? 'Done' : 'To do'}
+            style={styles.box}>
+            <Icon
+              name={checked ? 'checkbox' : 'square-outline'}
+              size={18}
+              color={checked ? 'accent' : 'secondary'}
+            />
+          </View>
+        )}
+      </View>
+      <View style={styles.rest}>{children}</View>
+    </View>
+  );
+}
+
+function spokenText(node: Node): string {
+  if (node.type === 'text') return node.content;
+  return node.type === 'image'
+    ? node.image.alt
+    : node.children.map(spokenText).join('');
+}
+
+export function Details({node, children}: Props<'details'>): ReactElement {
+  const styles = useStyles();
+  const {cell} = useCell();
+  if (!node.summary) return <View>{children}</View>;
+  const [summary, content] = children;
+  return (
+    <View>
+      <Touchable
+        label={spokenText(node.children[0]!) || 'Details'}
+        aria-expanded={node.open}
+        onPress={() => toggleFold(cell.id, node.id)}
+        style={styles.summary}>
+        <Icon
+          name={node.open ? 'chevron-down' : 'chevron-forward'}
+          size={16}
+          color="secondary"
+        />
+        <View style={[styles.rest, styles.untouchable]}>{summary}</View>
+      </Touchable>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  quote: {
+    borderLeftWidth: 3,
+    borderColor: colors.capsuleBorder,
+    paddingLeft: 10,
+  },
+  deepQuote: {borderLeftWidth: 1, paddingLeft: 2},
+  alert: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: 4},
+  item: {flexDirection: 'row', alignItems: 'flex-start'},
+  marker: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: 4,
+    minWidth: 22,
+    paddingRight: 6,
+  },
+  deepMarker: {minWidth: 0, paddingRight: 3},
+  unseen: {opacity: 0},
+  number: {lineHeight: 22, fontVariant: ['tabular-nums']},
+  box: {minHeight: 22, justifyContent: 'center'},
+  rest: {flex: 1},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET,
+  },
+  // Selectable text would take the tap on Android.
+  untouchable: {pointerEvents: 'none'},
+}));

@@ -1,0 +1,104 @@
+import {Fragment, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AstRenderer, type RenderRules} from 'react-native-markdown-display';
+
+import {useColors} from 'src/theme/useColors';
+
+import {MarkdownImage} from '../images/MarkdownImage';
+import type {Node, NodeType} from '../layout/nodes';
+import {CodeBlock} from './CodeBlock';
+import {Notice} from './Notice';
+import {Table} from './Table';
+import {Details, Item, Quote} from './containers';
+import {Paragraph, Span, isPlain} from './text';
+
+const GAP = 10;
+const TIGHT_GAP = 4;
+
+function Rule(): ReactElement {
+  return (
+    <View
+      role="separator"
+      style={[styles.rule, {backgroundColor: useColors().border}]}
+    />
+  );
+}
+
+const rules: {
+  [Type in NodeType]: (node: Node<Type>, children: ReactNode[]) => ReactNode;
+} = {
+  text: ({key, look, content}) =>
+    isPlain(look) ? (
+      content
+    ) : (
+      <Span key={key} look={look}>
+        {content}
+      </Span>
+    ),
+  image: ({key, image}) => <MarkdownImage key={key} image={image} />,
+  paragraph: ({key, look}, children) => (
+    <Paragraph key={key} look={look}>
+      {children}
+    </Paragraph>
+  ),
+  flow: ({key, look}, children) => (
+    <View key={key} style={[styles.flow, look.align && styles[look.align]]}>
+      {children}
+    </View>
+  ),
+  stack({key, spaced, tight}, children) {
+    if (children.length < 2 && !spaced)
+      return <Fragment key={key}>{children}</Fragment>;
+    const gap = tight ? TIGHT_GAP : GAP;
+    return (
+      <View key={key} style={{gap, paddingTop: spaced ? gap : 0}}>
+        {children}
+      </View>
+    );
+  },
+  quote: (node, children) => (
+    <Quote key={node.key} node={node}>
+      {children}
+    </Quote>
+  ),
+  item: (node, children) => (
+    <Item key={node.key} node={node}>
+      {children}
+    </Item>
+  ),
+  details: (node, children) => (
+    <Details key={node.key} node={node}>
+      {children}
+    </Details>
+  ),
+  code: node => <CodeBlock key={node.key} node={node} />,
+  table: (node, rows) => (
+    <Table key={node.key} node={node}>
+      {rows as ReactNode[][]}
+    </Table>
+  ),
+  // The table draws its own grid around these.
+  row: (_node, cells) => cells,
+  cell: (_node, [content]) => content,
+  rule: ({key}) => <Rule key={key} />,
+  notice: ({key, content}) => <Notice key={key} text={content} />,
+};
+
+const renderer = new AstRenderer(rules as unknown as RenderRules, {});
+
+export function draw(node: Node): ReactNode {
+  return renderer.renderNode(node, []);
+}
+
+const styles = StyleSheet.create({
+  flow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: 4,
+  },
+  left: {justifyContent: 'flex-start'},
+  center: {justifyContent: 'center'},
+  right: {justifyContent: 'flex-end'},
+  rule: {height: 2, marginVertical: 6},
+});

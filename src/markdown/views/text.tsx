@@ -1,0 +1,88 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Text as NativeText, StyleSheet} from 'react-native';
+
+import {Text} from 'src/components/labels/Text';
+import {monospace} from 'src/theme/type';
+import {themedStyles} from 'src/theme/useColors';
+
+import type {Look} from '../layout/nodes';
+import {useCell} from './CellContext';
+
+type Props = {look: Look; children: ReactNode};
+
+/** Most text has no look of its own, and needs no view. */
+export function isPlain(look: Look): boolean {
+  return !(
+    look.bold ||
+    look.italic ||
+    look.strike ||
+    look.underline ||
+    look.code ||
+    look.script ||
+    look.href
+  );
+}
+
+export function Span({look, children}: Props): ReactElement {
+  const styles = useStyles();
+  const {follow} = useCell();
+  const {href} = look;
+  return (
+    <NativeText
+      role={href ? 'link' : undefined}
+      onPress={href ? () => follow(href) : undefined}
+      style={[
+        look.bold && styles.bold,
+        look.italic && styles.italic,
+        look.code && styles.code,
+        look.code && !look.heading && styles.codeSize,
+        look.key && styles.key,
+        look.script && styles.script,
+        look.script === 'sup' && styles.raised,
+        (look.underline || !!href) && styles.underline,
+        !!href && styles.link,
+        look.strike && styles.strike,
+      ]}>
+      {children}
+    </NativeText>
+  );
+}
+
+export function Paragraph({look, children}: Props): ReactElement {
+  const {heading, align, muted} = look;
+  return (
+    <Text
+      selectable
+      role={heading ? 'heading' : undefined}
+      aria-level={heading}
+      color={muted || heading === 6 ? 'secondary' : 'ink'}
+      style={[
+        sizes.body,
+        !!heading && HEADINGS[Math.min(heading, 4) - 1],
+        align && {textAlign: align},
+      ]}>
+      {children}
+    </Text>
+  );
+}
+
+const sizes = StyleSheet.create({
+  body: {lineHeight: 22, maxWidth: '100%'},
+  h1: {fontSize: 23, lineHeight: 29, paddingTop: 4},
+  h2: {fontSize: 19, lineHeight: 25, paddingTop: 4},
+  h3: {fontSize: 17, lineHeight: 23, paddingTop: 2},
+});
+const HEADINGS = [sizes.h1, sizes.h2, sizes.h3];
+
+const useStyles = themedStyles(colors => ({
+  bold: {fontWeight: '600'},
+  italic: {fontStyle: 'italic'},
+  strike: {textDecorationLine: 'line-through'},
+  underline: {textDecorationLine: 'underline'},
+  link: {color: colors.accentInk},
+  code: {fontFamily: monospace, backgroundColor: colors.code},
+  codeSize: {fontSize: 13},
+  key: {fontWeight: '600', backgroundColor: colors.field},
+  script: {fontSize: 12},
+  raised: {verticalAlign: 'top'},
+}));
