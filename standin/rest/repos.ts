@@ -3,6 +3,7 @@ import {Hono, type MiddlewareHandler} from 'hono';
 import type {Env} from '../call';
 import {contents} from './contents';
 import {pulls} from './pulls';
+import {release} from './releases';
 import {repoOf} from './request';
 import {fullRepoJson} from './shapes/repo';
 
@@ -21,5 +22,6 @@ export const redirectRenamed: MiddlewareHandler<Env> = async (c, next) => {
 /** The calls under one repository. */
 export const repos = new Hono<Env>()
   .get('/', c => c.json(fullRepoJson(c.var.call, repoOf(c))))
+  .get('/releases/:id', release)
   .route('/', contents)
   .route('/', pulls);
