@@ -1,15 +1,14 @@
 import {type ChildProcess, type SpawnOptions, spawn} from 'node:child_process';
 import {copyFileSync} from 'node:fs';
+import {dirname, join} from 'node:path';
 
 const WASM = 'dotlottie-player.wasm';
+const PLAYER = dirname(require.resolve('@lottiefiles/dotlottie-web'));
 
 /** Runs Expo's command line, which by default then needs no network. */
 export function runExpo(args: string[], options: SpawnOptions): ChildProcess {
   // Expo serves and exports public/. Lottie would otherwise fetch from a CDN.
-  copyFileSync(
-    `node_modules/@lottiefiles/dotlottie-web/dist/${WASM}`,
-    `public/${WASM}`,
-  );
+  copyFileSync(join(PLAYER, WASM), join('public', WASM));
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     ...options,
     env: {

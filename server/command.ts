@@ -10,4 +10,10 @@ export function runCommand(body: () => Promise<void>): void {
 export function onStop(stop: () => unknown): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
     process.on(signal, stop);
+
+  // npm signals only its shell, and Debian's shell exits without passing it on.
+  if (['start', 'serve'].includes(process.env.npm_lifecycle_event ?? '')) {
+    const shell = process.ppid;
+    setInterval(() => process.ppid !== shell && stop(), 500).unref();
+  }
 }

@@ -1,6 +1,12 @@
 import type {Locator} from '@playwright/test';
 
 type Direction = 'left' | 'right';
+/** `share` is how much of the width it covers; a small one is half-hearted. */
+type Swipe = (
+  target: Locator,
+  way?: Direction,
+  share?: number,
+) => Promise<void>;
 type Point = {x: number; y: number};
 
 const STEPS = 12;
@@ -9,27 +15,23 @@ const FRAME_MS = 16;
 /** Points across the element's middle, covering `share` of its width. */
 async function pathAcross(
   target: Locator,
-  direction: Direction,
-  share: number,
+  way: Direction = 'left',
+  share = 0.7,
 ): Promise<Point[]> {
   // Waits until the element is on screen, at rest and not covered.
   await target.hover({trial: true});
   const box = (await target.boundingBox())!;
-  const [start, sign] = direction === 'right' ? [0.15, 1] : [0.85, -1];
+  const [start, sign] = way === 'right' ? [0.15, 1] : [0.85, -1];
   return Array.from({length: STEPS + 1}, (_, step) => ({
     x: box.x + box.width * (start + (sign * share * step) / STEPS),
     y: box.y + box.height / 2,
   }));
 }
 
-/** Swipes with real touch events. A small `share` makes a half-hearted one. */
-export async function swipeByTouch(
-  target: Locator,
-  direction: Direction = 'left',
-  share = 0.7,
-): Promise<void> {
+/** Swipes with real touch events. */
+export const swipeByTouch: Swipe = async (target, way, share) => {
   const page = target.page();
-  const path = await pathAcross(target, direction, share);
+  const path = await pathAcross(target, way, share);
   const session = await page.context().newCDPSession(page);
   for (const [step, point] of path.entries()) {
     await session.send('Input.dispatchTouchEvent', {
@@ -43,20 +45,16 @@ export async function swipeByTouch(
     touchPoints: [],
   });
   await session.detach();
-}
+};
 
 /** The same swipe, dragged with the mouse. */
-export async function swipeByMouse(
-  target: Locator,
-  direction: Direction = 'left',
-  share = 0.7,
-): Promise<void> {
+export const swipeByMouse: Swipe = async (target, way, share) => {
   const page = target.page();
-  const path = await pathAcross(target, direction, share);
+  const path = await pathAcross(target, way, share);
   for (const [step, {x, y}] of path.entries()) {
     await page.mouse.move(x, y);
     if (step === 0) await page.mouse.down();
     await page.waitForTimeout(FRAME_MS);
   }
   await page.mouse.up();
-}
+};
