@@ -4,12 +4,12 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {Text} from 'src/components/labels/Text';
 
 import {type Cell, markdownCells} from './cells';
+import {currentFolds, useFoldsOf} from './folds';
 import {layoutCell} from './layout/layoutCell';
 import {absoluteUrl} from './links';
 import type {MarkdownOptions} from './options';
 import {anchorPosition} from './parse/find';
 import {CellContext, type CellTools} from './views/CellContext';
-import {useToggledFolds} from './views/folds';
 import {draw} from './views/renderer';
 
 type Props = {cell: Cell; options: MarkdownOptions};
@@ -24,7 +24,7 @@ function follow(
       ? anchorPosition(text, href)
       : undefined;
   if (position !== undefined) {
-    const target = markdownCells(id, text).find(
+    const target = markdownCells(id, text, currentFolds()).find(
       ({to, last}) => position < to || last,
     );
     return options.onJump?.(target!.key);
@@ -35,7 +35,7 @@ function follow(
 
 function Blocks({cell: {id, text, from, to}, options}: Props): ReactNode {
   const {mode, webUrl, repository, pageUrl} = options;
-  const toggled = useToggledFolds(id);
+  const toggled = useFoldsOf(id);
   const views = useMemo(
     () =>
       draw(

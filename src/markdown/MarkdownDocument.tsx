@@ -10,6 +10,7 @@ import {GUTTER} from 'src/theme/metrics';
 
 import {MarkdownCell} from './MarkdownCell';
 import {type Cell, markdownCells} from './cells';
+import {useFolds} from './folds';
 import type {MarkdownOptions} from './options';
 
 type Props = Pick<
@@ -31,7 +32,11 @@ export function MarkdownDocument({
   ...rest
 }: Props): ReactElement {
   const list = useRef<FlashListRef<Cell>>(null);
-  const cells = useMemo(() => markdownCells(id, body), [id, body]);
+  const folds = useFolds();
+  const cells = useMemo(
+    () => markdownCells(id, body, folds),
+    [id, body, folds],
+  );
   const withJump = useMemo(
     (): MarkdownOptions => ({
       ...options,

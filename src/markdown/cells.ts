@@ -1,3 +1,5 @@
+import {closedStretches} from './closedStretches';
+import type {Folds} from './folds';
 import {CELL_CHARACTERS, CELL_LINES, MAX_CHARACTERS} from './limits';
 
 /** One list row: it draws the blocks that start in its stretch of the text. */
@@ -31,14 +33,20 @@ function cellEnd(text: string, from: number): number {
 }
 
 /** Cuts a body into cells by counting lines, with no parsing. A blank one has none. */
-export function markdownCells(id: string, body: string): Cell[] {
+export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
   if (!/\S/.test(body)) return [];
   const text = body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
   const length = Math.min(text.length, MAX_CHARACTERS);
+  const closed = closedStretches(text, folds?.get(id));
   const cells: Cell[] = [];
   for (let from = 0; from < length;) {
-    const to = Math.min(cellEnd(text, from), length);
-    const key = `${id}:${cells.length}`;
+    // What a closed fold hides joins one cell, so the list mounts no empty rows.
+    const hidden = closed.find(
+      stretch => stretch.from < from && from < stretch.to,
+    );
+    const end = hidden?.to ?? cellEnd(text, from);
+    const to = Math.min(end, length);
+    const key = `${id}:${from}`;
     cells.push({key, id, text, from, to, first: !from, last: to === length});
     from = to;
   }

@@ -4,9 +4,11 @@ export const MAX_CHARACTERS = 512_000;
 export const MAX_NESTING = 32;
 /** Levels of Markdown and HTML elements together. */
 export const MAX_ELEMENT_DEPTH = 64;
-/** About one phone screen of source text. */
+/** Most of a phone screen of source text. */
 export const CELL_CHARACTERS = 1200;
-export const CELL_LINES = 24;
+export const CELL_LINES = 20;
+/** A paragraph or code block up to this length is never cut. */
+export const LONG_TEXT = 3000;
 
 export const TOO_DEEP = 'Text nested this deeply is shown without its layout.';
 export const TOO_LONG = 'This text is too long to show in full.';

@@ -1,5 +1,5 @@
 import {type ImageSource, type Look, type Node, node} from './nodes';
-import {phrases, withEmoji} from './references';
+import {linkText, phrases, withEmoji} from './references';
 import type {Scope} from './scope';
 
 type Inline = Node<'text' | 'image'>;
@@ -29,7 +29,7 @@ export class Run {
     if (!text) return;
     this.afterSpace = text.endsWith(' ');
     if (look.code) this.push(text, look);
-    else if (look.href) this.push(withEmoji(text), look);
+    else if (look.href) this.push(linkText(text, look.href, place), look);
     else if (look.script && /^\d+$/.test(text)) {
       const digits = SCRIPT_DIGITS[look.script];
       this.push(

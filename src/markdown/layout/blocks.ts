@@ -25,13 +25,15 @@ export function contentOf(element: Element, scope: Scope, tight = false): Node {
 }
 
 function detailsOf(element: Element, scope: Scope): Node[] {
-  const {id, attributes} = element;
-  const open = (attributes.open !== undefined) !== scope.toggled.includes(id);
+  const {id, start, attributes} = element;
+  const open =
+    (attributes.open !== undefined) !==
+    scope.toggled.some(fold => fold.id === id);
   const continued = isContinued(element, scope);
   if (continued)
     return open
       ? [
-          node('details', {id, open, summary: false, continued}, [
+          node('details', {id, start, open, continued}, [
             contentOf(element, scope),
           ]),
         ]
@@ -51,7 +53,7 @@ function detailsOf(element: Element, scope: Scope): Node[] {
   return [
     node(
       'details',
-      {id, open, summary: true},
+      {id, start, open},
       open ? [title, contentOf(rest, scope)] : [title],
     ),
   ];

@@ -1,4 +1,5 @@
 import type {Cell} from '../cells';
+import type {Fold} from '../folds';
 import {MAX_CHARACTERS, TOO_LONG} from '../limits';
 import {documentUpTo} from '../parse/document';
 import {contentOf} from './blocks';
@@ -9,7 +10,7 @@ import type {Place} from './scope';
 export function layoutCell(
   {text, from, to}: Pick<Cell, 'text' | 'from' | 'to'>,
   place: Place,
-  toggled: readonly string[] = [],
+  toggled: Fold[] = [],
 ): Node {
   const {root, definitions} = documentUpTo(text, to);
   const last = to >= Math.min(text.length, MAX_CHARACTERS);

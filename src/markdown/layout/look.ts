@@ -5,7 +5,7 @@ import type {Scope} from './scope';
 
 const LOOKS = new Map(
   Object.entries<Look>({
-    'b strong dt': {bold: true},
+    'b strong dt th': {bold: true},
     'i em var cite dfn': {italic: true},
     's del strike': {strike: true},
     'ins u': {underline: true},
@@ -14,8 +14,6 @@ const LOOKS = new Map(
     sub: {script: 'sub'},
     sup: {script: 'sup'},
     center: {align: 'center'},
-    th: {bold: true},
-    'h1 h2 h3 h4 h5 h6': {bold: true},
   }).flatMap(([tags, look]) =>
     tags.split(' ').map(tag => [tag, look] as const),
   ),
@@ -28,9 +26,10 @@ export function inside({tag, attributes}: Element, scope: Scope): Scope {
     tag === '#math'
       ? scope.place.pageUrl
       : tag === 'a' && attributes.href?.trim();
-  if (!LOOKS.has(tag) && !align && !href) return scope;
+  const heading = /^h\d$/.test(tag);
+  if (!LOOKS.has(tag) && !heading && !align && !href) return scope;
   const look = {...scope.look, ...LOOKS.get(tag)};
-  if (/^h\d$/.test(tag)) look.heading = Number(tag[1]);
+  if (heading) look.heading = Number(tag[1]);
   if (align === 'left' || align === 'center' || align === 'right')
     look.align = align;
   if (href && isFollowable(href)) look.href = href;

@@ -1,4 +1,6 @@
-export type Align = 'left' | 'center' | 'right';
+import type {Fold} from '../folds';
+
+type Align = 'left' | 'center' | 'right';
 
 /** How text looks. Elements hand it down to all that they hold. */
 export type Look = {
@@ -36,7 +38,7 @@ type Fields = {
   stack: {spaced: boolean; tight: boolean};
   quote: {alert?: string; depth: number};
   item: {marker: string; checked?: boolean; depth: number};
-  details: {id: string; open: boolean; summary: boolean};
+  details: Fold & {open: boolean};
   code: {
     id: string;
     content: string;
@@ -46,7 +48,8 @@ type Fields = {
   };
   table: {id: string};
   row: {header: boolean};
-  cell: {width: number};
+  /** With a `look`, it holds text directly: a view less in each of many cells. */
+  cell: {width: number; look?: Look};
   rule: object;
   notice: {content: string};
 };

@@ -3,7 +3,8 @@ import emojiByCode from 'markdown-it-emoji/lib/data/full.mjs';
 import {withoutTrailingPunctuation} from '../parse/inlineRules';
 import type {Place} from './scope';
 
-export type Phrase = {text: string; href?: string};
+/** `length` is how much of the source it stands for, if not all of `text`. */
+type Phrase = {text: string; href?: string; length?: number};
 
 type Rule = {
   pattern: string;
@@ -14,6 +15,7 @@ type Rule = {
 
 const LOGIN = '[a-z\\d][\\w-]{0,38}';
 const REPOSITORY = `${LOGIN}/[\\w.-]{1,100}`;
+const SHORT_HASH = 7;
 const HASH = '[\\da-f]{7,40}(?![\\w-])';
 
 const RULES: Rule[] = [
@@ -45,7 +47,11 @@ const RULES: Rule[] = [
       // Only GitHub knows which commits exist, so plain numbers and words are left alone.
       if (!named && !(/\d/.test(hash) && /[a-f]/.test(hash))) return undefined;
       const href = `${webUrl}/${named.slice(0, -1) || repository}/commit/${hash}`;
-      return {text: match, href};
+      return {
+        text: named + hash.slice(0, SHORT_HASH),
+        href,
+        length: match.length,
+      };
     },
   },
   {
@@ -75,6 +81,26 @@ export function withEmoji(text: string): string {
   );
 }
 
+const THREAD_PATH =
+  /^([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+)\/?(#(?:issuecomment-|discussion_r)\d+)?$/;
+
+/** In a comment, a pasted link to an issue reads as its reference, as on GitHub. */
+export function linkText(
+  text: string,
+  href: string,
+  {mode, webUrl, repository}: Place,
+): string {
+  if (text !== href) return withEmoji(text);
+  const thread =
+    mode === 'comment' &&
+    href.startsWith(`${webUrl}/`) &&
+    THREAD_PATH.exec(href.slice(webUrl.length + 1));
+  if (!thread) return text;
+  const [, named = '', number, comment] = thread;
+  const here = named.toLowerCase() === repository.toLowerCase();
+  return `${here ? '' : named}#${number}${comment ? ' (comment)' : ''}`;
+}
+
 /** Splits plain text at its mentions, references, hashes and bare addresses. */
 export function phrases(text: string, place: Place): Phrase[] {
   if (!MAY_LINK.test(text)) return [{text}];
@@ -88,7 +114,7 @@ export function phrases(text: string, place: Place): Phrase[] {
     if (!link) continue;
     const start = match.index + match[1]!.length;
     result.push({text: text.slice(done, start)}, link);
-    done = start + link.text.length;
+    done = start + (link.length ?? link.text.length);
   }
   return [...result, {text: text.slice(done)}];
 }

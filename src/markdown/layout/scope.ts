@@ -1,3 +1,4 @@
+import type {Fold} from '../folds';
 import type {MarkdownOptions} from '../options';
 import type {Range} from '../parse/element';
 import type {Definitions} from '../parse/markdownIt';
@@ -13,8 +14,7 @@ export type Scope = {
   range: Range;
   place: Place;
   definitions: Definitions;
-  /** The `details` elements that the reader has opened or closed. */
-  toggled: readonly string[];
+  toggled: Fold[];
   look: Look;
   /** How many quotes and lists lie around. */
   depth: number;

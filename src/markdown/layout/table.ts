@@ -8,8 +8,9 @@ import type {Scope} from './scope';
 
 const SECTIONS = tagSet('thead tbody tfoot');
 const CELLS = tagSet('td th');
-const CHARACTER_WIDTH = 8.6;
-const CELL_PADDING = 22;
+const CHARACTER_WIDTH = 8.2;
+/** Padding, and room for a short word of wide letters. */
+const CELL_PADDING = 34;
 const IMAGE_WIDTH = 130;
 const [NARROWEST, WIDEST] = [44, 260];
 const MAX_SPAN = 50;
@@ -52,11 +53,12 @@ function contentWidth({tag, text, attributes, children}: Element): number {
   const shown = text
     .replace(/!\[[^\]]{0,200}\]|\]?\([^\s)]*\/[^\s)]*\)|<[^<>]*>|[*`[]/g, '')
     .trim();
-  // Scripts beyond Latin-1, and emoji, run wider.
+  // Capitals, East Asian scripts and emoji run wider.
   const wide = shown.match(/[\u2190-\uD7FF]/g)?.length ?? 0;
+  const capitals = shown.match(/[A-Z]/g)?.length ?? 0;
   return (
     images * IMAGE_WIDTH +
-    (shown.length + wide) * CHARACTER_WIDTH +
+    (shown.length + wide + capitals / 3) * CHARACTER_WIDTH +
     sum(children.map(contentWidth))
   );
 }
@@ -79,6 +81,13 @@ function columnWidths(table: Element): number[] {
   return widths;
 }
 
+function cellOf(width: number, content?: Node): Node {
+  const [only, ...more] = content?.children ?? [];
+  return only?.type === 'paragraph' && more.length === 0
+    ? node('cell', {width, look: only.look}, only.children)
+    : node('cell', {width}, content && [content]);
+}
+
 /** The rows of a table that lie in the cell, after anything else that it holds. */
 export function tableOf(
   table: Element,
@@ -99,10 +108,9 @@ export function tableOf(
       'row',
       {header: slots.every(({cell}) => cell?.tag !== 'td')},
       slots.map(({column, span, cell}) =>
-        node(
-          'cell',
-          {width: sum(widths.slice(column, column + span)) || IMAGE_WIDTH},
-          cell ? [contentOf(cell, inside(cell, row))] : [],
+        cellOf(
+          sum(widths.slice(column, column + span)) || IMAGE_WIDTH,
+          cell && contentOf(cell, inside(cell, row)),
         ),
       ),
     );

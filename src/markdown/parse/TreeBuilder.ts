@@ -1,6 +1,5 @@
-import {MAX_ELEMENT_DEPTH} from '../limits';
+import {LONG_TEXT, MAX_ELEMENT_DEPTH} from '../limits';
 import {type Attributes, BLOCK_TAGS, type Element, tagSet} from './element';
-import {LONG_TEXT} from './pieces';
 
 const VOID_TAGS = tagSet('br hr img input source wbr col meta link area base');
 const TABLE_TAGS = tagSet('table thead tbody tfoot tr td th');
@@ -29,6 +28,7 @@ export class TreeBuilder {
   position: number;
   private readonly stack: Element[];
   private count = 0;
+  private offered = 0;
   private wholeDepth = 0;
   private hasContent = false;
   private warned = false;
@@ -42,12 +42,9 @@ export class TreeBuilder {
     this.stack = [this.root];
   }
 
-  /** Allows a cut between cells here, unless it would strand a bullet or split a row. */
+  /** Lets the next element start a new cell. */
   allowCut(position: number): void {
-    if (!this.hasContent || this.wholeDepth || position <= this.position)
-      return;
-    this.position = position;
-    this.hasContent = false;
+    this.offered = position;
   }
 
   /** Allows a cut inside running text, once that has grown too long for one cell. */
@@ -68,6 +65,7 @@ export class TreeBuilder {
     if (VOID_TAGS.has(tag)) this.leaf(tag, '', attributes);
     else if (this.stack.length > MAX_ELEMENT_DEPTH) this.warnOfDepth();
     else {
+      this.takeCut();
       this.stack.push(this.append(tag, attributes, ''));
       if (WHOLE_TAGS.has(tag)) this.wholeDepth++;
     }
@@ -82,7 +80,10 @@ export class TreeBuilder {
   }
 
   leaf(tag: string, text: string, attributes: Attributes = {}): Element {
-    if (tag !== '#text' || /\S/.test(text)) this.hasContent = true;
+    if (tag !== '#text' || /\S/.test(text)) {
+      this.takeCut();
+      this.hasContent = true;
+    }
     return this.append(tag, attributes, text);
   }
 
@@ -95,6 +96,15 @@ export class TreeBuilder {
     this.closeTo(1);
     this.root.end = this.position;
     return this.root;
+  }
+
+  /** Takes the cut on offer, unless it would strand a bullet or split a row. */
+  private takeCut(): void {
+    if (this.hasContent && !this.wholeDepth && this.offered > this.position) {
+      this.position = this.offered;
+      this.hasContent = false;
+    }
+    this.offered = 0;
   }
 
   private closeNearest(tags: Set<string>, shields: Set<string>): void {

@@ -1,8 +1,5 @@
 import {lineRunEnd} from '../cells';
-import {CELL_CHARACTERS} from '../limits';
-
-/** Text up to this length is never cut. */
-export const LONG_TEXT = 3000;
+import {CELL_CHARACTERS, LONG_TEXT} from '../limits';
 
 const MARKUP_PAIRS = [
   ['<', '>'],

@@ -85,7 +85,8 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
           </View>
         </Sideways>
         {!continued && (
-          <View style={[ground, styles.copy]}>
+          <View style={styles.copy}>
+            <View style={[ground, styles.copyGround]} />
             <CopyButton id={id} />
           </View>
         )}
@@ -111,11 +112,6 @@ const useStyles = themedStyles(colors => ({
   },
   title: {paddingLeft: 12, paddingRight: TOUCH_TARGET, paddingBottom: 8},
   lines: {paddingLeft: 12, paddingRight: TOUCH_TARGET},
-  copy: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    borderRadius: 8,
-    opacity: 0.92,
-  },
+  copy: {position: 'absolute', top: 0, right: 0},
+  copyGround: {position: 'absolute', top: 6, right: 0, width: 38, height: 26},
 }));

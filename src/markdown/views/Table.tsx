@@ -1,43 +1,48 @@
-import type {ReactElement, ReactNode} from 'react';
-import {View, useWindowDimensions} from 'react-native';
+import type {ReactElement} from 'react';
+import {PixelRatio, View} from 'react-native';
 
 import {themedStyles} from 'src/theme/useColors';
 
-import type {Node} from '../layout/nodes';
+import type {NodeProps} from './NodeProps';
 import {Sideways} from './Sideways';
+import {Paragraph} from './text';
 
-export function Table({
-  node,
-  children,
-}: {
-  node: Node<'table'>;
-  children: ReactNode[][];
-}): ReactElement {
+export function Table({node, children}: NodeProps<'table'>): ReactElement {
   const styles = useStyles();
-  const {fontScale} = useWindowDimensions();
   return (
     <Sideways id={node.id}>
       <View role="table" style={[styles.table, !node.continued && styles.top]}>
-        {(node.children as Node<'row'>[]).map((row, index) => (
-          <View
-            key={row.key}
-            role="row"
-            style={[styles.row, row.header && styles.header]}>
-            {(row.children as Node<'cell'>[]).map(({key, width}, column) => (
-              <View
-                key={key}
-                role={row.header ? 'columnheader' : 'cell'}
-                style={[
-                  styles.cell,
-                  {width: width * fontScale, flexGrow: width},
-                ]}>
-                {children[index]?.[column]}
-              </View>
-            ))}
-          </View>
-        ))}
+        {children}
       </View>
     </Sideways>
+  );
+}
+
+export function Row({node, children}: NodeProps<'row'>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="row" style={[styles.row, node.header && styles.header]}>
+      {children}
+    </View>
+  );
+}
+
+export function TableCell({
+  node: {width, look},
+  children,
+}: NodeProps<'cell'>): ReactElement {
+  const style = [
+    useStyles().cell,
+    {width: width * PixelRatio.getFontScale(), flexGrow: width},
+  ];
+  return look ? (
+    <Paragraph role="cell" look={look} style={style}>
+      {children}
+    </Paragraph>
+  ) : (
+    <View role="cell" style={style}>
+      {children}
+    </View>
   );
 }
 

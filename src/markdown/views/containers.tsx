@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
@@ -8,11 +8,10 @@ import type {ColorName} from 'src/theme/colors';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
-import type {Node, NodeType} from '../layout/nodes';
+import {toggleFold} from '../folds';
+import type {Node} from '../layout/nodes';
 import {useCell} from './CellContext';
-import {toggleFold} from './folds';
-
-type Props<Type extends NodeType> = {node: Node<Type>; children: ReactNode[]};
+import type {NodeProps} from './NodeProps';
 
 /** Deeper levels are indented less, to leave room for their text. */
 const ROOMY_DEPTH = 5;
@@ -28,7 +27,7 @@ const ALERTS: Record<
   caution: {title: 'Caution', icon: 'stop', color: 'danger'},
 };
 
-export function Quote({node, children}: Props<'quote'>): ReactElement {
+export function Quote({node, children}: NodeProps<'quote'>): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const alert = ALERTS[node.alert ?? ''];
@@ -52,7 +51,7 @@ export function Quote({node, children}: Props<'quote'>): ReactElement {
   );
 }
 
-export function Item({node, children}: Props<'item'>): ReactElement {
+export function Item({node, children}: NodeProps<'item'>): ReactElement {
   const styles = useStyles();
   const {marker, checked, continued, depth} = node;
   return (
@@ -98,17 +97,17 @@ function spokenText(node: Node): string {
     : node.children.map(spokenText).join('');
 }
 
-export function Details({node, children}: Props<'details'>): ReactElement {
+export function Details({node, children}: NodeProps<'details'>): ReactElement {
   const styles = useStyles();
   const {cell} = useCell();
-  if (!node.summary) return <View>{children}</View>;
+  if (node.continued) return <View>{children}</View>;
   const [summary, content] = children;
   return (
     <View>
       <Touchable
         label={spokenText(node.children[0]!) || 'Details'}
         aria-expanded={node.open}
-        onPress={() => toggleFold(cell.id, node.id)}
+        onPress={() => toggleFold(cell.id, {id: node.id, start: node.start})}
         style={styles.summary}>
         <Icon
           name={node.open ? 'chevron-down' : 'chevron-forward'}

@@ -8,7 +8,7 @@ import {MarkdownImage} from '../images/MarkdownImage';
 import type {Node, NodeType} from '../layout/nodes';
 import {CodeBlock} from './CodeBlock';
 import {Notice} from './Notice';
-import {Table} from './Table';
+import {Row, Table, TableCell} from './Table';
 import {Details, Item, Quote} from './containers';
 import {Paragraph, Span, isPlain} from './text';
 
@@ -74,12 +74,19 @@ const rules: {
   code: node => <CodeBlock key={node.key} node={node} />,
   table: (node, rows) => (
     <Table key={node.key} node={node}>
-      {rows as ReactNode[][]}
+      {rows}
     </Table>
   ),
-  // The table draws its own grid around these.
-  row: (_node, cells) => cells,
-  cell: (_node, [content]) => content,
+  row: (node, cells) => (
+    <Row key={node.key} node={node}>
+      {cells}
+    </Row>
+  ),
+  cell: (node, children) => (
+    <TableCell key={node.key} node={node}>
+      {children}
+    </TableCell>
+  ),
   rule: ({key}) => <Rule key={key} />,
   notice: ({key, content}) => <Notice key={key} text={content} />,
 };

@@ -1,5 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Text as NativeText, StyleSheet} from 'react-native';
+import {
+  Text as NativeText,
+  Platform,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {monospace} from 'src/theme/type';
@@ -38,7 +44,7 @@ export function Span({look, children}: Props): ReactElement {
         look.code && !look.heading && styles.codeSize,
         look.key && styles.key,
         look.script && styles.script,
-        look.script === 'sup' && styles.raised,
+        look.script === 'sup' && (href ? styles.footnote : styles.raised),
         (look.underline || !!href) && styles.underline,
         !!href && styles.link,
         look.strike && styles.strike,
@@ -48,18 +54,24 @@ export function Span({look, children}: Props): ReactElement {
   );
 }
 
-export function Paragraph({look, children}: Props): ReactElement {
+export function Paragraph({
+  look,
+  children,
+  role,
+  style,
+}: Props & Pick<TextProps, 'role' | 'style'>): ReactElement {
   const {heading, align, muted} = look;
   return (
     <Text
       selectable
-      role={heading ? 'heading' : undefined}
-      aria-level={heading}
+      role={role ?? (heading ? 'heading' : undefined)}
+      aria-level={role ? undefined : heading}
       color={muted || heading === 6 ? 'secondary' : 'ink'}
       style={[
         sizes.body,
         !!heading && HEADINGS[Math.min(heading, 4) - 1],
-        align && {textAlign: align},
+        align && sizes[align],
+        style,
       ]}>
       {children}
     </Text>
@@ -68,11 +80,19 @@ export function Paragraph({look, children}: Props): ReactElement {
 
 const sizes = StyleSheet.create({
   body: {lineHeight: 22, maxWidth: '100%'},
-  h1: {fontSize: 23, lineHeight: 29, paddingTop: 4},
-  h2: {fontSize: 19, lineHeight: 25, paddingTop: 4},
-  h3: {fontSize: 17, lineHeight: 23, paddingTop: 2},
+  h1: {fontSize: 23, lineHeight: 29, fontWeight: '600', paddingTop: 4},
+  h2: {fontSize: 19, lineHeight: 25, fontWeight: '600', paddingTop: 4},
+  h3: {fontSize: 17, lineHeight: 23, fontWeight: '600', paddingTop: 2},
+  h4: {fontWeight: '600'},
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
 });
-const HEADINGS = [sizes.h1, sizes.h2, sizes.h3];
+const HEADINGS = [sizes.h1, sizes.h2, sizes.h3, sizes.h4];
+
+// Only a browser can lift part of a line.
+const RAISED: TextStyle =
+  Platform.OS === 'web' ? {verticalAlign: 'top', lineHeight: 14} : {};
 
 const useStyles = themedStyles(colors => ({
   bold: {fontWeight: '600'},
@@ -84,5 +104,6 @@ const useStyles = themedStyles(colors => ({
   codeSize: {fontSize: 13},
   key: {fontWeight: '600', backgroundColor: colors.field},
   script: {fontSize: 12},
-  raised: {verticalAlign: 'top'},
+  raised: RAISED,
+  footnote: {...RAISED, fontWeight: '600', backgroundColor: colors.accentWash},
 }));

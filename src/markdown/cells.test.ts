@@ -1,0 +1,94 @@
+import fc from 'fast-check';
+
+import {place} from 'test/markdown';
+
+import {markdownCells} from './cells';
+import {layoutCell} from './layout/layoutCell';
+
+const lines = (count, line) =>
+  Array.from({length: count}, (_, index) => line(index)).join('\n');
+const words = node => (node.content ?? '') + node.children.map(words).join('');
+const squeezed = nodes => nodes.map(words).join('').replace(/\s/g, '');
+
+const LONG = {
+  code: `\`\`\`js\n${lines(700, n => `let a${n};`)}\n\`\`\``,
+  table: `|a|b|\n|-|-|\n${lines(500, n => `|${n}|*x*|`)}`,
+  list: lines(500, n => `${'  '.repeat(n % 3)}- item ${n}`),
+  quotes: lines(300, n => `${'> '.repeat(1 + (n % 5))}said ${n}\n>`),
+  log: lines(400, n => `line ${n} of a **log**`),
+  'one line': lines(300, n => `[a link](<https://a.dev/${n} b>)`).replace(
+    /\n/g,
+    ' ',
+  ),
+  'HTML table': `<table>${lines(300, n => `<tr><td>${n}<td><b>x</b>`).replace(/\n/g, '')}</table>`,
+  'HTML text': `<div>\n${lines(600, n => `text &amp; ${n}`)}\n</div>`,
+};
+const SHORT = [
+  '# Title',
+  'a [ref] b',
+  '[ref]: /x',
+  '<div>',
+  '</div>',
+  '<details open>',
+  '</details>',
+  '<!--',
+  '-->',
+  '```',
+  '---',
+  '<table><tr><td>',
+  '- [ ] a',
+];
+
+test('a blank body has no cell, and a short one has one', () => {
+  expect(markdownCells('a', ' \r\n')).toEqual([]);
+  expect(markdownCells('a', 'Hi\n\n# There')).toMatchObject([
+    {first: true, last: true},
+  ]);
+});
+
+test.each(Object.entries(LONG))('a long %s is spread over cells', (_, body) => {
+  const drawn = markdownCells('a', body).map(cell => layoutCell(cell, place));
+  const whole = squeezed(drawn);
+  expect(Math.max(...drawn.map(node => squeezed([node]).length))).toBeLessThan(
+    whole.length / 2,
+  );
+  expect(whole).not.toMatch(/[<*[|]/);
+});
+
+test('cells together show what the whole shows, with CRLF or LF', () => {
+  const body = fc.array(fc.constantFrom(...Object.values(LONG), ...SHORT), {
+    minLength: 1,
+    maxLength: 6,
+  });
+  fc.assert(
+    fc.property(body, parts => {
+      const text = parts.join('\n\n');
+      const cells = markdownCells('a', text.replace(/\n/g, '\r\n'));
+      const inCells = squeezed(cells.map(cell => layoutCell(cell, place)));
+      expect(inCells).toBe(
+        squeezed([layoutCell({text, from: 0, to: text.length}, place)]),
+      );
+    }),
+    {seed: 3, numRuns: 40},
+  );
+});
+
+test('the first cell finds a link that is defined far below', () => {
+  const [first] = markdownCells(
+    'a',
+    `[badge][b]\n\n${'text\n\n'.repeat(9000)}[b]: https://b.dev`,
+  );
+  expect(layoutCell(first, place).children[0].children[0].look.href).toBe(
+    'https://b.dev',
+  );
+});
+
+test('every part of a long table has the same columns', () => {
+  const body = `|a|b|\n|-|-|\n${lines(3000, n => `|${'x'.repeat(n / 100)}|y|`)}`;
+  const widths = markdownCells('a', body).map(cell =>
+    layoutCell(cell, place)
+      .children[0].children[0].children.map(({width}) => width)
+      .join(),
+  );
+  expect(new Set(widths).size).toBe(1);
+});
