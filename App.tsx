@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {Text} from 'src/components/labels/Text';
+import {Root} from 'src/navigation/Root';
+import {sharedRuntime} from 'src/redux/sharedRuntime';
 
 export function App(): ReactElement {
-  return <Text>Inbox</Text>;
+  return <Root runtime={sharedRuntime()} />;
 }

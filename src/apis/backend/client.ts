@@ -1,0 +1,53 @@
+import {randomUUID} from 'expo-crypto';
+import type * as z from 'zod/mini';
+
+import {createHttp, exchange} from 'src/apis/http';
+import {config} from 'src/device/config';
+import {keychain} from 'src/device/keychain';
+import {FAILURES, RequestError} from 'src/domain/failure';
+
+const SECRET_KEY = 'install-secret';
+const NO_BACKEND = 'This build has no sign-in server. Use a token instead.';
+
+let secret: Promise<string> | undefined;
+
+async function loadSecret(): Promise<string> {
+  const stored = await keychain.read(SECRET_KEY);
+  if (stored) return stored;
+  const made = `${randomUUID()}${randomUUID()}`;
+  await keychain.write(SECRET_KEY, made);
+  return made;
+}
+
+/** Calls the accounts backend as this install. It never gets an access token. */
+export async function callBackend<T>(
+  method: 'GET' | 'POST' | 'DELETE',
+  path: string,
+  replyShape: z.ZodMiniType<T>,
+  data?: object,
+): Promise<T> {
+  if (config.backendUrl === null) {
+    throw new RequestError({kind: 'rejected', message: NO_BACKEND});
+  }
+  secret ??= loadSecret().catch((error: unknown) => {
+    secret = undefined;
+    throw error;
+  });
+  const {status, body} = await exchange(createHttp(config.backendUrl), {
+    method,
+    url: path,
+    data,
+    headers: {Authorization: `Bearer ${await secret}`},
+  });
+  if (status >= 300) {
+    const {message} = Object(body) as {message?: string};
+    throw new RequestError({
+      kind: status >= 500 ? 'server' : 'rejected',
+      message: message ?? `The sign-in server failed (error ${status}).`,
+      status,
+    });
+  }
+  const reply = replyShape.safeParse(body);
+  if (!reply.success) throw new RequestError(FAILURES.garbled);
+  return reply.data;
+}

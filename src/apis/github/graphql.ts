@@ -1,0 +1,60 @@
+import {FAILURES, RequestError} from 'src/domain/failure';
+
+import type {Call, GitHubClient} from './client';
+import {type GraphqlError, graphqlFailure} from './failures';
+import type {TypedDocumentString} from './operations.generated';
+
+type Answer<Data> = {
+  /** Possibly partial: whatever failed is null, and is named in `errors`. */
+  data: Data;
+  errors: GraphqlError[];
+  /** Returns a part that the caller cannot do without, or throws why not. */
+  required<T>(part: T | null | undefined): T;
+};
+
+export async function query<Data, Variables extends object>(
+  github: GitHubClient,
+  document: TypedDocumentString<Data, Variables>,
+  variables: Variables,
+  options: Pick<Call, 'isBackground'> = {},
+): Promise<Answer<Data>> {
+  const text = document.toString().replace(/\s+/g, ' ');
+  const operationName = text.match(/(?:query|mutation) (\w+)/)?.[1];
+  const {body} = await github.send<{data?: Data; errors?: GraphqlError[]}>({
+    ...options,
+    method: 'POST',
+    path: '/graphql',
+    body: {query: text, operationName, variables},
+  });
+  if (!body?.data && !body?.errors) throw new RequestError(FAILURES.garbled);
+
+  const errors = body.errors ?? [];
+  function required<T>(part: T | null | undefined): T {
+    if (part === null || part === undefined) {
+      throw new RequestError(graphqlFailure(errors));
+    }
+    return part;
+  }
+  return {data: required(body.data), errors, required};
+}
+
+/** Throws the host's reason unless the mutation was made. */
+export async function mutate<Data extends object, Variables extends object>(
+  github: GitHubClient,
+  document: TypedDocumentString<Data, Variables>,
+  variables: Variables,
+): Promise<Data> {
+  const {data, errors, required} = await query(github, document, variables);
+  // An error deeper in the reply spoils only a field: the write went through.
+  const refusals = errors.filter(error => (error.path?.length ?? 0) <= 1);
+  if (refusals.length) throw new RequestError(graphqlFailure(refusals));
+  Object.values(data).forEach(required);
+  return data;
+}
+
+/** The entries of a connection, without the nulls that errors leave. */
+export function nodesOf<Node>(
+  connection: {nodes?: (Node | null)[] | null} | null | undefined,
+): Node[] {
+  return (connection?.nodes ?? []).filter(node => node !== null);
+}

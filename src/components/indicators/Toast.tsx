@@ -1,0 +1,51 @@
+import {type ReactElement, useEffect} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Text} from 'src/components/labels/Text';
+import {TOUCH_TARGET} from 'src/theme/metrics';
+import {themedStyles} from 'src/theme/useColors';
+
+type Props = {message: string; action?: {label: string; onPress: () => void}};
+
+export function Toast({message, action}: Props): ReactElement {
+  const styles = useStyles();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <View role="status" style={[styles.toast, !action && styles.inert]}>
+      <Text variant="label" color="onToast" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable {...action} style={styles.action}>
+          <Text variant="label" color="toastAction" style={styles.bold}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: 20,
+    borderRadius: 25,
+    backgroundColor: colors.toast,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  inert: {pointerEvents: 'none'},
+  message: {flexShrink: 1, paddingVertical: 12, fontWeight: '400'},
+  action: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    marginRight: -20,
+  },
+  bold: {fontWeight: '600'},
+}));

@@ -1,0 +1,52 @@
+import {Image} from 'expo-image';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {themedStyles} from 'src/theme/useColors';
+
+import {Text} from './Text';
+
+type Props = {
+  name: string;
+  url?: string | null;
+  size: number;
+  square?: boolean;
+};
+
+/** The initial shows until the picture arrives, which offline is never. */
+export function Avatar({name, url, size, square}: Props): ReactElement {
+  const styles = useStyles();
+  const shape = {
+    width: size,
+    height: size,
+    borderRadius: size / (square ? 4 : 2),
+  };
+  return (
+    <View aria-hidden style={[styles.frame, shape]}>
+      <Text
+        variant="label"
+        color="accentInk"
+        allowFontScaling={false}
+        style={{fontSize: size / 2, lineHeight: size}}>
+        {name.charAt(0).toUpperCase()}
+      </Text>
+      {!!url && (
+        <Image
+          source={url}
+          recyclingKey={url}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.pastel,
+  },
+}));

@@ -1,0 +1,27 @@
+import type {CheckState, SubjectState} from 'src/domain/subject';
+import type {ColorName} from 'src/theme/colors';
+
+import type {OcticonName} from './Icon';
+
+export type Look = {name: string; icon: OcticonName; color: ColorName};
+
+const STATES: Record<SubjectState, Look> = {
+  open: {name: 'Open', icon: 'issue-opened', color: 'open'},
+  draft: {name: 'Draft', icon: 'git-pull-request-draft', color: 'secondary'},
+  merged: {name: 'Merged', icon: 'git-merge', color: 'merged'},
+  completed: {name: 'Closed', icon: 'issue-closed', color: 'merged'},
+  notPlanned: {name: 'Not planned', icon: 'skip', color: 'secondary'},
+  closed: {name: 'Closed', icon: 'git-pull-request-closed', color: 'danger'},
+};
+
+const OPEN_PULL: Look = {...STATES.open, icon: 'git-pull-request'};
+
+export function stateLook(state: SubjectState, isPullRequest: boolean): Look {
+  return state === 'open' && isPullRequest ? OPEN_PULL : STATES[state];
+}
+
+export const CHECK_LOOKS: Record<CheckState, Look> = {
+  passing: {name: 'Checks pass', icon: 'check', color: 'open'},
+  failing: {name: 'Checks fail', icon: 'x', color: 'danger'},
+  pending: {name: 'Checks running', icon: 'dot-fill', color: 'warning'},
+};

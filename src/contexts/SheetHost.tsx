@@ -1,0 +1,77 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import {Confirmation, type Question} from 'src/components/layout/Confirmation';
+import {CrashGuard} from 'src/components/layout/CrashGuard';
+import {Sheet, type SheetContent} from 'src/components/layout/Sheet';
+
+type Sheets = {
+  /**
+   * Replaces any sheet that is open. The body is drawn outside the screen: it
+   * has the stores and `useNavigation`, but not the screen's props or context.
+   */
+  open(content: SheetContent): void;
+  confirm(question: Question & {title: string}): void;
+  close(): void;
+};
+
+const SheetContext = createContext<Sheets | null>(null);
+
+export function useSheets(): Sheets {
+  const sheets = useContext(SheetContext);
+  if (!sheets) throw new Error('useSheets needs a SheetHost');
+  return sheets;
+}
+
+export function SheetHost({children}: {children: ReactNode}): ReactElement {
+  const [shown, setShown] = useState<(SheetContent & {id: number}) | null>(
+    null,
+  );
+  const sheets = useMemo((): Sheets => {
+    const close = (): void => setShown(null);
+    function open(content: SheetContent): void {
+      Keyboard.dismiss();
+      setShown(before => ({...content, id: (before?.id ?? 0) + 1}));
+    }
+    return {
+      open,
+      close,
+      confirm({title, onConfirm, ...question}) {
+        function accept(): void {
+          close();
+          onConfirm();
+        }
+        const body = (
+          <Confirmation {...question} onConfirm={accept} onCancel={close} />
+        );
+        open({title, body});
+      },
+    };
+  }, []);
+
+  return (
+    <SheetContext value={sheets}>
+      <View aria-hidden={!!shown} style={styles.page}>
+        {children}
+      </View>
+      {shown && (
+        <Sheet
+          key={shown.id}
+          title={shown.title}
+          isTall={shown.isTall}
+          body={<CrashGuard>{shown.body}</CrashGuard>}
+          onClose={sheets.close}
+        />
+      )}
+    </SheetContext>
+  );
+}
+
+const styles = StyleSheet.create({page: {flex: 1}});

@@ -1,0 +1,61 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Toast} from 'src/components/indicators/Toast';
+import {GUTTER, TAB_BAR_HEIGHT} from 'src/theme/metrics';
+
+const SHOWN_MS = 5000;
+
+const ToastContext = createContext<(message: string) => void>(() => {});
+
+/** Returns a function that shows a message for a few seconds. */
+export function useToast(): (message: string) => void {
+  return useContext(ToastContext);
+}
+
+type Props = {
+  children: ReactNode;
+  /** A toast that lasts as long as its own state says, such as "Undo". */
+  standing?: ReactNode;
+};
+
+export function ToastHost({children, standing}: Props): ReactElement {
+  const {bottom} = useSafeAreaInsets();
+  const [toast, setToast] = useState<{message: string} | null>(null);
+  const show = useCallback((message: string) => setToast({message}), []);
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      <View style={[styles.area, {bottom: bottom + TAB_BAR_HEIGHT + GUTTER}]}>
+        {toast && <Toast message={toast.message} />}
+        {standing}
+      </View>
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,15 @@
+import * as SecureStore from 'expo-secure-store';
+
+// The background task runs while the phone is locked.
+const options = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const keychain = {
+  read: (key: string): Promise<string | null> =>
+    SecureStore.getItemAsync(key, options),
+  write: (key: string, value: string): Promise<void> =>
+    SecureStore.setItemAsync(key, value, options),
+  remove: (key: string): Promise<void> =>
+    SecureStore.deleteItemAsync(key, options),
+};

@@ -1,0 +1,20 @@
+const MINUTE = 60_000;
+const UNITS: [string, number][] = [
+  ['y', 365 * 24 * 60 * MINUTE],
+  ['mo', 30 * 24 * 60 * MINUTE],
+  ['d', 24 * 60 * MINUTE],
+  ['h', 60 * MINUTE],
+  ['m', MINUTE],
+];
+
+/** "4m", "3h", "2d": short enough for the corner of a row. */
+export function shortAge(time: number, now: number): string {
+  const age = now - time;
+  const unit = UNITS.find(([, length]) => age >= length);
+  return unit ? `${Math.floor(age / unit[1])}${unit[0]}` : 'now';
+}
+
+/** "1 change", "2 changes". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
+}

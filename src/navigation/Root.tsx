@@ -1,0 +1,50 @@
+import {StatusBar} from 'expo-status-bar';
+import {type ReactElement, useEffect} from 'react';
+import {useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+
+import {CrashGuard} from 'src/components/layout/CrashGuard';
+import {watchForeground} from 'src/device/foreground';
+import {watchNetwork} from 'src/device/network';
+import {deviceChanged} from 'src/redux/deviceSlice';
+import {AppStoreContext, RuntimeContext} from 'src/redux/hooks';
+import type {Runtime} from 'src/redux/runtime';
+import {dark, light} from 'src/theme/colors';
+import {ColorsContext} from 'src/theme/useColors';
+
+import {RootNavigator} from './RootNavigator';
+
+export function Root({runtime}: {runtime: Runtime}): ReactElement {
+  const colors = useColorScheme() === 'dark' ? dark : light;
+  const {app} = runtime;
+  useEffect(
+    () => watchNetwork(isOnline => app.dispatch(deviceChanged({isOnline}))),
+    [app],
+  );
+  useEffect(
+    () =>
+      watchForeground(isForeground =>
+        app.dispatch(deviceChanged({isForeground})),
+      ),
+    [app],
+  );
+
+  return (
+    <GestureHandlerRootView style={{flex: 1, backgroundColor: colors.page}}>
+      <SafeAreaProvider>
+        <ColorsContext value={colors}>
+          <RuntimeContext value={runtime}>
+            <Provider store={app} context={AppStoreContext}>
+              <StatusBar style="auto" />
+              <CrashGuard>
+                <RootNavigator />
+              </CrashGuard>
+            </Provider>
+          </RuntimeContext>
+        </ColorsContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,52 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {type ReactElement, useEffect, useMemo, useState} from 'react';
+import {Provider} from 'react-redux';
+
+import {SessionContext, useAppSelector, useRuntime} from 'src/redux/hooks';
+import {useColors} from 'src/theme/useColors';
+
+import {SignedInNavigator} from './SignedInNavigator';
+import {SignedOutNavigator} from './SignedOutNavigator';
+
+const PAGE_TITLE = {formatter: (): string => 'Notifications'};
+
+function useHasResolved(promise: Promise<void>): boolean {
+  const [resolved, setResolved] = useState<Promise<void>>();
+  useEffect(() => void promise.then(() => setResolved(promise)), [promise]);
+  return resolved === promise;
+}
+
+export function RootNavigator(): ReactElement | null {
+  const runtime = useRuntime();
+  const session = useAppSelector(() => runtime.activeSession());
+  const isLoaded = useHasResolved(
+    session?.persistence.loaded ?? runtime.loaded,
+  );
+  const {page, ink, border, accent} = useColors();
+  const theme = useMemo(() => {
+    const colors = {background: page, card: page, text: ink, border};
+    return {
+      ...DefaultTheme,
+      colors: {...colors, primary: accent, notification: accent},
+    };
+  }, [page, ink, border, accent]);
+
+  if (!isLoaded) return null;
+  // The key drops one account's screens when another takes over.
+  return (
+    <NavigationContainer
+      key={session?.account().id}
+      theme={theme}
+      documentTitle={PAGE_TITLE}>
+      {session ? (
+        <SessionContext value={session}>
+          <Provider store={session.store}>
+            <SignedInNavigator />
+          </Provider>
+        </SessionContext>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+
+import {SheetHost} from 'src/contexts/SheetHost';
+import {ToastHost} from 'src/contexts/ToastHost';
+
+import {TabNavigator} from './TabNavigator';
+import {lazyScreen} from './lazyScreen';
+import {SignInScreen} from './screens/signIn/SignInScreen';
+import {Stack, guardScreen, stackOptions} from './stack';
+
+const Thread = lazyScreen('ThreadScreen');
+
+const Repository = lazyScreen('RepositoryScreen');
+
+const BARE = {headerShown: false};
+
+export function SignedInNavigator(): ReactElement {
+  return (
+    <ToastHost>
+      <SheetHost>
+        <Stack.Navigator
+          screenOptions={stackOptions}
+          screenLayout={guardScreen}>
+          <Stack.Screen name="Tabs" component={TabNavigator} options={BARE} />
+          <Stack.Screen name="SignIn" component={SignInScreen} options={BARE} />
+          <Stack.Screen name="Thread" component={Thread} />
+
+          <Stack.Screen name="Repository" component={Repository} />
+        </Stack.Navigator>
+      </SheetHost>
+    </ToastHost>
+  );
+}

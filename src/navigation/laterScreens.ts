@@ -1,0 +1,5 @@
+// Screens that the inbox does not need, with the Markdown and colouring code
+// behind them. One module, so that a browser fetches them in one piece.
+export {ThreadScreen} from './screens/thread/ThreadScreen';
+
+export {RepositoryScreen} from './screens/repository/RepositoryScreen';

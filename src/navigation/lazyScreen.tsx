@@ -1,0 +1,29 @@
+import {type ComponentType, type ReactElement, use} from 'react';
+
+type Screens = typeof import('./laterScreens');
+
+let screens: Screens | undefined;
+let loading: Promise<Screens> | undefined;
+
+/** Called once the inbox shows, so that a tap then waits for nothing. */
+export function loadLaterScreens(): Promise<Screens> {
+  loading ??= import('./laterScreens').then(
+    loaded => (screens = loaded),
+    (error: unknown) => {
+      // Long enough for the screen to show the failure; a retry starts afresh.
+      setTimeout(() => (loading = undefined), 500);
+      throw error;
+    },
+  );
+  return loading;
+}
+
+export function lazyScreen<Name extends keyof Screens>(
+  name: Name,
+): Screens[Name] {
+  return function LazyScreen(props: object): ReactElement {
+    const loaded = screens ?? use(loadLaterScreens());
+    const Screen = loaded[name] as ComponentType<object>;
+    return <Screen {...props} />;
+  } as Screens[Name];
+}

@@ -1,0 +1,43 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {StackScreenProps} from '@react-navigation/stack';
+
+import type {SubjectRef} from 'src/domain/subject';
+
+export type TabRoutes = {
+  Inbox: undefined;
+  Search: undefined;
+  Bookmarks: undefined;
+  Settings: undefined;
+};
+
+/** The inbox row that led to a thread, as it stood when it was tapped. */
+export type ThreadOrigin = {
+  id: string;
+  updatedAt: number;
+  lastReadAt: number | null;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Thread: SubjectRef & {
+    origin?: ThreadOrigin;
+    /** A link's fragment, such as "issuecomment-12". */
+    anchor?: string;
+    tab?: 'conversation' | 'files';
+  };
+
+  Repository: {repo: string};
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

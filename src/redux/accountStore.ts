@@ -1,0 +1,53 @@
+/* eslint-disable @typescript-eslint/explicit-module-boundary-types -- the store's types are inferred from its slices */
+import {
+  type ThunkAction,
+  type UnknownAction,
+  configureStore,
+} from '@reduxjs/toolkit';
+
+import {connectionSlice} from './connectionSlice';
+import {deviceChanged} from './deviceSlice';
+import {githubApi} from './githubApi';
+import {persisted} from './persistence';
+import type {Services} from './services';
+
+/**
+ * Each account has a store of its own, so a late reply can only land in the
+ * account that asked. This is also the list of all that an account stores.
+ */
+export function createAccountStore(services: Services) {
+  const kept = {
+    shelf: services.storage.kept,
+    onWriteFailed(): void {
+      services.app.dispatch(deviceChanged({isStorageFull: true}));
+    },
+  };
+  const reducer = {
+    connection: persisted(connectionSlice.reducer, {
+      ...kept,
+      name: 'connection',
+      fields: ['blockedUntil'],
+    }),
+    github: githubApi.reducer,
+  };
+  return configureStore({
+    reducer,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: services},
+        // Both walk the whole inbox on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(githubApi.middleware),
+    devTools: false,
+  });
+}
+
+export type AccountStore = ReturnType<typeof createAccountStore>;
+export type AccountState = ReturnType<AccountStore['getState']>;
+export type AccountThunk<Result = void> = ThunkAction<
+  Result,
+  AccountState,
+  Services,
+  UnknownAction
+>;

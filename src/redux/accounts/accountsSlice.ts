@@ -1,0 +1,46 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+
+import type {Account} from 'src/domain/account';
+
+type AccountsState = {list: Account[]; activeId: string | null};
+
+const initialState: AccountsState = {list: [], activeId: null};
+
+export const accountsSlice = createSlice({
+  name: 'accounts',
+  initialState,
+  reducers: {
+    accountSignedIn(state, {payload}: PayloadAction<Account>) {
+      const known = state.list.find(({id}) => id === payload.id);
+      if (known) Object.assign(known, payload, {addedAt: known.addedAt});
+      else state.list.push(payload);
+      state.activeId = payload.id;
+    },
+    accountSignedOut(state, {payload}: PayloadAction<string>) {
+      const account = state.list.find(({id}) => id === payload);
+      if (account) account.isSignedOut = true;
+    },
+    accountChosen(state, {payload}: PayloadAction<string>) {
+      state.activeId = payload;
+    },
+    accountRemoved(state, {payload}: PayloadAction<string>) {
+      state.list = state.list.filter(({id}) => id !== payload);
+      if (state.activeId !== payload) return;
+      const next = state.list.find(({isSignedOut}) => !isSignedOut);
+      state.activeId = (next ?? state.list[0])?.id ?? null;
+    },
+  },
+  selectors: {
+    selectAccounts: state => state.list,
+    selectActiveAccount: state =>
+      state.list.find(({id}) => id === state.activeId),
+  },
+});
+
+export const {
+  accountSignedIn,
+  accountSignedOut,
+  accountChosen,
+  accountRemoved,
+} = accountsSlice.actions;
+export const {selectAccounts, selectActiveAccount} = accountsSlice.selectors;

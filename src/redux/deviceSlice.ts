@@ -1,0 +1,26 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+
+type DeviceState = {
+  isOnline: boolean;
+  isForeground: boolean;
+  /** Something that the user made could not be stored. */
+  isStorageFull: boolean;
+};
+
+const initialState: DeviceState = {
+  isOnline: true,
+  isForeground: false,
+  isStorageFull: false,
+};
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState,
+  reducers: {
+    deviceChanged(state, {payload}: PayloadAction<Partial<DeviceState>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {deviceChanged} = deviceSlice.actions;

@@ -1,0 +1,108 @@
+import {deleteAccountRecord} from 'src/apis/backend/accounts';
+import {type Account, type Profile, accountIdOf} from 'src/domain/account';
+import type {Credentials} from 'src/domain/backendContract';
+import type {Host} from 'src/domain/config';
+
+import {
+  accountRemoved,
+  accountSignedIn,
+  selectActiveAccount,
+} from './accounts/accountsSlice';
+import {type AppStore, createAppStore} from './appStore';
+import {githubApi} from './githubApi';
+import {startPersistence} from './persistence';
+import {type Session, openSession} from './session';
+
+export type Grant = {
+  host: Host;
+  profile: Profile;
+  credentials: Credentials;
+  recordId: string | null;
+};
+
+/** Everything that outlives a screen. The background task shares it. */
+export type Runtime = {
+  app: AppStore;
+  loaded: Promise<void>;
+  /** The active account's session; null if none is signed in. */
+  activeSession(): Session | null;
+  /** Adds the account, or renews it, and makes it the active one. */
+  signIn(grant: Grant): Promise<void>;
+  /** Forgets the account's token and wipes its data. */
+  removeAccount(account: Account): Promise<void>;
+  /** Resolves once every change so far is stored. */
+  flush(): Promise<void>;
+  close(): void;
+};
+
+export function createRuntime(): Runtime {
+  const app = createAppStore();
+  const persistence = startPersistence(app);
+  // Kept across switches, so that each stored entry has a single writer.
+  const sessions = new Map<string, Session>();
+
+  function sessionOf(account: Account): Session {
+    const session = sessions.get(account.id) ?? openSession(app, account);
+    sessions.set(account.id, session);
+    return session;
+  }
+
+  function activeSession(): Session | null {
+    const account = selectActiveAccount(app.getState());
+    return account && !account.isSignedOut ? sessionOf(account) : null;
+  }
+
+  async function flush(): Promise<void> {
+    const all = [...sessions.values()].map(session => session.persistence);
+    await Promise.all([persistence, ...all].map(each => each.flush()));
+  }
+
+  let shown: Session | null = null;
+  let device = app.getState().device;
+  app.subscribe(() => {
+    const [left, before] = [shown, device];
+    shown = activeSession();
+    device = app.getState().device;
+    if (left !== shown) left?.store.dispatch(githubApi.util.resetApiState());
+    if (device.isOnline && !before.isOnline) {
+      shown?.store.dispatch(githubApi.internalActions.onOnline());
+    }
+  });
+
+  return {
+    app,
+    loaded: persistence.loaded,
+    activeSession,
+    async signIn({host, profile, credentials, recordId}) {
+      const id = accountIdOf(host, profile.userId);
+      const known = app.getState().accounts.list.find(each => each.id === id);
+      const account: Account = {
+        ...profile,
+        id,
+        host,
+        tokenRef: `token.${id}`,
+        recordId: recordId ?? known?.recordId ?? null,
+        isSignedOut: false,
+        addedAt: new Date().toISOString(),
+      };
+      await sessionOf(account).credentials.replace(credentials);
+      app.dispatch(accountSignedIn(account));
+    },
+    async removeAccount(account) {
+      const session = sessionOf(account);
+      session.close();
+      app.dispatch(accountRemoved(account.id));
+      sessions.delete(account.id);
+      // The record holds no secret, so a backend that is down blocks nothing.
+      if (account.recordId) {
+        deleteAccountRecord(account.recordId).catch(() => {});
+      }
+      await Promise.all([session.credentials.forget(), session.storage.wipe()]);
+    },
+    flush,
+    close() {
+      persistence.stop();
+      sessions.forEach(session => session.close());
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import type {GitHubClient} from 'src/apis/github/client';
+import type {Storage} from 'src/device/storage';
+import type {Account} from 'src/domain/account';
+
+import type {AppStore} from './appStore';
+
+/** What one account's thunks and queries work with. */
+export type Services = {
+  account(): Account;
+  github: GitHubClient;
+  storage: Storage;
+  app: AppStore;
+};

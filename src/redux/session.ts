@@ -1,0 +1,57 @@
+import {createGitHubClient} from 'src/apis/github/client';
+import {openStorage} from 'src/device/storage';
+import type {Account} from 'src/domain/account';
+
+import {type AccountStore, createAccountStore} from './accountStore';
+import {accountSignedOut, selectAccounts} from './accounts/accountsSlice';
+import {type CredentialKeeper, keepCredentials} from './accounts/credentials';
+import type {AppStore} from './appStore';
+import {rateLimitHit, reachChanged} from './connectionSlice';
+import {type Persistence, startPersistence} from './persistence';
+import type {Services} from './services';
+
+/** One account at work: its store, its client and its storage. */
+export type Session = Services & {
+  store: AccountStore;
+  credentials: CredentialKeeper;
+  persistence: Persistence;
+  /** Stops all its work. What it stored stays. */
+  close(): void;
+};
+
+export function openSession(app: AppStore, opened: Account): Session {
+  const {id, host} = opened;
+  const account = (): Account =>
+    selectAccounts(app.getState()).find(other => other.id === id) ?? opened;
+  const credentials = keepCredentials(account, () =>
+    app.dispatch(accountSignedOut(id)),
+  );
+  const github = createGitHubClient(host, {
+    token: credentials.token,
+    renew: credentials.renew,
+    onSignedOut: credentials.refuse,
+    blockedUntil: (resource): number =>
+      store.getState().connection.blockedUntil[resource],
+    onRateLimit(resources, until) {
+      store.dispatch(rateLimitHit({resources, until}));
+    },
+    onReach(isReachable) {
+      if (store.getState().connection.isReachable === isReachable) return;
+      store.dispatch(reachChanged(isReachable));
+    },
+  });
+  const services: Services = {account, github, app, storage: openStorage(id)};
+  const store = createAccountStore(services);
+  const persistence = startPersistence(store);
+
+  return {
+    ...services,
+    store,
+    credentials,
+    persistence,
+    close() {
+      persistence.stop();
+      github.close();
+    },
+  };
+}

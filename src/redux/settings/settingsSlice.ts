@@ -1,0 +1,27 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+
+import type {ReactionType} from 'src/domain/reaction';
+
+type Settings = {
+  defaultReaction: ReactionType;
+  badgeEnabled: boolean;
+  hasAskedForBadge: boolean;
+};
+
+const initialState: Settings = {
+  defaultReaction: '+1',
+  badgeEnabled: true,
+  hasAskedForBadge: false,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged(state, {payload}: PayloadAction<Partial<Settings>>) {
+      Object.assign(state, payload);
+    },
+  },
+});
+
+export const {settingsChanged} = settingsSlice.actions;
