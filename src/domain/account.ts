@@ -1,3 +1,4 @@
+import type {Credentials} from './backendContract';
 import type {Host} from './config';
 
 export type Profile = {userId: number; login: string; avatarUrl: string};
@@ -11,7 +12,15 @@ export type Account = Profile & {
   recordId: string | null;
   /** The host refused its token. Its data waits for the next sign-in. */
   isSignedOut: boolean;
+  /** What its token cannot do, for want of a scope. */
+  warning?: string;
   addedAt: string;
+};
+
+/** The outcome of a sign-in, by either way. */
+export type Grant = Pick<Account, 'host' | 'recordId' | 'warning'> & {
+  profile: Profile;
+  credentials: Credentials;
 };
 
 /**

@@ -1,7 +1,5 @@
 import {deleteAccountRecord} from 'src/apis/backend/accounts';
-import {type Account, type Profile, accountIdOf} from 'src/domain/account';
-import type {Credentials} from 'src/domain/backendContract';
-import type {Host} from 'src/domain/config';
+import {type Account, type Grant, accountIdOf} from 'src/domain/account';
 
 import {
   accountRemoved,
@@ -12,13 +10,6 @@ import {type AppStore, createAppStore} from './appStore';
 import {githubApi} from './githubApi';
 import {startPersistence} from './persistence';
 import {type Session, openSession} from './session';
-
-export type Grant = {
-  host: Host;
-  profile: Profile;
-  credentials: Credentials;
-  recordId: string | null;
-};
 
 /** Everything that outlives a screen. The background task shares it. */
 export type Runtime = {
@@ -73,7 +64,7 @@ export function createRuntime(): Runtime {
     app,
     loaded: persistence.loaded,
     activeSession,
-    async signIn({host, profile, credentials, recordId}) {
+    async signIn({host, profile, credentials, recordId, warning}) {
       const id = accountIdOf(host, profile.userId);
       const known = app.getState().accounts.list.find(each => each.id === id);
       const account: Account = {
@@ -83,6 +74,7 @@ export function createRuntime(): Runtime {
         tokenRef: `token.${id}`,
         recordId: recordId ?? known?.recordId ?? null,
         isSignedOut: false,
+        warning,
         addedAt: new Date().toISOString(),
       };
       await sessionOf(account).credentials.replace(credentials);

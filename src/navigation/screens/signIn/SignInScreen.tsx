@@ -1,7 +1,21 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
-import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {Button} from 'src/components/buttons/Button';
+
+import {SignInPage} from './components/SignInPage';
+import {TokenStep} from './components/TokenStep';
 
 export function SignInScreen(): ReactElement {
-  return <ScreenHeader title="SignIn" />;
+  const [hasToken, setHasToken] = useState(false);
+  if (hasToken) return <TokenStep onCancel={() => setHasToken(false)} />;
+  return (
+    <SignInPage
+      title="Take your GitHub inbox to zero."
+      subtitle="Swipe away the noise, and answer what matters."
+      buttons={
+        <Button label="Use a token" onPress={() => setHasToken(true)} />
+      }>
+      {null}
+    </SignInPage>
+  );
 }
