@@ -5,6 +5,8 @@ import {ToastHost} from 'src/contexts/ToastHost';
 
 import {TabNavigator} from './TabNavigator';
 import {lazyScreen} from './lazyScreen';
+import {NoticeScreen} from './screens/inbox/NoticeScreen';
+import {QueueToast} from './screens/inbox/components/QueueToast';
 import {SignInScreen} from './screens/signIn/SignInScreen';
 import {Stack, guardScreen, stackOptions} from './stack';
 
@@ -16,13 +18,14 @@ const BARE = {headerShown: false};
 
 export function SignedInNavigator(): ReactElement {
   return (
-    <ToastHost>
+    <ToastHost standing={<QueueToast />}>
       <SheetHost>
         <Stack.Navigator
           screenOptions={stackOptions}
           screenLayout={guardScreen}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={BARE} />
           <Stack.Screen name="SignIn" component={SignInScreen} options={BARE} />
+          <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />

@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
+import type {Notification} from 'src/domain/inbox/notification';
 import type {SubjectRef} from 'src/domain/subject';
 
 export type TabRoutes = {
@@ -20,6 +21,8 @@ export type ThreadOrigin = {
 export type Routes = {
   SignIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** What "Next" shows for a row that is not an issue or pull request. */
+  Notice: {row: Notification};
   Thread: SubjectRef & {
     origin?: ThreadOrigin;
     /** A link's fragment, such as "issuecomment-12". */

@@ -8,6 +8,10 @@ import {
 import {connectionSlice} from './connectionSlice';
 import {deviceChanged} from './deviceSlice';
 import {githubApi} from './githubApi';
+import {detailsSlice, trimDetails} from './inbox/detailsSlice';
+import {inboxSlice, trimInbox} from './inbox/inboxSlice';
+import {queueSlice} from './inbox/queueSlice';
+import {viewSlice} from './inbox/viewSlice';
 import {persisted} from './persistence';
 import type {Services} from './services';
 
@@ -23,6 +27,24 @@ export function createAccountStore(services: Services) {
     },
   };
   const reducer = {
+    inbox: persisted(inboxSlice.reducer, {
+      shelf: services.storage.cache,
+      name: 'inbox',
+      fields: ['rows', 'hasLoaded', 'cutoff', 'hasHadAny'],
+      trim: trimInbox,
+    }),
+    details: persisted(detailsSlice.reducer, {
+      shelf: services.storage.cache,
+      name: 'details',
+      fields: ['byId'],
+      trim: trimDetails,
+    }),
+    queue: persisted(queueSlice.reducer, {
+      ...kept,
+      name: 'queue',
+      fields: ['batches', 'nextId', 'sent'],
+    }),
+    inboxView: viewSlice.reducer,
     connection: persisted(connectionSlice.reducer, {
       ...kept,
       name: 'connection',

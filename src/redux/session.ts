@@ -7,6 +7,7 @@ import {accountSignedOut, selectAccounts} from './accounts/accountsSlice';
 import {type CredentialKeeper, keepCredentials} from './accounts/credentials';
 import type {AppStore} from './appStore';
 import {rateLimitHit, reachChanged} from './connectionSlice';
+import {type InboxSync, createInboxSync} from './inbox/inboxSync';
 import {type Persistence, startPersistence} from './persistence';
 import type {Services} from './services';
 
@@ -15,6 +16,7 @@ export type Session = Services & {
   store: AccountStore;
   credentials: CredentialKeeper;
   persistence: Persistence;
+  inbox: InboxSync;
   /** Stops all its work. What it stored stays. */
   close(): void;
 };
@@ -43,13 +45,17 @@ export function openSession(app: AppStore, opened: Account): Session {
   const services: Services = {account, github, app, storage: openStorage(id)};
   const store = createAccountStore(services);
   const persistence = startPersistence(store);
+  const inbox = createInboxSync(store, services);
+  void persistence.loaded.then(inbox.start);
 
   return {
     ...services,
     store,
     credentials,
     persistence,
+    inbox,
     close() {
+      inbox.stop();
       persistence.stop();
       github.close();
     },

@@ -6,15 +6,22 @@ import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-type Props = {message: string; action?: {label: string; onPress: () => void}};
+type Props = {
+  message: string;
+  action?: {label: string; onPress: () => void};
+  /** Not read out, for a message that changes every second. */
+  isQuiet?: boolean;
+};
 
-export function Toast({message, action}: Props): ReactElement {
+export function Toast({message, action, isQuiet}: Props): ReactElement {
   const styles = useStyles();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (!isQuiet) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, isQuiet]);
   return (
-    <View role="status" style={[styles.toast, !action && styles.inert]}>
+    <View
+      role={isQuiet ? undefined : 'status'}
+      style={[styles.toast, !action && styles.inert]}>
       <Text variant="label" color="onToast" style={styles.message}>
         {message}
       </Text>

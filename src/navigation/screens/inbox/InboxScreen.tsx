@@ -1,12 +1,44 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {type ReactElement, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
 
-import {TabHeader} from 'src/navigation/components/TabHeader';
+import {useToast} from 'src/contexts/ToastHost';
+import {loadLaterScreens} from 'src/navigation/lazyScreen';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
+import {noticeChanged} from 'src/redux/inbox/viewSlice';
+
+import {FilterBar} from './components/FilterBar';
+import {InboxBanners} from './components/InboxBanners';
+import {InboxHeader} from './components/InboxHeader';
+import {InboxList} from './components/InboxList';
+
+const AFTER_FIRST_ROWS_MS = 300;
 
 export function InboxScreen(): ReactElement {
+  const dispatch = useAccountDispatch();
+  const toast = useToast();
+  const notice = useAccountSelector(state => state.inboxView.notice);
+  useEffect(() => {
+    if (!notice) return;
+    toast(notice.message);
+    dispatch(noticeChanged(null));
+  }, [notice, toast, dispatch]);
+
+  const hasLoaded = useAccountSelector(state => state.inbox.hasLoaded);
+  useEffect(() => {
+    if (!hasLoaded) return;
+    const load = (): void => void loadLaterScreens().catch(() => {});
+    const timer = setTimeout(load, AFTER_FIRST_ROWS_MS);
+    return () => clearTimeout(timer);
+  }, [hasLoaded]);
+
   return (
-    <View testID="inbox-list">
-      <TabHeader title="Inbox" />
+    <View style={styles.screen}>
+      <InboxHeader />
+      <InboxBanners />
+      <FilterBar />
+      <InboxList />
     </View>
   );
 }
+
+const styles = StyleSheet.create({screen: {flex: 1}});

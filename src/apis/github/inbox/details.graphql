@@ -1,0 +1,148 @@
+# `details.ts` asks for this fragment once for each row, under an alias.
+fragment RowSubject on IssueOrPullRequest {
+  __typename
+  ... on Issue {
+    issueState: state
+    stateReason
+    ...RowWords
+    words: timelineItems(last: 1, itemTypes: [ISSUE_COMMENT]) {
+      nodes {
+        __typename
+        ...RowWords
+      }
+    }
+    events: timelineItems(
+      last: 1
+      itemTypes: [CLOSED_EVENT, REOPENED_EVENT, ASSIGNED_EVENT]
+    ) {
+      nodes {
+        __typename
+        ... on ClosedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on ReopenedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on AssignedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+      }
+    }
+  }
+  ... on PullRequest {
+    pullState: state
+    isDraft
+    baseRefName
+    statusCheckRollup {
+      state
+    }
+    ...RowWords
+    pullWords: timelineItems(
+      last: 1
+      itemTypes: [ISSUE_COMMENT, PULL_REQUEST_REVIEW]
+    ) {
+      nodes {
+        __typename
+        ...RowWords
+        ... on PullRequestReview {
+          verdict: state
+          submittedAt
+          comments(last: 1) {
+            nodes {
+              bodyText
+            }
+          }
+        }
+      }
+    }
+    pullEvents: timelineItems(
+      last: 1
+      itemTypes: [
+        CLOSED_EVENT
+        MERGED_EVENT
+        REOPENED_EVENT
+        ASSIGNED_EVENT
+        REVIEW_REQUESTED_EVENT
+        READY_FOR_REVIEW_EVENT
+        HEAD_REF_FORCE_PUSHED_EVENT
+        PULL_REQUEST_COMMIT
+      ]
+    ) {
+      nodes {
+        __typename
+        ... on ClosedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on MergedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on ReopenedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on AssignedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on ReviewRequestedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on ReadyForReviewEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on HeadRefForcePushedEvent {
+          createdAt
+          actor {
+            login
+          }
+        }
+        ... on PullRequestCommit {
+          commit {
+            committedDate
+            messageHeadline
+            author {
+              name
+              user {
+                login
+              }
+            }
+          }
+        }
+      }
+    }
+  }
+}
+
+fragment RowWords on Comment {
+  createdAt
+  bodyText
+  author {
+    __typename
+    login
+  }
+}

@@ -1,0 +1,56 @@
+import type {GitHubClient} from 'src/apis/github/client';
+import {query} from 'src/apis/github/graphql';
+import {
+  type RowSubjectFragment,
+  RowSubjectFragmentDoc,
+  TypedDocumentString,
+} from 'src/apis/github/operations.generated';
+import {
+  type DetailsById,
+  type Notification,
+  subjectOf,
+} from 'src/domain/inbox/notification';
+import {splitRepo} from 'src/domain/subject';
+
+import {toRowDetails} from './toRowDetails';
+
+type Reply = Record<string, {subject: RowSubjectFragment | null} | null>;
+type Variables = Record<string, string | number>;
+
+/** Looks up many rows in one query. A row that fails is left out. */
+export async function fetchRowDetails(
+  github: GitHubClient,
+  rows: Notification[],
+): Promise<DetailsById> {
+  const variables: Variables = {};
+  const declarations: string[] = [];
+  const lookups = rows.map((row, i) => {
+    const {owner, name} = splitRepo(row.repo);
+    const number = subjectOf(row)?.number ?? 0;
+    Object.assign(variables, {
+      [`o${i}`]: owner,
+      [`r${i}`]: name,
+      [`n${i}`]: number,
+    });
+    declarations.push(`$o${i}: String!, $r${i}: String!, $n${i}: Int!`);
+    return `row${i}: repository(owner: $o${i}, name: $r${i}) {
+      subject: issueOrPullRequest(number: $n${i}) { ...RowSubject }
+    }`;
+  });
+  const document = new TypedDocumentString<Reply, Variables>(
+    `query RowDetails(${declarations.join(', ')}) { ${lookups.join(' ')} }
+    ${RowSubjectFragmentDoc}`,
+  );
+  const {data, errors} = await query(github, document, variables, {
+    isBackground: true,
+  });
+
+  const details: DetailsById = {};
+  rows.forEach((row, i) => {
+    const subject = data[`row${i}`]?.subject;
+    if (!subject) return;
+    const isPartial = errors.some(({path}) => path?.[0] === `row${i}`);
+    details[row.id] = toRowDetails(subject, row.updatedAt, isPartial);
+  });
+  return details;
+}

@@ -1,0 +1,133 @@
+import {apiPath} from 'src/apis/github/apiPath';
+import type {GitHubClient} from 'src/apis/github/client';
+import {hostTime} from 'src/apis/github/failures';
+import {linkedPage} from 'src/apis/github/links';
+import {FAILURES, RequestError} from 'src/domain/failure';
+import {PAGE_SIZE} from 'src/domain/inbox/listing';
+import type {Notification} from 'src/domain/inbox/notification';
+
+type Maybe<T> = {[Field in keyof T]?: T[Field] | null} | null;
+
+// Recorded replies have nulls where the published description has none.
+type Thread = Maybe<{
+  id: string;
+  unread: boolean;
+  reason: string;
+  updated_at: string;
+  last_read_at: string;
+  subject: Maybe<{title: string; type: string; url: string}>;
+  repository: Maybe<{full_name: string; owner: Maybe<{avatar_url: string}>}>;
+}>;
+
+export type Page = {
+  rows: Notification[];
+  /** Null where the Date header cannot be read, as in a browser. */
+  hostTime: number | null;
+  pollSeconds: number;
+  hasNext: boolean;
+  lastPage: number | null;
+  /** The host left out organisations that need single sign-on. */
+  needsSso: boolean;
+};
+
+function toNotification(thread: Thread): Notification[] {
+  if (!thread?.id || thread.unread === false) return [];
+  const {subject, repository} = thread;
+  return [
+    {
+      id: String(thread.id),
+      repo: repository?.full_name ?? '',
+      avatarUrl: repository?.owner?.avatar_url ?? null,
+      type: subject?.type ?? 'Notification',
+      reason: thread.reason ?? '',
+      title: subject?.title?.trim() || 'Untitled',
+      subjectId:
+        subject?.url?.match(/\/repos\/.+\/.+\/.+\/(\w+)$/)?.[1] ?? null,
+      updatedAt: Date.parse(thread.updated_at ?? '') || 0,
+      lastReadAt: Date.parse(thread.last_read_at ?? '') || null,
+    },
+  ];
+}
+
+/** GitHub takes whole seconds only. */
+function toHostTime(time: number): string {
+  return `${new Date(time).toISOString().slice(0, 19)}Z`;
+}
+
+// No validator is ever sent: a 304 here ignores what was read elsewhere.
+async function list(
+  github: GitHubClient,
+  params: Record<string, string | number | boolean | undefined>,
+): Promise<Page & {length: number}> {
+  const reply = await github.send<Thread[]>({path: '/notifications', params});
+  if (!Array.isArray(reply.body)) throw new RequestError(FAILURES.garbled);
+  return {
+    rows: reply.body.flatMap(toNotification),
+    length: reply.body.length,
+    hostTime: hostTime(reply),
+    pollSeconds: Number(reply.headers['x-poll-interval']) || 0,
+    hasNext: linkedPage(reply, 'next') !== null,
+    lastPage: linkedPage(reply, 'last'),
+    needsSso: !!reply.headers['x-github-sso']?.startsWith('partial-results'),
+  };
+}
+
+export function fetchPage(github: GitHubClient, page: number): Promise<Page> {
+  return list(github, {per_page: PAGE_SIZE, page});
+}
+
+export function fetchSince(github: GitHubClient, since: number): Promise<Page> {
+  return list(github, {per_page: PAGE_SIZE, since: toHostTime(since)});
+}
+
+/** There is no count call, but pages of one row number as many as the rows. */
+export async function fetchUnreadCount(github: GitHubClient): Promise<number> {
+  const {lastPage, length} = await list(github, {per_page: 1});
+  return lastPage ?? length;
+}
+
+export async function fetchHasHadAny(github: GitHubClient): Promise<boolean> {
+  return (await list(github, {per_page: 1, all: true})).length > 0;
+}
+
+export async function markThread(
+  github: GitHubClient,
+  id: string,
+  as: 'read' | 'done',
+): Promise<void> {
+  const method = as === 'done' ? 'DELETE' : 'PATCH';
+  await github.send({method, path: apiPath`/notifications/threads/${id}`});
+}
+
+export async function muteThread(
+  github: GitHubClient,
+  id: string,
+): Promise<void> {
+  await github.send({
+    method: 'PUT',
+    path: apiPath`/notifications/threads/${id}/subscription`,
+    body: {ignored: true},
+  });
+}
+
+/** Marks all that is no newer than `cutoff`, everywhere or in one repository. */
+export async function markReadUpTo(
+  github: GitHubClient,
+  cutoff: number,
+  repo?: string,
+): Promise<void> {
+  await github.send({
+    method: 'PUT',
+    path: repo ? apiPath`/repos/${repo}/notifications` : '/notifications',
+    body: {last_read_at: toHostTime(cutoff)},
+  });
+}
+
+/** A release's notification has its id, but its page goes by its tag. */
+export async function fetchReleasePage(
+  github: GitHubClient,
+  {repo, subjectId}: Notification,
+): Promise<string> {
+  const path = apiPath`/repos/${repo}/releases/${subjectId ?? ''}`;
+  return (await github.send<{html_url: string}>({path})).body.html_url;
+}

@@ -1,0 +1,85 @@
+import {type ComponentProps, type ReactElement, useLayoutEffect} from 'react';
+import {View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Icon, type IconName} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import {themedStyles} from 'src/theme/useColors';
+
+import {useSwipe} from './useSwipe';
+
+type Props = Omit<
+  ComponentProps<typeof Touchable>,
+  'onPress' | 'onLongPress'
+> & {
+  /** Changes when a recycled row shows something else, which closes it. */
+  itemKey: string;
+  /** What the swipe uncovers. */
+  swipeHint: {label: string; icon: IconName};
+  /** The one given when the drag began is called, so it acts on what was seen. */
+  onSwipe: () => void;
+  onPress: () => void;
+  onLongPress?: () => void;
+};
+
+/** A row that can be pressed, or swiped away in either direction. */
+export function SwipeRow({
+  itemKey,
+  swipeHint,
+  onSwipe,
+  onPress,
+  onLongPress,
+  ...rest
+}: Props): ReactElement {
+  const styles = useStyles();
+  const {gesture, offset, isDragged, isSwiping, reset} = useSwipe(onSwipe);
+  useLayoutEffect(reset, [reset, itemKey]);
+  const slide = useAnimatedStyle(() => ({
+    transform: [{translateX: offset.get()}],
+  }));
+
+  const hint = isDragged && (
+    <View style={styles.hint}>
+      <Icon name={swipeHint.icon} color="onAccent" />
+      <Text variant="caption" color="onAccent" style={styles.bold}>
+        {swipeHint.label}
+      </Text>
+    </View>
+  );
+  return (
+    <View style={styles.frame}>
+      {isDragged && (
+        <View aria-hidden style={styles.under}>
+          {hint}
+          {hint}
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.face, slide]}>
+          <Touchable
+            {...rest}
+            // In a browser, a swipe also presses the row.
+            onPress={() => isSwiping() || onPress()}
+            onLongPress={onLongPress && (() => isSwiping() || onLongPress())}
+          />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  frame: {overflow: 'hidden'},
+  under: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    backgroundColor: colors.accentInk,
+  },
+  hint: {width: 84, alignItems: 'center', justifyContent: 'center'},
+  bold: {fontWeight: '600'},
+  face: {backgroundColor: colors.card},
+}));

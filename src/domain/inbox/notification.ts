@@ -1,0 +1,54 @@
+import type {CheckState, SubjectRef, SubjectState} from 'src/domain/subject';
+
+/** An unread thread as the host listed it. Times are the host's, in ms. */
+export type Notification = {
+  /** Reused for all later activity on the same subject. */
+  id: string;
+  /** "owner/name"; empty when the host named no repository. */
+  repo: string;
+  avatarUrl: string | null;
+  /** GitHub keeps adding types and reasons, so these are any string. */
+  type: string;
+  reason: string;
+  title: string;
+  /** The end of the subject's address: a number, a hash or a release's id. */
+  subjectId: string | null;
+  /** 0 when the host gave none. */
+  updatedAt: number;
+  lastReadAt: number | null;
+};
+
+/** One moment in a thread's life. Later activity makes another version. */
+export type Version = Pick<Notification, 'id' | 'updatedAt'>;
+
+export type RowDetails = {
+  /** The `updatedAt` of the notification that these were fetched for. */
+  asOf: number;
+  state: SubjectState;
+  checks: CheckState | null;
+  /** A bot opened it, and the latest word in it is not a person's. */
+  isBotsAlone: boolean;
+  actor: string;
+  line: string;
+};
+
+export type DetailsById = Record<string, RowDetails | undefined>;
+
+/** The most rows that are fetched, and the most that are stored. */
+export const INBOX_LIMITS = {listed: 10_000, stored: 5000};
+
+/** The issue or pull request that a row is about, if the app can show it. */
+export function subjectOf(row: Notification): SubjectRef | null {
+  const number = Number(row.subjectId);
+  const isThread = row.type === 'Issue' || row.type === 'PullRequest';
+  return isThread && row.repo && number > 0 ? {repo: row.repo, number} : null;
+}
+
+/** A row's details, unless it has had activity since they were fetched. */
+export function currentDetails(
+  row: Notification,
+  details: DetailsById,
+): RowDetails | undefined {
+  const known = details[row.id];
+  return known?.asOf === row.updatedAt ? known : undefined;
+}

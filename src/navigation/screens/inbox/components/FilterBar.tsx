@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {FilterChip} from 'src/components/buttons/FilterChip';
+import {FILTERS, FILTER_KEYS} from 'src/domain/inbox/filters';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
+import {selectFilterCounts} from 'src/redux/inbox/selectors';
+import {filterChosen} from 'src/redux/inbox/viewSlice';
+import {GUTTER} from 'src/theme/metrics';
+
+export function FilterBar(): ReactElement | null {
+  const dispatch = useAccountDispatch();
+  const counts = useAccountSelector(selectFilterCounts);
+  const chosen = useAccountSelector(state => state.inboxView.filter);
+  if (!counts.all) return null;
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}>
+        {FILTER_KEYS.map(filter => (
+          <FilterChip
+            key={filter}
+            label={`${FILTERS[filter].name} ${counts[filter]}`}
+            isOn={filter === chosen}
+            onPress={() => dispatch(filterChosen(filter))}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {gap: 8, paddingHorizontal: GUTTER, paddingVertical: 6},
+});

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Button} from 'src/components/buttons/Button';
+import {Text} from 'src/components/labels/Text';
+import {TabHeader} from 'src/navigation/components/TabHeader';
+import {useAccountSelector} from 'src/redux/hooks';
+import {selectListed, selectUnreadCount} from 'src/redux/inbox/selectors';
+import {themedStyles} from 'src/theme/useColors';
+
+import {useMarkAll} from '../hooks/useMarkAll';
+
+function UnreadCount(): ReactElement | null {
+  const styles = useStyles();
+  const count = useAccountSelector(selectUnreadCount);
+  const hasLoaded = useAccountSelector(state => state.inbox.hasLoaded);
+  if (!hasLoaded) return null;
+  return (
+    <View style={[styles.pill, !count && styles.quiet]}>
+      <Text
+        testID="unread-count"
+        variant="label"
+        color={count ? 'onAccent' : 'secondary'}
+        style={styles.count}>
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+export function InboxHeader(): ReactElement {
+  const markAll = useMarkAll();
+  const hasRows = useAccountSelector(state => selectListed(state).length > 0);
+  // Until the last page is in, the confirmation would count too few.
+  const isArriving = useAccountSelector(({inbox}) => inbox.isArriving);
+  return (
+    <TabHeader title="Inbox" beside={<UnreadCount />}>
+      {hasRows && (
+        <Button
+          compact
+          kind="outline"
+          label="Mark all"
+          disabled={isArriving}
+          onPress={markAll}
+        />
+      )}
+    </TabHeader>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  pill: {
+    minWidth: 28,
+    paddingHorizontal: 9,
+    paddingVertical: 2,
+    borderRadius: 999,
+    backgroundColor: colors.accentInk,
+  },
+  quiet: {backgroundColor: colors.chip},
+  count: {
+    fontWeight: '600',
+    textAlign: 'center',
+    fontVariant: ['tabular-nums'],
+  },
+}));

@@ -1,0 +1,124 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {RefreshControl, StyleSheet, View} from 'react-native';
+
+import {Button} from 'src/components/buttons/Button';
+import type {Card} from 'src/domain/inbox/cards';
+import type {Notification} from 'src/domain/inbox/notification';
+import {useTabBarInset} from 'src/hooks/useTabBarInset';
+import {
+  useAccountDispatch,
+  useAccountSelector,
+  useSession,
+} from 'src/redux/hooks';
+import {selectArrangement} from 'src/redux/inbox/selectors';
+import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
+import {GUTTER} from 'src/theme/metrics';
+import {useColors} from 'src/theme/useColors';
+
+import {useRowActions} from '../hooks/useRowActions';
+import {useSteadyRows} from '../hooks/useSteadyRows';
+import {CardHeader} from './CardHeader';
+import {EmptyInbox} from './EmptyInbox';
+import {InboxRow} from './InboxRow';
+
+type Item = Card | Notification;
+
+const isCard = (item: Item): item is Card => 'rows' in item;
+const keyOf = (item: Item): string => (isCard(item) ? item.key : item.id);
+const typeOf = (item: Item): string => (isCard(item) ? 'card' : 'row');
+
+// Rows are held still by pinning their order, not by moving the scroll.
+const UNANCHORED = {disabled: true};
+
+export function InboxList(): ReactElement {
+  const dispatch = useAccountDispatch();
+  const {inbox} = useSession();
+  const {accent} = useColors();
+  const list = useRef<FlashListRef<Item>>(null);
+  const {cards} = useAccountSelector(selectArrangement);
+  const filter = useAccountSelector(state => state.inboxView.filter);
+  const actions = useRowActions();
+  const {touches, onScroll} = useSteadyRows();
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({offset: 0}), [filter]);
+
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await inbox.refresh();
+    dispatch(cardsUnpinned());
+    setIsRefreshing(false);
+  }
+
+  const items = useMemo(() => {
+    const flat: Item[] = [];
+    for (const card of cards) flat.push(card, ...card.rows);
+    return flat;
+  }, [cards]);
+  const renderItem = useCallback(
+    ({item, index}: {item: Item; index: number}) => {
+      if (isCard(item)) return <CardHeader card={item} />;
+      const next = items[index + 1];
+      return (
+        <InboxRow row={item} isLast={!next || isCard(next)} actions={actions} />
+      );
+    },
+    [items, actions],
+  );
+
+  return (
+    <View testID="inbox-list" style={styles.list} {...touches}>
+      <FlashList
+        ref={list}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={UNANCHORED}
+        onScroll={onScroll}
+        // Room for the last row to scroll clear of the toast.
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingBottom: useTabBarInset() + 72,
+        }}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={accent}
+            colors={[accent]}
+          />
+        }
+        ListEmptyComponent={EmptyInbox}
+        ListFooterComponent={
+          <RefreshButton isBusy={isRefreshing} onPress={refresh} />
+        }
+      />
+    </View>
+  );
+}
+
+/** For those who cannot pull: a screen reader's user, or a browser's. */
+function RefreshButton({
+  isBusy,
+  onPress,
+}: {
+  isBusy: boolean;
+  onPress: () => void;
+}): ReactElement | null {
+  const hasLoaded = useAccountSelector(state => state.inbox.hasLoaded);
+  return hasLoaded ? (
+    <Button kind="link" label="Refresh" busy={isBusy} onPress={onPress} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({list: {flex: 1}});

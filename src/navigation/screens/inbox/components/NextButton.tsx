@@ -1,0 +1,30 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import {Button} from 'src/components/buttons/Button';
+import type {Version} from 'src/domain/inbox/notification';
+import {useAccountSelector, useSession} from 'src/redux/hooks';
+import {selectListed, selectRowAfter} from 'src/redux/inbox/selectors';
+
+import {threadRouteOf} from '../threadRoute';
+
+/** Moves to the next unread row under the filter, and at last to the inbox. */
+export function NextButton({origin}: {origin: Version}): ReactElement {
+  const navigation = useNavigation();
+  const {store} = useSession();
+  const left = useAccountSelector(
+    state => selectListed(state).filter(({id}) => id !== origin.id).length,
+  );
+
+  function advance(): void {
+    const row = selectRowAfter(store.getState(), origin.id);
+    if (!row) return navigation.dispatch(StackActions.popToTop());
+    const route = threadRouteOf(row);
+    navigation.dispatch(
+      route
+        ? StackActions.replace('Thread', route)
+        : StackActions.replace('Notice', {row}),
+    );
+  }
+  return <Button label={left ? `Next · ${left}` : 'Next'} onPress={advance} />;
+}

@@ -1,0 +1,31 @@
+import {useSheets} from 'src/contexts/SheetHost';
+import {FILTERS} from 'src/domain/inbox/filters';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
+import {prepareSweep} from 'src/redux/inbox/actions';
+
+function whatStays(spared: number): string {
+  if (!spared) return 'Anything newer stays unread.';
+  const others = spared === 1 ? 'one stays' : `${spared} stay`;
+  return `The other ${others} unread, and so does anything newer.`;
+}
+
+/** Asks, then clears exactly the rows that the question counted. */
+export function useMarkAll(): () => void {
+  const dispatch = useAccountDispatch();
+  const sheets = useSheets();
+  const filter = useAccountSelector(state => state.inboxView.filter);
+  const isPastLimit = useAccountSelector(state => state.inbox.isPastLimit);
+  return () => {
+    const {count, spared, confirm} = dispatch(prepareSweep());
+    const which =
+      isPastLimit && filter === 'all'
+        ? 'and all older ones'
+        : FILTERS[filter].noun;
+    sheets.confirm({
+      title: ['Mark', count, which, 'as read?'].filter(Boolean).join(' '),
+      message: whatStays(spared),
+      confirmLabel: 'Mark all as read',
+      onConfirm: confirm,
+    });
+  };
+}

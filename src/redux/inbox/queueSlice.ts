@@ -1,0 +1,70 @@
+import {type PayloadAction, createSlice, original} from '@reduxjs/toolkit';
+import {omit, pick} from 'es-toolkit/object';
+
+import {type Batch, type Seen, latestSeen} from 'src/domain/inbox/queue';
+
+/** What the user did. One entry, so a row is never between the two fields. */
+type QueueState = {
+  batches: Batch[];
+  nextId: number;
+  /** Sent, and remembered so that a stale reply cannot bring a row back. */
+  sent: Seen;
+};
+
+const initialState: QueueState = {batches: [], nextId: 1, sent: {}};
+
+type Outcome = {
+  batchId: number;
+  ids: string[];
+  /** False when the rows return to the inbox. */
+  isCleared: boolean;
+};
+
+export const queueSlice = createSlice({
+  name: 'queue',
+  initialState,
+  reducers: {
+    batchQueued(state, {payload}: PayloadAction<Omit<Batch, 'id'>>) {
+      state.batches.push({...payload, id: state.nextId++});
+    },
+    heldReleased(state) {
+      for (const batch of state.batches) batch.isHeld = false;
+    },
+    heldUndone(state) {
+      state.batches = state.batches.filter(batch => !batch.isHeld);
+    },
+    batchNarrowed(
+      state,
+      {payload}: PayloadAction<Pick<Batch, 'id' | 'reach'>>,
+    ) {
+      const batch = state.batches.find(({id}) => id === payload.id);
+      if (batch) batch.reach = payload.reach;
+    },
+    rowsSettled(draft, {payload}: PayloadAction<Outcome>) {
+      // Plain objects: a mark-all would otherwise draft thousands of keys.
+      const state = original(draft) ?? draft;
+      const batch = state.batches.find(({id}) => id === payload.batchId);
+      if (!batch) return state;
+      const rows = omit(batch.rows, payload.ids);
+      const rest = Object.keys(rows).length ? [{...batch, rows}] : [];
+      const cleared = payload.isCleared ? pick(batch.rows, payload.ids) : {};
+      return {
+        ...state,
+        batches: state.batches.flatMap(each => (each === batch ? rest : each)),
+        sent: Object.fromEntries(latestSeen([state.sent, cleared])),
+      };
+    },
+    sentForgotten(state, {payload}: PayloadAction<string[]>) {
+      state.sent = omit(original(state.sent) ?? {}, payload);
+    },
+  },
+});
+
+export const {
+  batchQueued,
+  heldReleased,
+  heldUndone,
+  batchNarrowed,
+  rowsSettled,
+  sentForgotten,
+} = queueSlice.actions;

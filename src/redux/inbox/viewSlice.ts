@@ -1,0 +1,46 @@
+import {type PayloadAction, createSlice, original} from '@reduxjs/toolkit';
+
+import type {Card} from 'src/domain/inbox/cards';
+import type {Filter} from 'src/domain/inbox/filters';
+
+type ViewState = {
+  filter: Filter;
+  /** The places of rows since the user touched the list; else empty. */
+  pinned: Card[];
+  /** Some pinned cards came late, and stand below older ones. */
+  isOutOfOrder: boolean;
+  /** Why rows came back. A new object each time, so each one is shown. */
+  notice: {message: string} | null;
+};
+
+const initialState: ViewState = {
+  filter: 'all',
+  pinned: [],
+  isOutOfOrder: false,
+  notice: null,
+};
+
+const UNPINNED = {pinned: [], isOutOfOrder: false};
+
+export const viewSlice = createSlice({
+  name: 'inboxView',
+  initialState,
+  reducers: {
+    filterChosen: (state, {payload}: PayloadAction<Filter>) => ({
+      ...state,
+      ...UNPINNED,
+      filter: payload,
+    }),
+    cardsPinned(state, {payload}: PayloadAction<Card[]>) {
+      state.isOutOfOrder = state.pinned.length > 0;
+      state.pinned = [...(original(state.pinned) ?? []), ...payload];
+    },
+    cardsUnpinned: state => ({...state, ...UNPINNED}),
+    noticeChanged(state, {payload}: PayloadAction<string | null>) {
+      state.notice = payload ? {message: payload} : null;
+    },
+  },
+});
+
+export const {filterChosen, cardsPinned, cardsUnpinned, noticeChanged} =
+  viewSlice.actions;
