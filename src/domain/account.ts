@@ -34,3 +34,12 @@ export function accountIdOf(host: Host, userId: number): string {
   );
   return `${userId}-${place}`;
 }
+
+/** Only GitHub's own page can revoke a token: the app holds no secret. */
+export function revokeUrlOf(account: Account, clientId: string | null): string {
+  const settings = `${account.host.webUrl}/settings`;
+  if (!account.recordId) return `${settings}/tokens`;
+  return clientId
+    ? `${settings}/connections/applications/${clientId}`
+    : `${settings}/applications`;
+}

@@ -4,6 +4,7 @@ import {SheetHost} from 'src/contexts/SheetHost';
 import {ToastHost} from 'src/contexts/ToastHost';
 
 import {TabNavigator} from './TabNavigator';
+import {SignInWarning} from './components/SignInWarning';
 import {lazyScreen} from './lazyScreen';
 import {NoticeScreen} from './screens/inbox/NoticeScreen';
 import {QueueToast} from './screens/inbox/components/QueueToast';
@@ -19,6 +20,7 @@ const BARE = {headerShown: false};
 export function SignedInNavigator(): ReactElement {
   return (
     <ToastHost standing={<QueueToast />}>
+      <SignInWarning />
       <SheetHost>
         <Stack.Navigator
           screenOptions={stackOptions}

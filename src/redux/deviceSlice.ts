@@ -5,12 +5,14 @@ type DeviceState = {
   isForeground: boolean;
   /** Something that the user made could not be stored. */
   isStorageFull: boolean;
+  isBadgeDenied: boolean;
 };
 
 const initialState: DeviceState = {
   isOnline: true,
   isForeground: false,
   isStorageFull: false,
+  isBadgeDenied: false,
 };
 
 export const deviceSlice = createSlice({

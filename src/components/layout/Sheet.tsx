@@ -4,14 +4,16 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {type ReactElement, type ReactNode, useEffect} from 'react';
-import {BackHandler, Platform, StyleSheet, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/labels/Text';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
+
+import {useDismissKey} from './useDismissKey';
 
 export type SheetContent = {
   title: string;
@@ -45,24 +47,6 @@ function Handle(): ReactElement {
       <View style={styles.handle} />
     </View>
   );
-}
-
-/** Android's back button, and a keyboard's Escape. */
-function useDismissKey(onClose: () => void): void {
-  useEffect(() => {
-    if (Platform.OS === 'web') {
-      const onKey = ({key}: KeyboardEvent): void => {
-        if (key === 'Escape') onClose();
-      };
-      window.addEventListener('keydown', onKey, true);
-      return () => window.removeEventListener('keydown', onKey, true);
-    }
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
 }
 
 export function Sheet({

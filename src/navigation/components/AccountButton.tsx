@@ -1,9 +1,24 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
+import {Touchable} from 'src/components/buttons/Touchable';
 import {Avatar} from 'src/components/labels/Avatar';
-import {useSession} from 'src/redux/hooks';
+import {useSheets} from 'src/contexts/SheetHost';
+import {useAppSelector, useSession} from 'src/redux/hooks';
+
+import {AccountMenu} from './AccountMenu';
 
 export function AccountButton(): ReactElement {
-  const {login, avatarUrl} = useSession().account();
-  return <Avatar name={login} url={avatarUrl} size={34} />;
+  const sheets = useSheets();
+  const {login, avatarUrl} = useAppSelector(useSession().account);
+  return (
+    <Touchable
+      label={`Switch account, now ${login}`}
+      onPress={() => sheets.open({title: 'Accounts', body: <AccountMenu />})}
+      style={styles.target}>
+      <Avatar name={login} url={avatarUrl} size={34} />
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({target: {padding: 5, marginRight: -5}});

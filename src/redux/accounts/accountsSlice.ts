@@ -2,7 +2,12 @@ import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
 import type {Account} from 'src/domain/account';
 
-type AccountsState = {list: Account[]; activeId: string | null};
+type AccountsState = {
+  list: Account[];
+  activeId: string | null;
+  /** An account just signed in, whose warning has yet to be shown. */
+  unwarnedId?: string;
+};
 
 const initialState: AccountsState = {list: [], activeId: null};
 
@@ -15,6 +20,10 @@ export const accountsSlice = createSlice({
       if (known) Object.assign(known, payload, {addedAt: known.addedAt});
       else state.list.push(payload);
       state.activeId = payload.id;
+      state.unwarnedId = payload.id;
+    },
+    warningShown(state) {
+      delete state.unwarnedId;
     },
     accountSignedOut(state, {payload}: PayloadAction<string>) {
       const account = state.list.find(({id}) => id === payload);
@@ -39,6 +48,7 @@ export const accountsSlice = createSlice({
 
 export const {
   accountSignedIn,
+  warningShown,
   accountSignedOut,
   accountChosen,
   accountRemoved,

@@ -1,21 +1,30 @@
 import {type ReactElement, useState} from 'react';
 
-import {Button} from 'src/components/buttons/Button';
-
-import {SignInPage} from './components/SignInPage';
+import {CodeStep} from './components/CodeStep';
 import {TokenStep} from './components/TokenStep';
+import {WelcomeStep} from './components/WelcomeStep';
+import {useDeviceFlow} from './hooks/useDeviceFlow';
 
+/** The first screen, the way back in after a 401, and "Add account". */
 export function SignInScreen(): ReactElement {
-  const [hasToken, setHasToken] = useState(false);
-  if (hasToken) return <TokenStep onCancel={() => setHasToken(false)} />;
+  const {progress, start, cancel} = useDeviceFlow();
+  const [isPasting, setPasting] = useState(false);
+
+  function paste(): void {
+    cancel();
+    setPasting(true);
+  }
+
+  if (isPasting) return <TokenStep onCancel={() => setPasting(false)} />;
+  if (progress.step === 'waiting') {
+    return <CodeStep {...progress} onCancel={cancel} />;
+  }
   return (
-    <SignInPage
-      title="Take your GitHub inbox to zero."
-      subtitle="Swipe away the noise, and answer what matters."
-      buttons={
-        <Button label="Use a token" onPress={() => setHasToken(true)} />
-      }>
-      {null}
-    </SignInPage>
+    <WelcomeStep
+      isStarting={progress.step === 'starting'}
+      error={progress.step === 'idle' ? progress.error : undefined}
+      onSignIn={start}
+      onUseToken={paste}
+    />
   );
 }

@@ -1,5 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type TextProps,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from 'src/components/labels/Text';
@@ -14,6 +19,11 @@ type Props = {
   children: ReactNode;
   buttons: ReactNode;
 };
+
+export function Note(props: TextProps): ReactElement {
+  const {note} = useStyles();
+  return <Text variant="small" color="secondary" style={note} {...props} />;
+}
 
 /** The pastel page of every sign-in step. Its buttons stay above the keyboard. */
 export function SignInPage({
@@ -33,12 +43,10 @@ export function SignInPage({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, {paddingBottom: bottom + 24}]}>
         <View style={styles.corner}>{corner}</View>
-        <Text role="heading" variant="title" style={styles.words}>
+        <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-        <Text variant="small" color="secondary" style={styles.words}>
-          {subtitle}
-        </Text>
+        <Note>{subtitle}</Note>
         <View style={styles.middle}>{children}</View>
         <View style={styles.buttons}>{buttons}</View>
       </ScrollView>
@@ -61,12 +69,18 @@ const useStyles = themedStyles(colors => ({
     marginVertical: 6,
     marginLeft: -12,
   },
-  words: {marginBottom: 12, paddingHorizontal: 28, textAlign: 'center'},
+  title: {
+    alignSelf: 'center',
+    maxWidth: 260,
+    marginBottom: 12,
+    textAlign: 'center',
+  },
+  note: {paddingHorizontal: GUTTER, textAlign: 'center'},
   middle: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: GUTTER,
-    paddingBottom: GUTTER,
+    paddingVertical: GUTTER,
   },
   buttons: {gap: GUTTER},
 }));

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {Field} from 'src/components/inputs/Field';
+import {useDismissKey} from 'src/components/layout/useDismissKey';
 import {openOutside} from 'src/device/browser';
 import {config} from 'src/device/config';
 import {toFailure} from 'src/domain/failure';
@@ -20,6 +21,7 @@ export function TokenStep({onCancel}: {onCancel: () => void}): ReactElement {
   const [pasted, setPasted] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isBusy, setBusy] = useState(false);
+  useDismissKey(onCancel);
   const isShown = useRef(false);
   useEffect(() => {
     isShown.current = true;

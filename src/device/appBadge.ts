@@ -1,0 +1,27 @@
+import * as Notifications from 'expo-notifications';
+import {Platform} from 'react-native';
+
+export async function isBadgeAllowed(): Promise<boolean> {
+  const {granted, ios} = await Notifications.getPermissionsAsync();
+  // iOS has a switch for badges apart from the one for notifications.
+  return granted && ios?.allowsBadge !== false;
+}
+
+/** Asks for the badge alone: the app shows no alert and plays no sound. */
+export async function requestBadge(): Promise<void> {
+  if (Platform.OS === 'android') {
+    // Android 13 shows its prompt only to an app that has a channel.
+    await Notifications.setNotificationChannelAsync('badge', {
+      name: 'Unread count',
+      importance: Notifications.AndroidImportance.MIN,
+      showBadge: true,
+    });
+  }
+  await Notifications.requestPermissionsAsync({
+    ios: {allowBadge: true, allowAlert: false, allowSound: false},
+  });
+}
+
+export async function writeBadge(count: number): Promise<void> {
+  await Notifications.setBadgeCountAsync(count);
+}

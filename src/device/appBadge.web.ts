@@ -1,0 +1,10 @@
+// A browser badges an installed page without asking.
+export async function isBadgeAllowed(): Promise<boolean> {
+  return true;
+}
+
+export async function requestBadge(): Promise<void> {}
+
+export async function writeBadge(count: number): Promise<void> {
+  await navigator.setAppBadge?.(count);
+}

@@ -1,0 +1,4 @@
+// A closed page cannot be woken. A hidden one still has the gateway's timer.
+export function onBackgroundFetch(): void {}
+
+export async function scheduleBackgroundFetch(): Promise<void> {}

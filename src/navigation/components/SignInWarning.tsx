@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+
+import {useToast} from 'src/contexts/ToastHost';
+import {warningShown} from 'src/redux/accounts/accountsSlice';
+import {useAppSelector, useRuntime, useSession} from 'src/redux/hooks';
+
+/** Says once, on arrival, what the token just pasted cannot do. */
+export function SignInWarning(): null {
+  const {app} = useRuntime();
+  const toast = useToast();
+  const {id, warning} = useSession().account();
+  const isDue = useAppSelector(state => state.accounts.unwarnedId === id);
+  useEffect(() => {
+    if (!isDue || !warning) return;
+    toast(warning);
+    app.dispatch(warningShown());
+  }, [isDue, warning, toast, app]);
+  return null;
+}

@@ -1,0 +1,57 @@
+import {useEffect, useRef, useState} from 'react';
+
+import {awaitApproval, requestCode} from 'src/apis/backend/deviceFlow';
+import type {DeviceReply} from 'src/domain/backendContract';
+import {isUnanswered, toFailure} from 'src/domain/failure';
+
+import {useEnter} from './useEnter';
+
+const NO_ANSWER =
+  'The sign-in server did not answer. Check your connection and try again, or use a token.';
+
+type Progress =
+  | {step: 'idle'; error?: string}
+  | {step: 'starting'}
+  | {step: 'waiting'; code: DeviceReply; isReached: boolean};
+
+type DeviceFlow = {progress: Progress; start(): void; cancel(): void};
+
+/** One device sign-in at a time. Leaving the screen ends it. */
+export function useDeviceFlow(): DeviceFlow {
+  const enter = useEnter();
+  const [progress, setProgress] = useState<Progress>({step: 'idle'});
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function run({signal}: AbortController): Promise<void> {
+    function show(next: Progress): void {
+      if (!signal.aborted) setProgress(next);
+    }
+    show({step: 'starting'});
+    try {
+      const code = await requestCode();
+      const wait = (isReached: boolean): void =>
+        show({step: 'waiting', code, isReached});
+      wait(true);
+      const grant = await awaitApproval(code, signal, wait);
+      if (!signal.aborted) await enter(grant);
+    } catch (thrown) {
+      const failure = toFailure(thrown);
+      const error = isUnanswered(failure) ? NO_ANSWER : failure.message;
+      show({step: 'idle', error});
+    }
+  }
+
+  return {
+    progress,
+    start() {
+      running.current?.abort();
+      running.current = new AbortController();
+      void run(running.current);
+    },
+    cancel() {
+      running.current?.abort();
+      setProgress({step: 'idle'});
+    },
+  };
+}
