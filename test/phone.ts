@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+import {config} from 'src/device/config';
 import {createRuntime} from 'src/redux/runtime';
 import type {startStandIn} from 'standin/index';
 
@@ -20,6 +21,16 @@ export async function startGitHub(options = {}): Promise<StandIn> {
   const github = await requireOutside('standin').startStandIn(options);
   cleanUps.push(github.close);
   return github;
+}
+
+/** The real backend with a stand-in behind it, as the app's own settings. */
+export async function startBackend() {
+  const rig = await requireOutside('server/testing/rig').startRig();
+  const before = {...config};
+  cleanUps.push(rig.close, () => Object.assign(config, before));
+  const {host} = rig.github;
+  Object.assign(config, {host, backendUrl: rig.url, clientId: 'test-client'});
+  return {...rig, github: rig.github as StandIn};
 }
 
 /** Starts the app's stores from whatever is stored, with no screens. */

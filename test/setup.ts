@@ -19,6 +19,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

@@ -1,13 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {
   type StackNavigationOptions,
   createStackNavigator,
 } from '@react-navigation/stack';
-import {type ReactElement, Suspense} from 'react';
+import {type ReactElement, type ReactNode, Suspense} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {CrashGuard} from 'src/components/layout/CrashGuard';
+import {inertIf} from 'src/components/layout/inertIf';
 import {textStyles} from 'src/theme/type';
 
 import type {Routes} from './routes';
@@ -32,14 +34,27 @@ export const stackOptions: StackNavigationOptions = {
   cardStyle: {flex: 1},
 };
 
+function InertWhenCovered({children}: {children: ReactNode}): ReactElement {
+  const isFocused = useIsFocused();
+  return (
+    <View style={styles.screen} {...inertIf(!isFocused)}>
+      {children}
+    </View>
+  );
+}
+
 export function guardScreen({
   children,
 }: {
   children: ReactElement;
 }): ReactElement {
   return (
-    <CrashGuard>
-      <Suspense fallback={<Spinner />}>{children}</Suspense>
-    </CrashGuard>
+    <InertWhenCovered>
+      <CrashGuard>
+        <Suspense fallback={<Spinner />}>{children}</Suspense>
+      </CrashGuard>
+    </InertWhenCovered>
   );
 }
+
+const styles = StyleSheet.create({screen: {flex: 1}});

@@ -62,7 +62,7 @@ export const dark: Colors = {
   accentInk: '#F272BC',
   onAccent: '#121317',
   accentWash: '#38202F',
-  welcome: '#1B1E36',
+  welcome: '#282D54',
   pastel: '#2C2140',
   conversationTop: '#11161F',
   conversationBottom: '#171422',

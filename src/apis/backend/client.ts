@@ -1,4 +1,5 @@
-import {randomUUID} from 'expo-crypto';
+import {getRandomValues} from 'expo-crypto';
+import {fromUint8Array} from 'js-base64';
 import type * as z from 'zod/mini';
 
 import {createHttp, exchange} from 'src/apis/http';
@@ -14,7 +15,7 @@ let secret: Promise<string> | undefined;
 async function loadSecret(): Promise<string> {
   const stored = await keychain.read(SECRET_KEY);
   if (stored) return stored;
-  const made = `${randomUUID()}${randomUUID()}`;
+  const made = fromUint8Array(getRandomValues(new Uint8Array(32)), true);
   await keychain.write(SECRET_KEY, made);
   return made;
 }

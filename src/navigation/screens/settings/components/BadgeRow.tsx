@@ -3,6 +3,7 @@ import {Linking, Platform, StyleSheet, Switch, View} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Banner} from 'src/components/indicators/Banner';
+import {inertIf} from 'src/components/layout/inertIf';
 import {useAppSelector, useRuntime} from 'src/redux/hooks';
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
 import {useColors} from 'src/theme/useColors';
@@ -21,10 +22,7 @@ export function BadgeRow(): ReactElement {
   );
   // The whole row is the control, so the switch only shows its state.
   const picture = (
-    <View
-      aria-hidden
-      style={styles.picture}
-      {...(Platform.OS === 'web' && {inert: true})}>
+    <View aria-hidden style={styles.picture} {...inertIf(true)}>
       <Switch
         value={isOn}
         trackColor={{false: capsuleBorder, true: accent}}
