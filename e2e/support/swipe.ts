@@ -44,7 +44,7 @@ export const swipeByTouch: Swipe = async (target, way, share) => {
     type: 'touchEnd',
     touchPoints: [],
   });
-  await session.detach();
+  // The session stays attached: detaching resets the page's offline state.
 };
 
 /** The same swipe, dragged with the mouse. */

@@ -12,6 +12,8 @@ import {Confirmation, type Question} from 'src/components/layout/Confirmation';
 import {CrashGuard} from 'src/components/layout/CrashGuard';
 import {Sheet, type SheetContent} from 'src/components/layout/Sheet';
 
+import {useToastsAtTop} from './ToastHost';
+
 type Sheets = {
   /**
    * Replaces any sheet that is open. The body is drawn outside the screen: it
@@ -34,6 +36,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
   const [shown, setShown] = useState<(SheetContent & {id: number}) | null>(
     null,
   );
+  useToastsAtTop(!!shown);
   const sheets = useMemo((): Sheets => {
     const close = (): void => setShown(null);
     function open(content: SheetContent): void {

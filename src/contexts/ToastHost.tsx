@@ -22,6 +22,14 @@ export function useToast(): (message: string) => void {
   return useContext(ToastContext);
 }
 
+const CoverContext = createContext<(isCovered: boolean) => void>(() => {});
+
+/** Moves toasts to the top while a sheet takes the foot of the screen. */
+export function useToastsAtTop(isAtTop: boolean): void {
+  const setIsAtTop = useContext(CoverContext);
+  useEffect(() => setIsAtTop(isAtTop), [setIsAtTop, isAtTop]);
+}
+
 type Props = {
   children: ReactNode;
   /** A toast that lasts as long as its own state says, such as "Undo". */
@@ -29,7 +37,8 @@ type Props = {
 };
 
 export function ToastHost({children, standing}: Props): ReactElement {
-  const {bottom} = useSafeAreaInsets();
+  const {top, bottom} = useSafeAreaInsets();
+  const [isAtTop, setIsAtTop] = useState(false);
   const [toast, setToast] = useState<{message: string} | null>(null);
   const show = useCallback((message: string) => setToast({message}), []);
   useEffect(() => {
@@ -40,8 +49,12 @@ export function ToastHost({children, standing}: Props): ReactElement {
 
   return (
     <ToastContext value={show}>
-      {children}
-      <View style={[styles.area, {bottom: bottom + TAB_BAR_HEIGHT + GUTTER}]}>
+      <CoverContext value={setIsAtTop}>{children}</CoverContext>
+      <View
+        style={[
+          styles.area,
+          isAtTop ? {top: top + 8} : {bottom: bottom + TAB_BAR_HEIGHT + GUTTER},
+        ]}>
         {toast && <Toast message={toast.message} />}
         {standing}
       </View>

@@ -84,9 +84,7 @@ function createSwipe(
   };
 }
 
-export function useSwipe(
-  onSwipe: () => void,
-): Omit<Swipe, 'setAction'> & {
+export function useSwipe(onSwipe: () => void): Omit<Swipe, 'setAction'> & {
   offset: SharedValue<number>;
   isDragged: boolean;
 } {

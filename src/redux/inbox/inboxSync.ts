@@ -57,7 +57,7 @@ export function createInboxSync(
     if (!isLive()) return;
     const blocked = store.getState().connection.blockedUntil.core - Date.now();
     const usual = isBehind
-      ? Math.min(TIMING.firstRetry * 2 ** (setbacks - 1), list.interval())
+      ? Math.min(TIMING.firstRetry * (4 / 3) ** (setbacks - 1), list.interval())
       : list.interval();
     timer = setTimeout(() => void cycle(), blocked > 0 ? blocked : usual);
   }

@@ -21,6 +21,8 @@ type Parts = {
 
 // Well under GitHub's limit of 180 writes a minute.
 const UNPACED_ON_LEAVING = 20;
+// Past this, rereading the list for each card would spend the hourly budget.
+const AFFORDABLE_ROWS = 1000;
 
 /**
  * Returns a function that sends the queue, one write at a time, and resolves
@@ -39,6 +41,13 @@ export function createQueueSender({
   const released = (): Batch[] =>
     store.getState().queue.batches.filter(batch => !batch.isHeld);
 
+  // A count cannot reveal an old row that came late while another was read
+  // elsewhere, and a bulk call would clear that row unseen.
+  const needsFullList = ({reach}: Batch): boolean =>
+    reach === 'inbox' ||
+    (reach === 'repository' &&
+      store.getState().inbox.rows.length <= AFFORDABLE_ROWS);
+
   async function pace(): Promise<void> {
     const isFew = selectQueuedCount(store.getState()) <= UNPACED_ON_LEAVING;
     const wait = Math.min(wroteAt - Date.now(), 0) + TIMING.writeGap;
@@ -46,25 +55,29 @@ export function createQueueSender({
   }
 
   async function drain(): Promise<boolean> {
-    let check = {batchIds: new Set<number>(), at: 0};
+    let checked = {batchIds: new Set<number>(), at: 0};
 
     // Marking a thread takes no time limit, so first look for newer activity.
-    async function isListFitFor(batch: Batch): Promise<boolean> {
-      const isRecent = Math.abs(Date.now() - check.at) < TIMING.recheck;
-      if (!check.batchIds.has(batch.id) || !isRecent) {
-        const batchIds = new Set(released().map(({id}) => id));
-        const isFresh = await list.poll({isVerified: true});
-        check = {batchIds, at: Date.now()};
+    async function isListFit(): Promise<boolean> {
+      const batchIds = new Set(released().map(({id}) => id));
+      const fresh = released().filter(({id}) => !checked.batchIds.has(id));
+      if (fresh.length || Math.abs(Date.now() - checked.at) > TIMING.recheck) {
+        const isFull = fresh.some(needsFullList);
+        const isFresh = await list.poll({isFull, isVerified: true});
+        checked = {batchIds, at: Date.now()};
         if (isFresh) return true;
       }
       return list.age() < list.interval();
     }
 
     async function step(): Promise<boolean> {
-      const [batch] = released();
-      if (!batch) return true;
-      if (!canSend() || !(await isListFitFor(batch))) return false;
-      const isSent = await store.dispatch(sendNextWrite(batch));
+      if (!released().length) return true;
+      if (!canSend() || !(await isListFit())) return false;
+      const [first, ...others] = released().filter(({id}) =>
+        checked.batchIds.has(id),
+      );
+      const isSent =
+        !first || (await store.dispatch(sendNextWrite([first, ...others])));
       wroteAt = Date.now();
       return isSent;
     }

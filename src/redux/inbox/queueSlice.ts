@@ -14,7 +14,7 @@ type QueueState = {
 const initialState: QueueState = {batches: [], nextId: 1, sent: {}};
 
 type Outcome = {
-  batchId: number;
+  batchIds: number[];
   ids: string[];
   /** False when the rows return to the inbox. */
   isCleared: boolean;
@@ -43,15 +43,19 @@ export const queueSlice = createSlice({
     rowsSettled(draft, {payload}: PayloadAction<Outcome>) {
       // Plain objects: a mark-all would otherwise draft thousands of keys.
       const state = original(draft) ?? draft;
-      const batch = state.batches.find(({id}) => id === payload.batchId);
-      if (!batch) return state;
-      const rows = omit(batch.rows, payload.ids);
-      const rest = Object.keys(rows).length ? [{...batch, rows}] : [];
-      const cleared = payload.isCleared ? pick(batch.rows, payload.ids) : {};
+      const {batchIds, ids, isCleared} = payload;
+      const settled = state.batches.filter(({id}) => batchIds.includes(id));
+      const cleared = isCleared ? settled.map(({rows}) => pick(rows, ids)) : [];
       return {
         ...state,
-        batches: state.batches.flatMap(each => (each === batch ? rest : each)),
-        sent: Object.fromEntries(latestSeen([state.sent, cleared])),
+        batches: state.batches
+          .map(batch =>
+            settled.includes(batch)
+              ? {...batch, rows: omit(batch.rows, ids)}
+              : batch,
+          )
+          .filter(({rows}) => Object.keys(rows).length),
+        sent: Object.fromEntries(latestSeen([state.sent, ...cleared])),
       };
     },
     sentForgotten(state, {payload}: PayloadAction<string[]>) {

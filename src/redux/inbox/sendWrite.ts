@@ -5,12 +5,8 @@ import {
   muteThread,
 } from 'src/apis/github/inbox/notifications';
 import {type Failure, isUnanswered, toFailure} from 'src/domain/failure';
-import {
-  type Batch,
-  type Write,
-  latestSeen,
-  planWrite,
-} from 'src/domain/inbox/queue';
+import {type Write, planWrite} from 'src/domain/inbox/planWrite';
+import type {Batch} from 'src/domain/inbox/queue';
 import type {AccountThunk} from 'src/redux/accountStore';
 
 import {batchNarrowed, rowsSettled} from './queueSlice';
@@ -18,11 +14,8 @@ import {noticeChanged} from './viewSlice';
 
 const VERBS = {read: 'mark as read', done: 'mark as done', mute: 'mute'};
 
-async function send(
-  github: GitHubClient,
-  {action}: Batch,
-  write: Write,
-): Promise<void> {
+async function send(github: GitHubClient, write: Write): Promise<void> {
+  const {action} = write.batch;
   if (write.kind === 'inbox') await markReadUpTo(github, write.cutoff);
   if (write.kind === 'repository')
     await markReadUpTo(github, write.cutoff, write.repo);
@@ -40,20 +33,17 @@ function canWait(failure: Failure): boolean {
   );
 }
 
-/** Makes a batch's next call. False when it has to stay queued for now. */
+/** Makes the queue's next call. False when it has to stay queued for now. */
 export const sendNextWrite =
-  (batch: Batch): AccountThunk<Promise<boolean>> =>
+  (released: [Batch, ...Batch[]]): AccountThunk<Promise<boolean>> =>
   async (dispatch, getState, {github}) => {
     const {queue, inbox} = getState();
-    const released = queue.batches.filter(each => !each.isHeld);
-    const cleared = latestSeen([
-      queue.sent,
-      ...released.map(each => each.rows),
-    ]);
-    const write = planWrite(batch, inbox.rows, cleared);
-    const outcome = {batchId: batch.id, ids: write.ids};
+    const write = planWrite(released, inbox.rows, queue.sent);
+    const {batch} = write;
+    const alike = released.filter(({action}) => action === batch.action);
+    const outcome = {batchIds: alike.map(({id}) => id), ids: write.ids};
     try {
-      await send(github, batch, write);
+      await send(github, write);
       dispatch(rowsSettled({...outcome, isCleared: write.kind !== 'none'}));
       if (write.kind === 'inbox')
         dispatch(batchNarrowed({id: batch.id, reach: 'thread'}));

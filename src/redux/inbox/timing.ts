@@ -6,8 +6,8 @@ export const TIMING = {
   minPoll: 60_000,
   /** A long run of writes looks for new activity this often. */
   recheck: 15_000,
-  /** Doubles with each failure, up to the poll interval. */
-  firstRetry: 4000,
+  /** Grows by a third with each failure, up to the poll interval. */
+  firstRetry: 2000,
   /** Keeps a background run within what the phone allows. */
   backgroundRun: 20_000,
   /** How long the list rests before threads are fetched ahead. */

@@ -7,7 +7,6 @@ import {INBOX_LIMITS} from 'src/domain/inbox/notification';
 
 import {type Page, fetchPage} from './notifications';
 
-const MAX_PAGES = INBOX_LIMITS.listed / PAGE_SIZE;
 // One of the client's eight slots stays free for whatever the user taps.
 const AT_ONCE = 7;
 
@@ -20,14 +19,12 @@ export async function fetchOtherPages(
   first: Page,
   onPage: (page: Page) => void,
 ): Promise<boolean> {
+  const maxPages = INBOX_LIMITS.listed / PAGE_SIZE;
   const pool = new PQueue({concurrency: AT_ONCE});
   let [reached, end] = [1, first];
   try {
-    while (end.hasNext && reached < MAX_PAGES) {
-      const last = Math.min(
-        Math.max(end.lastPage ?? 0, reached + 1),
-        MAX_PAGES,
-      );
+    while (end.hasNext && reached < maxPages) {
+      const last = Math.min(Math.max(end.lastPage ?? 0, reached + 1), maxPages);
       await pool.addAll(
         range(reached + 1, last + 1).map(number => async () => {
           const page = await fetchPage(github, number);
