@@ -4,6 +4,7 @@ export const MAX_CHARACTERS = 512_000;
 export const MAX_NESTING = 32;
 /** Levels of Markdown and HTML elements together. */
 export const MAX_ELEMENT_DEPTH = 64;
+export const MAX_COLUMNS = 50;
 /** Most of a phone screen of source text. */
 export const CELL_CHARACTERS = 1200;
 export const CELL_LINES = 20;
@@ -11,4 +12,5 @@ export const CELL_LINES = 20;
 export const LONG_TEXT = 3000;
 
 export const TOO_DEEP = 'Text nested this deeply is shown without its layout.';
+export const TOO_WIDE = `Only this table's first ${MAX_COLUMNS} columns are shown.`;
 export const TOO_LONG = 'This text is too long to show in full.';

@@ -136,6 +136,11 @@ test.each([
   expect(visibleText()).toMatch(/nested this deeply.*deep.* after$/);
 });
 
+test('says when a table has more columns than it shows', () => {
+  drawMarkdown(`<table>${'<td>x'.repeat(60)}</table>`);
+  expect(visibleText()).toMatch(/first 50 columns.*GitHub( x){50}$/);
+});
+
 test('says where a text is cut off', () => {
   const cells = markdownCells('huge', 'word '.repeat(MAX_CHARACTERS / 4));
   render(<MarkdownCell cell={cells.at(-1)} options={options} />);

@@ -1,30 +1,39 @@
 import {clamp, sum} from 'es-toolkit';
 
-import {CELL_CHARACTERS} from '../limits';
-import {type Element, type Range, childrenIn, tagSet} from '../parse/element';
+import {CELL_CHARACTERS, MAX_COLUMNS, TOO_WIDE} from '../limits';
+import {
+  CELL_TAGS,
+  type Element,
+  type Range,
+  SECTION_TAGS,
+  childrenIn,
+} from '../parse/element';
 import {inside} from './look';
 import {type Node, node} from './nodes';
 import type {Scope} from './scope';
 
-const SECTIONS = tagSet('thead tbody tfoot');
-const CELLS = tagSet('td th');
 const CHARACTER_WIDTH = 8.2;
 /** Padding, and room for a short word of wide letters. */
 const CELL_PADDING = 34;
 const IMAGE_WIDTH = 130;
 const [NARROWEST, WIDEST] = [44, 260];
 const MAX_SPAN = 50;
+/** More source than this fills the widest column anyway. */
+const SAMPLE = 400;
 
 type Slot = {column: number; span: number; cell?: Element};
 
 function partsIn(table: Element, range: Range): Element[] {
   return childrenIn(table, range).flatMap(child =>
-    SECTIONS.has(child.tag) ? partsIn(child, range) : [child],
+    SECTION_TAGS.has(child.tag) ? partsIn(child, range) : [child],
   );
 }
 
 const spanOf = (value?: string): number =>
   clamp(Number(value) || 1, 1, MAX_SPAN);
+
+const cellsOf = (row: Element): Element[] =>
+  row.children.filter(({tag}) => CELL_TAGS.has(tag));
 
 /** Places each row's cells, leaving blanks under those that span rows. */
 function grid(rows: Element[]): Slot[][] {
@@ -32,7 +41,8 @@ function grid(rows: Element[]): Slot[][] {
   return rows.map((row, index) => {
     const slots: Slot[] = [];
     let column = 0;
-    for (const cell of row.children.filter(({tag}) => CELLS.has(tag))) {
+    for (const cell of cellsOf(row)) {
+      if (column >= MAX_COLUMNS) break;
       while ((coveredUntil[column] ?? 0) > index)
         slots.push({column: column++, span: 1});
       const span = spanOf(cell.attributes.colspan);
@@ -51,7 +61,8 @@ function contentWidth({tag, text, attributes, children}: Element): number {
   if (tag === 'pre' || tag === 'table') return WIDEST;
   const images = text.match(/!\[|<img/g)?.length ?? 0;
   const shown = text
-    .replace(/!\[[^\]]{0,200}\]|\]?\([^\s)]*\/[^\s)]*\)|<[^<>]*>|[*`[]/g, '')
+    .slice(0, SAMPLE)
+    .replace(/!\[[^\]]*\]|\]\([^\s)]*\)?|<[^<>]*>?|[*`[]/g, '')
     .trim();
   // Capitals, East Asian scripts and emoji run wider.
   const wide = shown.match(/[\u2190-\uD7FF]/g)?.length ?? 0;
@@ -115,17 +126,19 @@ export function tableOf(
       ),
     );
   });
-  const strays = [...parts, ...rows.flatMap(row => row.children)].filter(
-    part =>
-      part.tag !== 'tr' && !(CELLS.has(part.tag) && !parts.includes(part)),
+  const strays = parts.flatMap(part =>
+    part.tag === 'tr'
+      ? part.children.filter(({tag}) => !CELL_TAGS.has(tag))
+      : [part],
   );
   const above = contentOf(
     {...table, start: scope.range.from, children: strays},
     scope,
   );
   const continued = table.start < scope.range.from;
-  return [
-    ...above.children,
-    ...(drawn.length ? [node('table', {id: table.id, continued}, drawn)] : []),
-  ];
+  const cut = !continued && rows.some(row => cellsOf(row).length > MAX_COLUMNS);
+  if (cut) above.children.push(node('notice', {content: TOO_WIDE}));
+  if (drawn.length > 0)
+    above.children.push(node('table', {id: table.id, continued}, drawn));
+  return above.children;
 }

@@ -1,8 +1,16 @@
 import {LONG_TEXT, MAX_ELEMENT_DEPTH} from '../limits';
-import {type Attributes, BLOCK_TAGS, type Element, tagSet} from './element';
+import {
+  type Attributes,
+  BLOCK_TAGS,
+  CELL_TAGS,
+  type Element,
+  SECTION_TAGS,
+  tagSet,
+} from './element';
 
 const VOID_TAGS = tagSet('br hr img input source wbr col meta link area base');
-const TABLE_TAGS = tagSet('table thead tbody tfoot tr td th');
+
+const TABLE_TAGS = new Set([...SECTION_TAGS, 'tr', ...CELL_TAGS]);
 /** Drawn in one cell, however long they are. */
 const WHOLE_TAGS = tagSet('tr summary');
 
@@ -61,6 +69,8 @@ export class TreeBuilder {
       this.close('p');
       const implied = IMPLIED_ENDS.get(tag);
       if (implied) this.closeNearest(implied[0], implied[1]);
+      if (CELL_TAGS.has(tag) && SECTION_TAGS.has(this.stack.at(-1)!.tag))
+        this.open('tr');
     }
     if (VOID_TAGS.has(tag)) this.leaf(tag, '', attributes);
     else if (this.stack.length > MAX_ELEMENT_DEPTH) this.warnOfDepth();

@@ -27,6 +27,9 @@ export const BLOCK_TAGS = tagSet(
     'blockquote ul ol li dl dt dd pre hr details summary table caption thead tbody tfoot tr td th',
 );
 
+export const SECTION_TAGS = tagSet('table thead tbody tfoot');
+export const CELL_TAGS = tagSet('td th');
+
 /** The children that have a leaf in the range. */
 export function childrenIn({children}: Element, {from, to}: Range): Element[] {
   let low = 0;

@@ -8,6 +8,7 @@ import footnotes from 'markdown-it-footnote';
 
 import {MAX_NESTING} from '../limits';
 import {githubInline} from './inlineRules';
+import {pieces} from './pieces';
 
 /** What the block pass learns for the inline pass: link targets and footnotes. */
 export type Definitions = {footnotes?: unknown};
@@ -34,9 +35,13 @@ const parser = once(() => {
   md.core.ruler.at('inline', ({tokens, env}) => {
     if (!env.footnotes) return;
     for (const token of tokens) {
-      if (token.type === 'inline' && token.content.includes('[^')) {
-        token.children = inlineTokens(token.content, env);
-      }
+      if (token.type !== 'inline' || !token.content.includes('[^')) continue;
+      const parts = pieces(token.content, 'prose');
+      const parsed = parts
+        .filter(part => part.includes('[^'))
+        .map(part => inlineTokens(part, env));
+      // A long paragraph is read here for the numbering alone.
+      if (parts.length === 1) token.children = parsed[0]!;
     }
   });
   md.core.ruler.enableOnly(['normalize', 'block', 'inline', 'footnote_tail']);

@@ -17,7 +17,7 @@ import {Notice} from './Notice';
 import {Sideways} from './Sideways';
 
 /** Longer lines wrap: phones cannot draw text of any width. */
-const MAX_COLUMNS = 240;
+const WRAP_COLUMN = 240;
 const COLUMN_WIDTH = textStyles.code.fontSize * 0.61;
 const FEEDBACK_MS = 2000;
 
@@ -78,8 +78,8 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
               code={content}
               language={languageOf(label)}
               style={{
-                minWidth: Math.min(columns, MAX_COLUMNS) * column,
-                maxWidth: MAX_COLUMNS * column,
+                minWidth: Math.min(columns, WRAP_COLUMN) * column,
+                maxWidth: WRAP_COLUMN * column,
               }}
             />
           </View>
