@@ -1,0 +1,83 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import {BackHandler} from 'react-native';
+import {GestureDetector, State} from 'react-native-gesture-handler';
+import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
+
+import {setDevice, withQuickTiming} from 'test/inbox';
+import {openApp} from 'test/screens';
+
+jest.mock('expo-haptics', () => ({
+  impactAsync: jest.fn(async () => {}),
+  ImpactFeedbackStyle: {},
+}));
+
+withQuickTiming({undo: 300, settle: 600_000});
+
+const SLOW = {timeout: 10_000};
+const rowOf = id => screen.queryByTestId(`inbox-row-${id}`);
+
+async function openInbox(count: number) {
+  const app = await openApp(world => world.populate('ana', count));
+  const [id] = app.github.world.unreadIds('ana');
+  await screen.findByTestId(`inbox-row-${id}`, {}, SLOW);
+  return {...app, id, world: app.github.world};
+}
+
+function drag(id: string, translationX: number) {
+  let detector = rowOf(id);
+  while (detector.type !== GestureDetector) detector = detector.parent;
+  act(() =>
+    fireGestureHandler(detector.props.gesture, [
+      {state: State.BEGAN},
+      {state: State.ACTIVE, translationX, velocityX: 0},
+      {state: State.END, translationX, velocityX: 0},
+    ]),
+  );
+}
+
+test.each([-200, 200])(
+  'a swipe of %i points ticks, clears the row and reaches the host',
+  async distance => {
+    const {id, world} = await openInbox(3);
+    (Haptics.impactAsync as jest.Mock).mockClear();
+    drag(id, distance);
+    await waitFor(() => expect(rowOf(id)).toBeNull(), SLOW);
+    expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
+    expect(screen.getByTestId('unread-count')).toHaveTextContent('2');
+    await waitFor(
+      () => expect(world.notification(id).unread).toBe(false),
+      SLOW,
+    );
+  },
+);
+
+test('the menu is offered as accessibility actions, less the writes when offline', async () => {
+  const {id, world, runtime} = await openInbox(2);
+  const names = () =>
+    rowOf(id).props.accessibilityActions.map(({name}) => name);
+  act(() => void setDevice(runtime, {isOnline: false}));
+  expect(names()).toEqual(['read', 'browse']);
+  act(() => void setDevice(runtime, {isOnline: true}));
+  expect(names()).toEqual(['read', 'done', 'mute', 'browse']);
+
+  fireEvent(rowOf(id), 'accessibilityAction', {
+    nativeEvent: {actionName: 'done'},
+  });
+  expect(screen.getByText('Marked as done')).toBeTruthy();
+  await waitFor(() => expect(world.notification(id).isDone).toBe(true), SLOW);
+});
+
+test("mark all asks first, and Android's back button declines", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const {world} = await openInbox(4);
+  fireEvent.press(screen.getByRole('button', {name: 'Mark all'}));
+  expect(screen.getByText('Mark 4 as read?')).toBeTruthy();
+  act(() => void listen.mock.calls.pop()[1]());
+  expect(screen.queryByText('Mark 4 as read?')).toBeNull();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Mark all'}));
+  fireEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
+  expect(screen.getByText('Inbox zero')).toBeTruthy();
+  await waitFor(() => expect(world.unreadIds('ana')).toEqual([]), SLOW);
+});
