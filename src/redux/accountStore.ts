@@ -14,6 +14,7 @@ import {queueSlice} from './inbox/queueSlice';
 import {viewSlice} from './inbox/viewSlice';
 import {persisted} from './persistence';
 import type {Services} from './services';
+import {threadSlice} from './thread/threadSlice';
 
 /**
  * Each account has a store of its own, so a late reply can only land in the
@@ -50,6 +51,7 @@ export function createAccountStore(services: Services) {
       name: 'connection',
       fields: ['blockedUntil'],
     }),
+    threads: threadSlice.reducer,
     github: githubApi.reducer,
   };
   return configureStore({

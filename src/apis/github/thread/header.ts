@@ -1,0 +1,98 @@
+import type {
+  PullDetails,
+  Reviewer,
+  ThreadHeader,
+} from 'src/domain/thread/types';
+
+import {nodesOf} from '../graphql';
+import type {
+  HeaderFieldsFragment,
+  ReviewerFieldsFragment,
+} from '../operations.generated';
+import {toActor, toCheckState, toSubjectState} from '../subjects';
+import {toVerdict} from './comments';
+
+type PullFields = Extract<HeaderFieldsFragment, {__typename: 'PullRequest'}>;
+
+/** A team that the viewer may not see comes as null. */
+export function reviewerName(node: ReviewerFieldsFragment | null): string {
+  if (node && 'login' in node) return node.login;
+  return node && 'combinedSlug' in node ? node.combinedSlug : 'a team';
+}
+
+function toReviewers(pull: PullFields): Reviewer[] {
+  const reviewers = new Map<string, Reviewer>();
+  // An approval or a request for changes outlasts a later comment.
+  const reviews = [
+    ...nodesOf(pull.latestReviews),
+    ...nodesOf(pull.latestOpinionatedReviews),
+  ];
+  for (const {author, state} of reviews) {
+    if (!author || state === 'PENDING') continue;
+    if (author.login === pull.author?.login) continue;
+    reviewers.set(author.id, {
+      ...toActor(author),
+      id: author.id,
+      isTeam: false,
+      isRequested: false,
+      verdict: toVerdict(state),
+    });
+  }
+  for (const {requestedReviewer: node} of nodesOf(pull.reviewRequests)) {
+    if (!node) continue;
+    const actor = 'login' in node ? node : null;
+    reviewers.set(node.id, {
+      ...toActor(actor),
+      id: node.id,
+      login: reviewerName(node),
+      isTeam: !actor,
+      isRequested: true,
+      verdict: reviewers.get(node.id)?.verdict ?? null,
+    });
+  }
+  return [...reviewers.values()];
+}
+
+function toPullDetails(pull: PullFields): PullDetails {
+  const fork = pull.isCrossRepository && pull.headRepositoryOwner?.login;
+  const rollup = pull.statusCheckRollup;
+  return {
+    baseRef: pull.baseRefName,
+    headRef: fork ? `${fork}:${pull.headRefName}` : pull.headRefName,
+    headOid: pull.headRefOid,
+    changedFiles: pull.changedFiles,
+    additions: pull.additions,
+    deletions: pull.deletions,
+    reviewers: toReviewers(pull),
+    checks: rollup && {
+      state: toCheckState(rollup.state),
+      total: rollup.contexts.totalCount,
+    },
+  };
+}
+
+export function toHeader(node: HeaderFieldsFragment): ThreadHeader {
+  return {
+    id: node.id,
+    repo: node.repository.nameWithOwner,
+    number: node.number,
+    url: node.url,
+    title: node.title,
+    state: toSubjectState(node),
+    updatedAt: Date.parse(node.updatedAt),
+    labels: nodesOf(node.labels),
+    assignees: nodesOf(node.assignees).map(user => ({
+      ...toActor(user),
+      id: user.id,
+    })),
+    milestone: node.milestone,
+    pull: node.__typename === 'PullRequest' ? toPullDetails(node) : null,
+    locked: node.locked,
+    isArchived: node.repository.isArchived,
+    viewerPermission: node.repository.viewerPermission,
+    viewerCanClose: node.viewerCanClose,
+    viewerCanReopen: node.viewerCanReopen,
+    viewerCanLabel: node.viewerCanLabel,
+    viewerCanAssign: node.viewerCanAssign,
+  };
+}

@@ -1,0 +1,41 @@
+import {toFailure} from 'src/domain/failure';
+
+export type Page<Node> = {
+  pageInfo: {hasNextPage: boolean; endCursor: string | null};
+  nodes: (Node | null)[] | null;
+};
+
+export const FULL_PAGE = 100;
+
+/** GitHub gives up on a query after 10 s, and may manage a smaller one. */
+export async function withSmallerRetry<T>(
+  size: number,
+  ask: (size: number) => Promise<T>,
+): Promise<T> {
+  try {
+    return await ask(size);
+  } catch (error) {
+    const {kind, status} = toFailure(error);
+    const gaveUp = kind === 'server' && [502, 504, undefined].includes(status);
+    if (!gaveUp) throw error;
+    return ask(Math.ceil(size / 4));
+  }
+}
+
+/** The nodes of `page` and of every page after it. */
+export async function allNodes<Node>(
+  page: Page<Node>,
+  size: number,
+  ask: (paging: {size: number; after: string | null}) => Promise<Page<Node>>,
+): Promise<Node[]> {
+  const nodes = [...(page.nodes ?? [])];
+  let {pageInfo} = page;
+  while (pageInfo.hasNextPage) {
+    const after = pageInfo.endCursor;
+    const next = await withSmallerRetry(size, size => ask({size, after}));
+    nodes.push(...(next.nodes ?? []));
+    if (next.pageInfo.endCursor === after) break;
+    pageInfo = next.pageInfo;
+  }
+  return nodes.filter(node => node !== null);
+}

@@ -1,0 +1,85 @@
+import type {ReviewThread} from 'src/domain/thread/types';
+
+import type {Call, GitHubClient} from '../client';
+import {nodesOf, query} from '../graphql';
+import {
+  ReviewRepliesDocument,
+  ReviewThreadsDocument,
+  type ReviewThreadsPageFragment,
+} from '../operations.generated';
+import {toComment} from './comments';
+import {FULL_PAGE, allNodes} from './paging';
+
+type Node = NonNullable<NonNullable<ReviewThreadsPageFragment['nodes']>[0]>;
+
+const THREADS_PAGE = 40;
+const HUNK_LINES = 4;
+const HUNK_WIDTH = 300;
+
+function toReviewThread(node: Node): ReviewThread | [] {
+  const comments = nodesOf(node.comments).map(toComment);
+  if (!comments.length) return [];
+  const [start] = nodesOf(node.start);
+  return {
+    id: node.id,
+    reviewId: start?.pullRequestReview?.id ?? null,
+    path: node.path,
+    line: node.line,
+    originalLine: node.originalLine,
+    side: node.diffSide,
+    // A hunk ends at the line that was commented on.
+    hunk: (start?.diffHunk ?? '')
+      .split(/\r?\n/)
+      .filter(line => /^[-+ ]/.test(line))
+      .slice(-HUNK_LINES)
+      .map(line => line.slice(0, HUNK_WIDTH)),
+    isResolved: node.isResolved,
+    isOutdated: node.isOutdated,
+    viewerCanReply: node.viewerCanReply,
+    comments,
+  };
+}
+
+/** Only as many threads and replies as the page holds. */
+export function toReviewThreads(
+  page: ReviewThreadsPageFragment,
+): ReviewThread[] {
+  return nodesOf(page).flatMap(toReviewThread);
+}
+
+/** Every thread and reply. It asks for nothing when `first` holds them all. */
+export async function fetchReviewThreads(
+  github: GitHubClient,
+  pullId: string,
+  first: ReviewThreadsPageFragment,
+  options: Pick<Call, 'isBackground'>,
+): Promise<ReviewThread[]> {
+  async function withAllReplies(thread: Node): Promise<Node> {
+    const nodes = await allNodes(thread.comments, FULL_PAGE, async paging => {
+      const {data, required} = await query(
+        github,
+        ReviewRepliesDocument,
+        {id: thread.id, ...paging},
+        options,
+      );
+      return required(
+        data.node && 'comments' in data.node ? data.node.comments : null,
+      );
+    });
+    return {...thread, comments: {...thread.comments, nodes}};
+  }
+
+  const threads = await allNodes(first, THREADS_PAGE, async paging => {
+    const {data, required} = await query(
+      github,
+      ReviewThreadsDocument,
+      {id: pullId, ...paging},
+      options,
+    );
+    return required(
+      data.node?.__typename === 'PullRequest' ? data.node.reviewThreads : null,
+    );
+  });
+  const whole = await Promise.all(threads.map(withAllReplies));
+  return whole.flatMap(toReviewThread);
+}

@@ -1,0 +1,56 @@
+import type {GapEnd, TimelinePage} from 'src/domain/thread/timeline';
+import type {Gap, TimelineItem} from 'src/domain/thread/types';
+
+import type {Call, GitHubClient} from '../client';
+import {nodesOf, query} from '../graphql';
+import {
+  type IssueTimelineFragment,
+  type PullTimelineFragment,
+  type TimelineNodeFragment,
+  TimelinePageDocument,
+} from '../operations.generated';
+import {toComment} from './comments';
+import {toEvent} from './events';
+import {FULL_PAGE, withSmallerRetry} from './paging';
+
+export function toTimelinePage(
+  subject: IssueTimelineFragment | PullTimelineFragment,
+  from: Gap,
+  end: GapEnd,
+): TimelinePage {
+  const isPull = 'pullItems' in subject;
+  const page = isPull ? subject.pullItems : subject.issueItems;
+  const items = nodesOf<TimelineNodeFragment>(page).flatMap(
+    (node): TimelineItem | [] =>
+      'body' in node ? toComment(node) : (toEvent(node, isPull) ?? []),
+  );
+  const {hasNextPage, hasPreviousPage, startCursor, endCursor} = page.pageInfo;
+  const count = page.filteredCount - (page.nodes?.length ?? 0);
+  const rest =
+    end === 'oldest'
+      ? hasNextPage && endCursor && {...from, count, after: endCursor}
+      : hasPreviousPage && startCursor && {...from, count, before: startCursor};
+  return {from, end, items, gap: rest && count > 0 ? rest : null};
+}
+
+type Ask = {id: string; gap: Gap; end: GapEnd; size?: number};
+
+export function fetchTimelinePage(
+  github: GitHubClient,
+  {id, gap, end, size = FULL_PAGE}: Ask,
+  options?: Pick<Call, 'isBackground'>,
+): Promise<TimelinePage> {
+  return withSmallerRetry(Math.min(size, FULL_PAGE), async count => {
+    const {after, before} = gap;
+    const slice = end === 'oldest' ? {first: count} : {last: count};
+    const {data, required} = await query(
+      github,
+      TimelinePageDocument,
+      {id, after, before, ...slice},
+      options,
+    );
+    const {node} = data;
+    const isSubject = node && ('issueItems' in node || 'pullItems' in node);
+    return toTimelinePage(required(isSubject ? node : null), gap, end);
+  });
+}

@@ -1,0 +1,72 @@
+import {type TimelinePage, isComment, itemsOf, withPage} from './timeline';
+import type {Comment, Thread, ThreadHeader, TimelineItem} from './types';
+
+/** Making an edit twice is the same as making it once. */
+export type ThreadEdit =
+  | {type: 'patchHeader'; patch: Partial<ThreadHeader>}
+  | {type: 'patchComment'; id: string; patch: Partial<Comment>}
+  | {type: 'removeComment'; id: string}
+  | {type: 'addComment'; comment: Comment}
+  | {type: 'addReply'; reviewThreadId: string; comment: Comment}
+  | {type: 'fillGap'; page: TimelinePage};
+
+/** Replaces a comment, wherever it lies, with none or one. */
+function replaceComment(
+  thread: Thread,
+  id: string,
+  replace: (comment: Comment) => Comment[],
+): Thread {
+  const swap = (comment: Comment): Comment[] =>
+    comment.id === id ? replace(comment) : [comment];
+  const swapAll = (items: TimelineItem[]): TimelineItem[] =>
+    items.flatMap((item): TimelineItem[] =>
+      isComment(item) ? swap(item) : [item],
+    );
+  const {opening, timeline, reviewThreads} = thread;
+  return {
+    ...thread,
+    opening: swap(opening)[0] ?? opening,
+    timeline: {
+      ...timeline,
+      head: swapAll(timeline.head),
+      tail: swapAll(timeline.tail),
+    },
+    reviewThreads: reviewThreads
+      .map(one =>
+        one.comments.some(comment => comment.id === id)
+          ? {...one, comments: one.comments.flatMap(swap)}
+          : one,
+      )
+      .filter(({comments}) => comments.length),
+  };
+}
+
+export function applyEdit(thread: Thread, edit: ThreadEdit): Thread {
+  const {timeline} = thread;
+  switch (edit.type) {
+    case 'patchHeader':
+      return {...thread, ...edit.patch};
+    case 'patchComment':
+      return replaceComment(thread, edit.id, old => [{...old, ...edit.patch}]);
+    case 'removeComment':
+      return replaceComment(thread, edit.id, () => []);
+    case 'addComment': {
+      const {comment} = edit;
+      if (itemsOf(timeline).some(({id}) => id === comment.id)) return thread;
+      const tail = [...timeline.tail, comment];
+      return {...thread, timeline: {...timeline, tail}};
+    }
+    case 'addReply': {
+      const {comment, reviewThreadId} = edit;
+      const reviewThreads = thread.reviewThreads.map(one =>
+        one.id === reviewThreadId &&
+        !one.comments.some(({id}) => id === comment.id)
+          ? {...one, comments: [...one.comments, comment]}
+          : one,
+      );
+      return {...thread, reviewThreads};
+    }
+    case 'fillGap':
+      return {...thread, timeline: withPage(timeline, edit.page)};
+  }
+}

@@ -1,0 +1,118 @@
+import {groupBy} from 'es-toolkit';
+
+import {hasTrueTime, isComment, itemsOf} from './timeline';
+import type {Comment, ReviewThread, Thread, TimelineItem} from './types';
+
+/** One thing in a conversation, before it is cut into rows. */
+export type Entry =
+  | TimelineItem
+  | {kind: 'gap'; count: number}
+  | {kind: 'divider'; count: number; isAtLeast: boolean}
+  | {kind: 'reviewThread'; thread: ReviewThread}
+  /** Stands in the old place of a review thread that has new replies. */
+  | {kind: 'pointer'; thread: ReviewThread};
+
+export type Reading = {
+  /** Null when the thread was never read, or not opened from the inbox. */
+  lastReadAt: number | null;
+  /** The account's login: its own doings are not news. */
+  viewer: string;
+  /** A comment to show even if it would be folded, or lies in the gap. */
+  focusId?: string;
+};
+
+export function isNew(item: TimelineItem, reading: Reading): boolean {
+  const {lastReadAt, viewer} = reading;
+  const isOwn = isComment(item)
+    ? item.viewerDidAuthor
+    : item.actor.login === viewer;
+  return lastReadAt !== null && item.createdAt > lastReadAt && !isOwn;
+}
+
+/** GitHub wraps each reply in an empty review, and adds a close to a merge. */
+function isEcho(item: TimelineItem, isMerged: boolean): boolean {
+  return isComment(item)
+    ? item.verdict === 'commented' && !item.body.trim()
+    : item.type === 'closed' && isMerged;
+}
+
+function newsIn(entry: Entry, reading: Reading): number {
+  if (entry.kind === 'reviewThread') {
+    return entry.thread.comments.filter(one => isNew(one, reading)).length;
+  }
+  return 'createdAt' in entry && isNew(entry, reading) ? 1 : 0;
+}
+
+function withDivider(
+  entries: Entry[],
+  reading: Reading,
+  isGapNew: boolean,
+): Entry[] {
+  const news = entries.map(entry => newsIn(entry, reading));
+  const count = news.reduce((sum, one) => sum + one, 0);
+  const at = entries.findIndex(
+    (entry, index) => news[index] || (isGapNew && entry.kind === 'gap'),
+  );
+  if (!count) return entries;
+  const divider: Entry = {kind: 'divider', count, isAtLeast: isGapNew};
+  return [...entries.slice(0, at), divider, ...entries.slice(at)];
+}
+
+/**
+ * Puts the conversation in reading order. A review thread follows its review,
+ * unless it has new replies: then it moves down to when the first was written,
+ * so that all that is new lies under the divider.
+ */
+export function entriesOf(thread: Thread, reading: Reading): Entry[] {
+  const {head, gap, tail} = thread.timeline;
+  const items = itemsOf(thread.timeline);
+  const ids = new Set(items.map(({id}) => id));
+  const gapEnd = tail.find(hasTrueTime)?.createdAt ?? Infinity;
+  const byReview = groupBy(thread.reviewThreads, one => one.reviewId ?? '');
+  const mergedAt = items.find(
+    item => !isComment(item) && item.type === 'merged',
+  )?.createdAt;
+
+  /** The comment by whose time a thread is placed, if not by its review. */
+  function placedBy({comments, reviewId}: ReviewThread): Comment | undefined {
+    const [first] = comments;
+    const firstNew = comments.find(comment => isNew(comment, reading));
+    const hasReview = ids.has(reviewId ?? '');
+    if (firstNew) return hasReview && firstNew === first ? undefined : firstNew;
+    if (hasReview || !first) return undefined;
+    const isInGap = gap && first.createdAt <= gapEnd;
+    const isFocus = comments.some(({id}) => id === reading.focusId);
+    return !isInGap || isFocus ? first : undefined;
+  }
+  const loose = thread.reviewThreads
+    .flatMap(one => {
+      const at = placedBy(one)?.createdAt;
+      return at === undefined ? [] : [{thread: one, at}];
+    })
+    .sort((a, b) => b.at - a.at);
+  const moved = new Set(loose.map(one => one.thread));
+
+  const entries: Entry[] = [];
+  function placeLoose(before: number): void {
+    while (loose.length && loose[loose.length - 1]!.at < before) {
+      entries.push({kind: 'reviewThread', thread: loose.pop()!.thread});
+    }
+  }
+  function place(item: TimelineItem): void {
+    if (hasTrueTime(item)) placeLoose(item.createdAt);
+    const threads = byReview[item.id] ?? [];
+    const isMerged = item.createdAt >= (mergedAt ?? Infinity);
+    if (!isEcho(item, isMerged)) entries.push(item);
+    for (const one of threads) {
+      const kind = moved.has(one) ? 'pointer' : 'reviewThread';
+      entries.push({kind, thread: one});
+    }
+  }
+  head.forEach(place);
+  if (gap) entries.push({kind: 'gap', count: gap.count});
+  tail.forEach(place);
+  placeLoose(Infinity);
+
+  const isGapNew = !!gap && gapEnd > (reading.lastReadAt ?? Infinity);
+  return withDivider(entries, reading, isGapNew);
+}

@@ -1,0 +1,127 @@
+import {type Entry, type Reading, entriesOf, isNew} from './entries';
+import type {EventType} from './events';
+import type {Comment, ReviewThread, Thread, TimelineEvent} from './types';
+
+/** `key` is stable, and a comment's first row has the comment's id as its key. */
+export type Row<Cell> = {key: string} & (
+  | {kind: 'details'}
+  | Extract<Entry, {kind: 'gap' | 'divider' | 'pointer'}>
+  | {kind: 'events'; run: TimelineEvent[]; isFolded?: boolean}
+  | {kind: 'link'; link: NonNullable<TimelineEvent['link']>}
+  | {kind: 'threadHead'; thread: ReviewThread; isFolded?: boolean}
+  | {kind: 'threadFoot'; thread: ReviewThread}
+  | {kind: 'byline'; comment: Comment; isNew: boolean; isFolded?: boolean}
+  | {kind: 'cell'; comment: Comment; cell: Cell}
+  | {kind: 'reactions'; comment: Comment}
+);
+
+export type Layout<Cell> = Reading & {
+  /** The keys of the rows that the reader has opened (true) or folded. */
+  opened: ReadonlyMap<string, boolean>;
+  /** Cuts a body into rows, so that a long one is virtualised too. */
+  cellsOf(comment: Comment): Cell[];
+};
+
+type Keyed = {key: string};
+
+const LINKS_SHOWN = 3;
+const RUN_MS = 24 * 60 * 60_000;
+/** These would be lost in a sentence about something else. */
+const ALONE: EventType[] = ['closed', 'reopened', 'merged'];
+
+function commentRows<Cell extends Keyed>(
+  comment: Comment,
+  layout: Layout<Cell>,
+): Row<Cell>[] {
+  const {id} = comment;
+  const isFolded =
+    comment.hiddenReason === undefined
+      ? undefined
+      : !(layout.opened.get(id) ?? id === layout.focusId);
+  const isUnread = isNew(comment, layout);
+  const cells = isFolded ? [] : layout.cellsOf(comment);
+  const rows: Row<Cell>[] = [
+    {kind: 'byline', key: id, comment, isNew: isUnread, isFolded},
+  ];
+  for (const cell of cells) {
+    rows.push({kind: 'cell', key: cell.key, comment, cell});
+  }
+  if (!isFolded) rows.push({kind: 'reactions', key: `${id}/end`, comment});
+  return rows;
+}
+
+export function reviewThreadRows<Cell extends Keyed>(
+  thread: ReviewThread,
+  layout: Layout<Cell>,
+): Row<Cell>[] {
+  const {id, comments} = thread;
+  const isWanted = comments.some(
+    one => one.id === layout.focusId || isNew(one, layout),
+  );
+  const isFolded =
+    thread.isResolved || thread.isOutdated
+      ? !(layout.opened.get(id) ?? isWanted)
+      : undefined;
+  const head: Row<Cell> = {kind: 'threadHead', key: id, thread, isFolded};
+  if (isFolded) return [head];
+  return [
+    head,
+    ...comments.flatMap(comment => commentRows(comment, layout)),
+    {kind: 'threadFoot', key: `${id}/end`, thread},
+  ];
+}
+
+function runRows<Cell>(
+  run: TimelineEvent[],
+  layout: Layout<Cell>,
+): Row<Cell>[] {
+  const key = run[0]!.id;
+  const links = run.flatMap(({id, link}): Row<Cell>[] =>
+    link ? [{kind: 'link', key: `${id}/link`, link}] : [],
+  );
+  const isFolded =
+    links.length > LINKS_SHOWN ? !layout.opened.get(key) : undefined;
+  return [{kind: 'events', key, run, isFolded}, ...(isFolded ? [] : links)];
+}
+
+function continuesRun(last: TimelineEvent, next: TimelineEvent): boolean {
+  return (
+    last.actor.login === next.actor.login &&
+    !ALONE.includes(last.type) &&
+    !ALONE.includes(next.type) &&
+    // Links are listed under the sentence, so they must all be of one kind.
+    (last.link || next.link
+      ? last.type === next.type
+      : next.createdAt - last.createdAt < RUN_MS)
+  );
+}
+
+/** Flattens a thread into the rows of its list. */
+export function threadRows<Cell extends Keyed>(
+  thread: Thread,
+  layout: Layout<Cell>,
+): Row<Cell>[] {
+  const groups: (Exclude<Entry, TimelineEvent> | TimelineEvent[])[] = [];
+  for (const entry of [thread.opening, ...entriesOf(thread, layout)]) {
+    const run = groups[groups.length - 1];
+    if (entry.kind !== 'event') groups.push(entry);
+    else if (Array.isArray(run) && continuesRun(run[run.length - 1]!, entry)) {
+      run.push(entry);
+    } else groups.push([entry]);
+  }
+  const rows = groups.flatMap((group): Row<Cell>[] => {
+    if (Array.isArray(group)) return runRows(group, layout);
+    switch (group.kind) {
+      case 'gap':
+      case 'divider':
+        return [{...group, key: group.kind}];
+      case 'pointer':
+        return [{...group, key: `${group.thread.id}/pointer`}];
+      case 'reviewThread':
+        return reviewThreadRows(group.thread, layout);
+      default:
+        return commentRows(group, layout);
+    }
+  });
+  return [{kind: 'details', key: 'details'}, ...rows];
+}

@@ -1,0 +1,143 @@
+import type {ReactionType} from 'src/domain/reaction';
+import type {Actor, CheckState, SubjectState} from 'src/domain/subject';
+
+import type {EventType} from './events';
+
+// Times are the host's, in milliseconds, and every `id` is a GraphQL node id.
+
+export type Reactions = {
+  reactions: Partial<Record<ReactionType, number>>;
+  viewerReactions: ReactionType[];
+  viewerCanReact: boolean;
+};
+
+export type Comment = Reactions & {
+  /** An opening post has the id of its issue or pull request. */
+  id: string;
+  kind: 'opening' | 'comment' | 'review' | 'reviewComment';
+  /** A review comment's id in REST. */
+  fullDatabaseId?: string;
+  url: string;
+  author: Actor;
+  /** GitHub's `authorAssociation`, such as "MEMBER". */
+  association: string;
+  body: string;
+  createdAt: number;
+  editedAt: number | null;
+  /** Why a maintainer hid it; empty when no reason was given. */
+  hiddenReason?: string;
+  /** Part of the viewer's own review, not yet submitted. */
+  isPending?: boolean;
+  /** Only a review has one. */
+  verdict?: Verdict;
+  viewerDidAuthor: boolean;
+  viewerCanUpdate: boolean;
+  viewerCanDelete: boolean;
+};
+
+export type Verdict =
+  'approved' | 'changesRequested' | 'commented' | 'dismissed';
+
+export type TimelineEvent = {
+  id: string;
+  kind: 'event';
+  type: EventType;
+  actor: Actor;
+  createdAt: number;
+  /** What it was done to or with, such as a label's name. */
+  detail?: string;
+  /** A commit, issue or pull request that it points to. */
+  link?: {name: string; title: string; url: string};
+};
+
+export type TimelineItem = Comment | TimelineEvent;
+
+/** The items between two cursors, which have not been fetched. */
+export type Gap = {count: number; after: string | null; before: string | null};
+
+/** Without a gap, every item is in `tail`. */
+export type Timeline = {
+  head: TimelineItem[];
+  gap: Gap | null;
+  tail: TimelineItem[];
+};
+
+export type ReviewThread = {
+  id: string;
+  /** The review that began it. */
+  reviewId: string | null;
+  path: string;
+  /** Null when it is outdated, or about the whole file. */
+  line: number | null;
+  originalLine: number | null;
+  side: 'LEFT' | 'RIGHT';
+  /** The last lines of its diff hunk, each with its "+", "-" or space. */
+  hunk: string[];
+  isResolved: boolean;
+  isOutdated: boolean;
+  viewerCanReply: boolean;
+  /** Oldest first, and never empty. */
+  comments: Comment[];
+};
+
+export type Label = {id: string; name: string; color: string};
+export type Assignee = Actor & {id: string};
+export type Milestone = {id: string; title: string};
+
+/** A team's `login` is "organisation/slug". */
+export type Reviewer = Assignee & {
+  isTeam: boolean;
+  isRequested: boolean;
+  verdict: Verdict | null;
+};
+
+export type Check = {
+  id: string;
+  name: string;
+  state: CheckState | 'skipped';
+  summary: string;
+  url: string | null;
+};
+
+export type PullDetails = {
+  baseRef: string;
+  headRef: string;
+  headOid: string;
+  changedFiles: number;
+  additions: number;
+  deletions: number;
+  reviewers: Reviewer[];
+  checks: {state: CheckState; total: number} | null;
+};
+
+export type ThreadHeader = {
+  id: string;
+  /** The repository's current name, which may not be the one asked for. */
+  repo: string;
+  number: number;
+  url: string;
+  title: string;
+  state: SubjectState;
+  updatedAt: number;
+  labels: Label[];
+  assignees: Assignee[];
+  milestone: Milestone | null;
+  /** Null for an issue. */
+  pull: PullDetails | null;
+  locked: boolean;
+  isArchived: boolean;
+  /** GitHub's `RepositoryPermission`, such as "WRITE". */
+  viewerPermission: string | null;
+  viewerCanClose: boolean;
+  viewerCanReopen: boolean;
+  viewerCanLabel: boolean;
+  viewerCanAssign: boolean;
+};
+
+export type Thread = ThreadHeader & {
+  opening: Comment;
+  timeline: Timeline;
+  reviewThreads: ReviewThread[];
+  /** It holds all that had happened by this time. */
+  currentAsOf: number;
+};
