@@ -11,6 +11,7 @@ import {QueueToast} from './screens/inbox/components/QueueToast';
 import {SignInScreen} from './screens/signIn/SignInScreen';
 import {Stack, guardScreen, stackOptions} from './stack';
 
+const Composer = lazyScreen('ComposerScreen');
 const Thread = lazyScreen('ThreadScreen');
 
 const Repository = lazyScreen('RepositoryScreen');
@@ -27,6 +28,7 @@ export function SignedInNavigator(): ReactElement {
           screenLayout={guardScreen}>
           <Stack.Screen name="Tabs" component={TabNavigator} options={BARE} />
           <Stack.Screen name="SignIn" component={SignInScreen} options={BARE} />
+          <Stack.Screen name="Composer" component={Composer} options={BARE} />
           <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Thread" component={Thread} />
 

@@ -1,5 +1,6 @@
 // Screens that the inbox does not need, with the Markdown and colouring code
 // behind them. One module, so that a browser fetches them in one piece.
+export {ComposerScreen} from './screens/composer/ComposerScreen';
 export {ThreadScreen} from './screens/thread/ThreadScreen';
 
 export {RepositoryScreen} from './screens/repository/RepositoryScreen';

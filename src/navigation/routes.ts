@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
+import type {ComposerTarget} from 'src/domain/composer/target';
 import type {Notification} from 'src/domain/inbox/notification';
 import type {SubjectRef} from 'src/domain/subject';
 
@@ -20,6 +21,7 @@ export type ThreadOrigin = {
 
 export type Routes = {
   SignIn: undefined;
+  Composer: ComposerTarget;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** What "Next" shows for a row that is not an issue or pull request. */
   Notice: {row: Notification};

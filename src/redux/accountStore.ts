@@ -5,6 +5,7 @@ import {
   configureStore,
 } from '@reduxjs/toolkit';
 
+import {draftsSlice} from './composer/draftsSlice';
 import {connectionSlice} from './connectionSlice';
 import {deviceChanged} from './deviceSlice';
 import {githubApi} from './githubApi';
@@ -44,6 +45,11 @@ export function createAccountStore(services: Services) {
       ...kept,
       name: 'queue',
       fields: ['batches', 'nextId', 'sent'],
+    }),
+    drafts: persisted(draftsSlice.reducer, {
+      ...kept,
+      name: 'drafts',
+      fields: ['byKey'],
     }),
     inboxView: viewSlice.reducer,
     connection: persisted(connectionSlice.reducer, {

@@ -1,0 +1,95 @@
+import {clamp, sumBy} from 'es-toolkit';
+
+import type {ComposerTarget} from './target';
+
+/** Only a new issue has a title. */
+export type Writing = {title: string; body: string};
+
+/** The newest post on the host just before a send, by the host's clock. */
+export type Baseline = {id: string | null; createdAt: number};
+
+export type Draft = Writing & {
+  /** Set from the start of a send until the host says whether it was made. */
+  unconfirmed?: Baseline;
+};
+
+export const MAX_BODY = 65_536;
+export const MAX_TITLE = 256;
+const COUNTER_ABOVE = 60_000;
+
+// In UTF-16 units. The drafts share one entry, and Android reads 2 MB at most.
+const ROOM = {shared: 300_000, least: 10_000, most: 150_000};
+
+export function withUnixLines(text: string): string {
+  return text.replace(/\r\n?/g, '\n');
+}
+
+/** GitHub counts code points, so an emoji is one character and not two. */
+export function characters(text: string): number {
+  return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, ' ').length;
+}
+
+/** The text as it is sent. Leading spaces stay, since they make a code block. */
+export function tidied({title, body}: Writing): Writing {
+  return {
+    title: title.replace(/\s*[\r\n]\s*/g, ' ').trim(),
+    body: withUnixLines(body).trimEnd(),
+  };
+}
+
+export function isSameWriting(one: Writing, other: Writing): boolean {
+  const [a, b] = [tidied(one), tidied(other)];
+  return a.title === b.title && a.body.trimStart() === b.body.trimStart();
+}
+
+/** What the composer holds when there is no draft. */
+export function untouched(target: ComposerTarget): Writing {
+  const body = target.kind === 'edit' ? withUnixLines(target.body) : '';
+  return {title: '', body};
+}
+
+export function sizeOf({title, body}: Writing): number {
+  return title.length + body.length;
+}
+
+/** How large a draft may grow beside the others. */
+export function roomBeside(others: Writing[]): number {
+  return clamp(ROOM.shared - sumBy(others, sizeOf), ROOM.least, ROOM.most);
+}
+
+export type Assessment = {
+  canSend: boolean;
+  titleError: string | null;
+  /** The body's length, once it is near enough to the limit to show. */
+  counter: number | null;
+};
+
+export function assess(target: ComposerTarget, writing: Writing): Assessment {
+  const {title, body} = tidied(writing);
+  const length = characters(body);
+  const titleLength = characters(title);
+  const titleError =
+    titleLength > MAX_TITLE
+      ? `A title can have ${MAX_TITLE} characters. This one has ${titleLength}.`
+      : null;
+  // Only a comment needs a body: an issue or a pull request has its title.
+  const isOpening =
+    target.kind === 'edit' && ['issue', 'pull'].includes(target.post);
+  const isFilled = target.kind === 'issue' ? !!title : isOpening || !!body;
+  const isChanged =
+    target.kind !== 'edit' || body !== tidied(untouched(target)).body;
+  return {
+    canSend: isFilled && isChanged && !titleError && length <= MAX_BODY,
+    titleError,
+    counter: length > COUNTER_ABOVE ? length : null,
+  };
+}
+
+/** Adds a quote below what is already written, unless it is there already. */
+export function withQuote(body: string, quoted: string): string {
+  const lines = withUnixLines(quoted).trimEnd().split('\n');
+  const quote = lines.map(line => `> ${line}`.trimEnd()).join('\n');
+  if (!quoted.trim() || `\n${body}\n`.includes(`\n${quote}\n`)) return body;
+  const before = body.trim() ? `${body.trimEnd()}\n\n` : '';
+  return `${before}${quote}\n\n`;
+}

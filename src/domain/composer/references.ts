@@ -1,0 +1,72 @@
+import {range, uniqBy} from 'es-toolkit';
+
+import type {SubjectState} from 'src/domain/subject';
+
+import {type Editing, replaced} from './shortcuts';
+
+/** An issue or pull request that "#" can point to. */
+export type Reference = {
+  number: number;
+  title: string;
+  state: SubjectState;
+  isPull: boolean;
+};
+
+export const MAX_MATCHES = 10;
+const LONGEST_TERM = 60;
+/** The largest number that GraphQL's `Int` holds. */
+const MAX_NUMBER = 2 ** 31 - 1;
+
+// Not a heading, a link's fragment, an entity or another repository's issue.
+const TYPED = /(?:^|[^\w&/#])#([^\s#]+)$/;
+
+/** What has been typed between a "#" and the cursor. */
+export function termAt({text, start, end}: Editing): string | null {
+  if (start !== end) return null;
+  const term = text
+    .slice(Math.max(0, end - LONGEST_TERM - 2), end)
+    .match(TYPED)?.[1];
+  // Punctuation after a number ends the reference.
+  if (!term || term.length > LONGEST_TERM || /^\d+[.,;:!?)]+$/.test(term))
+    return null;
+  return term;
+}
+
+export function withReference(editing: Editing, number: number): Editing {
+  const {text, end} = editing;
+  const start = text.lastIndexOf('#', end - 1);
+  const rest = text.slice(end).match(/^\w* ?/)?.[0] ?? '';
+  return replaced({text, start, end: end + rest.length}, `#${number} `);
+}
+
+/** Without case, and with full-width digits and letters as plain ones. */
+function folded(text: string): string {
+  return text.normalize('NFKC').toLowerCase();
+}
+
+/** For "1": 1, then 10 to 19. Null when the term is not a number. */
+export function numbersFor(term: string): number[] | null {
+  if (!/^\d+$/.test(folded(term))) return null;
+  const typed = Number(folded(term));
+  return [typed, ...range(10).map(digit => typed * 10 + digit)].filter(
+    number => typed > 0 && number <= MAX_NUMBER,
+  );
+}
+
+/** `searched` is what the host found for this term, which may match a stem. */
+export function matchReferences(
+  term: string,
+  recent: Reference[],
+  searched: Reference[],
+): Reference[] {
+  const wanted = folded(term);
+  const matches = numbersFor(term)
+    ? [...recent, ...searched]
+        .filter(({number}) => String(number).startsWith(wanted))
+        .sort((a, b) => a.number - b.number)
+    : [
+        ...recent.filter(({title}) => folded(title).includes(wanted)),
+        ...searched,
+      ];
+  return uniqBy(matches, ({number}) => number).slice(0, MAX_MATCHES);
+}

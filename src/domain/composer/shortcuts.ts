@@ -1,0 +1,102 @@
+export type Selection = {start: number; end: number};
+export type Editing = Selection & {text: string};
+
+/** Replaces the selection with three parts, and selects the middle one. */
+export function replaced(
+  {text, start, end}: Editing,
+  before: string,
+  selected = '',
+  after = '',
+): Editing {
+  const from = start + before.length;
+  return {
+    text: text.slice(0, start) + before + selected + after + text.slice(end),
+    start: from,
+    end: from + selected.length,
+  };
+}
+
+function selectedIn({text, start, end}: Editing): string {
+  return text.slice(start, end);
+}
+
+/** Markdown ignores a mark that has a space on its inner side. */
+function withoutEdgeSpace(editing: Editing): Editing {
+  const selected = selectedIn(editing);
+  const start = editing.end - selected.trimStart().length;
+  return {...editing, start, end: start + selected.trim().length};
+}
+
+/** Puts marks around the selection, or takes them away if they are there. */
+function wrap(editing: Editing, open: string, close = open): Editing {
+  const {text, start, end} = editing;
+  const selected = selectedIn(editing);
+  if (text.endsWith(open, start) && text.startsWith(close, end)) {
+    const marked = {text, start: start - open.length, end: end + close.length};
+    return replaced(marked, '', selected);
+  }
+  const inner = selected.slice(open.length, -close.length);
+  if (selected === open + inner + close && !inner.includes(open)) {
+    return replaced(editing, '', inner);
+  }
+  return replaced(editing, open, selected, close);
+}
+
+function wholeLines({text, start, end}: Editing): Editing {
+  // A selection that ends with a line break does not reach the next line.
+  const last = end > start && text[end - 1] === '\n' ? end - 1 : end;
+  const lineEnd = text.indexOf('\n', last);
+  return {
+    text,
+    start: text.slice(0, start).lastIndexOf('\n') + 1,
+    end: lineEnd < 0 ? text.length : lineEnd,
+  };
+}
+
+function prefixLines(editing: Editing, prefix: string): Editing {
+  const block = wholeLines(editing);
+  const lines = selectedIn(block).split('\n');
+  const isMarked = lines.every(line => line.startsWith(prefix));
+  const changed = lines
+    .map(line => (isMarked ? line.slice(prefix.length) : prefix + line))
+    .join('\n');
+  const result = replaced(block, '', changed);
+  if (editing.start < editing.end) return result;
+  const cursor = Math.max(block.start, editing.end + result.end - block.end);
+  return {...result, start: cursor, end: cursor};
+}
+
+function code(editing: Editing): Editing {
+  const inline = withoutEdgeSpace(editing);
+  return selectedIn(inline).includes('\n')
+    ? wrap(wholeLines(inline), '```\n', '\n```')
+    : wrap(inline, '`');
+}
+
+function link(editing: Editing): Editing {
+  const inline = withoutEdgeSpace(editing);
+  const selected = selectedIn(inline);
+  return !selected || /^https?:\/\/\S+$/i.test(selected)
+    ? replaced(inline, '[', '', `](${selected || 'url'})`)
+    : replaced(inline, `[${selected}](`, 'url', ')');
+}
+
+function mention(editing: Editing): Editing {
+  const inline = withoutEdgeSpace(editing);
+  // GitHub takes "a@b" for an address.
+  const space = /\w/.test(inline.text[inline.start - 1] ?? '') ? ' ' : '';
+  return replaced(inline, `${space}@${selectedIn(inline)}`);
+}
+
+export type Shortcut =
+  'bold' | 'italic' | 'code' | 'link' | 'list' | 'quote' | 'mention';
+
+export const SHORTCUTS: Record<Shortcut, (editing: Editing) => Editing> = {
+  bold: editing => wrap(withoutEdgeSpace(editing), '**'),
+  italic: editing => wrap(withoutEdgeSpace(editing), '_'),
+  code,
+  link,
+  list: editing => prefixLines(editing, '- '),
+  quote: editing => prefixLines(editing, '> '),
+  mention,
+};
