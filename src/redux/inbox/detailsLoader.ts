@@ -20,7 +20,6 @@ export type DetailsLoader = {
    * would not show before, and those whose checks were still running.
    */
   load(options?: {isThorough?: boolean}): void;
-  whenIdle(): Promise<void>;
 };
 
 const BATCH = 50;
@@ -76,6 +75,5 @@ export function createDetailsLoader(
       });
       enqueue(wanted, BATCH);
     },
-    whenIdle: () => pool.onIdle(),
   };
 }

@@ -10,6 +10,8 @@ import {createDetailsLoader} from './detailsLoader';
 import {keepList} from './listKeeper';
 import {createQueueSender} from './queueSender';
 import {heldReleased} from './queueSlice';
+import {createReadAhead} from './readAhead';
+import {selectListed} from './selectors';
 import {TIMING} from './timing';
 
 /** The one owner of an account's polling and of sending its queue. */
@@ -43,6 +45,7 @@ export function createInboxSync(
   const isLive = (): boolean => isOnline() && isOnScreen();
 
   const details = createDetailsLoader(store, github, isLive);
+  const ahead = createReadAhead(store, github, isLive);
   const sendQueue = createQueueSender({
     store,
     list,
@@ -70,6 +73,7 @@ export function createInboxSync(
     // With no answer at all there is no poll interval to respect.
     scheduleNext(!isSent || !store.getState().connection.isReachable);
     details.load();
+    ahead.restart();
   }
 
   async function cycle(): Promise<void> {
@@ -107,6 +111,7 @@ export function createInboxSync(
           () => store.getState().inbox.rows,
           () => details.load(),
         ),
+        watch(store, () => selectListed(store.getState()), ahead.restart),
         watch(app, isOnScreen, isShown => isShown || leave()),
         watch(app, isOnline, isBack => isBack && hasWrites() && void send()),
         watch(app, isLive, is => (is ? void cycle() : clearTimeout(timer))),
@@ -132,6 +137,7 @@ export function createInboxSync(
       isStopped = true;
       clearTimeout(timer);
       releaseSoon.cancel();
+      ahead.stop();
       stops.forEach(stop => stop());
     },
   };

@@ -1,0 +1,8 @@
+query RenderedBody($id: ID!) {
+  node(id: $id) {
+    __typename
+    ... on Comment {
+      bodyHTML
+    }
+  }
+}

@@ -1,0 +1,29 @@
+import {linkTarget} from './links';
+
+const thread = {kind: 'thread', repo: 'harbor/engine', number: 12};
+
+test.each([
+  ['https://github.com/harbor/engine/issues/12', thread],
+  ['HTTP://WWW.GitHub.com/harbor/engine/pull/12/?w=1', thread],
+  [
+    'https://github.com/harbor/engine/issues/12#issuecomment-9',
+    {...thread, anchor: 'issuecomment-9'},
+  ],
+  ['https://github.com/harbor/engine/pull/12/files', {...thread, tab: 'files'}],
+  [
+    'https://github.com/harbor/engine/pull/12/files#r5',
+    {...thread, anchor: 'r5'},
+  ],
+  [
+    'https://github.com/harbor/engine.js.git',
+    {kind: 'repository', repo: 'harbor/engine.js'},
+  ],
+  ['https://github.com/harbor', null],
+  ['https://github.com/orgs/harbor', null],
+  ['https://github.com/harbor/engine/actions', null],
+  ['https://github.com.example.org/harbor/engine', null],
+  ['https://github.com@example.org/harbor/engine', null],
+  ['mailto:github.com/harbor/engine', null],
+])('%s', (url, target) => {
+  expect(linkTarget(url, 'https://github.com')).toEqual(target);
+});

@@ -1,0 +1,36 @@
+import type {SubjectRef} from './subject';
+
+export type LinkTarget =
+  | {kind: 'repository'; repo: string}
+  | ({kind: 'thread'; anchor?: string; tab?: 'files'} & SubjectRef);
+
+// First segments that are GitHub's own pages, and never an owner.
+const RESERVED = new Set(
+  `about account advisories apps codespaces collections contact copilot
+  customer-stories dashboard enterprise enterprises events explore features
+  issues login marketplace new notifications organizations orgs pricing pulls
+  readme resources search security settings site solutions sponsors stars topics
+  trending user-attachments users`.split(/\s+/),
+);
+
+const PLACE =
+  /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(?:issues|pull)\/(\d{1,9})(\/(?:files|changes))?)?\/?$/i;
+
+/** The screen for an address on the account's own host, if the app has one. */
+export function linkTarget(url: string, webUrl: string): LinkTarget | null {
+  const plain = (address: string): string =>
+    address.replace(/^https?:\/\/(www\.)?/i, '');
+  const [address = '', anchor] = plain(url.trim()).split('#');
+  const host = plain(webUrl).toLowerCase();
+  if (!address.toLowerCase().startsWith(`${host}/`)) return null;
+
+  const [path = ''] = address.slice(host.length).split('?');
+  const [, owner = '', name, number, files] = PLACE.exec(path) ?? [];
+  if (!name || /^\.+$/.test(name) || RESERVED.has(owner.toLowerCase()))
+    return null;
+  const repo = `${owner}/${name}`;
+  if (!number) return {kind: 'repository', repo};
+  // A link to a review comment reads best in the conversation.
+  const tab = files && !/^r\d/.test(anchor ?? '') ? 'files' : undefined;
+  return {kind: 'thread', repo, number: Number(number), anchor, tab};
+}

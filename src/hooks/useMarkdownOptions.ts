@@ -1,0 +1,46 @@
+import {useMemo} from 'react';
+
+import {renderedImageAddress} from 'src/markdown/images/renderedImages';
+import type {MarkdownOptions} from 'src/markdown/options';
+import {useAccountDispatch, useSession} from 'src/redux/hooks';
+import {fetchRenderedBody} from 'src/redux/renderedBodyApi';
+
+import {useOpenLink} from './useOpenLink';
+
+type Place = {
+  repo: string;
+  pageUrl: string;
+  /** Without one, as in a preview, other sites' pictures wait for a tap. */
+  commentId?: string;
+  onJump?: MarkdownOptions['onJump'];
+};
+
+/** Stable options for drawing a comment, or a preview of one. */
+export function useMarkdownOptions({
+  repo,
+  pageUrl,
+  commentId,
+  onJump,
+}: Place): MarkdownOptions {
+  const dispatch = useAccountDispatch();
+  const onLink = useOpenLink();
+  const {webUrl} = useSession().github.host;
+  return useMemo(
+    () => ({
+      mode: 'comment',
+      webUrl,
+      repository: repo,
+      pageUrl,
+      onLink,
+      onJump,
+      async resolveImage(src) {
+        if (!commentId) return null;
+        return renderedImageAddress(
+          await dispatch(fetchRenderedBody(commentId)),
+          src,
+        );
+      },
+    }),
+    [commentId, dispatch, onJump, onLink, pageUrl, repo, webUrl],
+  );
+}
