@@ -41,7 +41,7 @@ export function createReadAhead(
       const {kind} = toFailure(error);
       if (kind === 'notFound' || kind === 'forbidden') return true;
       // One that is too heavy for the host must not hold up the rest for good.
-      if (kind !== 'server' && kind !== 'timeout') handled.delete(row);
+      if (kind === 'unreachable' || kind === 'rateLimit') handled.delete(row);
       return false;
     }
   }

@@ -1,0 +1,88 @@
+import type {ReviewThread} from 'src/domain/thread/types';
+
+export type DiffLine = {
+  kind: 'line';
+  key: string;
+  change: 'added' | 'removed' | 'context' | 'hunk' | 'note';
+  text: string;
+  /** Both are null on a header, and on the later pieces of a long line. */
+  left: number | null;
+  right: number | null;
+};
+
+const HUNK = /^@@ -(\d+)(?:,\d+)? \+(\d+)/;
+const CHANGES: Record<string, DiffLine['change'] | undefined> = {
+  '+': 'added',
+  '-': 'removed',
+  '\\': 'note',
+};
+// A minified line is cut into rows, so that it is virtualised too.
+const PIECE = /[^]{1,600}/gu;
+const LONG_LINE = 600;
+
+/** Numbers the lines of a unified patch. */
+export function parsePatch(patch: string): DiffLine[] {
+  const lines: DiffLine[] = [];
+  let [left, right] = [0, 0];
+  for (const line of patch.replace(/\n$/, '').split(/\r?\n/)) {
+    const hunk = line[0] === '@' ? HUNK.exec(line) : null;
+    if (hunk) [left, right] = [Number(hunk[1]), Number(hunk[2])];
+    const change = hunk ? 'hunk' : (CHANGES[line[0] ?? ''] ?? 'context');
+    const numbers = {
+      left: change === 'context' || change === 'removed' ? left++ : null,
+      right: change === 'context' || change === 'added' ? right++ : null,
+    };
+    const text = hunk ? line : line.slice(1);
+    const pieces = text.length > LONG_LINE ? (text.match(PIECE) ?? []) : [text];
+    pieces.forEach((piece, index) =>
+      lines.push({
+        kind: 'line',
+        key: `line ${lines.length}`,
+        change,
+        text: piece,
+        left: index ? null : numbers.left,
+        right: index ? null : numbers.right,
+      }),
+    );
+  }
+  return lines;
+}
+
+/**
+ * Puts each review thread's rows under its line. Those with no line in this
+ * diff, such as outdated ones, come first.
+ */
+export function withThreads<Row>(
+  lines: DiffLine[],
+  threads: ReviewThread[],
+  rowsOf: (thread: ReviewThread, isAtLine: boolean) => Row[],
+): (DiffLine | Row)[] {
+  const waiting = new Set(threads);
+  const byPlace = new Map<string, ReviewThread[]>();
+  for (const thread of threads) {
+    const place = `${thread.side} ${thread.isOutdated ? null : thread.line}`;
+    byPlace.set(place, [...(byPlace.get(place) ?? []), thread]);
+  }
+
+  const rows: (DiffLine | Row)[] = [];
+  let due: ReviewThread[] = [];
+  function placeDue(): void {
+    for (const thread of due) {
+      waiting.delete(thread);
+      rows.push(...rowsOf(thread, true));
+    }
+    due = [];
+  }
+  for (const line of lines) {
+    const isNumbered = line.left !== null || line.right !== null;
+    if (due.length && (isNumbered || line.change === 'hunk')) placeDue();
+    rows.push(line);
+    if (!threads.length) continue;
+    if (line.left) due.push(...(byPlace.get(`LEFT ${line.left}`) ?? []));
+    if (line.right) due.push(...(byPlace.get(`RIGHT ${line.right}`) ?? []));
+  }
+  placeDue();
+  return [...waiting]
+    .flatMap((thread): (DiffLine | Row)[] => rowsOf(thread, false))
+    .concat(rows);
+}
