@@ -1,0 +1,93 @@
+import type {Baseline, Writing} from 'src/domain/composer/draft';
+import type {NewPostTarget} from 'src/domain/composer/target';
+import {splitRepo} from 'src/domain/subject';
+
+import type {GitHubClient} from '../client';
+import {nodesOf, query} from '../graphql';
+import {
+  CommentHistoryDocument,
+  type EarlierPageFragment,
+  IssueHistoryDocument,
+} from '../operations.generated';
+import {toComment} from '../thread/comments';
+import type {Posted} from './posts';
+
+export type PastPost = Writing &
+  Posted & {id: string; createdAt: number; viewerDidAuthor: boolean};
+
+type Place = {target: NewPostTarget; author: string};
+type Paging = {size: number; before: string | null};
+/** Oldest first. */
+type Page = {posts: PastPost[]; pageInfo: EarlierPageFragment};
+
+const PAGE_SIZE = 30;
+
+async function fetchPage(
+  github: GitHubClient,
+  {target, author}: Place,
+  paging: Paging,
+): Promise<Page> {
+  if (target.kind === 'issue') {
+    const {data, required} = await query(github, IssueHistoryDocument, {
+      ...splitRepo(target.repo),
+      ...paging,
+      author,
+    });
+    const {issues} = required(data.repository);
+    const posts = nodesOf(issues).map(({number, createdAt, ...issue}) => ({
+      ...issue,
+      createdAt: Date.parse(createdAt),
+      issueNumber: number,
+    }));
+    return {posts, pageInfo: issues.pageInfo};
+  }
+  const id = target.kind === 'reply' ? target.reviewThreadId : target.subjectId;
+  const {data, required} = await query(github, CommentHistoryDocument, {
+    id,
+    ...paging,
+  });
+  const node = required(data.node);
+  const page = required(
+    'replies' in node
+      ? node.replies
+      : 'comments' in node
+        ? node.comments
+        : null,
+  );
+  const posts = nodesOf<Parameters<typeof toComment>[0]>(page)
+    .map(toComment)
+    .map(comment => ({...comment, title: '', comment}));
+  return {posts, pageInfo: page.pageInfo};
+}
+
+export async function fetchBaseline(
+  github: GitHubClient,
+  place: Place,
+): Promise<Baseline> {
+  const {posts} = await fetchPage(github, place, {size: 1, before: null});
+  return {id: posts[0]?.id ?? null, createdAt: posts[0]?.createdAt ?? 0};
+}
+
+/** The user's posts that came after the baseline, newest first. */
+export async function fetchOwnPostsSince(
+  github: GitHubClient,
+  place: Place,
+  baseline: Baseline,
+): Promise<PastPost[]> {
+  const found: PastPost[] = [];
+  let before: string | null = null;
+  do {
+    const {posts, pageInfo}: Page = await fetchPage(github, place, {
+      size: PAGE_SIZE,
+      before,
+    });
+    for (const one of posts.reverse()) {
+      // The time serves when the baseline's own post has since been deleted.
+      if (one.id === baseline.id || one.createdAt < baseline.createdAt)
+        return found;
+      if (one.viewerDidAuthor) found.push(one);
+    }
+    before = pageInfo.hasPreviousPage ? pageInfo.startCursor : null;
+  } while (before);
+  return found;
+}

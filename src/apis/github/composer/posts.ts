@@ -1,0 +1,89 @@
+import type {Writing} from 'src/domain/composer/draft';
+import type {NewPostTarget} from 'src/domain/composer/target';
+import {FAILURES, RequestError} from 'src/domain/failure';
+import {splitRepo} from 'src/domain/subject';
+import type {Comment} from 'src/domain/thread/types';
+
+import {apiPath} from '../apiPath';
+import type {GitHubClient} from '../client';
+import {mutate, query} from '../graphql';
+import {
+  IssueHomeDocument,
+  PostCommentDocument,
+  PostIssueDocument,
+  PostedReplyDocument,
+} from '../operations.generated';
+import {toComment} from '../thread/comments';
+
+/** A comment that was made but could not be read back has neither. */
+export type Posted = {comment?: Comment; issueNumber?: number};
+
+async function postIssue(
+  github: GitHubClient,
+  repo: string,
+  writing: Writing,
+): Promise<Posted> {
+  const {data, required} = await query(
+    github,
+    IssueHomeDocument,
+    splitRepo(repo),
+  );
+  const repositoryId = required(data.repository).id;
+  const {createIssue} = await mutate(github, PostIssueDocument, {
+    repositoryId,
+    ...writing,
+  });
+  if (!createIssue?.issue) throw new RequestError(FAILURES.garbled);
+  return {issueNumber: createIssue.issue.number};
+}
+
+async function postComment(
+  github: GitHubClient,
+  subjectId: string,
+  body: string,
+): Promise<Posted> {
+  const {addComment} = await mutate(github, PostCommentDocument, {
+    subjectId,
+    body,
+  });
+  const node = addComment?.commentEdge?.node;
+  return node ? {comment: toComment(node)} : {};
+}
+
+/** By REST: GraphQL would hide the reply in the user's pending review. */
+async function postReply(
+  github: GitHubClient,
+  {repo, number, firstCommentId}: Extract<NewPostTarget, {kind: 'reply'}>,
+  body: string,
+): Promise<Posted> {
+  const reply = await github.send<{node_id?: string} | undefined>({
+    method: 'POST',
+    path: apiPath`/repos/${repo}/pulls/${number}/comments/${firstCommentId}/replies`,
+    body: {body},
+  });
+  const id = reply.body?.node_id;
+  if (!id) throw new RequestError(FAILURES.garbled);
+  const answer = await query(github, PostedReplyDocument, {id}).catch(
+    () => null,
+  );
+  const node = answer?.data.node;
+  return node?.__typename === 'PullRequestReviewComment'
+    ? {comment: toComment(node)}
+    : {};
+}
+
+/** Every call makes a new post. */
+export function post(
+  github: GitHubClient,
+  target: NewPostTarget,
+  writing: Writing,
+): Promise<Posted> {
+  switch (target.kind) {
+    case 'issue':
+      return postIssue(github, target.repo, writing);
+    case 'comment':
+      return postComment(github, target.subjectId, writing.body);
+    case 'reply':
+      return postReply(github, target, writing.body);
+  }
+}

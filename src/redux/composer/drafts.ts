@@ -1,0 +1,45 @@
+import {omit} from 'es-toolkit';
+
+import {
+  type Draft,
+  type Writing,
+  isSameWriting,
+  roomBeside,
+  untouched,
+} from 'src/domain/composer/draft';
+import {type ComposerTarget, draftKey} from 'src/domain/composer/target';
+import type {AccountState} from 'src/redux/accountStore';
+import type {Session} from 'src/redux/session';
+
+import {draftCleared, draftSaved} from './draftsSlice';
+
+export function selectDraft(
+  state: AccountState,
+  target: ComposerTarget,
+): Draft | undefined {
+  return state.drafts.byKey[draftKey(target)];
+}
+
+export function selectRoom(
+  state: AccountState,
+  target: ComposerTarget,
+): number {
+  return roomBeside(
+    Object.values(omit(state.drafts.byKey, [draftKey(target)])),
+  );
+}
+
+/** Writes to storage without waiting for a timer: the app may be closing. */
+export function storeDraft(
+  {store, persistence}: Session,
+  target: ComposerTarget,
+  writing: Writing,
+): void {
+  const key = draftKey(target);
+  store.dispatch(
+    isSameWriting(writing, untouched(target))
+      ? draftCleared({key})
+      : draftSaved({key, writing}),
+  );
+  void persistence.flush();
+}
