@@ -1,7 +1,94 @@
-import type {ReactElement} from 'react';
+import {LinearGradient} from 'expo-linear-gradient';
+import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {FailureState} from 'src/components/indicators/FailureState';
+import {Spinner} from 'src/components/indicators/Spinner';
+import {TopTabs} from 'src/components/layout/TopTabs';
+import type {ScreenProps} from 'src/navigation/routes';
+import {FilesTab} from 'src/navigation/screens/files/FilesTab';
+import {useColors} from 'src/theme/useColors';
 
-export function ThreadScreen(): ReactElement {
-  return <ScreenHeader title="Thread" />;
+import {ActionsButton} from './components/ActionsSheet';
+import {BottomBar} from './components/BottomBar';
+import {CopyBanner} from './components/CopyBanner';
+import {Summary} from './components/Summary';
+import {TimelineList} from './components/TimelineList';
+import {useThread} from './hooks/useThread';
+
+function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
+  const {origin, anchor, number} = route.params;
+  const colors = useColors();
+  const [tab, setTab] = useState(route.params.tab ?? 'conversation');
+  const open = useThread(route.params);
+  const {subject, thread, failure, refresh} = open;
+  const repo = thread?.repo ?? subject.repo;
+  const isShown = !!thread;
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: `${repo} #${number}`,
+      headerRight: () => isShown && <ActionsButton subject={subject} />,
+    });
+  }, [navigation, repo, number, subject, isShown]);
+
+  const bar = <BottomBar subject={subject} thread={thread} origin={origin} />;
+  if (!thread) {
+    return (
+      <View style={styles.fill}>
+        <ScrollView>
+          {failure ? (
+            <FailureState failure={failure} onRetry={refresh} />
+          ) : (
+            <Spinner />
+          )}
+        </ScrollView>
+        {bar}
+      </View>
+    );
+  }
+
+  const conversation = (
+    <LinearGradient
+      colors={[colors.conversationTop, colors.conversationBottom]}
+      style={styles.fill}>
+      <TimelineList
+        subject={subject}
+        thread={thread}
+        lastReadAt={origin?.lastReadAt ?? null}
+        anchor={anchor}
+        addedId={open.addedId}
+        onRefresh={refresh}
+      />
+      {bar}
+    </LinearGradient>
+  );
+  return (
+    <View style={styles.fill}>
+      <CopyBanner {...open} />
+      <Summary thread={thread} />
+      {thread.pull ? (
+        <TopTabs
+          tabs={[
+            {key: 'conversation', title: 'Conversation'},
+            {key: 'files', title: `Files ${thread.pull.changedFiles}`},
+          ]}
+          active={tab}
+          onChange={setTab}
+          renderTab={key =>
+            key === 'files' ? <FilesTab thread={thread} /> : conversation
+          }
+        />
+      ) : (
+        conversation
+      )}
+    </View>
+  );
 }
+
+export function ThreadScreen(props: ScreenProps<'Thread'>): ReactElement {
+  const {repo, number, anchor, tab} = props.route.params;
+  // A link may give this same screen new parameters.
+  return <OneThread key={[repo, number, anchor, tab].join()} {...props} />;
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -1,0 +1,50 @@
+import type {ReactElement} from 'react';
+
+import {IconButton} from 'src/components/buttons/IconButton';
+import {MenuRow} from 'src/components/buttons/MenuRow';
+import {useSheets} from 'src/contexts/SheetHost';
+import {openOutside} from 'src/device/browser';
+import type {SubjectRef} from 'src/domain/subject';
+import {useAccountSelector} from 'src/redux/hooks';
+import {selectThread} from 'src/redux/thread/threadSlice';
+
+import {useShare} from '../hooks/useShare';
+
+type Props = {subject: SubjectRef};
+
+function ActionsSheet({subject}: Props): ReactElement | null {
+  const thread = useAccountSelector(state => selectThread(state, subject));
+  const sheets = useSheets();
+  const {share} = useShare();
+  if (!thread) return null;
+  const closing = (act: () => unknown) => (): void => {
+    sheets.close();
+    act();
+  };
+  return (
+    <>
+      <MenuRow
+        label="Share"
+        icon="share-outline"
+        onPress={closing(() => share(thread.url))}
+      />
+      <MenuRow
+        label="Open on GitHub"
+        icon="open-outline"
+        onPress={closing(() => openOutside(thread.url))}
+      />
+    </>
+  );
+}
+
+export function ActionsButton({subject}: Props): ReactElement {
+  const sheets = useSheets();
+  const body = <ActionsSheet subject={subject} />;
+  return (
+    <IconButton
+      label="Actions"
+      icon="ellipsis-horizontal"
+      onPress={() => sheets.open({title: 'Actions', body})}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {SubjectRef} from 'src/domain/subject';
+import type {Thread} from 'src/domain/thread/types';
+import type {ThreadOrigin} from 'src/navigation/routes';
+import {NextButton} from 'src/navigation/screens/inbox/components/NextButton';
+
+const HEIGHT = 50;
+const MARGIN = 12;
+
+/** The bar floats over the list, which must end this far up. */
+export function useBottomBarInset(): number {
+  return useSafeAreaInsets().bottom + HEIGHT + 2 * MARGIN;
+}
+
+type Props = {
+  subject: SubjectRef;
+  /** Null while it loads, or if it could not. */
+  thread: Thread | null;
+  origin?: ThreadOrigin;
+};
+
+export function BottomBar({origin}: Props): ReactElement {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <View style={[styles.bar, {bottom: bottom + MARGIN}]}>
+      {origin && <NextButton origin={origin} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: MARGIN,
+    right: MARGIN,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+
+import {MenuRow} from 'src/components/buttons/MenuRow';
+import {useSheets} from 'src/contexts/SheetHost';
+import type {SubjectRef} from 'src/domain/subject';
+import type {Comment} from 'src/domain/thread/types';
+
+import {useShare} from '../hooks/useShare';
+
+type Props = {subject: SubjectRef; comment: Comment};
+
+function CommentMenu({comment}: Props): ReactElement {
+  const sheets = useSheets();
+  const {copy, share} = useShare();
+  const closing = (act: () => unknown) => (): void => {
+    sheets.close();
+    act();
+  };
+  return (
+    <>
+      {!!comment.body && (
+        <MenuRow
+          label="Copy text"
+          icon="copy-outline"
+          onPress={closing(() => copy(comment.body, 'Text copied'))}
+        />
+      )}
+      <MenuRow
+        label="Share link"
+        icon="share-outline"
+        onPress={closing(() => share(comment.url))}
+      />
+    </>
+  );
+}
+
+/** Returns the function that opens a comment's menu. */
+export function useCommentMenu(props: Props): () => void {
+  const sheets = useSheets();
+  const title = `Comment by ${props.comment.author.login}`;
+  return () => sheets.open({title, body: <CommentMenu {...props} />});
+}

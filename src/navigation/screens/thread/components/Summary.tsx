@@ -1,0 +1,108 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Octicon} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
+import {useSheets} from 'src/contexts/SheetHost';
+import type {Thread} from 'src/domain/thread/types';
+import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
+import {themedStyles, useColors} from 'src/theme/useColors';
+
+import {ChecksSheet} from './ChecksSheet';
+import {Facts} from './Facts';
+
+/** Stays above the list, since a thread often opens far from its top. */
+export function Summary({thread}: {thread: Thread}): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const sheets = useSheets();
+  const {id, title, pull, opening, locked} = thread;
+  const state = stateLook(thread.state, !!pull);
+  const checks = pull?.checks && CHECK_LOOKS[pull.checks.state];
+  const about = [
+    opening.author.login,
+    pull && `${pull.headRef} → ${pull.baseRef}`,
+    locked && 'Locked',
+  ].filter(Boolean);
+
+  function showDetails(): void {
+    const body = (
+      <View style={styles.sheet}>
+        <Facts thread={thread} isWhole />
+      </View>
+    );
+    sheets.open({title: 'Details', body});
+  }
+  function showChecks(): void {
+    sheets.open({title: 'Checks', body: <ChecksSheet pullId={id} />});
+  }
+
+  return (
+    <View style={styles.summary}>
+      <Text role="heading" variant="heading" numberOfLines={2}>
+        {title}
+      </Text>
+      <View style={styles.line}>
+        <View style={[styles.chip, {backgroundColor: colors[state.color]}]}>
+          <Octicon name={state.icon} size={13} color="onState" />
+          <Text testID="thread-state" variant="small" color="onState">
+            {state.name}
+          </Text>
+        </View>
+        <Touchable
+          label="Details"
+          onPress={showDetails}
+          style={[styles.target, styles.about]}>
+          <Text
+            variant="small"
+            color="secondary"
+            numberOfLines={1}
+            style={styles.shrink}>
+            {about.join(' · ')}
+          </Text>
+          <Octicon name="chevron-down" size={14} />
+        </Touchable>
+        {checks && (
+          <Touchable
+            label={checks.name}
+            onPress={showChecks}
+            style={styles.target}>
+            <Octicon name={checks.icon} size={14} color={checks.color} />
+            <Text variant="small" color={checks.color}>
+              {checks.name}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  summary: {paddingHorizontal: GUTTER, backgroundColor: colors.page},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 3,
+    paddingHorizontal: 10,
+    borderRadius: 999,
+  },
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    minHeight: TOUCH_TARGET,
+  },
+  about: {flex: 1, minWidth: 80},
+  shrink: {flexShrink: 1},
+  sheet: {paddingHorizontal: GUTTER},
+}));

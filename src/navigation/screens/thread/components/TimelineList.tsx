@@ -1,0 +1,103 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {SubjectRef} from 'src/domain/subject';
+import {anchoredComment} from 'src/domain/thread/landing';
+import type {Row} from 'src/domain/thread/rows';
+import type {Thread} from 'src/domain/thread/types';
+import type {Cell} from 'src/markdown/cells';
+
+import {useRows} from '../hooks/useRows';
+import {RowToolsContext} from '../rows/RowTools';
+import {RowView} from '../rows/RowView';
+import {useBottomBarInset} from './BottomBar';
+import {JumpButton} from './JumpButton';
+
+type Props = {
+  subject: SubjectRef;
+  thread: Thread;
+  lastReadAt: number | null;
+  anchor?: string;
+  addedId: string | null;
+  onRefresh(): Promise<void>;
+};
+
+const keyOf = ({key}: Row<Cell>): string => key;
+const kindOf = ({kind}: Row<Cell>): string => kind;
+const renderRow = ({item}: {item: Row<Cell>}): ReactElement => (
+  <RowView row={item} />
+);
+
+export function TimelineList(props: Props): ReactElement {
+  const {subject, thread, lastReadAt, anchor, addedId, onRefresh} = props;
+  const list = useRef<FlashListRef<Row<Cell>>>(null);
+  const paddingBottom = useBottomBarInset();
+  const anchoredId = useMemo(
+    () => anchoredComment(thread, anchor)?.id,
+    [thread, anchor],
+  );
+  const {rows, setOpen} = useRows(thread, lastReadAt, addedId ?? anchoredId);
+  const dividerAt = rows.findIndex(({kind}) => kind === 'divider');
+  const [start] = useState(() =>
+    anchoredId ? rows.findIndex(({key}) => key === anchoredId) : dividerAt,
+  );
+
+  const jumpTo = useCallback((key: string, viewPosition = 0) => {
+    const index = list.current?.props.data?.findIndex(row => row.key === key);
+    void list.current?.scrollToIndex({index: index ?? -1, viewPosition});
+  }, []);
+  useEffect(() => {
+    if (addedId) jumpTo(addedId, 0.3);
+  }, [addedId, jumpTo]);
+  const {repo} = thread;
+  const tools = useMemo(
+    () => ({subject, repo, setOpen, jumpTo}),
+    [subject, repo, setOpen, jumpTo],
+  );
+
+  const [isPulled, setPulled] = useState(false);
+  function pull(): void {
+    setPulled(true);
+    void onRefresh().then(() => setPulled(false));
+  }
+
+  const [isNewsBelow, setNewsBelow] = useState(false);
+  function watchNews(): void {
+    const end = list.current?.computeVisibleIndices().endIndex ?? -1;
+    setNewsBelow(end >= 0 && dividerAt > end);
+  }
+  const divider = rows[dividerAt];
+
+  return (
+    <RowToolsContext value={tools}>
+      <View testID="timeline" style={styles.list}>
+        <FlashList
+          ref={list}
+          data={rows}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={renderRow}
+          initialScrollIndex={start > 0 ? start : undefined}
+          refreshing={isPulled}
+          onRefresh={pull}
+          onScroll={watchNews}
+          onContentSizeChange={watchNews}
+          contentContainerStyle={{paddingBottom}}
+        />
+      </View>
+      {isNewsBelow && divider?.kind === 'divider' && (
+        <JumpButton count={divider.count} onPress={() => jumpTo(divider.key)} />
+      )}
+    </RowToolsContext>
+  );
+}
+
+const styles = StyleSheet.create({list: {flex: 1}});

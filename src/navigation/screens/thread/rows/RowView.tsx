@@ -1,0 +1,49 @@
+import {type ReactElement, memo} from 'react';
+
+import type {Row} from 'src/domain/thread/rows';
+import type {Cell} from 'src/markdown/cells';
+
+import {Byline} from './Byline';
+import {BodyRow, ReactionsRow} from './CommentRows';
+import {EventsRow, LinkRow, PointerRow} from './EventRows';
+import {GapRow} from './GapRow';
+import {DetailsRow, DividerRow} from './MarkerRows';
+import {ReviewThreadFoot} from './ReviewThreadFoot';
+import {ReviewThreadHead} from './ReviewThreadHead';
+
+export const RowView = memo(function RowView({
+  row,
+}: {
+  row: Row<Cell>;
+}): ReactElement {
+  switch (row.kind) {
+    case 'details':
+      return <DetailsRow />;
+    case 'gap':
+      return <GapRow count={row.count} />;
+    case 'divider':
+      return <DividerRow count={row.count} isAtLeast={row.isAtLeast} />;
+    case 'events':
+      return <EventsRow run={row.run} isFolded={row.isFolded} />;
+    case 'link':
+      return <LinkRow {...row.link} />;
+    case 'pointer':
+      return <PointerRow thread={row.thread} />;
+    case 'threadHead':
+      return <ReviewThreadHead thread={row.thread} isFolded={row.isFolded} />;
+    case 'threadFoot':
+      return <ReviewThreadFoot thread={row.thread} />;
+    case 'byline':
+      return (
+        <Byline
+          comment={row.comment}
+          isNew={row.isNew}
+          isFolded={row.isFolded}
+        />
+      );
+    case 'cell':
+      return <BodyRow comment={row.comment} cell={row.cell} />;
+    case 'reactions':
+      return <ReactionsRow comment={row.comment} />;
+  }
+});
