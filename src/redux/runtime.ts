@@ -95,6 +95,8 @@ export function createRuntime(): Runtime {
     close() {
       persistence.stop();
       sessions.forEach(session => session.close());
+      // Ends the timers that would drop unused queries.
+      shown?.store.dispatch(githubApi.util.resetApiState());
     },
   };
 }
