@@ -67,6 +67,7 @@ function parseBody(status: number, text: string): unknown {
 export async function exchange(
   http: AxiosInstance,
   request: AxiosRequestConfig,
+  isHtml = false,
 ): Promise<Reply> {
   const {status, headers, data} = await http
     .request<string>(request)
@@ -76,6 +77,6 @@ export async function exchange(
   return {
     status,
     headers: {...headers} as Reply['headers'],
-    body: parseBody(status, data ?? ''),
+    body: isHtml && status === 200 ? data : parseBody(status, data ?? ''),
   };
 }

@@ -9,6 +9,7 @@ import {
   withAddresses,
 } from '../addresses';
 import type {Env, Site} from '../call';
+import {htmlOf} from '../graphql/html';
 import {Refusal, found} from '../refusal';
 import {type Entry, entriesIn, entryAt, hasRef} from '../world/files';
 import type {Repo} from '../world/types';
@@ -49,6 +50,10 @@ function fileReply(c: Context<Env>, entry: Entry): Response {
   if (c.req.header('Accept')?.includes('.raw')) {
     const type = 'application/vnd.github.raw; charset=utf-8';
     return c.body(new Uint8Array(bytes), 200, {'Content-Type': type});
+  }
+  if (c.req.header('Accept')?.includes('.html')) {
+    const type = 'application/vnd.github.html; charset=utf-8';
+    return c.body(htmlOf(site, String(bytes)), 200, {'Content-Type': type});
   }
   const isLarge = bytes.length > MOST_BYTES;
   return c.json({

@@ -39,6 +39,8 @@ export type Call = {
   body?: object;
   /** Goes behind the calls that the user is waiting for. */
   isBackground?: boolean;
+  /** Asks for a file as GitHub renders it, and gives that text. */
+  isHtml?: boolean;
 };
 
 export type GitHubClient = {
@@ -58,6 +60,7 @@ const HEADERS = {
   Accept: 'application/vnd.github+json',
   'X-GitHub-Api-Version': '2022-11-28',
 };
+const HTML_HEADERS = {...HEADERS, Accept: 'application/vnd.github.html+json'};
 
 export function createGitHubClient(
   host: Host,
@@ -90,13 +93,15 @@ export function createGitHubClient(
       url: call.path,
       params: call.params,
       data: call.body,
-      headers: HEADERS,
+      headers: call.isHtml ? HTML_HEADERS : HEADERS,
       signal: closing.signal,
     };
-    const reply = await exchange(http, request).catch((error: unknown) => {
-      if (toFailure(error).kind === 'unreachable') owner.onReach?.(false);
-      throw error;
-    });
+    const reply = await exchange(http, request, call.isHtml).catch(
+      (error: unknown) => {
+        if (toFailure(error).kind === 'unreachable') owner.onReach?.(false);
+        throw error;
+      },
+    );
     owner.onReach?.(true);
     noteBudget(resource, reply);
 

@@ -9,7 +9,18 @@ export async function fetchRepository(
   github: GitHubClient,
   repo: string,
 ): Promise<Repository> {
-  const {data, required} = await query(github, RepositoryOverviewDocument, splitRepo(repo));
-  const {nameWithOwner, stargazerCount, hasIssuesEnabled, ...rest} = required(data.repository);
-  return {...rest, repo: nameWithOwner, stars: stargazerCount, hasIssues: hasIssuesEnabled};
+  const {data, required} = await query(
+    github,
+    RepositoryOverviewDocument,
+    splitRepo(repo),
+  );
+  const {nameWithOwner, stargazerCount, hasIssuesEnabled, ...rest} = required(
+    data.repository,
+  );
+  return {
+    ...rest,
+    repo: nameWithOwner,
+    stars: stargazerCount,
+    hasIssues: hasIssuesEnabled,
+  };
 }

@@ -1,0 +1,136 @@
+import {decode} from 'js-base64';
+
+import {apiPath} from 'src/apis/github/apiPath';
+import type {Call, GitHubClient} from 'src/apis/github/client';
+import {query} from 'src/apis/github/graphql';
+import {WholeFolderDocument} from 'src/apis/github/operations.generated';
+import {toFailure} from 'src/domain/failure';
+import {
+  type Contents,
+  DEFAULT_REF,
+  type FolderEntry,
+  MAX_FILE_BYTES,
+  type Place,
+  foldersFirst,
+  parentOf,
+} from 'src/domain/repository/contents';
+import {splitRepo} from 'src/domain/subject';
+
+type Item = {
+  type: string;
+  name: string;
+  path: string;
+  sha: string;
+  size: number;
+  download_url: string | null;
+  content?: string;
+  encoding?: string;
+  target?: string;
+  submodule_git_url?: string;
+};
+
+const MOST_LISTED = 1000;
+const KINDS_BY_MODE: Record<number, FolderEntry['kind']> = {
+  0o040000: 'folder',
+  0o120000: 'symlink',
+  0o160000: 'submodule',
+};
+
+const contentsCall = ({repo, ref, path}: Place): Call => ({
+  path: apiPath`/repos/${repo}/contents/${path}`,
+  params: ref === DEFAULT_REF ? {} : {ref},
+});
+
+function toEntry({type, name, path, size, download_url}: Item): FolderEntry {
+  if (type === 'dir') return {kind: 'folder', name, path, size};
+  // A listing calls a submodule a file, but has nothing to download for it.
+  if (!download_url) return {kind: 'submodule', name, path, size};
+  return {kind: type === 'symlink' ? type : 'file', name, path, size};
+}
+
+function toFile(item: Item): Contents {
+  const {type, path, sha, size, content = '', encoding, target = ''} = item;
+  if (type === 'symlink') return {kind: type, target};
+  if (type === 'submodule') {
+    return {kind: type, gitUrl: item.submodule_git_url ?? '', commit: sha};
+  }
+  if (size > MAX_FILE_BYTES || encoding === 'none') return {kind: 'tooLarge'};
+  const text = decode(content);
+  // Git's own test, since the reply does not say.
+  const isBinary = text.slice(0, 8000).includes('\0');
+  return isBinary ? {kind: 'binary'} : {kind: 'text', path, text};
+}
+
+async function wholeFolder(
+  github: GitHubClient,
+  {repo, ref, path}: Place,
+): Promise<FolderEntry[]> {
+  const {data, required} = await query(github, WholeFolderDocument, {
+    ...splitRepo(repo),
+    expression: `${ref}:${path}`,
+  });
+  const tree = required(data.repository?.object);
+  return required('entries' in tree ? tree.entries : null).map(
+    ({name, mode, size}) => ({
+      kind: KINDS_BY_MODE[mode] ?? 'file',
+      name,
+      path: path ? `${path}/${name}` : name,
+      size,
+    }),
+  );
+}
+
+export async function fetchContents(
+  github: GitHubClient,
+  place: Place,
+): Promise<Contents> {
+  try {
+    const {body} = await github.send<Item | Item[]>(contentsCall(place));
+    if (!Array.isArray(body)) return toFile(body);
+    const entries =
+      body.length < MOST_LISTED
+        ? body.map(toEntry)
+        : await wholeFolder(github, place);
+    return {kind: 'folder', entries: foldersFirst(entries)};
+  } catch (error) {
+    // GitHub refuses the largest files outright.
+    const {status, message} = toFailure(error);
+    if (status === 403 && /too.large/i.test(message)) return {kind: 'tooLarge'};
+    throw error;
+  }
+}
+
+/** Null if the repository has none. */
+export async function fetchReadme(
+  github: GitHubClient,
+  repo: string,
+): Promise<Contents | null> {
+  try {
+    return toFile(
+      (await github.send<Item>({path: apiPath`/repos/${repo}/readme`})).body,
+    );
+  } catch (error) {
+    if (toFailure(error).kind === 'notFound') return null;
+    throw error;
+  }
+}
+
+/** GitHub's own rendering, which has its pictures' proxied and signed addresses. */
+export async function fetchReadmeHtml(
+  github: GitHubClient,
+  repo: string,
+): Promise<string> {
+  const path = apiPath`/repos/${repo}/readme`;
+  return (await github.send<string>({path, isHtml: true})).body;
+}
+
+/** An address signed for that file alone. The listing has it without the bytes. */
+export async function fetchDownloadUrl(
+  github: GitHubClient,
+  file: Place,
+): Promise<string | null> {
+  const {body} = await github.send<Item[]>(
+    contentsCall({...file, path: parentOf(file.path)}),
+  );
+  return body.find(({path}) => path === file.path)?.download_url ?? null;
+}
