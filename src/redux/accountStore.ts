@@ -5,6 +5,7 @@ import {
   configureStore,
 } from '@reduxjs/toolkit';
 
+import {bookmarksSlice} from './bookmarks/bookmarksSlice';
 import {draftsSlice} from './composer/draftsSlice';
 import {connectionSlice} from './connectionSlice';
 import {deviceChanged} from './deviceSlice';
@@ -14,6 +15,7 @@ import {inboxSlice, trimInbox} from './inbox/inboxSlice';
 import {queueSlice} from './inbox/queueSlice';
 import {viewSlice} from './inbox/viewSlice';
 import {persisted} from './persistence';
+import {searchesSlice} from './search/searchesSlice';
 import type {Services} from './services';
 import {threadSlice} from './thread/threadSlice';
 
@@ -50,6 +52,16 @@ export function createAccountStore(services: Services) {
       ...kept,
       name: 'drafts',
       fields: ['byKey'],
+    }),
+    bookmarks: persisted(bookmarksSlice.reducer, {
+      ...kept,
+      name: 'bookmarks',
+      fields: ['all'],
+    }),
+    searches: persisted(searchesSlice.reducer, {
+      ...kept,
+      name: 'searches',
+      fields: ['recent'],
     }),
     inboxView: viewSlice.reducer,
     connection: persisted(connectionSlice.reducer, {

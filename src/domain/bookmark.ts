@@ -1,0 +1,22 @@
+/** A repository, issue or pull request, as last seen. */
+export type Bookmarkable = {
+  /** GitHub's id for it, which outlasts a rename. */
+  nodeId: string;
+  kind: 'repo' | 'issue' | 'pr';
+  repo: string;
+  /** Null for a repository. */
+  number: number | null;
+  title: string;
+};
+
+export type Bookmark = Bookmarkable & {createdAt: number};
+
+/** By id, or else by place: a deleted repository's name can be used again. */
+export function isSameTarget(a: Bookmarkable, b: Bookmarkable): boolean {
+  return (
+    a.nodeId === b.nodeId ||
+    (a.kind === b.kind &&
+      a.number === b.number &&
+      a.repo.toLowerCase() === b.repo.toLowerCase())
+  );
+}

@@ -1,0 +1,28 @@
+const MOST_RECENT = 15;
+/** GitHub refuses a longer search. */
+export const LONGEST_SEARCH = 256;
+
+export type RecentSearch = {query: string; searchedAt: number};
+
+export type FoundRepository = {
+  repo: string;
+  ownerAvatarUrl: string;
+  description: string | null;
+  stars: number;
+  isPrivate: boolean;
+};
+
+/** Typed or pasted text, as it is sent and remembered. */
+export function tidySearch(text: string): string {
+  return text.normalize().replace(/\s+/g, ' ').trim();
+}
+
+/** Puts a search first, in place of any that differs only in letter case. */
+export function withRecent(
+  recent: RecentSearch[],
+  search: RecentSearch,
+): RecentSearch[] {
+  const folded = search.query.toLowerCase();
+  const others = recent.filter(({query}) => query.toLowerCase() !== folded);
+  return [search, ...others].slice(0, MOST_RECENT);
+}

@@ -1,0 +1,106 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {type ReactElement, useMemo, useState} from 'react';
+import {RefreshControl, StyleSheet, View} from 'react-native';
+
+import {Spinner} from 'src/components/indicators/Spinner';
+import type {Page} from 'src/domain/page';
+import {useColors} from 'src/theme/useColors';
+
+import {
+  QueryState,
+  type QueryStatus,
+  RetryBanner,
+  StaleBanner,
+} from './QueryState';
+
+/** What a query hook returns, for an array or for pages of items. */
+type ListQuery<Item> = QueryStatus & {
+  // Not `data`, which keeps the previous argument's answer while loading.
+  currentData?: readonly Item[] | {pages: Page<Item>[]};
+  originalArgs?: unknown;
+  isFetching: boolean;
+  hasNextPage?: boolean;
+  isFetchNextPageError?: boolean;
+  fetchNextPage?: () => unknown;
+};
+
+type Props<Item> = Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> & {
+  query: ListQuery<Item>;
+  keyExtractor: (item: Item) => string;
+  /** Shown when the answer holds nothing. */
+  empty: ReactElement;
+  /** Filters, sorts or adds to the loaded items. */
+  arrange?: (items: Item[]) => Item[];
+};
+
+const UNANCHORED = {disabled: true};
+
+/** A list from the host, with all the states that such a list can be in. */
+export function QueryList<Item>({
+  query,
+  keyExtractor,
+  empty,
+  arrange,
+  testID,
+  ...rest
+}: Props<Item>): ReactElement {
+  const {currentData: answer, isFetchNextPageError: hasPageFailed} = query;
+  const {accent} = useColors();
+  const items = useMemo(() => {
+    if (!answer) return [];
+    const all =
+      'pages' in answer ? answer.pages.flatMap(page => page.items) : answer;
+    // An item that moved while paging comes on two pages.
+    const once = new Map(all.map(item => [keyExtractor(item), item]));
+    const loaded = [...once.values()];
+    return arrange?.(loaded) ?? loaded;
+  }, [answer, arrange, keyExtractor]);
+
+  const [isPulled, setIsPulled] = useState(false);
+  async function refresh(): Promise<void> {
+    setIsPulled(true);
+    await query.refetch();
+    setIsPulled(false);
+  }
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
+  }
+
+  const footer = hasPageFailed ? (
+    <RetryBanner error={query.error} onRetry={loadMore} />
+  ) : (
+    query.hasNextPage && <Spinner />
+  );
+  const placeholder = answer ? empty : <QueryState query={query} />;
+  return (
+    <View testID={testID} style={styles.list}>
+      {answer && !hasPageFailed && <StaleBanner query={query} />}
+      <FlashList
+        // Another argument's answer starts at the top.
+        key={JSON.stringify(query.originalArgs)}
+        data={items}
+        keyExtractor={keyExtractor}
+        maintainVisibleContentPosition={UNANCHORED}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={hasPageFailed ? undefined : loadMore}
+        onEndReachedThreshold={1}
+        refreshControl={
+          answer && (
+            <RefreshControl
+              refreshing={isPulled}
+              onRefresh={refresh}
+              tintColor={accent}
+              colors={[accent]}
+            />
+          )
+        }
+        ListEmptyComponent={query.hasNextPage ? null : placeholder}
+        ListFooterComponent={footer || null}
+        {...rest}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({list: {flex: 1}});

@@ -1,0 +1,29 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+
+import {
+  type Bookmark,
+  type Bookmarkable,
+  isSameTarget,
+} from 'src/domain/bookmark';
+
+export const bookmarksSlice = createSlice({
+  name: 'bookmarks',
+  /** Newest first. */
+  initialState: {all: [] as Bookmark[]},
+  reducers: {
+    bookmarkAdded({all}, {payload}: PayloadAction<Bookmark>) {
+      if (!all.some(one => isSameTarget(one, payload))) all.unshift(payload);
+    },
+    bookmarkRemoved(state, {payload}: PayloadAction<Bookmarkable>) {
+      state.all = state.all.filter(one => !isSameTarget(one, payload));
+    },
+    /** Takes over the names and titles that the host now gives. */
+    bookmarksLocated({all}, {payload}: PayloadAction<Bookmarkable[]>) {
+      const current = new Map(payload.map(one => [one.nodeId, one]));
+      for (const one of all) Object.assign(one, current.get(one.nodeId));
+    },
+  },
+});
+
+export const {bookmarkAdded, bookmarkRemoved, bookmarksLocated} =
+  bookmarksSlice.actions;
