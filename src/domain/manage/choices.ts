@@ -1,0 +1,82 @@
+import {differenceBy} from 'es-toolkit';
+
+import type {Assignee, ThreadHeader} from 'src/domain/thread/types';
+
+export type PickerKind = 'labels' | 'assignees' | 'reviewers' | 'milestone';
+
+/** A label, a person, a team or a milestone. */
+export type Choice = {
+  id: string;
+  /** For a team, "organisation/slug". */
+  name: string;
+  detail?: string | null;
+  color?: string;
+  avatarUrl?: string | null;
+  isTeam?: boolean;
+  isBot?: boolean;
+};
+
+export type ChoiceChange = {added: Choice[]; removed: Choice[]};
+
+/** GitHub's limits. */
+export const MOST_CHOSEN: Record<PickerKind, number> = {
+  labels: 100,
+  assignees: 10,
+  reviewers: Infinity,
+  milestone: 1,
+};
+
+export function personChoice({login, ...rest}: Assignee): Choice {
+  return {...rest, name: login};
+}
+
+export function chosenIn(thread: ThreadHeader, kind: PickerKind): Choice[] {
+  const {labels, assignees, pull, milestone} = thread;
+  switch (kind) {
+    case 'labels':
+      return labels;
+    case 'assignees':
+      return assignees.map(personChoice);
+    case 'reviewers':
+      // Choosing someone who has already reviewed asks them again.
+      return (pull?.reviewers ?? [])
+        .filter(({isRequested}) => isRequested)
+        .map(personChoice);
+    case 'milestone':
+      return milestone ? [{id: milestone.id, name: milestone.title}] : [];
+  }
+}
+
+export function isAmong(choices: Choice[], choice: Choice): boolean {
+  return choices.some(({id}) => id === choice.id);
+}
+
+export function toggled(
+  kind: PickerKind,
+  chosen: Choice[],
+  choice: Choice,
+): Choice[] {
+  if (isAmong(chosen, choice)) return chosen.filter(({id}) => id !== choice.id);
+  return kind === 'milestone' ? [choice] : [...chosen, choice];
+}
+
+export function changeBetween(before: Choice[], after: Choice[]): ChoiceChange {
+  return {
+    added: differenceBy(after, before, ({id}) => id),
+    removed: differenceBy(before, after, ({id}) => id),
+  };
+}
+
+/** The choices whose part of a change is missing from what the host holds. */
+export function leftUndone(change: ChoiceChange, held: Choice[]): Choice[] {
+  return [
+    ...change.added.filter(choice => !isAmong(held, choice)),
+    ...change.removed.filter(choice => isAmong(held, choice)),
+  ];
+}
+
+/** People type a login as they would mention it. */
+export function searchTextFor(kind: PickerKind, typed: string): string {
+  const isPerson = kind === 'assignees' || kind === 'reviewers';
+  return isPerson ? typed.trim().replace(/^@([^/]*\/)?/, '') : typed.trim();
+}

@@ -1,0 +1,60 @@
+export type MergeMethod = 'merge' | 'squash' | 'rebase';
+
+export type Mergeability = {
+  state: string;
+  isDraft: boolean;
+  headOid: string;
+  /** GitHub's `MergeableState`, which tells only of conflicts. */
+  mergeable: string;
+  mergeStateStatus: string;
+  hasQueue: boolean;
+  isStacked: boolean;
+  /** Those that the repository allows. */
+  methods: MergeMethod[];
+  defaultMethod: MergeMethod;
+  /** A rebase makes no commit of its own, so it has none. */
+  titles: Partial<Record<MergeMethod, string>>;
+};
+
+export type MergeRequest = {
+  method: MergeMethod;
+  /** Blank leaves the title to GitHub. */
+  title: string;
+  /** The head commit that the user saw. */
+  headOid: string;
+};
+
+export const OBSTACLES = {
+  finished: 'This pull request is no longer open.',
+  draft: 'This pull request is a draft. It must be marked ready for review.',
+  stack:
+    'This pull request is part of a stack, and merging it also merges those beneath it. Merge it on GitHub.',
+  queue:
+    'This branch uses a merge queue. Add the pull request to it on GitHub.',
+  moved:
+    'New commits were pushed since you looked. Close this sheet to review them.',
+  conflicts: 'This branch has conflicts that must be resolved first.',
+  unknown: 'GitHub is still working out whether this can be merged.',
+  blocked:
+    'Merging is blocked by the rules of the base branch, such as a required review or check.',
+  behind: 'This branch is behind its base branch, and must be updated first.',
+} as const;
+
+export type Obstacle = keyof typeof OBSTACLES;
+
+/** Why a pull request, last seen at `seenOid`, cannot be merged from here. */
+export function obstacleTo(
+  pull: Mergeability,
+  seenOid: string,
+): Obstacle | null {
+  const {mergeable, mergeStateStatus: status} = pull;
+  if (pull.state !== 'OPEN') return 'finished';
+  if (pull.isDraft) return 'draft';
+  if (pull.isStacked) return 'stack';
+  if (pull.hasQueue) return 'queue';
+  if (pull.headOid !== seenOid) return 'moved';
+  if (mergeable === 'CONFLICTING' || status === 'DIRTY') return 'conflicts';
+  if (mergeable !== 'MERGEABLE' || status === 'UNKNOWN') return 'unknown';
+  if (status === 'BLOCKED') return 'blocked';
+  return status === 'BEHIND' ? 'behind' : null;
+}

@@ -1,0 +1,40 @@
+import {isFinished} from 'src/domain/subject';
+import type {Comment, ThreadHeader} from 'src/domain/thread/types';
+
+const WRITERS = ['WRITE', 'MAINTAIN', 'ADMIN'];
+
+/** GitHub has no `viewerCanMerge`, `viewerCanLock` or `viewerCanComment`. */
+export function isWriter(thread: ThreadHeader): boolean {
+  return !thread.isArchived && WRITERS.includes(thread.viewerPermission ?? '');
+}
+
+const canTriage = (thread: ThreadHeader): boolean => thread.viewerCanLabel;
+
+// Each joins the account's right with the state in which it makes sense.
+const RULES = {
+  close: ({state, viewerCanClose}) => viewerCanClose && !isFinished(state),
+  reopen: ({state, viewerCanReopen}) =>
+    viewerCanReopen && isFinished(state) && state !== 'merged',
+  lock: thread => isWriter(thread) && !thread.locked,
+  unlock: thread => isWriter(thread) && thread.locked,
+  labels: canTriage,
+  assignees: thread => thread.viewerCanAssign,
+  // A pull request has no field for these two, which take the same role.
+  milestone: canTriage,
+  reviewers: thread => !!thread.pull && canTriage(thread),
+  merge: thread =>
+    !!thread.pull && isWriter(thread) && !isFinished(thread.state),
+} satisfies Record<string, (thread: ThreadHeader) => boolean>;
+
+export type ThreadAction = keyof typeof RULES;
+
+export function canDo(thread: ThreadHeader, action: ThreadAction): boolean {
+  return !thread.isArchived && RULES[action](thread);
+}
+
+/** Neither an opening post nor a review's summary can be deleted alone. */
+export function canDelete(comment: Comment): boolean {
+  const {kind, viewerDidAuthor, viewerCanDelete} = comment;
+  const isDeletable = kind === 'comment' || kind === 'reviewComment';
+  return isDeletable && viewerDidAuthor && viewerCanDelete;
+}
