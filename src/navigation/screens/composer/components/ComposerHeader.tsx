@@ -1,0 +1,52 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Text} from 'src/components/labels/Text';
+import type {ComposerTarget} from 'src/domain/composer/target';
+import {BackButton} from 'src/navigation/stack';
+import {themedStyles} from 'src/theme/useColors';
+
+const TITLES: Record<ComposerTarget['kind'], string> = {
+  issue: 'New issue',
+  comment: 'New comment',
+  reply: 'Reply',
+  edit: 'Edit',
+};
+
+type Props = {target: ComposerTarget; children: ReactNode};
+
+/** Drawn in the screen, so that a keystroke never redraws the navigator. */
+export function ComposerHeader({target, children}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <BackButton />
+      <View style={styles.words}>
+        <Text role="heading" variant="strong" numberOfLines={1}>
+          {TITLES[target.kind]}
+        </Text>
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          ellipsizeMode="head">
+          {target.repo}
+          {target.kind !== 'issue' && ` #${target.number}`}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 8,
+    paddingRight: 12,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+  },
+  words: {flex: 1},
+}));

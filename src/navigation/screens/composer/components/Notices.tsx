@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+
+import {Banner} from 'src/components/indicators/Banner';
+import {type Failure, isUnanswered} from 'src/domain/failure';
+import {useOpenLink} from 'src/hooks/useOpenLink';
+import {useIsOnline} from 'src/redux/hooks';
+
+type Props = {
+  isOverflowing: boolean;
+  failure: Failure | null;
+  onRetry?: () => void;
+};
+
+/** One at a time, since the keyboard leaves little room. */
+export function Notices({
+  isOverflowing,
+  failure,
+  onRetry,
+}: Props): ReactElement | null {
+  const isOnline = useIsOnline();
+  const openLink = useOpenLink();
+  if (isOverflowing) {
+    return (
+      <Banner message="That is more text than a draft can hold, so it was not added." />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <Banner message="You are offline. Your draft is kept, to send when you reconnect." />
+    );
+  }
+  if (!failure) return null;
+  const {message, helpUrl} = failure;
+  const mayPass = isUnanswered(failure) || failure.kind === 'server';
+  const retry =
+    mayPass && onRetry ? {label: 'Retry', onPress: onRetry} : undefined;
+  const help = helpUrl && {
+    label: 'Open GitHub',
+    onPress: () => openLink(helpUrl),
+  };
+  return <Banner message={message} action={help || retry} />;
+}

@@ -1,0 +1,77 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {debounce} from 'es-toolkit';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {AppState} from 'react-native';
+
+import {
+  type Writing,
+  sizeOf,
+  untouched,
+  withQuote,
+} from 'src/domain/composer/draft';
+import type {ComposerTarget} from 'src/domain/composer/target';
+import {selectDraft, selectRoom, storeDraft} from 'src/redux/composer/drafts';
+import {useSession} from 'src/redux/hooks';
+
+const SAVE_AFTER_MS = 1000;
+
+type DraftEditor = {
+  writing: Writing;
+  /** The last change was refused, because the draft could not be stored. */
+  isOverflowing: boolean;
+  change(part: Partial<Writing>): void;
+  saveNow(): void;
+};
+
+/** Keeps the text in the screen while it is typed, and stores it in pauses. */
+export function useDraft(target: ComposerTarget): DraftEditor {
+  const session = useSession();
+  const stored = useCallback(
+    (): Writing =>
+      selectDraft(session.store.getState(), target) ?? untouched(target),
+    [session, target],
+  );
+  const save = useMemo(
+    () =>
+      debounce(
+        (next: Writing) => storeDraft(session, target, next),
+        SAVE_AFTER_MS,
+      ),
+    [session, target],
+  );
+  const [quoted] = useState(() => {
+    const draft = stored();
+    const quote = 'quote' in target && target.quote;
+    return quote ? {...draft, body: withQuote(draft.body, quote)} : null;
+  });
+  const [writing, setWriting] = useState(() => quoted ?? stored());
+  const [isOverflowing, setIsOverflowing] = useState(false);
+
+  useEffect(() => {
+    if (quoted) storeDraft(session, target, quoted);
+  }, [session, target, quoted]);
+
+  useFocusEffect(
+    useCallback(() => {
+      // A link in the preview can lead to another composer for the same draft.
+      setWriting(stored());
+      const leaving = AppState.addEventListener('change', save.flush);
+      return () => {
+        leaving.remove();
+        save.flush();
+      };
+    }, [save, stored]),
+  );
+
+  function change(part: Partial<Writing>): void {
+    const next = {...writing, ...part};
+    const room = selectRoom(session.store.getState(), target);
+    const fits = sizeOf(next) <= Math.max(room, sizeOf(writing));
+    setIsOverflowing(!fits);
+    if (!fits) return;
+    setWriting(next);
+    save(next);
+  }
+
+  return {writing, isOverflowing, change, saveNow: save.flush};
+}

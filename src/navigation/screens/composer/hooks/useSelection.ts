@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import type {TextInputProps} from 'react-native';
+
+import type {Editing, Selection} from 'src/domain/composer/shortcuts';
+
+type Editor = {
+  editing: Editing;
+  apply(edit: Editing): void;
+  inputProps: TextInputProps;
+};
+
+/** Follows the cursor in a text field, and moves it after an edit of ours. */
+export function useSelection(
+  text: string,
+  onChange: (text: string) => void,
+): Editor {
+  const [selection, setSelection] = useState<Selection>({
+    start: text.length,
+    end: text.length,
+  });
+  // A selection that is always imposed fights the keyboard on Android.
+  const [isImposed, setIsImposed] = useState(true);
+  const start = Math.min(selection.start, text.length);
+  const end = Math.min(selection.end, text.length);
+
+  return {
+    editing: {text, start, end},
+    apply(edit) {
+      onChange(edit.text);
+      setSelection({start: edit.start, end: edit.end});
+      setIsImposed(true);
+    },
+    inputProps: {
+      value: text,
+      selection: isImposed ? selection : undefined,
+      onChangeText(typed) {
+        // The cursor's own event comes later, and in a browser not always.
+        const cursor = Math.max(0, end + typed.length - text.length);
+        onChange(typed);
+        setSelection({start: cursor, end: cursor});
+        setIsImposed(false);
+      },
+      onSelectionChange({nativeEvent: {selection: moved}}) {
+        // Android reports a backwards drag with its ends swapped.
+        setSelection({
+          start: Math.min(moved.start, moved.end),
+          end: Math.max(moved.start, moved.end),
+        });
+        setIsImposed(false);
+      },
+    },
+  };
+}
