@@ -1,0 +1,48 @@
+import {matchReferences, numbersFor, termAt, withReference} from './references';
+
+const atEnd = (text: string) => ({text, start: text.length, end: text.length});
+const issue = (number: number, title = '') =>
+  ({number, title, state: 'open', isPull: false}) as const;
+const numbers = found => found.map(({number}) => number);
+
+test.each([
+  ['see #1', '1'],
+  ['(#crash', 'crash'],
+  ['見て#設定', '設定'],
+  ['#', null],
+  ['# Heading', null],
+  ['##a', null],
+  ['#12.', null],
+  ['other/repo#1', null],
+  ['https://a.example/#top', null],
+  ['&#39', null],
+])('the term at the end of %j is %j', (text, term) => {
+  expect(termAt(atEnd(text))).toBe(term);
+});
+
+test('a choice replaces the whole word at the cursor', () => {
+  expect(withReference({text: 'a #crash b', start: 5, end: 5}, 12)).toEqual({
+    text: 'a #12 b',
+    start: 6,
+    end: 6,
+  });
+});
+
+test('numbers match by prefix, the exact one first, ten at most', () => {
+  const recent = [21, 100, 19, 18, 17, 16, 15, 14, 13, 12, 11].map(n =>
+    issue(n),
+  );
+  expect(numbers(matchReferences('１', recent, [issue(1), issue(12)]))).toEqual(
+    [1, 11, 12, 13, 14, 15, 16, 17, 18, 19],
+  );
+});
+
+test('text matches titles in any case, then what the host found', () => {
+  const recent = [issue(1, 'ÜBERSETZUNG fehlt'), issue(2, 'Other')];
+  expect(numbers(matchReferences('über', recent, [issue(7)]))).toEqual([1, 7]);
+});
+
+test('no number is asked for that GraphQL would refuse', () => {
+  expect(numbersFor('2147483647')).toEqual([2147483647]);
+  expect(numbersFor('99999999999')).toEqual([]);
+});

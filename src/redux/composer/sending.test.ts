@@ -1,0 +1,205 @@
+import {HTTP} from 'src/apis/http';
+import type {ComposerTarget} from 'src/domain/composer/target';
+import {launch, restart, signIn, startGitHub} from 'test/phone';
+
+import {selectDraft, storeDraft} from './drafts';
+import {sendDraft} from './sending';
+
+const WRITING = {title: 'Title', body: 'Same words'};
+const bodies = posts => posts.map(({body}) => body);
+
+async function setUp(repoOptions = {}, author = 'ana') {
+  const github = await startGitHub();
+  const {world} = github;
+  // Everything happens within one of the host's seconds, long ago.
+  world.clock.freeze('2020-01-01T00:00:00Z');
+  const repo = world.addRepo('o/n', repoOptions);
+  const old = {author, body: WRITING.body};
+  const issue = world.addIssue(repo, {...old, title: WRITING.title});
+  const pull = world.addPull(repo, old);
+  const comment = world.addComment(issue, old);
+  const review = world.addReview(pull, {
+    ...old,
+    state: 'COMMENTED',
+    threads: [{path: 'a.ts', line: 1, body: old.body}],
+  });
+  const thread = pull.reviewThreads[0]!;
+  const first = thread.comments[0]!;
+  const ref = {repo: 'o/n', number: pull.number};
+  const edit = (post, record, operation) => ({
+    target: {...ref, kind: 'edit', post, id: record.id, body: 'Before'},
+    write: {operation},
+    read: () => [record.body],
+  });
+  const writes = {
+    comment: {
+      target: {
+        ...ref,
+        number: issue.number,
+        kind: 'comment',
+        subjectId: issue.id,
+      },
+      write: {operation: 'PostComment'},
+      read: () => bodies(issue.timeline),
+    },
+    reply: {
+      target: {
+        ...ref,
+        kind: 'reply',
+        reviewThreadId: thread.id,
+        firstCommentId: String(first.databaseId),
+      },
+      write: {path: '/repos/o/n/pulls/*/comments/*/replies'},
+      read: () => bodies(thread.comments),
+    },
+    issue: {
+      target: {kind: 'issue', repo: 'o/n'},
+      write: {operation: 'PostIssue'},
+      read: () =>
+        bodies([...repo.topics.values()].filter(topic => topic !== pull)),
+    },
+    'issue edit': edit('issue', issue, 'EditIssue'),
+    'pull edit': edit('pull', pull, 'EditPull'),
+    'comment edit': edit('comment', comment, 'EditComment'),
+    'review edit': edit('review', review, 'EditReview'),
+    'review comment edit': edit('reviewComment', first, 'EditReviewComment'),
+  } as Record<
+    string,
+    {target: ComposerTarget; write: object; read(): string[]}
+  >;
+  const runtime = await launch();
+  const session = await signIn(runtime, github);
+  return {github, runtime, session, writes, issue, pull, comment};
+}
+
+function writingFor(target, body = WRITING.body) {
+  return {title: target.kind === 'issue' ? WRITING.title : '', body};
+}
+const send = (session, target, body?) =>
+  sendDraft(session, target, writingFor(target, body));
+const draftOf = (session, target) =>
+  selectDraft(session.store.getState(), target);
+
+afterEach(() => jest.restoreAllMocks());
+
+const POSTS = ['comment', 'reply', 'issue'];
+const EDITS = ['issue', 'pull', 'comment', 'review', 'review comment'].map(
+  name => `${name} edit`,
+);
+
+describe.each([...POSTS, ...EDITS])('%s', name => {
+  test('keeps its draft through every failure, and clears it once sent', async () => {
+    const {github, session, writes} = await setUp();
+    const {target, write, read} = writes[name]!;
+    const before = read();
+    jest.replaceProperty(HTTP, 'timeoutMs', 700);
+    for (const [fault, message] of [
+      [{status: 403, message: 'Blocked'}, 'No permission: Blocked'],
+      [404, 'Not found or no access'],
+      [{status: 422, message: 'Spam'}, 'Spam'],
+      ['drop', 'Could not connect. You may be offline.'],
+      ['hang', 'The request timed out.'],
+    ] as const) {
+      github.faults.once(write, fault);
+      expect((await send(session, target, 'New')).failure?.message).toBe(
+        message,
+      );
+      expect(draftOf(session, target)?.body).toBe('New');
+      expect(read()).toEqual(before);
+    }
+    expect((await send(session, target, 'New\r\n')).failure).toBeUndefined();
+    expect(read()).toEqual(POSTS.includes(name) ? [...before, 'New'] : ['New']);
+    expect(draftOf(session, target)).toBeUndefined();
+  });
+
+  test("gives the host's reason to a read-only account", async () => {
+    // A reader may open an issue anywhere but in an archive.
+    const repo = {permission: 'READ', isArchived: name === 'issue'};
+    const {session, writes, issue, pull} = await setUp(repo, 'mira');
+    issue.locked = pull.locked = true;
+    const {target, read} = writes[name]!;
+    const before = read();
+    const {failure} = await send(session, target, 'New');
+    expect(failure?.kind).toMatch(/forbidden|rejected/);
+    expect(draftOf(session, target)).toEqual(writingFor(target, 'New'));
+    expect(read()).toEqual(before);
+  });
+});
+
+describe.each(POSTS)('a %s that repeats an older one', name => {
+  test('is posted once on a double tap', async () => {
+    const {session, writes} = await setUp();
+    const {target, read} = writes[name]!;
+    await Promise.all([send(session, target), send(session, target)]);
+    expect(read()).toHaveLength(2);
+  });
+
+  test.each(['apply-then-drop', 'drop', 502] as const)(
+    'is posted once when retried after %s and a restart',
+    async fault => {
+      const {github, runtime, session, writes} = await setUp();
+      const {target, write, read} = writes[name]!;
+      github.faults.once(write, fault);
+      expect((await send(session, target)).failure).toBeDefined();
+      const again = (await restart(runtime)).activeSession();
+      const outcome = await send(again, target);
+      expect(outcome.issueNumber ?? outcome.comment?.body).toBe(
+        name === 'issue' ? 3 : WRITING.body,
+      );
+      expect(read()).toHaveLength(2);
+      expect(draftOf(again, target)).toBeUndefined();
+    },
+  );
+});
+
+test('a lost comment is found behind many others, with its baseline deleted', async () => {
+  const {github, session, writes, issue} = await setUp();
+  const {target, write, read} = writes.comment!;
+  github.faults.once(write, 'apply-then-drop');
+  await send(session, target);
+  issue.timeline.shift();
+  for (let i = 0; i < 70; i++)
+    github.world.addComment(issue, {author: 'mira', body: 'Me too'});
+  expect((await send(session, target)).failure).toBeUndefined();
+  expect(read()).toHaveLength(71);
+});
+
+test('nothing is posted again while the host cannot be asked', async () => {
+  const {github, session, writes} = await setUp();
+  const {target, write, read} = writes.comment!;
+  github.faults.once(write, 'apply-then-drop');
+  await send(session, target);
+  github.faults.once({operation: 'CommentHistory'}, 403);
+  expect((await send(session, target)).failure).toBeDefined();
+  await send(session, target);
+  expect(read()).toHaveLength(2);
+});
+
+test('text changed after a lost reply is posted only when asked twice', async () => {
+  const {github, session, writes} = await setUp();
+  const {target, write, read} = writes.comment!;
+  github.faults.once(write, 'apply-then-drop');
+  await send(session, target, 'Frist');
+  expect((await send(session, target, 'First')).failure?.message).toMatch(
+    /Send again/,
+  );
+  expect(read().slice(1)).toEqual(['Frist']);
+  await send(session, target, 'First');
+  expect(read().slice(1)).toEqual(['Frist', 'First']);
+});
+
+test('a reply is not hidden in a pending review', async () => {
+  const {github, session, writes, pull} = await setUp();
+  github.world.addReview(pull, {author: 'ana', state: 'PENDING'});
+  const {failure} = await send(session, writes.reply!.target);
+  expect(failure?.message).toMatch(/pending review/);
+});
+
+test("one account's draft is not another's", async () => {
+  const {github, runtime, session, writes} = await setUp();
+  const {target} = writes.comment!;
+  storeDraft(session, target, writingFor(target));
+  expect(draftOf(await signIn(runtime, github, 'bo'), target)).toBeUndefined();
+  const back = await signIn(await restart(runtime), github, 'ana');
+  expect(draftOf(back, target)?.body).toBe(WRITING.body);
+});
