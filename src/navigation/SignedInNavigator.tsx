@@ -12,6 +12,7 @@ import {SignInScreen} from './screens/signIn/SignInScreen';
 import {Stack, guardScreen, stackOptions} from './stack';
 
 const Composer = lazyScreen('ComposerScreen');
+const FileDiff = lazyScreen('FileDiffScreen');
 const Thread = lazyScreen('ThreadScreen');
 
 const Repository = lazyScreen('RepositoryScreen');
@@ -30,6 +31,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="SignIn" component={SignInScreen} options={BARE} />
           <Stack.Screen name="Composer" component={Composer} options={BARE} />
           <Stack.Screen name="Notice" component={NoticeScreen} />
+          <Stack.Screen name="FileDiff" component={FileDiff} />
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />

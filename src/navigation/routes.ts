@@ -2,6 +2,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
 import type {ComposerTarget} from 'src/domain/composer/target';
+import type {FileChange} from 'src/domain/files/fileChange';
 import type {Notification} from 'src/domain/inbox/notification';
 import type {SubjectRef} from 'src/domain/subject';
 
@@ -31,6 +32,7 @@ export type Routes = {
     anchor?: string;
     tab?: 'conversation' | 'files';
   };
+  FileDiff: SubjectRef & {file: FileChange};
 
   Repository: {repo: string};
 };

@@ -28,3 +28,7 @@ export function whyNoDiff(file: FileChange): string {
   // GitHub also counts no lines once a whole pull request is past its limits.
   return 'This is a binary file, or too large for GitHub to compare.';
 }
+
+export function fileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}

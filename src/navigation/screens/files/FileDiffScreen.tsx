@@ -1,0 +1,109 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useLayoutEffect, useMemo, useRef} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {type DiffLine, parsePatch, withThreads} from 'src/domain/files/diff';
+import {fileName} from 'src/domain/files/fileChange';
+import {type Row, reviewThreadRows} from 'src/domain/thread/rows';
+import type {Cell} from 'src/markdown/cells';
+import {languageOf} from 'src/markdown/code/colorLines';
+import type {ScreenProps} from 'src/navigation/routes';
+import {useLayout} from 'src/navigation/screens/thread/hooks/useLayout';
+import {RowToolsContext} from 'src/navigation/screens/thread/rows/RowTools';
+import {RowView} from 'src/navigation/screens/thread/rows/RowView';
+import {useAccountSelector} from 'src/redux/hooks';
+import {selectThread} from 'src/redux/thread/threadSlice';
+import {themedStyles} from 'src/theme/useColors';
+
+import {DiffHeading} from './DiffHeading';
+import {DiffLineRow} from './DiffLineRow';
+
+type Item = DiffLine | Row<Cell>;
+
+const keyOf = ({key}: Item): string => key;
+const kindOf = ({kind}: Item): string => kind;
+
+export function FileDiffScreen({
+  navigation,
+  route,
+}: ScreenProps<'FileDiff'>): ReactElement {
+  const {repo, number, file} = route.params;
+  const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
+  const list = useRef<FlashListRef<Item>>(null);
+  useLayoutEffect(
+    () => navigation.setOptions({title: fileName(file.path)}),
+    [navigation, file],
+  );
+
+  const thread = useAccountSelector(state =>
+    selectThread(state, {repo, number}),
+  );
+  const reviewThreads = thread?.reviewThreads;
+  const {layout, setOpen} = useLayout(null, undefined);
+  const lines = useMemo(
+    () => (file.patch ? parsePatch(file.patch) : []),
+    [file],
+  );
+  const items = useMemo(() => {
+    const here = reviewThreads?.filter(({path}) => path === file.path) ?? [];
+    // Under its own line, a thread needs no copy of it.
+    return withThreads(lines, here, (one, isAtLine) =>
+      reviewThreadRows(isAtLine ? {...one, hunk: []} : one, layout),
+    );
+  }, [lines, reviewThreads, file, layout]);
+
+  const digits = useMemo(
+    () =>
+      String(
+        lines.reduce(
+          (most, {left, right}) => Math.max(most, left ?? 0, right ?? 0),
+          0,
+        ),
+      ).length,
+    [lines],
+  );
+  const language = languageOf(file.path);
+  const tools = useMemo(() => {
+    function jumpTo(key: string): void {
+      const index = list.current?.props.data?.findIndex(
+        item => item.key === key,
+      );
+      void list.current?.scrollToIndex({index: index ?? -1});
+    }
+    return {subject: {repo, number}, repo, setOpen, jumpTo};
+  }, [repo, number, setOpen]);
+
+  return (
+    <RowToolsContext value={tools}>
+      <View testID="diff" style={styles.screen}>
+        <FlashList
+          ref={list}
+          tabIndex={0}
+          data={items}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={({item}) =>
+            item.kind === 'line' ? (
+              <DiffLineRow line={item} language={language} digits={digits} />
+            ) : (
+              <RowView row={item} />
+            )
+          }
+          ListHeaderComponent={
+            <DiffHeading
+              file={file}
+              pageUrl={thread && `${thread.url}/files`}
+            />
+          }
+          contentContainerStyle={{paddingBottom: bottom}}
+        />
+      </View>
+    </RowToolsContext>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.conversationTop},
+}));

@@ -1,0 +1,37 @@
+import {useCallback, useMemo, useState} from 'react';
+
+import type {Layout} from 'src/domain/thread/rows';
+import {type Cell, markdownCells} from 'src/markdown/cells';
+import {useFolds} from 'src/markdown/folds';
+import {useSession} from 'src/redux/hooks';
+
+type Folding = {
+  layout: Layout<Cell>;
+  setOpen(key: string, isOpen: boolean): void;
+};
+
+/** What is new and what is folded, for a conversation or a diff. */
+export function useLayout(
+  lastReadAt: number | null,
+  focusId: string | undefined,
+): Folding {
+  const viewer = useSession().account().login;
+  const folds = useFolds();
+  const [opened, setOpened] = useState(() => new Map<string, boolean>());
+  const layout = useMemo(
+    (): Layout<Cell> => ({
+      lastReadAt,
+      viewer,
+      focusId,
+      opened,
+      cellsOf: ({id, body}) => markdownCells(id, body, folds),
+    }),
+    [lastReadAt, viewer, focusId, opened, folds],
+  );
+  const setOpen = useCallback(
+    (key: string, isOpen: boolean) =>
+      setOpened(before => new Map(before).set(key, isOpen)),
+    [],
+  );
+  return {layout, setOpen};
+}

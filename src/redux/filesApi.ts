@@ -1,0 +1,24 @@
+import {fetchPullFiles} from 'src/apis/github/pullFiles';
+import type {FileChange} from 'src/domain/files/fileChange';
+import type {Page} from 'src/domain/page';
+import type {SubjectRef} from 'src/domain/subject';
+
+import {githubApi} from './githubApi';
+import {infiniteQueryOptions} from './paging';
+
+/** `headOid` makes a new push a new list. */
+type Pull = SubjectRef & {headOid: string};
+
+export const {usePullFilesInfiniteQuery} = githubApi.injectEndpoints({
+  endpoints: build => ({
+    pullFiles: build.infiniteQuery<Page<FileChange>, Pull, string | null>({
+      infiniteQueryOptions,
+      query:
+        ({queryArg, pageParam}) =>
+        github =>
+          fetchPullFiles(github, queryArg, pageParam),
+      // Patches are large.
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});
