@@ -14,6 +14,7 @@ import {detailsSlice, trimDetails} from './inbox/detailsSlice';
 import {inboxSlice, trimInbox} from './inbox/inboxSlice';
 import {queueSlice} from './inbox/queueSlice';
 import {viewSlice} from './inbox/viewSlice';
+import {wishesSlice} from './manage/wishesSlice';
 import {persisted} from './persistence';
 import {searchesSlice} from './search/searchesSlice';
 import type {Services} from './services';
@@ -70,6 +71,7 @@ export function createAccountStore(services: Services) {
       fields: ['blockedUntil'],
     }),
     threads: threadSlice.reducer,
+    wishes: wishesSlice.reducer,
     github: githubApi.reducer,
   };
   return configureStore({

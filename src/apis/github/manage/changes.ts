@@ -1,0 +1,62 @@
+import type {ReactionType} from 'src/domain/reaction';
+import type {Comment, Reactions, ThreadHeader} from 'src/domain/thread/types';
+
+import type {GitHubClient} from '../client';
+import {mutate} from '../graphql';
+import {
+  AddReactionDocument,
+  CloseIssueDocument,
+  ClosePullDocument,
+  DeleteCommentDocument,
+  DeleteReviewCommentDocument,
+  LockDocument,
+  RemoveReactionDocument,
+  ReopenIssueDocument,
+  ReopenPullDocument,
+  UnlockDocument,
+} from '../operations.generated';
+import {REACTION_CONTENT, toReactions} from '../thread/comments';
+
+/** Gives the comment's reactions afterwards, if the reply holds them. */
+export async function sendReaction(
+  github: GitHubClient,
+  {id, type, isOn}: {id: string; type: ReactionType; isOn: boolean},
+): Promise<Reactions | null> {
+  const input = {id, content: REACTION_CONTENT[type]};
+  const payload = isOn
+    ? (await mutate(github, AddReactionDocument, input)).addReaction
+    : (await mutate(github, RemoveReactionDocument, input)).removeReaction;
+  return payload?.subject ? toReactions(payload.subject) : null;
+}
+
+export async function sendDeletion(
+  github: GitHubClient,
+  {id, kind}: Comment,
+): Promise<void> {
+  if (kind === 'comment') await mutate(github, DeleteCommentDocument, {id});
+  else await mutate(github, DeleteReviewCommentDocument, {id});
+}
+
+export type Switch = 'close' | 'reopen' | 'lock' | 'unlock';
+
+/** Gives what has changed in the header. */
+export async function sendSwitch(
+  github: GitHubClient,
+  {id, pull}: ThreadHeader,
+  action: Switch,
+): Promise<Partial<ThreadHeader>> {
+  if (action === 'lock') await mutate(github, LockDocument, {id});
+  if (action === 'unlock') await mutate(github, UnlockDocument, {id});
+  if (action === 'close') {
+    if (pull) await mutate(github, ClosePullDocument, {id});
+    else await mutate(github, CloseIssueDocument, {id});
+    return {state: pull ? 'closed' : 'completed'};
+  }
+  if (action !== 'reopen') return {locked: action === 'lock'};
+  if (!pull) {
+    await mutate(github, ReopenIssueDocument, {id});
+    return {state: 'open'};
+  }
+  const {reopenPullRequest} = await mutate(github, ReopenPullDocument, {id});
+  return {state: reopenPullRequest?.pullRequest?.isDraft ? 'draft' : 'open'};
+}
