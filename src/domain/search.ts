@@ -1,6 +1,6 @@
 const MOST_RECENT = 15;
 /** GitHub refuses a longer search. */
-export const LONGEST_SEARCH = 256;
+const LONGEST_SEARCH = 256;
 
 export type RecentSearch = {query: string; searchedAt: number};
 
@@ -25,4 +25,10 @@ export function withRecent(
   const folded = search.query.toLowerCase();
   const others = recent.filter(({query}) => query.toLowerCase() !== folded);
   return [search, ...others].slice(0, MOST_RECENT);
+}
+
+export function searchProblem(query: string): string | null {
+  return [...query].length > LONGEST_SEARCH
+    ? `A search can have at most ${LONGEST_SEARCH} characters.`
+    : null;
 }

@@ -1,0 +1,41 @@
+import type {Bookmarkable} from 'src/domain/bookmark';
+
+import type {GitHubClient} from '../client';
+import {query} from '../graphql';
+import {LocateBookmarksDocument} from '../operations.generated';
+
+export const MOST_IDS = 100;
+
+/** Where these are now. What is deleted or out of reach is left out. */
+export async function locate(
+  github: GitHubClient,
+  ids: string[],
+): Promise<Bookmarkable[]> {
+  const {data} = await query(
+    github,
+    LocateBookmarksDocument,
+    {ids},
+    {isBackground: true},
+  );
+  // The host may answer with an id in a newer format, so go by position.
+  return ids.flatMap((nodeId, index): Bookmarkable | [] => {
+    const node = data.nodes[index];
+    switch (node?.__typename) {
+      case 'Repository': {
+        const repo = node.nameWithOwner;
+        return {nodeId, kind: 'repo', repo, number: null, title: repo};
+      }
+      case 'Issue':
+      case 'PullRequest':
+        return {
+          nodeId,
+          kind: node.__typename === 'Issue' ? 'issue' : 'pr',
+          repo: node.repository.nameWithOwner,
+          number: node.number,
+          title: node.title,
+        };
+      default:
+        return [];
+    }
+  });
+}

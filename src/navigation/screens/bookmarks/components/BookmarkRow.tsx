@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {IconButton} from 'src/components/buttons/IconButton';
+import {Octicon, type OcticonName} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import {SwipeRow} from 'src/components/layout/SwipeRow';
+import type {Bookmark} from 'src/domain/bookmark';
+import {bookmarkRemoved} from 'src/redux/bookmarks/bookmarksSlice';
+import {useAccountDispatch} from 'src/redux/hooks';
+import {GUTTER} from 'src/theme/metrics';
+import {themedStyles} from 'src/theme/useColors';
+
+const KINDS: Record<Bookmark['kind'], {name: string; icon: OcticonName}> = {
+  repo: {name: 'Repository', icon: 'repo'},
+  issue: {name: 'Issue', icon: 'issue-opened'},
+  pr: {name: 'Pull request', icon: 'git-pull-request'},
+};
+
+const HINT = {label: 'Remove', icon: 'trash-outline'} as const;
+
+export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
+  const styles = useStyles();
+  const dispatch = useAccountDispatch();
+  const navigation = useNavigation();
+  const {nodeId, kind, repo, number} = bookmark;
+  const {name, icon} = KINDS[kind];
+  const title = number === null ? repo : bookmark.title;
+  const detail = number === null ? name : `${name} · ${repo}#${number}`;
+
+  function open(): void {
+    if (number === null) navigation.navigate('Repository', {repo});
+    else navigation.navigate('Thread', {repo, number});
+  }
+
+  const remove = (): void => void dispatch(bookmarkRemoved(bookmark));
+  return (
+    <View style={styles.row}>
+      <View style={styles.grow}>
+        <SwipeRow
+          itemKey={nodeId}
+          label={`${title}, ${detail}`}
+          swipeHint={HINT}
+          style={styles.face}
+          onSwipe={remove}
+          onPress={open}>
+          <Octicon name={icon} size={18} />
+          <View style={styles.grow}>
+            <Text numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <Text variant="small" color="secondary">
+              {detail}
+            </Text>
+          </View>
+        </SwipeRow>
+      </View>
+      <IconButton
+        label={`Remove ${title}`}
+        icon="close"
+        size={20}
+        color="secondary"
+        onPress={remove}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    paddingRight: 11,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 12,
+    paddingLeft: GUTTER,
+  },
+  grow: {flex: 1},
+  title: {fontWeight: '500'},
+}));
