@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Thread} from 'src/domain/thread/types';
 import type {ThreadOrigin} from 'src/navigation/routes';
+import {CommentButton} from 'src/navigation/screens/composer/entries/CommentButton';
 import {NextButton} from 'src/navigation/screens/inbox/components/NextButton';
 
 const HEIGHT = 50;
@@ -22,10 +23,11 @@ type Props = {
   origin?: ThreadOrigin;
 };
 
-export function BottomBar({origin}: Props): ReactElement {
+export function BottomBar({thread, origin}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.bar, {bottom: bottom + MARGIN}]}>
+      {thread && <CommentButton thread={thread} />}
       {origin && <NextButton origin={origin} />}
     </View>
   );

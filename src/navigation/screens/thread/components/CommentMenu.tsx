@@ -4,12 +4,13 @@ import {MenuRow} from 'src/components/buttons/MenuRow';
 import {useSheets} from 'src/contexts/SheetHost';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
+import {ComposeRows} from 'src/navigation/screens/composer/entries/ComposeRows';
 
 import {useShare} from '../hooks/useShare';
 
 type Props = {subject: SubjectRef; comment: Comment};
 
-function CommentMenu({comment}: Props): ReactElement {
+function CommentMenu({subject, comment}: Props): ReactElement {
   const sheets = useSheets();
   const {copy, share} = useShare();
   const closing = (act: () => unknown) => (): void => {
@@ -18,6 +19,7 @@ function CommentMenu({comment}: Props): ReactElement {
   };
   return (
     <>
+      <ComposeRows subject={subject} comment={comment} />
       {!!comment.body && (
         <MenuRow
           label="Copy text"

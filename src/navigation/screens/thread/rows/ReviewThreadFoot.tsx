@@ -2,10 +2,21 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import type {ReviewThread} from 'src/domain/thread/types';
+import {ReplyButton} from 'src/navigation/screens/composer/entries/ReplyButton';
 
+import {useRowTools} from './RowTools';
 import {useBubbleStyles} from './bubble';
 
-export function ReviewThreadFoot(_: {thread: ReviewThread}): ReactElement {
+export function ReviewThreadFoot({
+  thread,
+}: {
+  thread: ReviewThread;
+}): ReactElement {
   const bubble = useBubbleStyles();
-  return <View style={[bubble.part, bubble.bottom, bubble.padded]} />;
+  const {subject} = useRowTools();
+  return (
+    <View style={[bubble.part, bubble.bottom, bubble.padded]}>
+      <ReplyButton subject={subject} reviewThread={thread} />
+    </View>
+  );
 }

@@ -1,0 +1,61 @@
+import {isWriter} from 'src/domain/manage/rights';
+import type {
+  Comment,
+  ReviewThread,
+  Thread,
+  ThreadHeader,
+} from 'src/domain/thread/types';
+
+import type {ComposerTarget} from './target';
+
+// Each gives the composer's target, or null if the account may not write it.
+
+export function commentOn(
+  thread: ThreadHeader,
+  quote?: string,
+): ComposerTarget | null {
+  const {repo, number, id, isArchived, locked} = thread;
+  if (isArchived || (locked && !isWriter(thread))) return null;
+  return {kind: 'comment', repo, number, subjectId: id, quote};
+}
+
+export function replyTo(
+  thread: ThreadHeader,
+  {id, comments, viewerCanReply}: ReviewThread,
+  quote?: string,
+): ComposerTarget | null {
+  const firstCommentId = comments[0]?.fullDatabaseId;
+  if (!viewerCanReply || !firstCommentId || !commentOn(thread)) return null;
+  const {repo, number} = thread;
+  return {
+    kind: 'reply',
+    repo,
+    number,
+    reviewThreadId: id,
+    firstCommentId,
+    quote,
+  };
+}
+
+/** A review comment is answered in its own thread. */
+export function quoteOf(
+  thread: Thread,
+  {id, body}: Comment,
+): ComposerTarget | null {
+  if (!body.trim()) return null;
+  const home = thread.reviewThreads.find(({comments}) =>
+    comments.some(comment => comment.id === id),
+  );
+  return home ? replyTo(thread, home, body) : commentOn(thread, body);
+}
+
+export function editOf(
+  {repo, number, pull, isArchived}: ThreadHeader,
+  comment: Comment,
+): ComposerTarget | null {
+  const {kind, id, body, viewerDidAuthor, viewerCanUpdate} = comment;
+  if (isArchived || !viewerDidAuthor || !viewerCanUpdate) return null;
+  const opening = pull ? 'pull' : 'issue';
+  const post = kind === 'opening' ? opening : kind;
+  return {kind: 'edit', repo, number, post, id, body};
+}

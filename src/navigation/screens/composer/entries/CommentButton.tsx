@@ -1,0 +1,62 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Icon} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import {commentOn} from 'src/domain/composer/offers';
+import type {ThreadHeader} from 'src/domain/thread/types';
+import {themedStyles} from 'src/theme/useColors';
+
+import {useEntry} from '../hooks/useEntry';
+
+export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
+  const styles = useStyles();
+  const target = commentOn(thread);
+  const {hasDraft, open} = useEntry(target);
+  const label = hasDraft ? 'Continue your draft' : 'Write a comment';
+  return (
+    // The bar stays solid over the list while a press dims its content.
+    <View style={styles.bar}>
+      {target ? (
+        <Touchable label={label} style={styles.content} onPress={open}>
+          {hasDraft && (
+            <Icon name="create-outline" size={18} color="accentInk" />
+          )}
+          <Text
+            color={hasDraft ? 'accentInk' : 'secondary'}
+            style={styles.text}>
+            {label}
+          </Text>
+        </Touchable>
+      ) : (
+        <View style={styles.content}>
+          <Icon name="lock-closed-outline" size={18} color="secondary" />
+          <Text color="secondary" style={styles.text}>
+            {thread.isArchived
+              ? 'This repository is archived'
+              : 'This conversation is locked'}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  bar: {
+    flex: 1,
+    borderRadius: 16,
+    backgroundColor: colors.card,
+    boxShadow: `0 1px 6px ${colors.shadow}`,
+  },
+  content: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 50,
+    paddingHorizontal: 14,
+  },
+  text: {flex: 1},
+}));

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {Button} from 'src/components/buttons/Button';
+import {replyTo} from 'src/domain/composer/offers';
+import type {SubjectRef} from 'src/domain/subject';
+import type {ReviewThread} from 'src/domain/thread/types';
+import {useAccountSelector} from 'src/redux/hooks';
+import {selectThread} from 'src/redux/thread/threadSlice';
+
+import {useEntry} from '../hooks/useEntry';
+
+type Props = {subject: SubjectRef; reviewThread: ReviewThread};
+
+export function ReplyButton({
+  subject,
+  reviewThread,
+}: Props): ReactElement | null {
+  const thread = useAccountSelector(state => selectThread(state, subject));
+  const target = thread && replyTo(thread, reviewThread);
+  const {hasDraft, open} = useEntry(target);
+  return (
+    target && (
+      <Button
+        compact
+        kind="link"
+        label={hasDraft ? 'Continue your reply' : 'Reply'}
+        style={styles.button}
+        onPress={open}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({button: {alignSelf: 'flex-end'}});
