@@ -1,0 +1,57 @@
+import {type ReactElement, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from 'src/components/buttons/Button';
+import {FailureState} from 'src/components/indicators/FailureState';
+import {Spinner} from 'src/components/indicators/Spinner';
+import {Text} from 'src/components/labels/Text';
+import {openOutside} from 'src/device/browser';
+import {toFailure} from 'src/domain/failure';
+import {OBSTACLES, obstacleTo} from 'src/domain/manage/merging';
+import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
+import {useAccountDispatch} from 'src/redux/hooks';
+import {useMergeabilityQuery} from 'src/redux/manage/mergeabilityApi';
+import {refreshThread} from 'src/redux/thread/loading';
+import {GUTTER} from 'src/theme/metrics';
+
+import {MergeForm} from './MergeForm';
+
+const ASK_AGAIN_MS = 2000;
+
+/** As they were when the sheet opened: a later push must not be merged unseen. */
+type Props = {thread: ThreadHeader; pull: PullDetails};
+
+export function MergeSheet({thread, pull}: Props): ReactElement {
+  const {repo, number, url} = thread;
+  const dispatch = useAccountDispatch();
+  const {data, error, isFetching, refetch} = useMergeabilityQuery({repo, number});
+  const obstacle = data && obstacleTo(data, pull.headOid);
+  const isWaiting = obstacle === 'unknown' && !isFetching && !error;
+  const isOutdated = obstacle === 'moved' || obstacle === 'finished';
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => void refetch(), ASK_AGAIN_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting, refetch]);
+  useEffect(() => {
+    if (isOutdated) void dispatch(refreshThread({repo, number}));
+  }, [isOutdated, dispatch, repo, number]);
+
+  if (error && !isFetching && obstacle !== null) {
+    return <FailureState failure={toFailure(error)} onRetry={refetch} />;
+  }
+  if (!data) return <Spinner />;
+  if (!obstacle) return <MergeForm thread={thread} pull={pull} options={data} />;
+  return (
+    <View style={styles.body}>
+      <Text role="alert">{OBSTACLES[obstacle]}</Text>
+      {obstacle === 'unknown' && <Spinner />}
+      <Button kind="outline" label="Open on GitHub" onPress={() => void openOutside(url)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {gap: GUTTER, paddingHorizontal: GUTTER},
+});

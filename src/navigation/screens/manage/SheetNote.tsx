@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {Text} from 'src/components/labels/Text';
+import {useIsOnline} from 'src/redux/hooks';
+import {GUTTER} from 'src/theme/metrics';
+
+/** Why a sheet's write failed, or why it is disabled. */
+export function SheetNote({error}: {error?: string | null}): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (isOnline && !error) return null;
+  return (
+    <Text role="alert" variant="small" color={error ? 'danger' : 'secondary'} style={styles.note}>
+      {error ?? 'You are offline. Changes need a connection.'}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {paddingHorizontal: GUTTER, paddingVertical: 8},
+});
