@@ -24,7 +24,10 @@ type Props = {thread: ThreadHeader; pull: PullDetails};
 export function MergeSheet({thread, pull}: Props): ReactElement {
   const {repo, number, url} = thread;
   const dispatch = useAccountDispatch();
-  const {data, error, isFetching, refetch} = useMergeabilityQuery({repo, number});
+  const {data, error, isFetching, refetch} = useMergeabilityQuery({
+    repo,
+    number,
+  });
   const obstacle = data && obstacleTo(data, pull.headOid);
   const isWaiting = obstacle === 'unknown' && !isFetching && !error;
   const isOutdated = obstacle === 'moved' || obstacle === 'finished';
@@ -42,12 +45,17 @@ export function MergeSheet({thread, pull}: Props): ReactElement {
     return <FailureState failure={toFailure(error)} onRetry={refetch} />;
   }
   if (!data) return <Spinner />;
-  if (!obstacle) return <MergeForm thread={thread} pull={pull} options={data} />;
+  if (!obstacle)
+    return <MergeForm thread={thread} pull={pull} options={data} />;
   return (
     <View style={styles.body}>
       <Text role="alert">{OBSTACLES[obstacle]}</Text>
       {obstacle === 'unknown' && <Spinner />}
-      <Button kind="outline" label="Open on GitHub" onPress={() => void openOutside(url)} />
+      <Button
+        kind="outline"
+        label="Open on GitHub"
+        onPress={() => void openOutside(url)}
+      />
     </View>
   );
 }

@@ -6,11 +6,19 @@ import {useIsOnline} from 'src/redux/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 /** Why a sheet's write failed, or why it is disabled. */
-export function SheetNote({error}: {error?: string | null}): ReactElement | null {
+export function SheetNote({
+  error,
+}: {
+  error?: string | null;
+}): ReactElement | null {
   const isOnline = useIsOnline();
   if (isOnline && !error) return null;
   return (
-    <Text role="alert" variant="small" color={error ? 'danger' : 'secondary'} style={styles.note}>
+    <Text
+      role="alert"
+      variant="small"
+      color={error ? 'danger' : 'secondary'}
+      style={styles.note}>
       {error ?? 'You are offline. Changes need a connection.'}
     </Text>
   );

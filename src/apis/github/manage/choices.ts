@@ -1,0 +1,45 @@
+import type {Choice, PickerKind} from 'src/domain/manage/choices';
+import type {Page} from 'src/domain/page';
+import {splitRepo} from 'src/domain/subject';
+
+import type {GitHubClient} from '../client';
+import {nodesOf, query} from '../graphql';
+import {
+  LabelChoicesDocument,
+  MilestoneChoicesDocument,
+  PeopleChoicesDocument,
+} from '../operations.generated';
+import type {Page as Connection} from '../thread/paging';
+
+export type ChoiceSearch = {repo: string; kind: PickerKind; text: string};
+
+function toPage(connection: Connection<Choice>): Page<Choice> {
+  const {hasNextPage, endCursor} = connection.pageInfo;
+  return {items: nodesOf(connection), next: hasNextPage ? endCursor : null};
+}
+
+export async function fetchChoices(
+  github: GitHubClient,
+  {repo, kind, text}: ChoiceSearch,
+  after: string | null,
+): Promise<Page<Choice>> {
+  const ask = {...splitRepo(repo), text: text || null, after};
+  if (kind === 'labels') {
+    const {data, required} = await query(github, LabelChoicesDocument, ask);
+    return toPage(required(data.repository?.labels));
+  }
+  if (kind === 'milestone') {
+    const {data, required} = await query(github, MilestoneChoicesDocument, ask);
+    return toPage(required(data.repository?.milestones));
+  }
+  const {data, required} = await query(github, PeopleChoicesDocument, {
+    ...ask,
+    withTeams: kind === 'reviewers',
+  });
+  const {assignableUsers, owner} = required(data.repository);
+  const people = toPage(assignableUsers);
+  // Teams follow the last page of people.
+  if (people.next || owner?.__typename !== 'Organization') return people;
+  const teams = nodesOf(owner.teams).map(team => ({...team, isTeam: true}));
+  return {items: [...people.items, ...teams], next: null};
+}
