@@ -1,7 +1,11 @@
+import {attempt} from 'es-toolkit';
+
+import type {Place} from './repository/contents';
 import type {SubjectRef} from './subject';
 
 export type LinkTarget =
   | {kind: 'repository'; repo: string}
+  | ({kind: 'code'; line?: number} & Place)
   | ({kind: 'thread'; anchor?: string; tab?: 'files'} & SubjectRef);
 
 // First segments that are GitHub's own pages, and never an owner.
@@ -15,6 +19,14 @@ const RESERVED = new Set(
 
 const PLACE =
   /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(?:issues|pull)\/(\d{1,9})(\/(?:files|changes))?)?\/?$/i;
+const CODE = /^(\/[^/]+\/[^/]+)\/(?:blob|tree|raw)\/(?:refs\/(?:heads|tags)\/)?([^/]+)\/?(.*?)\/?$/;
+
+function codeTarget({repo, ref, path}: Place, anchor = ''): LinkTarget {
+  // A stray percent sign is part of the name.
+  const decoded = (text: string): string => attempt(() => decodeURIComponent(text))[1] ?? text;
+  const line = Number(/^L(\d+)/.exec(anchor)?.[1]) || undefined;
+  return {kind: 'code', repo, ref: decoded(ref), path: decoded(path), line};
+}
 
 /** The screen for an address on the account's own host, if the app has one. */
 export function linkTarget(url: string, webUrl: string): LinkTarget | null {
@@ -25,10 +37,12 @@ export function linkTarget(url: string, webUrl: string): LinkTarget | null {
   if (!address.toLowerCase().startsWith(`${host}/`)) return null;
 
   const [path = ''] = address.slice(host.length).split('?');
-  const [, owner = '', name, number, files] = PLACE.exec(path) ?? [];
+  const [, top = path, ref, file = ''] = CODE.exec(path) ?? [];
+  const [, owner = '', name, number, files] = PLACE.exec(top) ?? [];
   if (!name || /^\.+$/.test(name) || RESERVED.has(owner.toLowerCase()))
     return null;
   const repo = `${owner}/${name}`;
+  if (ref) return codeTarget({repo, ref, path: file}, anchor);
   if (!number) return {kind: 'repository', repo};
   // A link to a review comment reads best in the conversation.
   const tab = files && !/^r\d/.test(anchor ?? '') ? 'files' : undefined;

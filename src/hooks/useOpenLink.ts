@@ -5,7 +5,7 @@ import {openOutside} from 'src/device/browser';
 import {linkTarget} from 'src/domain/links';
 import {useSession} from 'src/redux/hooks';
 
-const SCREENS = {repository: 'Repository', thread: 'Thread'};
+const SCREENS = {repository: 'Repository', code: 'Code', thread: 'Thread'};
 
 /** Opens a link in the app if it has a screen for it, and otherwise outside. */
 export function useOpenLink(): (url: string) => void {

@@ -16,6 +16,7 @@ const FileDiff = lazyScreen('FileDiffScreen');
 const Thread = lazyScreen('ThreadScreen');
 
 const Repository = lazyScreen('RepositoryScreen');
+const Code = lazyScreen('CodeScreen');
 
 const BARE = {headerShown: false};
 
@@ -35,6 +36,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />
+          <Stack.Screen name="Code" component={Code} />
         </Stack.Navigator>
       </SheetHost>
     </ToastHost>

@@ -5,3 +5,4 @@ export {FileDiffScreen} from './screens/files/FileDiffScreen';
 export {ThreadScreen} from './screens/thread/ThreadScreen';
 
 export {RepositoryScreen} from './screens/repository/RepositoryScreen';
+export {CodeScreen} from './screens/code/CodeScreen';

@@ -4,8 +4,8 @@ import {RenderedBodyDocument} from 'src/apis/github/operations.generated';
 import type {AccountThunk} from './accountStore';
 import {githubApi} from './githubApi';
 
-// A private picture's signature lasts about five minutes.
-const FRESH_SECONDS = 30;
+/** One request serves many pictures, but a signature lasts only about five minutes. */
+export const SIGNED_ADDRESSES = {forceRefetch: 30, subscribe: false};
 
 const {endpoints} = githubApi.injectEndpoints({
   endpoints: build => ({
@@ -22,10 +22,6 @@ const {endpoints} = githubApi.injectEndpoints({
 export const fetchRenderedBody =
   (commentId: string): AccountThunk<Promise<string>> =>
   async dispatch => {
-    const request = dispatch(
-      endpoints.renderedBody.initiate(commentId, {forceRefetch: FRESH_SECONDS}),
-    );
-    const {data = ''} = await request;
-    request.unsubscribe();
+    const {data = ''} = await dispatch(endpoints.renderedBody.initiate(commentId, SIGNED_ADDRESSES));
     return data;
   };

@@ -12,7 +12,6 @@ import {
   MAX_FILE_BYTES,
   type Place,
   foldersFirst,
-  parentOf,
 } from 'src/domain/repository/contents';
 import {splitRepo} from 'src/domain/subject';
 
@@ -124,13 +123,8 @@ export async function fetchReadmeHtml(
   return (await github.send<string>({path, isHtml: true})).body;
 }
 
-/** An address signed for that file alone. The listing has it without the bytes. */
-export async function fetchDownloadUrl(
-  github: GitHubClient,
-  file: Place,
-): Promise<string | null> {
-  const {body} = await github.send<Item[]>(
-    contentsCall({...file, path: parentOf(file.path)}),
-  );
-  return body.find(({path}) => path === file.path)?.download_url ?? null;
+/** By path, an address signed for that file alone. A listing has them without the bytes. */
+export async function fetchDownloadUrls(github: GitHubClient, folder: Place): Promise<Record<string, string | null>> {
+  const {body} = await github.send<Item[]>(contentsCall(folder));
+  return Object.fromEntries(body.map(item => [item.path, item.download_url]));
 }

@@ -8,6 +8,7 @@ import {
   SearchInRepositoryDocument,
 } from 'src/apis/github/operations.generated';
 import {toActor, toSubjectState} from 'src/apis/github/subjects';
+import type {Page} from 'src/domain/page';
 import {searchQuery} from 'src/domain/repository/searchQuery';
 import type {ListedSubject, SubjectFilter} from 'src/domain/repository/types';
 import {splitRepo} from 'src/domain/subject';
@@ -56,7 +57,7 @@ export async function fetchSubjects(
   github: GitHubClient,
   filter: SubjectFilter,
   after: string | null,
-): Promise<{items: ListedSubject[]; next: string | null}> {
+): Promise<Page<ListedSubject>> {
   const connection = await fetchConnection(github, filter, after);
   const {hasNextPage, endCursor} = connection.pageInfo;
   return {

@@ -1,7 +1,63 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {ScrollView} from 'react-native';
 
-import {ScreenHeader} from 'src/components/layout/ScreenHeader';
+import {EmptyState} from 'src/components/indicators/EmptyState';
+import {TopTabs} from 'src/components/layout/TopTabs';
+import {DEFAULT_REF} from 'src/domain/repository/contents';
+import type {Repository} from 'src/domain/repository/types';
+import {QueryState} from 'src/navigation/components/QueryState';
+import type {ScreenProps} from 'src/navigation/routes';
+import {ContentsView} from 'src/navigation/screens/code/components/ContentsView';
+import {useRepositoryQuery} from 'src/redux/repository/repositoryApi';
 
-export function RepositoryScreen(): ReactElement {
-  return <ScreenHeader title="Repository" />;
+import {HeaderActions} from './components/HeaderActions';
+import {ReadmeTab} from './components/ReadmeTab';
+import {SubjectsTab} from './components/SubjectsTab';
+
+type Tab = 'readme' | 'issue' | 'pr' | 'code';
+
+const TABS: {key: Tab; title: string}[] = [
+  {key: 'readme', title: 'README'},
+  {key: 'issue', title: 'Issues'},
+  {key: 'pr', title: 'Pull requests'},
+  {key: 'code', title: 'Code'},
+];
+
+function tabContent(tab: Tab, repository: Repository): ReactElement {
+  const {repo, isEmpty, hasIssues} = repository;
+  if (tab === 'readme') return <ReadmeTab repository={repository} />;
+  if (tab === 'code') {
+    return isEmpty ? (
+      <EmptyState picture="folder-open-outline" title="This repository is empty" subtitle="Files show here after the first push." />
+    ) : (
+      <ContentsView place={{repo, ref: DEFAULT_REF, path: ''}} />
+    );
+  }
+  return tab === 'issue' && !hasIssues ? (
+    <EmptyState picture="ban-outline" title="Issues are turned off" subtitle="The README may say where to report problems." />
+  ) : (
+    <SubjectsTab repo={repo} kind={tab} />
+  );
+}
+
+export function RepositoryScreen({navigation, route}: ScreenProps<'Repository'>): ReactElement {
+  const query = useRepositoryQuery(route.params.repo);
+  const repository = query.currentData;
+  const title = repository?.repo ?? route.params.repo;
+  const [tab, setTab] = useState<Tab>('readme');
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title,
+      headerRight: () => repository && <HeaderActions repository={repository} />,
+    });
+  }, [navigation, title, repository]);
+
+  if (!repository) {
+    return (
+      <ScrollView>
+        <QueryState query={query} />
+      </ScrollView>
+    );
+  }
+  return <TopTabs tabs={TABS} active={tab} onChange={setTab} renderTab={key => tabContent(key, repository)} />;
 }

@@ -1,0 +1,45 @@
+import {type ReactElement, useLayoutEffect} from 'react';
+import {View} from 'react-native';
+
+import {Text} from 'src/components/labels/Text';
+import {DEFAULT_REF, baseName, parentOf} from 'src/domain/repository/contents';
+import {QueryState} from 'src/navigation/components/QueryState';
+import type {ScreenProps} from 'src/navigation/routes';
+import {useRepositoryQuery} from 'src/redux/repository/repositoryApi';
+import {GUTTER} from 'src/theme/metrics';
+import {themedStyles} from 'src/theme/useColors';
+
+import {ContentsView} from './components/ContentsView';
+
+export function CodeScreen({navigation, route}: ScreenProps<'Code'>): ReactElement {
+  const {path, ref, size, line} = route.params;
+  const styles = useStyles();
+  // A link may use a former name.
+  const query = useRepositoryQuery(route.params.repo, {refetchOnMountOrArgChange: false});
+  const repo = query.data?.repo ?? route.params.repo;
+  useLayoutEffect(() => {
+    navigation.setOptions({title: baseName(path) || repo});
+  }, [navigation, path, repo]);
+
+  const where = [ref === DEFAULT_REF ? repo : `${repo}@${ref}`, parentOf(path)];
+  return (
+    <View style={styles.screen}>
+      <Text variant="small" color="secondary" numberOfLines={2} style={styles.where}>
+        {where.filter(Boolean).join('/')}
+      </Text>
+      {query.data ? <ContentsView place={{repo, ref, path}} size={size} line={line} /> : <QueryState query={query} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  screen: {flex: 1},
+  where: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.strip,
+  },
+}));

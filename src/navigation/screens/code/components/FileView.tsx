@@ -1,0 +1,52 @@
+import {FlashList} from '@shopify/flash-list';
+import {type ReactElement, useMemo} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+
+import {EmptyState} from 'src/components/indicators/EmptyState';
+import {Text} from 'src/components/labels/Text';
+import {fileRows} from 'src/domain/repository/fileRows';
+import {ColoredCode} from 'src/markdown/code/ColoredCode';
+import {languageOf} from 'src/markdown/code/colorLines';
+import {textStyles} from 'src/theme/type';
+import {themedStyles} from 'src/theme/useColors';
+
+const DIGIT_WIDTH = textStyles.code.fontSize * 0.65;
+
+/** `line` is the one that a link pointed at. */
+type Props = {path: string; text: string; line?: number};
+
+export function FileView({path, text, line}: Props): ReactElement {
+  const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const rows = useMemo(() => fileRows(text), [text]);
+  if (!rows.length) return <EmptyState picture="document-outline" title="This file is empty" />;
+
+  const language = languageOf(path);
+  const width = String(rows.length).length * DIGIT_WIDTH * fontScale;
+  const linked = line ? rows.findIndex(row => row.line === line) : -1;
+  return (
+    <FlashList
+      testID="file"
+      tabIndex={0}
+      data={rows}
+      initialScrollIndex={linked > 0 ? linked : undefined}
+      contentContainerStyle={styles.content}
+      renderItem={({item, index}) => (
+        <View testID="file-row" style={[styles.row, index === linked && styles.linked]}>
+          <Text variant="code" color="secondary" style={[styles.number, {width}]}>
+            {item.line}
+          </Text>
+          <ColoredCode selectable code={item.text} language={language} style={styles.code} />
+        </View>
+      )}
+    />
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  content: {paddingVertical: 8},
+  row: {flexDirection: 'row', gap: 12, paddingHorizontal: 12},
+  linked: {backgroundColor: colors.accentWash},
+  number: {textAlign: 'right', userSelect: 'none'},
+  code: {flex: 1},
+}));

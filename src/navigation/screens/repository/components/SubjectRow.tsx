@@ -1,0 +1,34 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import {MenuRow} from 'src/components/buttons/MenuRow';
+import {Octicon} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import {stateLook} from 'src/components/labels/stateLook';
+import type {ListedSubject, SubjectKind} from 'src/domain/repository/types';
+import {counted, shortAge} from 'src/domain/wording';
+import {useNow} from 'src/hooks/useNow';
+
+type Props = {subject: ListedSubject; repo: string; kind: SubjectKind};
+
+export function SubjectRow({subject, repo, kind}: Props): ReactElement {
+  const {number, title, state, author, comments, updatedAt} = subject;
+  const navigation = useNavigation();
+  const now = useNow();
+  const {name, icon, color} = stateLook(state, kind === 'pr');
+  const detail = [`#${number}`, author, comments > 0 && counted(comments, 'comment')].filter(Boolean).join(' · ');
+  return (
+    <MenuRow
+      label={title}
+      detail={detail}
+      accessibilityHint={`${name} · ${detail}`}
+      icon={<Octicon name={icon} size={18} color={color} />}
+      trailing={
+        <Text variant="caption" color="secondary">
+          {shortAge(updatedAt, now)}
+        </Text>
+      }
+      onPress={() => navigation.dispatch(StackActions.push('Thread', {repo, number}))}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import {fetchDownloadUrls, fetchReadmeHtml} from 'src/apis/github/repository/contents';
+import type {Place} from 'src/domain/repository/contents';
+import {githubApi} from 'src/redux/githubApi';
+
+export const {endpoints: readmeImages} = githubApi.injectEndpoints({
+  endpoints: build => ({
+    readmeHtml: build.query<string, string>({
+      query: repo => github => fetchReadmeHtml(github, repo),
+    }),
+    downloadUrls: build.query<Record<string, string | null>, Place>({
+      query: folder => github => fetchDownloadUrls(github, folder),
+    }),
+  }),
+});
