@@ -18,9 +18,18 @@ test.each([
     'https://github.com/harbor/engine.js.git',
     {kind: 'repository', repo: 'harbor/engine.js'},
   ],
-  ['https://github.com/a/b/blob/v1/C%23/100%25.md?plain=1#L7-L9', {kind: 'code', repo: 'a/b', ref: 'v1', path: 'C#/100%.md', line: 7}],
-  ['https://github.com/a/b/tree/refs/heads/main/50%/', {kind: 'code', repo: 'a/b', ref: 'main', path: '50%'}],
-  ['https://github.com/a/b/tree/main', {kind: 'code', repo: 'a/b', ref: 'main', path: ''}],
+  [
+    'https://github.com/a/b/blob/v1/C%23/100%25.md?plain=1#L7-L9',
+    {kind: 'code', repo: 'a/b', ref: 'v1', path: 'C#/100%.md', line: 7},
+  ],
+  [
+    'https://github.com/a/b/tree/refs/heads/main/50%/',
+    {kind: 'code', repo: 'a/b', ref: 'main', path: '50%'},
+  ],
+  [
+    'https://github.com/a/b/tree/main',
+    {kind: 'code', repo: 'a/b', ref: 'main', path: ''},
+  ],
   ['https://github.com/harbor', null],
   ['https://github.com/orgs/harbor', null],
   ['https://github.com/harbor/engine/actions', null],

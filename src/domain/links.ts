@@ -19,11 +19,13 @@ const RESERVED = new Set(
 
 const PLACE =
   /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(?:issues|pull)\/(\d{1,9})(\/(?:files|changes))?)?\/?$/i;
-const CODE = /^(\/[^/]+\/[^/]+)\/(?:blob|tree|raw)\/(?:refs\/(?:heads|tags)\/)?([^/]+)\/?(.*?)\/?$/;
+const CODE =
+  /^(\/[^/]+\/[^/]+)\/(?:blob|tree|raw)\/(?:refs\/(?:heads|tags)\/)?([^/]+)\/?(.*?)\/?$/;
 
 function codeTarget({repo, ref, path}: Place, anchor = ''): LinkTarget {
   // A stray percent sign is part of the name.
-  const decoded = (text: string): string => attempt(() => decodeURIComponent(text))[1] ?? text;
+  const decoded = (text: string): string =>
+    attempt(() => decodeURIComponent(text))[1] ?? text;
   const line = Number(/^L(\d+)/.exec(anchor)?.[1]) || undefined;
   return {kind: 'code', repo, ref: decoded(ref), path: decoded(path), line};
 }

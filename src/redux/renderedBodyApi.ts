@@ -22,6 +22,8 @@ const {endpoints} = githubApi.injectEndpoints({
 export const fetchRenderedBody =
   (commentId: string): AccountThunk<Promise<string>> =>
   async dispatch => {
-    const {data = ''} = await dispatch(endpoints.renderedBody.initiate(commentId, SIGNED_ADDRESSES));
+    const {data = ''} = await dispatch(
+      endpoints.renderedBody.initiate(commentId, SIGNED_ADDRESSES),
+    );
     return data;
   };

@@ -1,15 +1,13 @@
 import type {ReactElement} from 'react';
-import {Platform, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
+import {toggled} from './toggled';
 
 type Props = {label: string; isOn: boolean; onPress: () => void};
-
-// A browser's button can be pressed but not selected; a phone's, the reverse.
-const STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 export function FilterChip({label, isOn, onPress}: Props): ReactElement {
   const styles = useStyles();
@@ -18,7 +16,7 @@ export function FilterChip({label, isOn, onPress}: Props): ReactElement {
       label={label}
       onPress={onPress}
       style={styles.target}
-      {...{[STATE]: isOn}}>
+      {...toggled(isOn)}>
       <View style={[styles.chip, isOn && styles.on]}>
         <Text variant="label" color={isOn ? 'onButton' : 'ink'}>
           {label}

@@ -8,12 +8,15 @@ export type FolderEntry = {
   size: number;
 };
 
-export type Contents =
-  | {kind: 'folder'; entries: FolderEntry[]}
-  | {kind: 'text'; path: string; text: string}
+/** `path` is the file's own, where a symbolic link led to it. */
+export type FileContents = {path: string} & (
+  | {kind: 'text'; text: string}
   | {kind: 'tooLarge' | 'binary'}
   | {kind: 'symlink'; target: string}
-  | {kind: 'submodule'; gitUrl: string; commit: string};
+  | {kind: 'submodule'; gitUrl: string; commit: string}
+);
+
+export type Contents = FileContents | {kind: 'folder'; entries: FolderEntry[]};
 
 /** Names the default branch, whatever it is called. */
 export const DEFAULT_REF = 'HEAD';

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {FailureState} from 'src/components/indicators/FailureState';
@@ -19,11 +19,21 @@ const OFFLINE: Failure = {
 };
 
 /** Stands in for an answer that is not there: loading, offline or failed. */
-export function QueryState({query}: {query: QueryStatus}): ReactElement {
+export function QueryState({
+  query,
+  children,
+}: {
+  query: QueryStatus;
+  children?: ReactNode;
+}): ReactElement {
   const isOnline = useIsOnline();
   if (!query.isError) return <Spinner />;
   const failure = isOnline ? toFailure(query.error) : OFFLINE;
-  return <FailureState failure={failure} onRetry={query.refetch} />;
+  return (
+    <FailureState failure={failure} onRetry={query.refetch}>
+      {children}
+    </FailureState>
+  );
 }
 
 /** Goes above an answer that could not be brought up to date. */

@@ -1,4 +1,7 @@
-import {fetchDownloadUrls, fetchReadmeHtml} from 'src/apis/github/repository/contents';
+import {
+  fetchDownloadUrls,
+  fetchReadmeHtml,
+} from 'src/apis/github/repository/contents';
 import type {Place} from 'src/domain/repository/contents';
 import {githubApi} from 'src/redux/githubApi';
 

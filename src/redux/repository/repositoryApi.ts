@@ -2,25 +2,45 @@ import {fetchContents, fetchReadme} from 'src/apis/github/repository/contents';
 import {fetchRepository} from 'src/apis/github/repository/repository';
 import {fetchSubjects} from 'src/apis/github/repository/subjectLists';
 import type {Page} from 'src/domain/page';
-import type {Contents, Place} from 'src/domain/repository/contents';
-import type {ListedSubject, Repository, SubjectFilter} from 'src/domain/repository/types';
+import type {
+  Contents,
+  FileContents,
+  Place,
+} from 'src/domain/repository/contents';
+import type {
+  ListedSubject,
+  Repository,
+  SubjectFilter,
+} from 'src/domain/repository/types';
 import {githubApi} from 'src/redux/githubApi';
 import {infiniteQueryOptions} from 'src/redux/paging';
 
-export const {useRepositoryQuery, useReadmeQuery, useContentsQuery, useSubjectsInfiniteQuery} = githubApi.injectEndpoints({
+export const {
+  useRepositoryQuery,
+  useReadmeQuery,
+  useContentsQuery,
+  useSubjectsInfiniteQuery,
+} = githubApi.injectEndpoints({
   endpoints: build => ({
     repository: build.query<Repository, string>({
       query: repo => github => fetchRepository(github, repo),
     }),
-    readme: build.query<Contents | null, string>({
+    readme: build.query<FileContents | null, string>({
       query: repo => github => fetchReadme(github, repo),
     }),
     contents: build.query<Contents, Place>({
       query: place => github => fetchContents(github, place),
     }),
-    subjects: build.infiniteQuery<Page<ListedSubject>, SubjectFilter, string | null>({
+    subjects: build.infiniteQuery<
+      Page<ListedSubject>,
+      SubjectFilter,
+      string | null
+    >({
       infiniteQueryOptions,
-      query: ({queryArg, pageParam}) => github => fetchSubjects(github, queryArg, pageParam),
+      query:
+        ({queryArg, pageParam}) =>
+        github =>
+          fetchSubjects(github, queryArg, pageParam),
       // Or an item that was just closed would be missing from the other chip.
       keepUnusedDataFor: 0,
     }),

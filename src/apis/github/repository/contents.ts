@@ -8,6 +8,7 @@ import {toFailure} from 'src/domain/failure';
 import {
   type Contents,
   DEFAULT_REF,
+  type FileContents,
   type FolderEntry,
   MAX_FILE_BYTES,
   type Place,
@@ -47,17 +48,23 @@ function toEntry({type, name, path, size, download_url}: Item): FolderEntry {
   return {kind: type === 'symlink' ? type : 'file', name, path, size};
 }
 
-function toFile(item: Item): Contents {
+function toFile(item: Item): FileContents {
   const {type, path, sha, size, content = '', encoding, target = ''} = item;
-  if (type === 'symlink') return {kind: type, target};
+  if (type === 'symlink') return {kind: type, path, target};
   if (type === 'submodule') {
-    return {kind: type, gitUrl: item.submodule_git_url ?? '', commit: sha};
+    return {
+      kind: type,
+      path,
+      gitUrl: item.submodule_git_url ?? '',
+      commit: sha,
+    };
   }
-  if (size > MAX_FILE_BYTES || encoding === 'none') return {kind: 'tooLarge'};
+  if (size > MAX_FILE_BYTES || encoding === 'none')
+    return {kind: 'tooLarge', path};
   const text = decode(content);
   // Git's own test, since the reply does not say.
   const isBinary = text.slice(0, 8000).includes('\0');
-  return isBinary ? {kind: 'binary'} : {kind: 'text', path, text};
+  return isBinary ? {kind: 'binary', path} : {kind: 'text', path, text};
 }
 
 async function wholeFolder(
@@ -94,7 +101,8 @@ export async function fetchContents(
   } catch (error) {
     // GitHub refuses the largest files outright.
     const {status, message} = toFailure(error);
-    if (status === 403 && /too.large/i.test(message)) return {kind: 'tooLarge'};
+    if (status === 403 && /too.large/i.test(message))
+      return {kind: 'tooLarge', path: place.path};
     throw error;
   }
 }
@@ -103,7 +111,7 @@ export async function fetchContents(
 export async function fetchReadme(
   github: GitHubClient,
   repo: string,
-): Promise<Contents | null> {
+): Promise<FileContents | null> {
   try {
     return toFile(
       (await github.send<Item>({path: apiPath`/repos/${repo}/readme`})).body,
@@ -124,7 +132,10 @@ export async function fetchReadmeHtml(
 }
 
 /** By path, an address signed for that file alone. A listing has them without the bytes. */
-export async function fetchDownloadUrls(github: GitHubClient, folder: Place): Promise<Record<string, string | null>> {
+export async function fetchDownloadUrls(
+  github: GitHubClient,
+  folder: Place,
+): Promise<Record<string, string | null>> {
   const {body} = await github.send<Item[]>(contentsCall(folder));
   return Object.fromEntries(body.map(item => [item.path, item.download_url]));
 }

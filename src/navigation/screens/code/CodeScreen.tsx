@@ -11,11 +11,16 @@ import {themedStyles} from 'src/theme/useColors';
 
 import {ContentsView} from './components/ContentsView';
 
-export function CodeScreen({navigation, route}: ScreenProps<'Code'>): ReactElement {
+export function CodeScreen({
+  navigation,
+  route,
+}: ScreenProps<'Code'>): ReactElement {
   const {path, ref, size, line} = route.params;
   const styles = useStyles();
   // A link may use a former name.
-  const query = useRepositoryQuery(route.params.repo, {refetchOnMountOrArgChange: false});
+  const query = useRepositoryQuery(route.params.repo, {
+    refetchOnMountOrArgChange: false,
+  });
   const repo = query.data?.repo ?? route.params.repo;
   useLayoutEffect(() => {
     navigation.setOptions({title: baseName(path) || repo});
@@ -24,10 +29,18 @@ export function CodeScreen({navigation, route}: ScreenProps<'Code'>): ReactEleme
   const where = [ref === DEFAULT_REF ? repo : `${repo}@${ref}`, parentOf(path)];
   return (
     <View style={styles.screen}>
-      <Text variant="small" color="secondary" numberOfLines={2} style={styles.where}>
+      <Text
+        variant="small"
+        color="secondary"
+        numberOfLines={2}
+        style={styles.where}>
         {where.filter(Boolean).join('/')}
       </Text>
-      {query.data ? <ContentsView place={{repo, ref, path}} size={size} line={line} /> : <QueryState query={query} />}
+      {query.data ? (
+        <ContentsView place={{repo, ref, path}} size={size} line={line} />
+      ) : (
+        <QueryState query={query} />
+      )}
     </View>
   );
 }

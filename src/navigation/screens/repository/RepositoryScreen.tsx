@@ -28,19 +28,30 @@ function tabContent(tab: Tab, repository: Repository): ReactElement {
   if (tab === 'readme') return <ReadmeTab repository={repository} />;
   if (tab === 'code') {
     return isEmpty ? (
-      <EmptyState picture="folder-open-outline" title="This repository is empty" subtitle="Files show here after the first push." />
+      <EmptyState
+        picture="folder-open-outline"
+        title="This repository is empty"
+        subtitle="Files show here after the first push."
+      />
     ) : (
       <ContentsView place={{repo, ref: DEFAULT_REF, path: ''}} />
     );
   }
   return tab === 'issue' && !hasIssues ? (
-    <EmptyState picture="ban-outline" title="Issues are turned off" subtitle="The README may say where to report problems." />
+    <EmptyState
+      picture="ban-outline"
+      title="Issues are turned off"
+      subtitle="The README may say where to report problems."
+    />
   ) : (
     <SubjectsTab repo={repo} kind={tab} />
   );
 }
 
-export function RepositoryScreen({navigation, route}: ScreenProps<'Repository'>): ReactElement {
+export function RepositoryScreen({
+  navigation,
+  route,
+}: ScreenProps<'Repository'>): ReactElement {
   const query = useRepositoryQuery(route.params.repo);
   const repository = query.currentData;
   const title = repository?.repo ?? route.params.repo;
@@ -48,7 +59,8 @@ export function RepositoryScreen({navigation, route}: ScreenProps<'Repository'>)
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerRight: () => repository && <HeaderActions repository={repository} />,
+      headerRight: () =>
+        repository && <HeaderActions repository={repository} />,
     });
   }, [navigation, title, repository]);
 
@@ -59,5 +71,12 @@ export function RepositoryScreen({navigation, route}: ScreenProps<'Repository'>)
       </ScrollView>
     );
   }
-  return <TopTabs tabs={TABS} active={tab} onChange={setTab} renderTab={key => tabContent(key, repository)} />;
+  return (
+    <TopTabs
+      tabs={TABS}
+      active={tab}
+      onChange={setTab}
+      renderTab={key => tabContent(key, repository)}
+    />
+  );
 }

@@ -20,14 +20,19 @@ const keyOf = ({path}: {path: string}): string => path;
 export function ContentsView({place, size = 0, line}: Props): ReactElement {
   const isTooLarge = size > MAX_FILE_BYTES;
   const query = useContentsQuery(place, {skip: isTooLarge});
-  const contents = isTooLarge ? {kind: 'tooLarge' as const} : query.currentData;
+  const contents = isTooLarge
+    ? {kind: 'tooLarge' as const, path: place.path}
+    : query.currentData;
 
   if (!contents) {
     // A link's branch name may hold a slash, which only GitHub can tell from the path.
-    const isMissing = query.isError && toFailure(query.error).kind === 'notFound';
+    const isMissing =
+      query.isError && toFailure(query.error).kind === 'notFound';
     return (
       <ScrollView>
-        <QueryState query={query}>{isMissing && <OpenOnGitHub place={place} />}</QueryState>
+        <QueryState query={query}>
+          {isMissing && <OpenOnGitHub place={place} />}
+        </QueryState>
       </ScrollView>
     );
   }
@@ -38,11 +43,17 @@ export function ContentsView({place, size = 0, line}: Props): ReactElement {
         query={{...query, currentData: contents.entries}}
         keyExtractor={keyOf}
         renderItem={({item}) => <EntryRow entry={item} folder={place} />}
-        empty={<EmptyState picture="folder-open-outline" title="This folder is empty" />}
+        empty={
+          <EmptyState
+            picture="folder-open-outline"
+            title="This folder is empty"
+          />
+        }
       />
     );
   }
-  if (contents.kind !== 'text') return <Undrawn contents={contents} place={place} />;
+  if (contents.kind !== 'text')
+    return <Undrawn contents={contents} place={place} />;
   return (
     <>
       <StaleBanner query={query} />

@@ -23,7 +23,9 @@ export function EntryRow({entry, folder}: Props): ReactElement {
       label={name}
       accessibilityHint={hint}
       icon={<Octicon name={icon} size={20} color={color} />}
-      onPress={() => navigation.dispatch(StackActions.push('Code', {...folder, path, size}))}
+      onPress={() =>
+        navigation.dispatch(StackActions.push('Code', {...folder, path, size}))
+      }
     />
   );
 }

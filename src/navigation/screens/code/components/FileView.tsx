@@ -19,7 +19,8 @@ export function FileView({path, text, line}: Props): ReactElement {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const rows = useMemo(() => fileRows(text), [text]);
-  if (!rows.length) return <EmptyState picture="document-outline" title="This file is empty" />;
+  if (!rows.length)
+    return <EmptyState picture="document-outline" title="This file is empty" />;
 
   const language = languageOf(path);
   const width = String(rows.length).length * DIGIT_WIDTH * fontScale;
@@ -32,11 +33,21 @@ export function FileView({path, text, line}: Props): ReactElement {
       initialScrollIndex={linked > 0 ? linked : undefined}
       contentContainerStyle={styles.content}
       renderItem={({item, index}) => (
-        <View testID="file-row" style={[styles.row, index === linked && styles.linked]}>
-          <Text variant="code" color="secondary" style={[styles.number, {width}]}>
+        <View
+          testID="file-row"
+          style={[styles.row, index === linked && styles.linked]}>
+          <Text
+            variant="code"
+            color="secondary"
+            style={[styles.number, {width}]}>
             {item.line}
           </Text>
-          <ColoredCode selectable code={item.text} language={language} style={styles.code} />
+          <ColoredCode
+            selectable
+            code={item.text}
+            language={language}
+            style={styles.code}
+          />
         </View>
       )}
     />

@@ -5,7 +5,13 @@ import {ScrollView} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {openOutside} from 'src/device/browser';
-import {type Contents, type Place, linkedPath, pageUrlOf, submoduleUrl} from 'src/domain/repository/contents';
+import {
+  type Contents,
+  type Place,
+  linkedPath,
+  pageUrlOf,
+  submoduleUrl,
+} from 'src/domain/repository/contents';
 import {useOpenLink} from 'src/hooks/useOpenLink';
 import {useSession} from 'src/redux/hooks';
 
@@ -17,7 +23,12 @@ const REASONS = {
 export function OpenOnGitHub({place}: {place: Place}): ReactElement {
   const {webUrl} = useSession().github.host;
   return (
-    <Button compact kind="outline" label="Open on GitHub" onPress={() => void openOutside(pageUrlOf(webUrl, place))} />
+    <Button
+      compact
+      kind="outline"
+      label="Open on GitHub"
+      onPress={() => void openOutside(pageUrlOf(webUrl, place))}
+    />
   );
 }
 
@@ -33,23 +44,41 @@ function Explanation({contents, place}: Props): ReactElement {
 
   if (contents.kind === 'symlink') {
     const path = linkedPath(place.path, contents.target);
-    const follow = (): void => navigation.dispatch(StackActions.push('Code', {...place, path}));
+    const follow = (): void =>
+      navigation.dispatch(StackActions.push('Code', {...place, path}));
     return (
-      <EmptyState picture="link-outline" title="Symbolic link" subtitle={`It points to ${contents.target}`}>
-        {path !== null && <Button compact label="Follow link" onPress={follow} />}
+      <EmptyState
+        picture="link-outline"
+        title="Symbolic link"
+        subtitle={`It points to ${contents.target}`}>
+        {path !== null && (
+          <Button compact label="Follow link" onPress={follow} />
+        )}
       </EmptyState>
     );
   }
   if (contents.kind === 'submodule') {
     const url = submoduleUrl(contents.gitUrl, `${webUrl}/${place.repo}`);
     return (
-      <EmptyState picture="cube-outline" title="Submodule" subtitle={`${contents.gitUrl} at ${contents.commit.slice(0, 7)}`}>
-        {!!url && <Button compact label="Open repository" onPress={() => openLink(url)} />}
+      <EmptyState
+        picture="cube-outline"
+        title="Submodule"
+        subtitle={`${contents.gitUrl} at ${contents.commit.slice(0, 7)}`}>
+        {!!url && (
+          <Button
+            compact
+            label="Open repository"
+            onPress={() => openLink(url)}
+          />
+        )}
       </EmptyState>
     );
   }
   return (
-    <EmptyState picture="document-outline" title="Too large to display" subtitle={REASONS[contents.kind]}>
+    <EmptyState
+      picture="document-outline"
+      title="Too large to display"
+      subtitle={REASONS[contents.kind]}>
       <OpenOnGitHub place={place} />
     </EmptyState>
   );

@@ -8,11 +8,21 @@ import type {Repository} from 'src/domain/repository/types';
 import {useBookmark} from 'src/hooks/useBookmark';
 import {useIsOnline} from 'src/redux/hooks';
 
-export function HeaderActions({repository}: {repository: Repository}): ReactElement {
+export function HeaderActions({
+  repository,
+}: {
+  repository: Repository;
+}): ReactElement {
   const {id, repo, description, hasIssues, isArchived} = repository;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {isBookmarked, toggle} = useBookmark({nodeId: id, kind: 'repo', repo, number: null, title: description ?? ''});
+  const {isBookmarked, toggle} = useBookmark({
+    nodeId: id,
+    kind: 'repo',
+    repo,
+    number: null,
+    title: description ?? '',
+  });
   return (
     <View style={styles.actions}>
       {hasIssues && !isArchived && (

@@ -13,9 +13,19 @@ import {useReadmeQuery} from 'src/redux/repository/repositoryApi';
 
 import {Summary} from './Summary';
 
-const NONE = <EmptyState picture="book-outline" title="No README" subtitle="Its files are under Code." />;
+const NONE = (
+  <EmptyState
+    picture="book-outline"
+    title="No README"
+    subtitle="Its files are under Code."
+  />
+);
 
-export function ReadmeTab({repository}: {repository: Repository}): ReactElement {
+export function ReadmeTab({
+  repository,
+}: {
+  repository: Repository;
+}): ReactElement {
   const {repo} = repository;
   const query = useReadmeQuery(repo);
   const readme = query.currentData;
@@ -31,12 +41,19 @@ export function ReadmeTab({repository}: {repository: Repository}): ReactElement 
       </ScrollView>
     );
   }
-  if (readme.kind !== 'text') return <Undrawn contents={readme} place={{repo, ref: DEFAULT_REF, path}} />;
+  if (readme.kind !== 'text')
+    return <Undrawn contents={readme} place={{repo, ref: DEFAULT_REF, path}} />;
   return (
     <>
       <StaleBanner query={query} />
       {isMarkdown(path) && readme.text.trim() ? (
-        <MarkdownDocument testID="readme" id={`${repo}/${path}`} body={readme.text} options={options} header={summary} />
+        <MarkdownDocument
+          testID="readme"
+          id={`${repo}/${path}`}
+          body={readme.text}
+          options={options}
+          header={summary}
+        />
       ) : (
         <>
           {summary}

@@ -16,7 +16,13 @@ export function SubjectRow({subject, repo, kind}: Props): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const {name, icon, color} = stateLook(state, kind === 'pr');
-  const detail = [`#${number}`, author, comments > 0 && counted(comments, 'comment')].filter(Boolean).join(' · ');
+  const detail = [
+    `#${number}`,
+    author,
+    comments > 0 && counted(comments, 'comment'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <MenuRow
       label={title}
@@ -28,7 +34,9 @@ export function SubjectRow({subject, repo, kind}: Props): ReactElement {
           {shortAge(updatedAt, now)}
         </Text>
       }
-      onPress={() => navigation.dispatch(StackActions.push('Thread', {repo, number}))}
+      onPress={() =>
+        navigation.dispatch(StackActions.push('Thread', {repo, number}))
+      }
     />
   );
 }

@@ -25,7 +25,10 @@ function Subjects({filter}: {filter: SubjectFilter}): ReactElement {
   const query = useSubjectsInfiniteQuery(filter);
   const {refetch} = query;
   // The screen above may have closed, merged or filed one.
-  useEffect(() => navigation.addListener('focus', () => void refetch()), [navigation, refetch]);
+  useEffect(
+    () => navigation.addListener('focus', () => void refetch()),
+    [navigation, refetch],
+  );
 
   const other = state === 'open' ? 'closed' : 'open';
   return (
@@ -33,7 +36,9 @@ function Subjects({filter}: {filter: SubjectFilter}): ReactElement {
       testID={`${kind}-list`}
       query={query}
       keyExtractor={keyOf}
-      renderItem={({item}) => <SubjectRow subject={item} repo={repo} kind={kind} />}
+      renderItem={({item}) => (
+        <SubjectRow subject={item} repo={repo} kind={kind} />
+      )}
       empty={
         <EmptyState
           picture={text ? 'search-outline' : 'file-tray-outline'}
@@ -45,7 +50,10 @@ function Subjects({filter}: {filter: SubjectFilter}): ReactElement {
   );
 }
 
-export function SubjectsTab({repo, kind}: Pick<SubjectFilter, 'repo' | 'kind'>): ReactElement {
+export function SubjectsTab({
+  repo,
+  kind,
+}: Pick<SubjectFilter, 'repo' | 'kind'>): ReactElement {
   const [state, setState] = useState<SubjectFilter['state']>('open');
   const [typed, setTyped] = useState('');
   const text = useDebounced(tidySearch(typed), TYPING_PAUSE_MS);
@@ -57,11 +65,23 @@ export function SubjectsTab({repo, kind}: Pick<SubjectFilter, 'repo' | 'kind'>):
           label={`Search ${NOUNS[kind]}`}
           value={typed}
           onChangeText={setTyped}
-          error={isTooLong ? `A search can have up to ${LONGEST_SEARCH} characters.` : null}
+          error={
+            isTooLong
+              ? `A search can have up to ${LONGEST_SEARCH} characters.`
+              : null
+          }
         />
         <View style={styles.chips}>
-          <FilterChip label="Open" isOn={state === 'open'} onPress={() => setState('open')} />
-          <FilterChip label="Closed" isOn={state === 'closed'} onPress={() => setState('closed')} />
+          <FilterChip
+            label="Open"
+            isOn={state === 'open'}
+            onPress={() => setState('open')}
+          />
+          <FilterChip
+            label="Closed"
+            isOn={state === 'closed'}
+            onPress={() => setState('closed')}
+          />
         </View>
       </View>
       {!isTooLong && <Subjects filter={{repo, kind, state, text}} />}
@@ -70,6 +90,11 @@ export function SubjectsTab({repo, kind}: Pick<SubjectFilter, 'repo' | 'kind'>):
 }
 
 const styles = StyleSheet.create({
-  controls: {gap: 8, paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4},
+  controls: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
   chips: {flexDirection: 'row', gap: 8},
 });

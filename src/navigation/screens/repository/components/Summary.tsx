@@ -10,7 +10,11 @@ import {themedStyles} from 'src/theme/useColors';
 export function Summary({repository}: {repository: Repository}): ReactElement {
   const {repo, description, stars, isPrivate, isArchived} = repository;
   const styles = useStyles();
-  const facts = [counted(stars, 'star'), isPrivate && 'Private', isArchived && 'Archived'];
+  const facts = [
+    counted(stars, 'star'),
+    isPrivate && 'Private',
+    isArchived && 'Archived',
+  ];
   return (
     <View style={styles.summary}>
       <Text>{description || repo}</Text>

@@ -20,15 +20,31 @@ export function useReadmeOptions(repo: string, path: string): MarkdownOptions {
     async function resolveImage(src: string): Promise<string | null> {
       const target = linkTarget(src, webUrl);
       if (target?.kind !== 'code') {
-        const {data = ''} = await dispatch(readmeHtml.initiate(repo, SIGNED_ADDRESSES));
+        const {data = ''} = await dispatch(
+          readmeHtml.initiate(repo, SIGNED_ADDRESSES),
+        );
         return renderedImageAddress(data, src);
       }
-      const folder = {repo: target.repo, ref: target.ref, path: parentOf(target.path)};
-      const {data} = await dispatch(downloadUrls.initiate(folder, SIGNED_ADDRESSES));
+      const folder = {
+        repo: target.repo,
+        ref: target.ref,
+        path: parentOf(target.path),
+      };
+      const {data} = await dispatch(
+        downloadUrls.initiate(folder, SIGNED_ADDRESSES),
+      );
       return data?.[target.path] ?? null;
     }
 
     const pageUrl = pageUrlOf(webUrl, {repo, ...file});
-    return {mode: 'readme', webUrl, repository: repo, file, pageUrl, onLink, resolveImage};
+    return {
+      mode: 'readme',
+      webUrl,
+      repository: repo,
+      file,
+      pageUrl,
+      onLink,
+      resolveImage,
+    };
   }, [dispatch, onLink, path, repo, webUrl]);
 }
