@@ -22,6 +22,8 @@ type Props = Omit<
   onSwipe: () => void;
   onPress: () => void;
   onLongPress?: () => void;
+  /** A control of its own, which slides with the row. */
+  trailing?: ReactElement;
 };
 
 /** A row that can be pressed, or swiped away in either direction. */
@@ -31,6 +33,7 @@ export function SwipeRow({
   onSwipe,
   onPress,
   onLongPress,
+  trailing,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
@@ -64,6 +67,7 @@ export function SwipeRow({
             onPress={() => isSwiping() || onPress()}
             onLongPress={onLongPress && (() => isSwiping() || onLongPress())}
           />
+          {trailing && <View style={styles.trailing}>{trailing}</View>}
         </Animated.View>
       </GestureDetector>
     </View>
@@ -81,5 +85,12 @@ const useStyles = themedStyles(colors => ({
   },
   hint: {width: 84, alignItems: 'center', justifyContent: 'center'},
   bold: {fontWeight: '600'},
+  trailing: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 11,
+    flexDirection: 'row',
+  },
   face: {backgroundColor: colors.card},
 }));

@@ -1,10 +1,11 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import {type ReactElement, useMemo, useState} from 'react';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {type ReactElement, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {Spinner} from 'src/components/indicators/Spinner';
+import {UNANCHORED} from 'src/components/layout/unanchored';
 import type {Page} from 'src/domain/page';
-import {useColors} from 'src/theme/useColors';
+import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 
 import {
   QueryState,
@@ -33,8 +34,6 @@ type Props<Item> = Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> & {
   arrange?: (items: Item[]) => Item[];
 };
 
-const UNANCHORED = {disabled: true};
-
 /** A list from the host, with all the states that such a list can be in. */
 export function QueryList<Item>({
   query,
@@ -45,7 +44,6 @@ export function QueryList<Item>({
   ...rest
 }: Props<Item>): ReactElement {
   const {currentData: answer, isFetchNextPageError: hasPageFailed} = query;
-  const {accent} = useColors();
   const items = useMemo(() => {
     if (!answer) return [];
     const all =
@@ -56,12 +54,7 @@ export function QueryList<Item>({
     return arrange?.(loaded) ?? loaded;
   }, [answer, arrange, keyExtractor]);
 
-  const [isPulled, setIsPulled] = useState(false);
-  async function refresh(): Promise<void> {
-    setIsPulled(true);
-    await query.refetch();
-    setIsPulled(false);
-  }
+  const {control} = usePullToRefresh(query.refetch);
 
   function loadMore(): void {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage?.();
@@ -85,16 +78,8 @@ export function QueryList<Item>({
         keyboardShouldPersistTaps="handled"
         onEndReached={hasPageFailed ? undefined : loadMore}
         onEndReachedThreshold={1}
-        refreshControl={
-          answer && (
-            <RefreshControl
-              refreshing={isPulled}
-              onRefresh={refresh}
-              tintColor={accent}
-              colors={[accent]}
-            />
-          )
-        }
+        // Always there: on Android, adding it later would remount the list.
+        refreshControl={control}
         ListEmptyComponent={query.hasNextPage ? null : placeholder}
         ListFooterComponent={footer || null}
         {...rest}

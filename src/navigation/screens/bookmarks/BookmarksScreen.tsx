@@ -4,6 +4,7 @@ import {type ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from 'src/components/indicators/EmptyState';
+import {UNANCHORED} from 'src/components/layout/unanchored';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {TabHeader} from 'src/navigation/components/TabHeader';
 import {followRenames} from 'src/redux/bookmarks/followRenames';
@@ -14,9 +15,6 @@ import {
 } from 'src/redux/hooks';
 
 import {BookmarkRow} from './components/BookmarkRow';
-
-// Otherwise a new bookmark would land above the top of the screen.
-const UNANCHORED = {disabled: true};
 
 export function BookmarksScreen(): ReactElement {
   const dispatch = useAccountDispatch();

@@ -1,9 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import {BackHandler} from 'react-native';
-import {GestureDetector, State} from 'react-native-gesture-handler';
-import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
 
+import {dragRow} from 'test/gestures';
 import {setDevice, withQuickTiming} from 'test/inbox';
 import {openApp} from 'test/screens';
 
@@ -24,17 +23,7 @@ async function openInbox(count: number) {
   return {...app, id, world: app.github.world};
 }
 
-function drag(id: string, translationX: number) {
-  let detector = rowOf(id);
-  while (detector.type !== GestureDetector) detector = detector.parent;
-  act(() =>
-    fireGestureHandler(detector.props.gesture, [
-      {state: State.BEGAN},
-      {state: State.ACTIVE, translationX, velocityX: 0},
-      {state: State.END, translationX, velocityX: 0},
-    ]),
-  );
-}
+const drag = (id: string, distance: number) => dragRow(rowOf(id), distance);
 
 test.each([-200, 200])(
   'a swipe of %i points ticks, clears the row and reaches the host',

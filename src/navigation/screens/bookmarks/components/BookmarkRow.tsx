@@ -9,7 +9,7 @@ import {SwipeRow} from 'src/components/layout/SwipeRow';
 import type {Bookmark} from 'src/domain/bookmark';
 import {bookmarkRemoved} from 'src/redux/bookmarks/bookmarksSlice';
 import {useAccountDispatch} from 'src/redux/hooks';
-import {GUTTER} from 'src/theme/metrics';
+import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
 const KINDS: Record<Bookmark['kind'], {name: string; icon: OcticonName}> = {
@@ -36,52 +36,47 @@ export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
 
   const remove = (): void => void dispatch(bookmarkRemoved(bookmark));
   return (
-    <View style={styles.row}>
-      <View style={styles.grow}>
-        <SwipeRow
-          itemKey={nodeId}
-          label={`${title}, ${detail}`}
-          swipeHint={HINT}
-          style={styles.face}
-          onSwipe={remove}
-          onPress={open}>
-          <Octicon name={icon} size={18} />
-          <View style={styles.grow}>
-            <Text numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            <Text variant="small" color="secondary">
-              {detail}
-            </Text>
-          </View>
-        </SwipeRow>
+    <SwipeRow
+      itemKey={nodeId}
+      label={`${title}, ${detail}`}
+      swipeHint={HINT}
+      style={styles.row}
+      onSwipe={remove}
+      onPress={open}
+      trailing={
+        <IconButton
+          label={`Remove ${title}`}
+          icon="close"
+          size={20}
+          color="secondary"
+          onPress={remove}
+        />
+      }>
+      <Octicon name={icon} size={18} />
+      <View style={styles.words}>
+        <Text numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="small" color="secondary">
+          {detail}
+        </Text>
       </View>
-      <IconButton
-        label={`Remove ${title}`}
-        icon="close"
-        size={20}
-        color="secondary"
-        onPress={remove}
-      />
-    </View>
+    </SwipeRow>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   row: {
     flexDirection: 'row',
-    paddingRight: 11,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  face: {
-    flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
     paddingVertical: 12,
     paddingLeft: GUTTER,
+    paddingRight: GUTTER + TOUCH_TARGET,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.page,
   },
-  grow: {flex: 1},
+  words: {flex: 1},
   title: {fontWeight: '500'},
 }));

@@ -6,13 +6,14 @@ import {
   useEffect,
   useMemo,
   useRef,
-  useState,
 } from 'react';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {UNANCHORED} from 'src/components/layout/unanchored';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
+import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {
   useAccountDispatch,
@@ -22,7 +23,6 @@ import {
 import {selectArrangement} from 'src/redux/inbox/selectors';
 import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
 import {GUTTER} from 'src/theme/metrics';
-import {useColors} from 'src/theme/useColors';
 
 import {useRowActions} from '../hooks/useRowActions';
 import {useSteadyRows} from '../hooks/useSteadyRows';
@@ -36,13 +36,9 @@ const isCard = (item: Item): item is Card => 'rows' in item;
 const keyOf = (item: Item): string => (isCard(item) ? item.key : item.id);
 const typeOf = (item: Item): string => (isCard(item) ? 'card' : 'row');
 
-// Rows are held still by pinning their order, not by moving the scroll.
-const UNANCHORED = {disabled: true};
-
 export function InboxList(): ReactElement {
   const dispatch = useAccountDispatch();
   const {inbox} = useSession();
-  const {accent} = useColors();
   const list = useRef<FlashListRef<Item>>(null);
   const {cards} = useAccountSelector(selectArrangement);
   const filter = useAccountSelector(state => state.inboxView.filter);
@@ -51,13 +47,10 @@ export function InboxList(): ReactElement {
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({offset: 0}), [filter]);
 
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
+  const {control, isRefreshing, refresh} = usePullToRefresh(async () => {
     await inbox.refresh();
     dispatch(cardsUnpinned());
-    setIsRefreshing(false);
-  }
+  });
 
   const items = useMemo(() => {
     const flat: Item[] = [];
@@ -83,6 +76,7 @@ export function InboxList(): ReactElement {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        // Rows are held still by pinning their order, not by moving the scroll.
         maintainVisibleContentPosition={UNANCHORED}
         onScroll={onScroll}
         // Room for the last row to scroll clear of the toast.
@@ -90,14 +84,7 @@ export function InboxList(): ReactElement {
           paddingHorizontal: GUTTER,
           paddingBottom: useTabBarInset() + 72,
         }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={accent}
-            colors={[accent]}
-          />
-        }
+        refreshControl={control}
         ListEmptyComponent={EmptyInbox}
         ListFooterComponent={
           <RefreshButton isBusy={isRefreshing} onPress={refresh} />

@@ -68,7 +68,7 @@ const useStyles = themedStyles(colors => ({
   heading: {paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom: 4},
   row: {
     flexDirection: 'row',
-    paddingRight: GUTTER,
+    paddingRight: 11,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.border,
   },
