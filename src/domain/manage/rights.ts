@@ -26,7 +26,8 @@ const RULES = {
     !!thread.pull && isWriter(thread) && !isFinished(thread.state),
 } satisfies Record<string, (thread: ThreadHeader) => boolean>;
 
-export type ThreadAction = keyof typeof RULES;
+type ThreadAction = keyof typeof RULES;
+export type Switch = 'close' | 'reopen' | 'lock' | 'unlock';
 
 export function canDo(thread: ThreadHeader, action: ThreadAction): boolean {
   return !thread.isArchived && RULES[action](thread);

@@ -1,8 +1,4 @@
-import {
-  type Switch,
-  sendDeletion,
-  sendSwitch,
-} from 'src/apis/github/manage/changes';
+import {sendDeletion, sendSwitch} from 'src/apis/github/manage/changes';
 import {sendMerge} from 'src/apis/github/manage/merge';
 import {sendChoices} from 'src/apis/github/manage/saveChoices';
 import {
@@ -13,7 +9,7 @@ import {
   leftUndone,
 } from 'src/domain/manage/choices';
 import type {MergeRequest} from 'src/domain/manage/merging';
-import {canDelete, canDo} from 'src/domain/manage/rights';
+import {type Switch, canDelete, canDo} from 'src/domain/manage/rights';
 import {type SubjectRef, isFinished} from 'src/domain/subject';
 import {commentsOf} from 'src/domain/thread/timeline';
 import type {Comment, Thread} from 'src/domain/thread/types';

@@ -1,3 +1,4 @@
+import type {Switch} from 'src/domain/manage/rights';
 import type {ReactionType} from 'src/domain/reaction';
 import type {Comment, Reactions, ThreadHeader} from 'src/domain/thread/types';
 
@@ -36,8 +37,6 @@ export async function sendDeletion(
   if (kind === 'comment') await mutate(github, DeleteCommentDocument, {id});
   else await mutate(github, DeleteReviewCommentDocument, {id});
 }
-
-export type Switch = 'close' | 'reopen' | 'lock' | 'unlock';
 
 /** Gives what has changed in the header. */
 export async function sendSwitch(

@@ -5,6 +5,8 @@ import {MenuRow} from 'src/components/buttons/MenuRow';
 import {useSheets} from 'src/contexts/SheetHost';
 import {openOutside} from 'src/device/browser';
 import type {SubjectRef} from 'src/domain/subject';
+import {BookmarkRow} from 'src/navigation/screens/manage/BookmarkRow';
+import {ManageRows} from 'src/navigation/screens/manage/ManageRows';
 import {useAccountSelector} from 'src/redux/hooks';
 import {selectThread} from 'src/redux/thread/threadSlice';
 
@@ -23,6 +25,8 @@ function ActionsSheet({subject}: Props): ReactElement | null {
   };
   return (
     <>
+      <ManageRows thread={thread} />
+      <BookmarkRow thread={thread} />
       <MenuRow
         label="Share"
         icon="share-outline"

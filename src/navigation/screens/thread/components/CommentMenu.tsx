@@ -5,6 +5,8 @@ import {useSheets} from 'src/contexts/SheetHost';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
 import {ComposeRows} from 'src/navigation/screens/composer/entries/ComposeRows';
+import {DeleteRow} from 'src/navigation/screens/manage/DeleteRow';
+import {ReactionPicker} from 'src/navigation/screens/manage/ReactionPicker';
 
 import {useShare} from '../hooks/useShare';
 
@@ -19,6 +21,7 @@ function CommentMenu({subject, comment}: Props): ReactElement {
   };
   return (
     <>
+      <ReactionPicker subject={subject} comment={comment} />
       <ComposeRows subject={subject} comment={comment} />
       {!!comment.body && (
         <MenuRow
@@ -32,6 +35,7 @@ function CommentMenu({subject, comment}: Props): ReactElement {
         icon="share-outline"
         onPress={closing(() => share(comment.url))}
       />
+      <DeleteRow subject={subject} comment={comment} />
     </>
   );
 }

@@ -6,9 +6,9 @@ import {hapticTick} from 'src/device/haptics';
 import type {Comment} from 'src/domain/thread/types';
 import {MarkdownCell} from 'src/markdown/MarkdownCell';
 import type {Cell} from 'src/markdown/cells';
+import {ReactionBar} from 'src/navigation/screens/manage/ReactionBar';
 
 import {useCommentMenu} from '../components/CommentMenu';
-import {ReactionBar} from '../components/ReactionBar';
 import {useCommentOptions} from '../hooks/useCommentOptions';
 import {useRowTools} from './RowTools';
 import {useBubbleStyles} from './bubble';

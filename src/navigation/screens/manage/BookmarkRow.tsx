@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+
+import {MenuRow} from 'src/components/buttons/MenuRow';
+import {useSheets} from 'src/contexts/SheetHost';
+import {useToast} from 'src/contexts/ToastHost';
+import type {ThreadHeader} from 'src/domain/thread/types';
+import {useBookmark} from 'src/hooks/useBookmark';
+
+export function BookmarkRow({thread}: {thread: ThreadHeader}): ReactElement {
+  const {id: nodeId, repo, number, title, pull} = thread;
+  const sheets = useSheets();
+  const toast = useToast();
+  const {isBookmarked, toggle} = useBookmark({
+    nodeId,
+    kind: pull ? 'pr' : 'issue',
+    repo,
+    number,
+    title,
+  });
+  return (
+    <MenuRow
+      label={isBookmarked ? 'Remove bookmark' : 'Bookmark'}
+      icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
+      onPress={() => {
+        toggle();
+        sheets.close();
+        toast(isBookmarked ? 'Bookmark removed' : 'Bookmarked');
+      }}
+    />
+  );
+}

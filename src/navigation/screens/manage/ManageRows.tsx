@@ -1,0 +1,98 @@
+import {type ReactElement, useState} from 'react';
+import {ActivityIndicator} from 'react-native';
+
+import {MenuRow} from 'src/components/buttons/MenuRow';
+import type {IconName} from 'src/components/labels/Icon';
+import {useSheets} from 'src/contexts/SheetHost';
+import {useToast} from 'src/contexts/ToastHost';
+import {type PickerKind, chosenIn} from 'src/domain/manage/choices';
+import {type Switch, canDo} from 'src/domain/manage/rights';
+import type {Thread} from 'src/domain/thread/types';
+import {useIsOnline} from 'src/redux/hooks';
+import {switchThread} from 'src/redux/manage/writes';
+import {useColors} from 'src/theme/useColors';
+
+import {MergeSheet} from './MergeSheet';
+import {PickerSheet} from './PickerSheet';
+import {SheetNote} from './SheetNote';
+import {PICKERS} from './pickerLook';
+import {useWrite} from './useWrite';
+
+const SWITCHES: Record<Switch, {verb: string; done: string; icon: IconName}> = {
+  close: {verb: 'Close', done: 'Closed', icon: 'close-circle-outline'},
+  reopen: {verb: 'Reopen', done: 'Reopened', icon: 'refresh-outline'},
+  lock: {verb: 'Lock', done: 'Locked', icon: 'lock-closed-outline'},
+  unlock: {verb: 'Unlock', done: 'Unlocked', icon: 'lock-open-outline'},
+};
+
+/** The rows of the Actions sheet that write, each only with the right to. */
+export function ManageRows({thread}: {thread: Thread}): ReactElement {
+  const {pull} = thread;
+  const sheets = useSheets();
+  const toast = useToast();
+  const {accent} = useColors();
+  const {run, isBusy, error} = useWrite();
+  const [last, setLast] = useState<Switch | null>(null);
+  const disabled = !useIsOnline() || isBusy;
+  const kinds = (Object.keys(PICKERS) as PickerKind[]).filter(kind =>
+    canDo(thread, kind),
+  );
+  const switches = (Object.keys(SWITCHES) as Switch[]).filter(action =>
+    canDo(thread, action),
+  );
+
+  function nounFor(action: Switch): string {
+    if (action === 'lock' || action === 'unlock') return 'conversation';
+    return pull ? 'pull request' : 'issue';
+  }
+  async function flip(action: Switch): Promise<void> {
+    setLast(action);
+    if (await run(switchThread(thread, action))) toast(SWITCHES[action].done);
+  }
+  return (
+    <>
+      <SheetNote error={error} />
+      {pull && canDo(thread, 'merge') && (
+        <MenuRow
+          label="Merge"
+          icon="git-merge-outline"
+          disabled={disabled}
+          onPress={() =>
+            sheets.open({
+              title: 'Merge pull request',
+              body: <MergeSheet thread={thread} pull={pull} />,
+            })
+          }
+        />
+      )}
+      {kinds.map(kind => {
+        const {title, icon} = PICKERS[kind];
+        const names = chosenIn(thread, kind).map(({name}) => name);
+        const body = <PickerSheet thread={thread} kind={kind} />;
+        return (
+          <MenuRow
+            key={kind}
+            label={title}
+            icon={icon}
+            detail={names.join(', ')}
+            disabled={disabled}
+            onPress={() => sheets.open({title, body, isTall: true})}
+          />
+        );
+      })}
+      {switches.map(action => (
+        <MenuRow
+          key={action}
+          label={`${SWITCHES[action].verb} ${nounFor(action)}`}
+          icon={SWITCHES[action].icon}
+          trailing={
+            isBusy &&
+            last === action && <ActivityIndicator aria-hidden color={accent} />
+          }
+          disabled={disabled}
+          onPress={() => void flip(action)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {toggled} from 'src/components/buttons/toggled';
+import {Octicon} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import {useSheets} from 'src/contexts/SheetHost';
+import {hapticTick} from 'src/device/haptics';
+import {REACTIONS, REACTION_TYPES} from 'src/domain/reaction';
+import {useAppSelector, useIsOnline} from 'src/redux/hooks';
+import {TOUCH_TARGET} from 'src/theme/metrics';
+import {themedStyles} from 'src/theme/useColors';
+
+import {ReactionPicker} from './ReactionPicker';
+import {type CommentProps, useReactions} from './useReactions';
+
+export function ReactionBar(props: CommentProps): ReactElement | null {
+  const styles = useStyles();
+  const sheets = useSheets();
+  const isOnline = useIsOnline();
+  const usual = useAppSelector(state => state.settings.defaultReaction);
+  const {reactions, viewerReactions, viewerCanReact, toggle} =
+    useReactions(props);
+  const types = REACTION_TYPES.filter(type => reactions[type]);
+  if (!types.length && !viewerCanReact) return null;
+
+  function offerAll(): void {
+    hapticTick();
+    sheets.open({title: 'React', body: <ReactionPicker {...props} />});
+  }
+  return (
+    <View style={styles.bar}>
+      {/* First, so that it stays under the thumb as capsules come and go. */}
+      {viewerCanReact && (
+        <Touchable
+          label="React"
+          accessibilityHint={`Toggles ${REACTIONS[usual].name}`}
+          disabled={!isOnline}
+          style={styles.target}
+          onPress={() => void toggle(usual)}
+          onLongPress={offerAll}>
+          <View style={styles.capsule}>
+            <Octicon name="smiley" />
+          </View>
+        </Touchable>
+      )}
+      {types.map(type => {
+        const isOwn = viewerReactions.includes(type);
+        const label = `${REACTIONS[type].name} ${reactions[type]}`;
+        const capsule = (
+          <View style={[styles.capsule, isOwn && styles.own]}>
+            <Text variant="label">
+              {REACTIONS[type].emoji} {reactions[type]}
+            </Text>
+          </View>
+        );
+        // One that cannot be pressed is still to be read, so it is not dimmed.
+        return viewerCanReact && isOnline ? (
+          <Touchable
+            key={type}
+            label={label}
+            {...toggled(isOwn)}
+            style={styles.target}
+            onPress={() => void toggle(type)}
+            onLongPress={offerAll}>
+            {capsule}
+          </Touchable>
+        ) : (
+          <View
+            key={type}
+            accessible
+            role="img"
+            aria-label={label}
+            style={styles.target}>
+            {capsule}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  // The targets' spare height stands in for the bubble's padding.
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginTop: 3,
+    marginBottom: -7,
+  },
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+  capsule: {
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: 999,
+    borderWidth: 1,
+    borderColor: colors.capsuleBorder,
+  },
+  own: {borderColor: colors.accent, backgroundColor: colors.accentWash},
+}));

@@ -1,0 +1,23 @@
+import {useToast} from 'src/contexts/ToastHost';
+import {withWishes} from 'src/domain/manage/reactions';
+import type {ReactionType} from 'src/domain/reaction';
+import type {SubjectRef} from 'src/domain/subject';
+import type {Comment, Reactions} from 'src/domain/thread/types';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
+import {toggleReaction} from 'src/redux/manage/reacting';
+
+export type CommentProps = {subject: SubjectRef; comment: Comment};
+
+/** A comment's reactions, with the user's unconfirmed ones counted in. */
+export function useReactions({subject, comment}: CommentProps): Reactions & {
+  toggle(type: ReactionType): Promise<void>;
+} {
+  const dispatch = useAccountDispatch();
+  const toast = useToast();
+  const wishes = useAccountSelector(state => state.wishes[comment.id]);
+  async function toggle(type: ReactionType): Promise<void> {
+    const failure = await dispatch(toggleReaction(subject, comment.id, type));
+    if (failure) toast(`Could not react. ${failure.message}`);
+  }
+  return {...withWishes(comment, wishes), toggle};
+}
