@@ -6,7 +6,7 @@ import {FilterChip} from 'src/components/buttons/FilterChip';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {SearchField} from 'src/components/inputs/SearchField';
 import type {ListedSubject, SubjectFilter} from 'src/domain/repository/types';
-import {LONGEST_SEARCH, tidySearch} from 'src/domain/search';
+import {searchProblem, tidySearch} from 'src/domain/search';
 import {useDebounced} from 'src/hooks/useDebounced';
 import {QueryList} from 'src/navigation/components/QueryList';
 import {useSubjectsInfiniteQuery} from 'src/redux/repository/repositoryApi';
@@ -57,7 +57,7 @@ export function SubjectsTab({
   const [state, setState] = useState<SubjectFilter['state']>('open');
   const [typed, setTyped] = useState('');
   const text = useDebounced(tidySearch(typed), TYPING_PAUSE_MS);
-  const isTooLong = text.length > LONGEST_SEARCH;
+  const problem = searchProblem(text);
   return (
     <>
       <View style={styles.controls}>
@@ -65,11 +65,7 @@ export function SubjectsTab({
           label={`Search ${NOUNS[kind]}`}
           value={typed}
           onChangeText={setTyped}
-          error={
-            isTooLong
-              ? `A search can have up to ${LONGEST_SEARCH} characters.`
-              : null
-          }
+          error={problem}
         />
         <View style={styles.chips}>
           <FilterChip
@@ -84,7 +80,7 @@ export function SubjectsTab({
           />
         </View>
       </View>
-      {!isTooLong && <Subjects filter={{repo, kind, state, text}} />}
+      {!problem && <Subjects filter={{repo, kind, state, text}} />}
     </>
   );
 }
