@@ -34,8 +34,6 @@ exports.app = (platform, testMatch) => ({
     ...aliases,
     // The Node build sends real HTTP, where the preset has no XMLHttpRequest.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    // As Metro does: the worklets of its CommonJS build capture whole modules.
-    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
