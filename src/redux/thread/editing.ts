@@ -27,12 +27,14 @@ export function editThread(ref: SubjectRef, edit: ThreadEdit): AccountThunk {
 export function loadGap(
   ref: SubjectRef,
   end: GapEnd,
+  beforeFilling?: () => void,
 ): AccountThunk<Promise<void>> {
   return async (dispatch, getState, {github}) => {
     const thread = selectThread(getState(), ref);
     const gap = thread?.timeline.gap;
     if (!gap) return;
     const page = await fetchTimelinePage(github, {id: thread.id, gap, end});
+    beforeFilling?.();
     dispatch(editThread(ref, {type: 'fillGap', page}));
   };
 }

@@ -15,7 +15,9 @@ import type {Row} from 'src/domain/thread/rows';
 import type {Thread} from 'src/domain/thread/types';
 import type {Cell} from 'src/markdown/cells';
 
+import {useGapLoader} from '../hooks/useGapLoader';
 import {useRows} from '../hooks/useRows';
+import {GapRow} from '../rows/GapRow';
 import {RowToolsContext} from '../rows/RowTools';
 import {RowView} from '../rows/RowView';
 import {useBottomBarInset} from './BottomBar';
@@ -32,9 +34,6 @@ type Props = {
 
 const keyOf = ({key}: Row<Cell>): string => key;
 const kindOf = ({kind}: Row<Cell>): string => kind;
-const renderRow = ({item}: {item: Row<Cell>}): ReactElement => (
-  <RowView row={item} />
-);
 
 export function TimelineList(props: Props): ReactElement {
   const {subject, thread, lastReadAt, anchor, addedId, onRefresh} = props;
@@ -61,6 +60,17 @@ export function TimelineList(props: Props): ReactElement {
   const tools = useMemo(
     () => ({subject, repo, setOpen, jumpTo}),
     [subject, repo, setOpen, jumpTo],
+  );
+
+  const loadGap = useGapLoader(list, subject, rows);
+  const renderRow = useCallback(
+    ({item}: {item: Row<Cell>}) =>
+      item.kind === 'gap' ? (
+        <GapRow count={item.count} onLoad={loadGap} />
+      ) : (
+        <RowView row={item} />
+      ),
+    [loadGap],
   );
 
   const [isPulled, setPulled] = useState(false);

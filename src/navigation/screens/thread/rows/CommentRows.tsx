@@ -4,12 +4,12 @@ import {Pressable, type StyleProp, type ViewStyle} from 'react-native';
 import {Text} from 'src/components/labels/Text';
 import {hapticTick} from 'src/device/haptics';
 import type {Comment} from 'src/domain/thread/types';
+import {useMarkdownOptions} from 'src/hooks/useMarkdownOptions';
 import {MarkdownCell} from 'src/markdown/MarkdownCell';
 import type {Cell} from 'src/markdown/cells';
 import {ReactionBar} from 'src/navigation/screens/manage/ReactionBar';
 
 import {useCommentMenu} from '../components/CommentMenu';
-import {useCommentOptions} from '../hooks/useCommentOptions';
 import {useRowTools} from './RowTools';
 import {useBubbleStyles} from './bubble';
 
@@ -39,7 +39,13 @@ export function CommentPart({
 }
 
 export function BodyRow({comment, cell}: Props & {cell: Cell}): ReactElement {
-  const options = useCommentOptions(comment);
+  const {repo, jumpTo} = useRowTools();
+  const options = useMarkdownOptions({
+    repo,
+    pageUrl: comment.url,
+    commentId: comment.id,
+    onJump: jumpTo,
+  });
   return (
     <CommentPart comment={comment}>
       <MarkdownCell cell={cell} options={options} />

@@ -4,11 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
-import {openOutside} from 'src/device/browser';
 import {describeRun} from 'src/domain/thread/events';
 import type {ReviewThread, TimelineEvent} from 'src/domain/thread/types';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
+import {useOpenLink} from 'src/hooks/useOpenLink';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {monospace} from 'src/theme/type';
 
@@ -59,6 +59,7 @@ export function LinkRow({
   url,
 }: NonNullable<TimelineEvent['link']>): ReactElement {
   const {repo} = useRowTools();
+  const openLink = useOpenLink();
   const shortName = name.startsWith(`${repo}#`)
     ? name.slice(repo.length)
     : name;
@@ -66,7 +67,7 @@ export function LinkRow({
     <Touchable
       role="link"
       label={`${shortName} ${title}`}
-      onPress={() => void openOutside(url)}
+      onPress={() => openLink(url)}
       style={[styles.row, styles.target, styles.link]}>
       <Text variant="small" numberOfLines={2} style={styles.words}>
         <Text variant="caption" color="accentInk" style={styles.name}>

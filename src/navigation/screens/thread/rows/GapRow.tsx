@@ -6,11 +6,8 @@ import {Text} from 'src/components/labels/Text';
 import {toFailure} from 'src/domain/failure';
 import type {GapEnd} from 'src/domain/thread/timeline';
 import {counted} from 'src/domain/wording';
-import {useAccountDispatch} from 'src/redux/hooks';
-import {loadGap} from 'src/redux/thread/editing';
 import {themedStyles} from 'src/theme/useColors';
 
-import {useRowTools} from './RowTools';
 import {MARGIN} from './bubble';
 
 const ENDS: [GapEnd, string][] = [
@@ -18,17 +15,17 @@ const ENDS: [GapEnd, string][] = [
   ['newest', 'Show newest'],
 ];
 
-export function GapRow({count}: {count: number}): ReactElement {
+type Props = {count: number; onLoad(end: GapEnd): Promise<void>};
+
+export function GapRow({count, onLoad}: Props): ReactElement {
   const styles = useStyles();
-  const dispatch = useAccountDispatch();
-  const {subject} = useRowTools();
   const [busy, setBusy] = useState<GapEnd | null>(null);
   const [problem, setProblem] = useState('');
 
   function load(end: GapEnd): void {
     setBusy(end);
     setProblem('');
-    void dispatch(loadGap(subject, end))
+    void onLoad(end)
       .catch((error: unknown) => setProblem(toFailure(error).message))
       .finally(() => setBusy(null));
   }

@@ -6,7 +6,6 @@ import type {Cell} from 'src/markdown/cells';
 import {Byline} from './Byline';
 import {BodyRow, ReactionsRow} from './CommentRows';
 import {EventsRow, LinkRow, PointerRow} from './EventRows';
-import {GapRow} from './GapRow';
 import {DetailsRow, DividerRow} from './MarkerRows';
 import {ReviewThreadFoot} from './ReviewThreadFoot';
 import {ReviewThreadHead} from './ReviewThreadHead';
@@ -15,12 +14,10 @@ export const RowView = memo(function RowView({
   row,
 }: {
   row: Row<Cell>;
-}): ReactElement {
+}): ReactElement | undefined {
   switch (row.kind) {
     case 'details':
       return <DetailsRow />;
-    case 'gap':
-      return <GapRow count={row.count} />;
     case 'divider':
       return <DividerRow count={row.count} isAtLeast={row.isAtLeast} />;
     case 'events':

@@ -1,0 +1,148 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {waitFor} from '@testing-library/react-native';
+
+import {describeRun} from 'src/domain/thread/events';
+import {threadRows} from 'src/domain/thread/rows';
+import {launch, signIn, startGitHub} from 'test/phone';
+
+import {BUDGET, admit} from './copyIndex';
+import {editThread, loadGap} from './editing';
+import {fetchAhead} from './fetchAhead';
+import {openThread, refreshThread} from './loading';
+import {selectThread} from './threadSlice';
+
+const ref = {repo: 'o/n', number: 1};
+const THREAD = {operation: 'Thread'};
+
+async function start(comments = 0) {
+  const github = await startGitHub();
+  const {world} = github;
+  const pull = world.addPull('o/n', {number: 1});
+  for (let n = 0; n < comments; n++) world.addComment(pull, {body: `c${n}`});
+  const {store} = await signIn(await launch(), github);
+  const thread = () => selectThread(store.getState(), ref);
+  async function open(landing = {}) {
+    const close = store.dispatch(openThread(ref, landing));
+    await waitFor(() => expect(thread()?.currentAsOf).toBeTruthy(), {
+      timeout: 9000,
+    });
+    return close;
+  }
+  const rows = () =>
+    threadRows(thread(), {
+      lastReadAt: null,
+      viewer: 'ana',
+      opened: new Map(),
+      cellsOf: () => [],
+    });
+  return {...github, pull, store, thread, open, rows};
+}
+
+test('one request of 2 points opens a thread, which leaves memory with its screen', async () => {
+  const {open, requests, store} = await start(3);
+  const close = await open();
+  expect(requests.find(THREAD).map(({points}) => points)).toEqual([2]);
+  close();
+  expect(store.getState().threads).toEqual({});
+});
+
+test('a query that GitHub gave up is asked once more, smaller', async () => {
+  const {open, requests, faults} = await start();
+  faults.once(THREAD, 504);
+  await open();
+  expect(requests.find(THREAD).map(call => call.variables.last)).toEqual([
+    40, 10,
+  ]);
+});
+
+test('every review thread and reply is fetched', async () => {
+  const {open, world, pull, thread} = await start();
+  const threads = Array.from({length: 65}, () => ({}));
+  world.addReview(pull, {
+    threads: [...threads, {replies: Array(110).fill({})}],
+  });
+  await open();
+  expect(thread().reviewThreads).toHaveLength(66);
+  expect(thread().reviewThreads[65].comments).toHaveLength(111);
+});
+
+test('a refresh keeps both loaded ends of the gap, and an edit made meanwhile', async () => {
+  const {open, store, thread, faults, world, pull} = await start(300);
+  await open();
+  await store.dispatch(loadGap(ref, 'oldest'));
+  await store.dispatch(loadGap(ref, 'newest'));
+  const {head, gap, tail} = thread().timeline;
+  world.addComment(pull, {body: 'later'});
+  const {reached, release} = faults.hold(THREAD);
+  const refresh = store.dispatch(refreshThread(ref));
+  await reached;
+  store.dispatch(editThread(ref, {type: 'removeComment', id: tail[139].id}));
+  release();
+  await refresh;
+  expect(thread().timeline).toMatchObject({
+    head,
+    gap: {count: gap.count},
+    tail: [...tail.slice(0, -1), {body: 'later'}],
+  });
+});
+
+test('a link to an old comment pages back to it', async () => {
+  const {open, pull, rows} = await start(200);
+  const {id, databaseId} = pull.timeline[90];
+  await open({anchor: `issuecomment-${databaseId}`});
+  expect(rows().map(({key}) => key)).toContain(id);
+});
+
+test('events by one actor are grouped, and unknown ones and a merge’s close are left out', async () => {
+  const {open, world, pull, rows} = await start();
+  const actor = 'mira';
+  const labels = ['bug', 'ui'].map(name => world.addLabel('o/n', name));
+  world.setLabels(pull, labels, {actor});
+  world.addEvent(pull, 'PinnedEvent', {actor});
+  world.setReviewers(pull, [world.addTeam('o/core')], {actor});
+  world.merge(pull, {actor: null});
+  await open();
+  expect(
+    rows().flatMap(row =>
+      row.kind === 'events'
+        ? `${row.run[0].actor.login} ${describeRun(row.run)}`
+        : [],
+    ),
+  ).toEqual([
+    'mira added the “bug” and “ui” labels and requested a review from o/core',
+    'ghost merged this into main',
+  ]);
+});
+
+test('a thread fetched ahead is fetched once, and opens with no answer from the host', async () => {
+  const {open, store, requests, faults, thread} = await start(1);
+  const landing = {updatedAt: 2e12, lastReadAt: null};
+  await store.dispatch(fetchAhead(ref, landing));
+  await store.dispatch(fetchAhead(ref, landing));
+  expect(requests.find(THREAD)).toHaveLength(1);
+  expect(store.getState().threads).toEqual({});
+  faults.on(THREAD, 'hang');
+  await open(landing);
+  expect(thread().currentAsOf).toBe(2e12);
+});
+
+test('a damaged copy is fetched again', async () => {
+  const {open, store, thread} = await start(1);
+  await store.dispatch(fetchAhead(ref, {updatedAt: 1, lastReadAt: null}));
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.setItem(
+    keys.find(key => key.endsWith('thread-0')),
+    '{"',
+  );
+  await open();
+  expect(thread().timeline.tail).toMatchObject([{body: 'c0'}]);
+});
+
+test('fetching ahead evicts its own least recent copies, and none that was opened', () => {
+  const bytes = BUDGET.ahead / 2;
+  let {index} = admit([], {key: 'read', pool: 'opened', bytes});
+  for (const key of 'abac')
+    ({index} = admit(index, {key, pool: 'ahead', bytes}));
+  expect(index.map(({key}) => key)).toEqual(['c', 'a', 'read']);
+  expect(new Set(index.map(({slot}) => slot)).size).toBe(3);
+});
