@@ -73,7 +73,7 @@ test('a review shows its threads, and an old one with a new reply counts as new'
   github,
 }) => {
   const {world} = github;
-  const {ago} = world.clock;
+  const ago = span => world.clock.ago(span);
   const topic = world.addPull(REPO, {
     at: ago('9h'),
     checks: [

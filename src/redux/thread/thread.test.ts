@@ -96,7 +96,9 @@ test('a link to an old comment pages back to it', async () => {
 test('events by one actor are grouped, and unknown ones and a merge’s close are left out', async () => {
   const {open, world, pull, rows} = await start();
   const actor = 'mira';
-  const labels = ['bug', 'ui'].map(name => world.addLabel('o/n', name));
+  const labels = ['bug', 'ui'].map(name =>
+    world.addLabel(pull.repository, name),
+  );
   world.setLabels(pull, labels, {actor});
   world.addEvent(pull, 'PinnedEvent', {actor});
   world.setReviewers(pull, [world.addTeam('o/core')], {actor});
