@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 // Loaded ahead, so that a cold Jest cache does not count against a wait.
 import 'src/navigation/laterScreens';
+
 import {bookmarkAdded} from 'src/redux/bookmarks/bookmarksSlice';
 import {followRenames} from 'src/redux/bookmarks/followRenames';
 import {dragRow} from 'test/gestures';
@@ -16,7 +17,12 @@ const row = name => screen.findByRole('button', {name}, SLOW);
 const kept = session => session.store.getState().bookmarks.all;
 
 function bookmark(session, node) {
-  const {id: nodeId, number = null, title = '', repository = node} = node;
+  const {
+    id: nodeId,
+    number = null,
+    title = node.nameWithOwner,
+    repository = node,
+  } = node;
   const kind = {Repository: 'repo', Issue: 'issue', PullRequest: 'pr'}[
     node.__typename
   ];

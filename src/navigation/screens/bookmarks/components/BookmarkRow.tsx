@@ -24,9 +24,8 @@ export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
   const styles = useStyles();
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
-  const {nodeId, kind, repo, number} = bookmark;
+  const {nodeId, kind, repo, number, title} = bookmark;
   const {name, icon} = KINDS[kind];
-  const title = number === null ? repo : bookmark.title;
   const detail = number === null ? name : `${name} · ${repo}#${number}`;
 
   function open(): void {

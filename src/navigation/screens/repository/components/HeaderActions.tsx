@@ -13,7 +13,7 @@ export function HeaderActions({
 }: {
   repository: Repository;
 }): ReactElement {
-  const {id, repo, description, hasIssues, isArchived} = repository;
+  const {id, repo, hasIssues, isArchived} = repository;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const {isBookmarked, toggle} = useBookmark({
@@ -21,7 +21,7 @@ export function HeaderActions({
     kind: 'repo',
     repo,
     number: null,
-    title: description ?? '',
+    title: repo,
   });
   return (
     <View style={styles.actions}>
