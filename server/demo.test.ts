@@ -26,6 +26,17 @@ test('with no OAuth app, sign-in opens a demo whose token outlives a restart', a
   expect((await fetch(account.avatarUrl)).status).toBe(200);
 });
 
+test('the demo takes a write that has no body and no length', async () => {
+  const {account, credentials} = await new Install(rig.url).signIn();
+  const inbox = `${account.host.apiUrl}/notifications`;
+  const headers = {Authorization: `Bearer ${credentials.token}`};
+  const [first, second] = await (await fetch(inbox, {headers})).json();
+  const mark = ({id}, method) =>
+    fetch(`${inbox}/threads/${id}`, {method, headers});
+  expect((await mark(first, 'PATCH')).status).toBe(205);
+  expect((await mark(second, 'DELETE')).status).toBe(204);
+});
+
 test('the demo is at the address that the caller used', async () => {
   await rig.restart({TRUST_PROXY: 'true'});
   const byName = rig.url.replace('127.0.0.1', 'localhost');

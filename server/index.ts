@@ -17,9 +17,12 @@ export async function startServer(
   const settings = readSettings(env);
   const db = await openDatabase(settings.dataDir);
   try {
-    const handler = getRequestListener(createApp(settings, db, webRoot).fetch, {
-      overrideGlobalObjects: false,
-    });
+    const app = createApp(settings, db, webRoot);
+    const handler = getRequestListener(
+      // Middleware copies requests, which works only on real ones.
+      (request, node) => app.fetch(new Request(request.url, request), node),
+      {overrideGlobalObjects: false},
+    );
     const listener = await listen(handler, settings.port, settings.hostname);
     return {...listener, close: () => listener.close().then(() => db.close())};
   } catch (error) {
