@@ -308,3 +308,19 @@ test('a realistic inbox of 300 goes to zero, and the host agrees', async ({
   await expect(page.getByText('Inbox zero')).toBeVisible();
   expect(github.requests.maxInFlight).toBeLessThanOrEqual(8);
 });
+
+test.describe('in the demo', () => {
+  test.use({demo: true});
+
+  test('a swipe reaches the host', async ({page}) => {
+    await page.goto('/');
+    await button(page, 'Sign in').click();
+    await expect(page.getByTestId('unread-count')).toHaveText('42', SENT);
+    const marked = page.waitForResponse(
+      reply => reply.request().method() === 'PATCH',
+    );
+    await swipeByTouch(inboxRows(page).first());
+    expect((await marked).status()).toBe(205);
+    await expect(page.getByTestId('unread-count')).toHaveText('41');
+  });
+});

@@ -1,3 +1,5 @@
+import {mapValues} from 'es-toolkit/object';
+
 import {isFinished} from 'src/domain/subject';
 
 import {
@@ -37,12 +39,13 @@ export type Filter = keyof typeof FILTERS;
 
 export const FILTER_KEYS = Object.keys(FILTERS) as Filter[];
 
-export function applyFilter(
-  filter: Filter,
+/** The rows that each filter lets through. */
+export function sortIntoFilters(
   rows: Notification[],
   details: DetailsById,
-): Notification[] {
-  if (filter === 'all') return rows;
-  const {matches}: Rule = FILTERS[filter];
-  return rows.filter(row => matches(row, details));
+): Record<Filter, Set<Notification>> {
+  return mapValues(
+    FILTERS,
+    ({matches}: Rule) => new Set(rows.filter(row => matches(row, details))),
+  );
 }

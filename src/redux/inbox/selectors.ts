@@ -1,8 +1,9 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
 import {sumBy} from 'es-toolkit/math';
+import {mapValues} from 'es-toolkit/object';
 
 import {arrange, rowAfter} from 'src/domain/inbox/cards';
-import {type Filter, applyFilter} from 'src/domain/inbox/filters';
+import {type Filter, sortIntoFilters} from 'src/domain/inbox/filters';
 import type {DetailsById, Notification} from 'src/domain/inbox/notification';
 import {type Batch, isCovered, latestSeen} from 'src/domain/inbox/queue';
 import type {AccountState} from 'src/redux/accountStore';
@@ -38,20 +39,31 @@ export const selectUnread = derive(
 export const selectUnreadCount = (state: AccountState): number =>
   selectUnread(state).length;
 
+// Worked out for each poll and not for each swipe, which only subtracts.
+const selectMatching = derive([selectRows, selectDetails], sortIntoFilters);
+const selectRowsById = derive(
+  [selectRows],
+  rows => new Map(rows.map(row => [row.id, row])),
+);
+
 export const selectFilterCounts = derive(
-  [selectUnread, selectDetails],
-  (unread, details): Record<Filter, number> => ({
-    all: unread.length,
-    forMe: applyFilter('forMe', unread, details).length,
-    finished: applyFilter('finished', unread, details).length,
-    bots: applyFilter('bots', unread, details).length,
-  }),
+  [selectMatching, selectRowsById, selectCleared],
+  (matching, byId, cleared): Record<Filter, number> => {
+    const gone = [...cleared.keys()]
+      .flatMap(id => byId.get(id) ?? [])
+      .filter(row => isCovered(row, cleared));
+    return mapValues(
+      matching,
+      rows => rows.size - gone.filter(row => rows.has(row)).length,
+    );
+  },
 );
 
 /** The unread rows under the chosen filter. */
 export const selectListed = derive(
-  [selectFilter, selectUnread, selectDetails],
-  applyFilter,
+  [selectFilter, selectUnread, selectMatching],
+  (filter, unread, matching) =>
+    filter === 'all' ? unread : unread.filter(row => matching[filter].has(row)),
 );
 
 export const selectArrangement = derive(

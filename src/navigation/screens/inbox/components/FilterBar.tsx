@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 
 import {FilterChip} from 'src/components/buttons/FilterChip';
 import {FILTERS, FILTER_KEYS} from 'src/domain/inbox/filters';
@@ -10,7 +11,7 @@ import {GUTTER} from 'src/theme/metrics';
 
 export function FilterBar(): ReactElement | null {
   const dispatch = useAccountDispatch();
-  const counts = useAccountSelector(selectFilterCounts);
+  const counts = useAccountSelector(selectFilterCounts, shallowEqual);
   const chosen = useAccountSelector(state => state.inboxView.filter);
   if (!counts.all) return null;
   return (

@@ -30,11 +30,24 @@ import {CardHeader} from './CardHeader';
 import {EmptyInbox} from './EmptyInbox';
 import {InboxRow} from './InboxRow';
 
-type Item = Card | Notification;
+/** A card's last row is wrapped, so that it redraws when it becomes the last. */
+type Item = Card | Notification | {last: Notification};
 
 const isCard = (item: Item): item is Card => 'rows' in item;
-const keyOf = (item: Item): string => (isCard(item) ? item.key : item.id);
+const rowOf = (item: Exclude<Item, Card>): Notification =>
+  'last' in item ? item.last : item;
+const keyOf = (item: Item): string =>
+  isCard(item) ? item.key : rowOf(item).id;
 const typeOf = (item: Item): string => (isCard(item) ? 'card' : 'row');
+
+function itemsOf(cards: Card[]): Item[] {
+  const items: Item[] = [];
+  for (const card of cards) {
+    items.push(card, ...card.rows);
+    items.push({last: items.pop() as Notification});
+  }
+  return items;
+}
 
 export function InboxList(): ReactElement {
   const dispatch = useAccountDispatch();
@@ -52,20 +65,15 @@ export function InboxList(): ReactElement {
     dispatch(cardsUnpinned());
   });
 
-  const items = useMemo(() => {
-    const flat: Item[] = [];
-    for (const card of cards) flat.push(card, ...card.rows);
-    return flat;
-  }, [cards]);
+  const items = useMemo(() => itemsOf(cards), [cards]);
   const renderItem = useCallback(
-    ({item, index}: {item: Item; index: number}) => {
-      if (isCard(item)) return <CardHeader card={item} />;
-      const next = items[index + 1];
-      return (
-        <InboxRow row={item} isLast={!next || isCard(next)} actions={actions} />
-      );
-    },
-    [items, actions],
+    ({item}: {item: Item}) =>
+      isCard(item) ? (
+        <CardHeader card={item} />
+      ) : (
+        <InboxRow row={rowOf(item)} isLast={'last' in item} actions={actions} />
+      ),
+    [actions],
   );
 
   return (
