@@ -1,5 +1,5 @@
 import {type ReactElement, useLayoutEffect, useState} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, useWindowDimensions} from 'react-native';
 
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {TopTabs} from 'src/components/layout/TopTabs';
@@ -9,6 +9,7 @@ import {QueryState} from 'src/navigation/components/QueryState';
 import type {ScreenProps} from 'src/navigation/routes';
 import {ContentsView} from 'src/navigation/screens/code/components/ContentsView';
 import {useRepositoryQuery} from 'src/redux/repository/repositoryApi';
+import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 
 import {HeaderActions} from './components/HeaderActions';
 import {ReadmeTab} from './components/ReadmeTab';
@@ -56,13 +57,16 @@ export function RepositoryScreen({
   const repository = query.currentData;
   const title = repository?.repo ?? route.params.repo;
   const [tab, setTab] = useState<Tab>('readme');
+  // The header leaves room for one button a side, and this one has two.
+  const maxWidth = useWindowDimensions().width - 4 * TOUCH_TARGET - GUTTER;
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
+      headerTitleContainerStyle: {maxWidth, marginHorizontal: 0},
       headerRight: () =>
         repository && <HeaderActions repository={repository} />,
     });
-  }, [navigation, title, repository]);
+  }, [navigation, title, maxWidth, repository]);
 
   if (!repository) {
     return (

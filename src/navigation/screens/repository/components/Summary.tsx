@@ -3,7 +3,6 @@ import {View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import type {Repository} from 'src/domain/repository/types';
-import {counted} from 'src/domain/wording';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -11,13 +10,14 @@ export function Summary({repository}: {repository: Repository}): ReactElement {
   const {repo, description, stars, isPrivate, isArchived} = repository;
   const styles = useStyles();
   const facts = [
-    counted(stars, 'star'),
+    repo,
+    `${stars.toLocaleString()} ${stars === 1 ? 'star' : 'stars'}`,
     isPrivate && 'Private',
     isArchived && 'Archived',
   ];
   return (
     <View style={styles.summary}>
-      <Text>{description || repo}</Text>
+      {!!description && <Text>{description}</Text>}
       <Text variant="small" color="secondary">
         {facts.filter(Boolean).join(' · ')}
       </Text>
