@@ -1,8 +1,15 @@
 import {type TimelinePage, isComment, itemsOf, withPage} from './timeline';
-import type {Comment, Thread, ThreadHeader, TimelineItem} from './types';
+import type {
+  Comment,
+  Missing,
+  Thread,
+  ThreadHeader,
+  TimelineItem,
+} from './types';
 
 /** Making an edit twice is the same as making it once. */
 export type ThreadEdit =
+  | {type: 'noteMissing'; missing: Missing}
   | {type: 'patchHeader'; patch: Partial<ThreadHeader>}
   | {type: 'patchComment'; id: string; patch: Partial<Comment>}
   | {type: 'removeComment'; id: string}
@@ -41,6 +48,10 @@ function replaceComment(
   };
 }
 
+export function worse(known: Missing | undefined, next: Missing): Missing {
+  return known === 'failed' ? known : next;
+}
+
 export function applyEdit(thread: Thread, edit: ThreadEdit): Thread {
   const {timeline} = thread;
   switch (edit.type) {
@@ -66,6 +77,8 @@ export function applyEdit(thread: Thread, edit: ThreadEdit): Thread {
       );
       return {...thread, reviewThreads};
     }
+    case 'noteMissing':
+      return {...thread, missing: worse(thread.missing, edit.missing)};
     case 'fillGap':
       return {...thread, timeline: withPage(timeline, edit.page)};
   }

@@ -33,5 +33,5 @@ export function holdsLanding(
 
 /** True when this copy holds all that the notification is about. */
 export function isCurrent(thread: Thread, {updatedAt = 0}: Landing): boolean {
-  return thread.currentAsOf >= updatedAt;
+  return thread.currentAsOf >= updatedAt && thread.missing !== 'failed';
 }

@@ -134,10 +134,14 @@ export type ThreadHeader = {
   viewerCanAssign: boolean;
 };
 
+/** Why the host left parts out. Only what `failed` may come on another try. */
+export type Missing = 'failed' | 'withheld';
+
 export type Thread = ThreadHeader & {
   opening: Comment;
   timeline: Timeline;
   reviewThreads: ReviewThread[];
   /** It holds all that had happened by this time. */
   currentAsOf: number;
+  missing?: Missing;
 };

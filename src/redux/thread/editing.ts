@@ -33,7 +33,14 @@ export function loadGap(
     const thread = selectThread(getState(), ref);
     const gap = thread?.timeline.gap;
     if (!gap) return;
-    const page = await fetchTimelinePage(github, {id: thread.id, gap, end});
+    const page = await fetchTimelinePage(
+      github,
+      {id: thread.id, gap, end},
+      {
+        onMissing: missing =>
+          dispatch(editThread(ref, {type: 'noteMissing', missing})),
+      },
+    );
     beforeFilling?.();
     dispatch(editThread(ref, {type: 'fillGap', page}));
   };

@@ -1,4 +1,5 @@
 import {type SubjectRef, splitRepo} from 'src/domain/subject';
+import {worse} from 'src/domain/thread/edits';
 import {type Landing, holdsLanding} from 'src/domain/thread/landing';
 import {
   type GapEnd,
@@ -6,14 +7,14 @@ import {
   countBehind,
   withPage,
 } from 'src/domain/thread/timeline';
-import type {Thread, Timeline} from 'src/domain/thread/types';
+import type {Missing, Thread, Timeline} from 'src/domain/thread/types';
 
 import type {GitHubClient} from '../client';
-import {query} from '../graphql';
 import {ThreadDocument} from '../operations.generated';
 import {toOpening} from './comments';
 import {toHeader} from './header';
 import {FULL_PAGE, withSmallerRetry} from './paging';
+import {type PartOptions, queryPart} from './parts';
 import {fetchReviewThreads, toReviewThreads} from './reviewThreads';
 import {fetchTimelinePage, toTimelinePage} from './timeline';
 
@@ -46,14 +47,14 @@ async function extendTimeline(
   github: GitHubClient,
   thread: Thread,
   wanted: Wanted,
+  options: PartOptions,
 ): Promise<Timeline> {
   let {timeline} = thread;
   for (let pages = 0; timeline.gap && pages < MOST_PAGES; pages++) {
     const next = nextPage({...thread, timeline}, wanted);
     if (!next) break;
     const ask = {id: thread.id, gap: timeline.gap, ...next};
-    const {isBackground} = wanted;
-    const page = await fetchTimelinePage(github, ask, {isBackground});
+    const page = await fetchTimelinePage(github, ask, options);
     timeline = withPage(timeline, page);
   }
   return timeline;
@@ -65,16 +66,20 @@ export async function fetchThread(
   {repo, number}: SubjectRef,
   wanted: Wanted,
 ): Promise<Thread> {
-  const options = {isBackground: wanted.isBackground};
-  const node = await withSmallerRetry(FIRST_PAGE, async last => {
-    const {data, required} = await query(
+  let missing: Missing | undefined;
+  const options: PartOptions = {
+    isBackground: wanted.isBackground,
+    onMissing: next => (missing = worse(missing, next)),
+  };
+  const node = await withSmallerRetry(FIRST_PAGE, last =>
+    queryPart(
       github,
       ThreadDocument,
       {...splitRepo(repo), number, last, threads: Math.ceil(last / 2)},
       options,
-    );
-    return required(data.repository?.issueOrPullRequest);
-  });
+      data => data.repository?.issueOrPullRequest,
+    ),
+  );
   const header = toHeader(node);
   const threads = 'reviewThreads' in node ? node.reviewThreads : null;
   const first: Thread = {
@@ -93,9 +98,11 @@ export async function fetchThread(
     ? await fetchReviewThreads(github, header.id, threads, options)
     : [];
   const thread = {...first, reviewThreads};
+  const timeline = await extendTimeline(github, thread, wanted, options);
   return {
     ...thread,
-    timeline: await extendTimeline(github, thread, wanted),
+    timeline,
+    missing,
     // The notification was known before the request was sent.
     currentAsOf: Math.max(header.updatedAt, wanted.updatedAt ?? 0),
   };

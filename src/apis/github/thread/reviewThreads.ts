@@ -1,7 +1,7 @@
 import type {ReviewThread} from 'src/domain/thread/types';
 
-import type {Call, GitHubClient} from '../client';
-import {nodesOf, query} from '../graphql';
+import type {GitHubClient} from '../client';
+import {nodesOf} from '../graphql';
 import {
   ReviewRepliesDocument,
   ReviewThreadsDocument,
@@ -9,6 +9,7 @@ import {
 } from '../operations.generated';
 import {toComment} from './comments';
 import {FULL_PAGE, allNodes} from './paging';
+import {type PartOptions, queryPart} from './parts';
 
 type Node = NonNullable<NonNullable<ReviewThreadsPageFragment['nodes']>[0]>;
 
@@ -52,34 +53,31 @@ export async function fetchReviewThreads(
   github: GitHubClient,
   pullId: string,
   first: ReviewThreadsPageFragment,
-  options: Pick<Call, 'isBackground'>,
+  options: PartOptions,
 ): Promise<ReviewThread[]> {
   async function withAllReplies(thread: Node): Promise<Node> {
-    const nodes = await allNodes(thread.comments, FULL_PAGE, async paging => {
-      const {data, required} = await query(
+    const nodes = await allNodes(thread.comments, FULL_PAGE, paging =>
+      queryPart(
         github,
         ReviewRepliesDocument,
         {id: thread.id, ...paging},
         options,
-      );
-      return required(
-        data.node && 'comments' in data.node ? data.node.comments : null,
-      );
-    });
+        ({node}) => (node && 'comments' in node ? node.comments : null),
+      ),
+    );
     return {...thread, comments: {...thread.comments, nodes}};
   }
 
-  const threads = await allNodes(first, THREADS_PAGE, async paging => {
-    const {data, required} = await query(
+  const threads = await allNodes(first, THREADS_PAGE, paging =>
+    queryPart(
       github,
       ReviewThreadsDocument,
       {id: pullId, ...paging},
       options,
-    );
-    return required(
-      data.node?.__typename === 'PullRequest' ? data.node.reviewThreads : null,
-    );
-  });
+      ({node}) =>
+        node?.__typename === 'PullRequest' ? node.reviewThreads : null,
+    ),
+  );
   const whole = await Promise.all(threads.map(withAllReplies));
   return whole.flatMap(toReviewThread);
 }

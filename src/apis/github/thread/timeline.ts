@@ -1,8 +1,8 @@
 import type {GapEnd, TimelinePage} from 'src/domain/thread/timeline';
 import type {Gap, TimelineItem} from 'src/domain/thread/types';
 
-import type {Call, GitHubClient} from '../client';
-import {nodesOf, query} from '../graphql';
+import type {GitHubClient} from '../client';
+import {nodesOf} from '../graphql';
 import {
   type IssueTimelineFragment,
   type PullTimelineFragment,
@@ -12,6 +12,7 @@ import {
 import {toComment} from './comments';
 import {toEvent} from './events';
 import {FULL_PAGE, withSmallerRetry} from './paging';
+import {type PartOptions, queryPart} from './parts';
 
 export function toTimelinePage(
   subject: IssueTimelineFragment | PullTimelineFragment,
@@ -38,19 +39,19 @@ type Ask = {id: string; gap: Gap; end: GapEnd; size?: number};
 export function fetchTimelinePage(
   github: GitHubClient,
   {id, gap, end, size = FULL_PAGE}: Ask,
-  options?: Pick<Call, 'isBackground'>,
+  options: PartOptions,
 ): Promise<TimelinePage> {
   return withSmallerRetry(Math.min(size, FULL_PAGE), async count => {
     const {after, before} = gap;
     const slice = end === 'oldest' ? {first: count} : {last: count};
-    const {data, required} = await query(
+    const subject = await queryPart(
       github,
       TimelinePageDocument,
       {id, after, before, ...slice},
       options,
+      ({node}) =>
+        node && ('issueItems' in node || 'pullItems' in node) ? node : null,
     );
-    const {node} = data;
-    const isSubject = node && ('issueItems' in node || 'pullItems' in node);
-    return toTimelinePage(required(isSubject ? node : null), gap, end);
+    return toTimelinePage(subject, gap, end);
   });
 }

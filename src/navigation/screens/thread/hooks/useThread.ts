@@ -54,6 +54,7 @@ export function useThread(params: Routes['Thread']): ShownThread {
   }, [isOnline, refresh]);
 
   // A first page is dated 0: it is not old, only not yet whole.
-  const isBehind = !!thread?.currentAsOf && !isSeen;
+  const isBehind =
+    !!thread?.currentAsOf && thread.currentAsOf < (origin?.updatedAt ?? 0);
   return {subject, thread, failure, isBehind, addedId, refresh};
 }

@@ -1,0 +1,41 @@
+import type {Missing} from 'src/domain/thread/types';
+
+import type {Call, GitHubClient} from '../client';
+import type {GraphqlError} from '../failures';
+import {query} from '../graphql';
+import type {TypedDocumentString} from '../operations.generated';
+
+export type PartOptions = Pick<Call, 'isBackground'> & {
+  /** Hears of each reply that has holes in it. */
+  onMissing(missing: Missing): void;
+};
+
+const LASTING_ERRORS = ['FORBIDDEN', 'NOT_FOUND', 'INSUFFICIENT_SCOPES'];
+
+function hasNullEntry(value: unknown): boolean {
+  if (!value || typeof value !== 'object') return false;
+  if (Array.isArray(value) && value.includes(null)) return true;
+  return Object.values(value).some(hasNullEntry);
+}
+
+function missingIn(part: unknown, errors: GraphqlError[]): Missing | null {
+  if (errors.some(({type}) => !LASTING_ERRORS.includes(type ?? ''))) {
+    return 'failed';
+  }
+  return errors.length || hasNullEntry(part) ? 'withheld' : null;
+}
+
+/** Fetches one part of a thread. Throws if `pick` finds none of it. */
+export async function queryPart<Data, Variables extends object, Part>(
+  github: GitHubClient,
+  document: TypedDocumentString<Data, Variables>,
+  variables: Variables,
+  {onMissing, ...options}: PartOptions,
+  pick: (data: Data) => Part | null | undefined,
+): Promise<Part> {
+  const answer = await query(github, document, variables, options);
+  const part = answer.required(pick(answer.data));
+  const missing = missingIn(part, answer.errors);
+  if (missing) onMissing(missing);
+  return part;
+}
