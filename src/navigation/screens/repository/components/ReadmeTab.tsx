@@ -17,7 +17,7 @@ const NONE = (
   <EmptyState
     picture="book-outline"
     title="No README"
-    subtitle="Its files are under Code."
+    subtitle="Any files are under Code."
   />
 );
 
