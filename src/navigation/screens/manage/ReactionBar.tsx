@@ -23,7 +23,9 @@ export function ReactionBar(props: CommentProps): ReactElement | null {
   const {reactions, viewerReactions, viewerCanReact, toggle} =
     useReactions(props);
   const types = REACTION_TYPES.filter(type => reactions[type]);
-  if (!types.length && !viewerCanReact) return null;
+  const {kind, body} = props.comment;
+  const isBareVerdict = kind === 'review' && !body.trim();
+  if (!types.length && (!viewerCanReact || isBareVerdict)) return null;
 
   function offerAll(): void {
     hapticTick();
