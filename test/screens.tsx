@@ -1,6 +1,7 @@
-import {act, render} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {Root} from 'src/navigation/Root';
+import type {Routes} from 'src/navigation/routes';
 
 import {launch, signIn, startGitHub} from './phone';
 
@@ -19,4 +20,27 @@ export async function openApp(seed = (_world: any) => {}, login = 'ana') {
   const session = await signIn(runtime, github, login);
   await renderApp(runtime);
   return {github, runtime, session};
+}
+
+/** Pushes a screen, as a link to it does. */
+export function goTo<Name extends keyof Routes>(
+  name: Name,
+  params: Routes[Name],
+) {
+  const [tabs] = screen.UNSAFE_root.findAll(
+    ({props}) => props.route?.name === 'Tabs' && props.navigation,
+  );
+  act(() => tabs!.props.navigation.push(name, params));
+}
+
+export const SLOW = {timeout: 15_000};
+
+/** Waits for text that the user can see. */
+export const shown = (text: string | RegExp) =>
+  screen.findAllByText(text, {}, SLOW);
+
+/** Waits for a control, and presses the topmost of that name. */
+export async function tap(label: string | RegExp) {
+  const controls = await screen.findAllByLabelText(label, {}, SLOW);
+  fireEvent.press(controls.at(-1)!);
 }
