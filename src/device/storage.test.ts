@@ -1,25 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
+import {limitTo} from 'test/fullStorage';
 import {launch, restart} from 'test/phone';
 
 import {openStorage} from './storage';
-
-const setItem = jest.mocked(AsyncStorage.setItem);
-const store = setItem.getMockImplementation()!;
-afterEach(() => setItem.mockImplementation(store));
-
-/** Makes the device refuse a write that takes it past so many characters. */
-function limitTo(room: number) {
-  setItem.mockImplementation(async (key, value) => {
-    const all = {
-      ...(AsyncStorage as any).__INTERNAL_MOCK_STORAGE__,
-      [key]: value,
-    };
-    if (Object.values(all).join('').length > room) throw new Error('Full');
-    return store(key, value);
-  });
-}
 
 const text = length => ({body: 'x'.repeat(length)});
 

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-/** JSON entries. A missing or damaged one reads as undefined. */
+type Shape = {safeParse(value: unknown): {success: boolean}};
+
+/** JSON entries. One that is missing, damaged or misshapen reads as undefined. */
 export type Shelf = {
-  read<T extends object>(name: string): Promise<T | undefined>;
+  read<T extends object>(name: string, shape?: Shape): Promise<T | undefined>;
   /** Resolves to false when the device would not take the entry. */
   write(name: string, value: object): Promise<boolean>;
   remove(name: string): Promise<void>;
@@ -20,9 +22,13 @@ export type Storage = {
 const CACHE = 'cache:';
 const COPIES = ['kept:', 'spare:'];
 
-async function readKey<T extends object>(key: string): Promise<T | undefined> {
+async function readKey<T extends object>(
+  key: string,
+  shape?: Shape,
+): Promise<T | undefined> {
   try {
     const value: unknown = JSON.parse((await AsyncStorage.getItem(key)) ?? '');
+    if (shape && !shape.safeParse(value).success) return undefined;
     return value && typeof value === 'object' ? (value as T) : undefined;
   } catch {
     return undefined;
@@ -64,9 +70,9 @@ export function openStorage(owner: string): Storage {
 
   return {
     kept: {
-      async read<T extends object>(name: string) {
+      async read<T extends object>(name: string, shape?: Shape) {
         for (const shelf of COPIES) {
-          const value = await readKey<T>(keyOf(shelf, name));
+          const value = await readKey<T>(keyOf(shelf, name), shape);
           if (value) return value;
         }
         return undefined;
@@ -83,7 +89,7 @@ export function openStorage(owner: string): Storage {
       },
     },
     cache: {
-      read: name => readKey(keyOf(CACHE, name)),
+      read: (name, shape) => readKey(keyOf(CACHE, name), shape),
       async write(name, value) {
         const key = keyOf(CACHE, name);
         if (await put(key, JSON.stringify(value))) return true;

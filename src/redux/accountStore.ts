@@ -35,40 +35,33 @@ export function createAccountStore(services: Services) {
     inbox: persisted(inboxSlice.reducer, {
       shelf: services.storage.cache,
       name: 'inbox',
-      fields: ['rows', 'hasLoaded', 'cutoff', 'hasHadAny'],
       trim: trimInbox,
     }),
     details: persisted(detailsSlice.reducer, {
       shelf: services.storage.cache,
       name: 'details',
-      fields: ['byId'],
       trim: trimDetails,
     }),
     queue: persisted(queueSlice.reducer, {
       ...kept,
       name: 'queue',
-      fields: ['batches', 'nextId', 'sent'],
     }),
     drafts: persisted(draftsSlice.reducer, {
       ...kept,
       name: 'drafts',
-      fields: ['byKey'],
     }),
     bookmarks: persisted(bookmarksSlice.reducer, {
       ...kept,
       name: 'bookmarks',
-      fields: ['all'],
     }),
     searches: persisted(searchesSlice.reducer, {
       ...kept,
       name: 'searches',
-      fields: ['recent'],
     }),
     inboxView: viewSlice.reducer,
     connection: persisted(connectionSlice.reducer, {
       ...kept,
       name: 'connection',
-      fields: ['blockedUntil'],
     }),
     threads: threadSlice.reducer,
     wishes: wishesSlice.reducer,

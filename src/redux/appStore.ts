@@ -27,12 +27,10 @@ export function createAppStore(): AppStore {
     accounts: persisted(accountsSlice.reducer, {
       ...kept,
       name: 'accounts',
-      fields: ['list', 'activeId'],
     }),
     settings: persisted(settingsSlice.reducer, {
       ...kept,
       name: 'settings',
-      fields: ['defaultReaction', 'badgeEnabled', 'hasAskedForBadge'],
     }),
     device: deviceSlice.reducer,
   };

@@ -4,14 +4,14 @@ import {type PersistConfig, persistReducer, persistStore} from 'redux-persist';
 
 import type {Shelf} from 'src/device/storage';
 
+import {STORED} from './storedShapes';
+
 /** Raise it, with a migration, whenever the shape of a kept entry changes. */
 const FORMAT_VERSION = 1;
 
 type Options<State> = {
   shelf: Shelf;
-  name: string;
-  /** The allow-list: no other field of the slice reaches storage. */
-  fields: (keyof State & string)[];
+  name: keyof typeof STORED;
   /** Cuts the entry down to what fits. */
   trim?: (entry: State) => State;
   onWriteFailed?: () => void;
@@ -20,8 +20,10 @@ type Options<State> = {
 /** Stores a slice as one entry of its own, so no other change rewrites it. */
 export function persisted<State extends object>(
   reducer: Reducer<State>,
-  {shelf, name, fields, trim, onWriteFailed}: Options<NoInfer<State>>,
+  {shelf, name, trim, onWriteFailed}: Options<NoInfer<State>>,
 ): Reducer<State> {
+  const shape = STORED[name];
+  const fields = Object.keys(shape.shape) as (keyof State & string)[];
   const fieldsOf = (state: State): unknown[] => fields.map(key => state[key]);
   let stored = fieldsOf(reducer(undefined, {type: 'persistence/probe'}));
 
@@ -35,7 +37,7 @@ export function persisted<State extends object>(
     deserialize: false,
     storage: {
       async getItem() {
-        const entry = await shelf.read<State>(name);
+        const entry = await shelf.read<State>(name, shape);
         if (entry) stored = fieldsOf(entry);
         return entry;
       },

@@ -1,3 +1,5 @@
+import {attempt} from 'es-toolkit/util';
+
 import {refreshCredentials} from 'src/apis/backend/accounts';
 import {keychain} from 'src/device/keychain';
 import type {Account} from 'src/domain/account';
@@ -13,6 +15,12 @@ export type CredentialKeeper = {
   forget(): Promise<void>;
 };
 
+/** A damaged entry counts as none, which leads to signing in again. */
+function parseCredentials(stored: string | null): Credentials | null {
+  const [, parsed] = attempt(() => JSON.parse(stored ?? '') as Credentials);
+  return typeof parsed?.token === 'string' ? parsed : null;
+}
+
 /** Holds one account's tokens, and refreshes them one time at once. */
 export function keepCredentials(
   getAccount: () => Account,
@@ -25,7 +33,7 @@ export function keepCredentials(
   async function load(): Promise<Credentials> {
     if (!current) {
       const stored = await keychain.read(tokenRef);
-      current ??= JSON.parse(stored ?? 'null') as Credentials | null;
+      current ??= parseCredentials(stored);
     }
     if (current && !getAccount().isSignedOut) return current;
     onSignedOut();

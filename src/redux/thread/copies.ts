@@ -2,6 +2,7 @@ import PQueue from 'p-queue';
 
 import type {Shelf} from 'src/device/storage';
 import type {Thread} from 'src/domain/thread/types';
+import {STORED_COPY, STORED_INDEX} from 'src/redux/storedShapes';
 
 import {BUDGET, type Listing, type Pool, admit} from './copyIndex';
 
@@ -28,13 +29,13 @@ function openCopies(cache: Shelf): Copies {
   const nameOf = (slot: number): string => `thread-${slot}`;
 
   async function readIndex(): Promise<Listing[]> {
-    const index = await cache.read<Listing[]>(INDEX);
-    return Array.isArray(index) ? index : [];
+    return (await cache.read<Listing[]>(INDEX, STORED_INDEX)) ?? [];
   }
 
   async function read(key: string, index: Listing[]): Promise<Thread | null> {
     const listing = index.find(one => one.key === key);
-    const stored = listing && (await cache.read<Stored>(nameOf(listing.slot)));
+    const stored =
+      listing && (await cache.read<Stored>(nameOf(listing.slot), STORED_COPY));
     return stored?.version === VERSION && stored.key === key
       ? stored.thread
       : null;

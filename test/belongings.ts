@@ -1,0 +1,35 @@
+import {bookmarkAdded} from 'src/redux/bookmarks/bookmarksSlice';
+import {draftSaved} from 'src/redux/composer/draftsSlice';
+import {searchRemembered} from 'src/redux/search/searchesSlice';
+
+import {swipe, unreadIds} from './inbox';
+
+/** Makes one of each thing that must never be lost. Returns the swiped id. */
+export function makeBelongings(session) {
+  const {dispatch} = session.store;
+  const writing = {title: '', body: 'Half a thought 🙂'};
+  dispatch(draftSaved({key: 'lantern/docs#7', writing}));
+  dispatch(
+    bookmarkAdded({
+      nodeId: 'R_docs',
+      kind: 'repo',
+      repo: 'lantern/docs',
+      number: null,
+      title: 'lantern/docs',
+      createdAt: 1,
+    }),
+  );
+  dispatch(searchRemembered({query: 'tide', searchedAt: 1}));
+  const [id] = unreadIds(session);
+  swipe(session, id!);
+  return id!;
+}
+
+export function expectBelongings(session, swipedId: string) {
+  const {drafts, bookmarks, searches, queue} = session.store.getState();
+  expect(drafts.byKey['lantern/docs#7'].body).toBe('Half a thought 🙂');
+  expect(bookmarks.all).toMatchObject([{repo: 'lantern/docs'}]);
+  expect(searches.recent).toContainEqual({query: 'tide', searchedAt: 1});
+  const queued = queue.batches.flatMap(({rows}) => Object.keys(rows));
+  expect([...queued, ...Object.keys(queue.sent)]).toContain(swipedId);
+}

@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const setItem = jest.mocked(AsyncStorage.setItem);
+const store = setItem.getMockImplementation()!;
+afterEach(() => void setItem.mockImplementation(store));
+
+/** Makes the device refuse a write that takes it past so many characters. */
+export function limitTo(room: number) {
+  setItem.mockImplementation(async (key, value) => {
+    const all = {
+      ...(AsyncStorage as any).__INTERNAL_MOCK_STORAGE__,
+      [key]: value,
+    };
+    if (Object.values(all).join('').length > room) throw new Error('Full');
+    return store(key, value);
+  });
+}
