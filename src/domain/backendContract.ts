@@ -12,13 +12,13 @@ const host = z.object({
   isDemo: z.boolean(),
 });
 
-export const credentials = z.object({
+const credentials = z.object({
   token: text,
   refreshToken: z.nullable(text),
 });
 export type Credentials = z.infer<typeof credentials>;
 
-export const accountRecord = z.object({
+const accountRecord = z.object({
   id: z.string(),
   userId: z.number(),
   login: z.string(),

@@ -14,18 +14,18 @@ export type Draft = Writing & {
 };
 
 export const MAX_BODY = 65_536;
-export const MAX_TITLE = 256;
+const MAX_TITLE = 256;
 const COUNTER_ABOVE = 60_000;
 
 // In UTF-16 units. The drafts share one entry, and Android reads 2 MB at most.
 const ROOM = {shared: 300_000, least: 10_000, most: 150_000};
 
-export function withUnixLines(text: string): string {
+function withUnixLines(text: string): string {
   return text.replace(/\r\n?/g, '\n');
 }
 
 /** GitHub counts code points, so an emoji is one character and not two. */
-export function characters(text: string): number {
+function characters(text: string): number {
   return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, ' ').length;
 }
 

@@ -12,7 +12,7 @@ export type Reference = {
   isPull: boolean;
 };
 
-export const MAX_MATCHES = 10;
+const MAX_MATCHES = 10;
 const LONGEST_TERM = 60;
 /** The largest number that GraphQL's `Int` holds. */
 const MAX_NUMBER = 2 ** 31 - 1;

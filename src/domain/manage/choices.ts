@@ -26,7 +26,7 @@ export const MOST_CHOSEN: Record<PickerKind, number> = {
   milestone: 1,
 };
 
-export function personChoice({login, ...rest}: Assignee): Choice {
+function personChoice({login, ...rest}: Assignee): Choice {
   return {...rest, name: login};
 }
 

@@ -82,7 +82,7 @@ export type ReviewThread = {
 
 export type Label = {id: string; name: string; color: string};
 export type Assignee = Actor & {id: string};
-export type Milestone = {id: string; title: string};
+type Milestone = {id: string; title: string};
 
 /** A team's `login` is "organisation/slug". */
 export type Reviewer = Assignee & {

@@ -1,11 +1,17 @@
+import {Platform} from 'react-native';
+
+// A browser stores about 5 MB in all; our phone builds store 32 MB.
+const IS_TIGHT = Platform.OS === 'web';
+
 /**
  * Bytes of JSON for each account. Threads that were opened and threads fetched
  * ahead have a budget each, so neither can push out the other.
  */
 export const BUDGET = {
-  opened: 1_200_000,
-  ahead: 1_300_000,
-  oneThread: 600_000,
+  opened: IS_TIGHT ? 1_200_000 : 4_000_000,
+  ahead: IS_TIGHT ? 1_300_000 : 6_000_000,
+  /** Android cannot read back an entry over 2 MB. */
+  oneThread: IS_TIGHT ? 600_000 : 1_500_000,
   /** In each of the two. */
   threads: 100,
 };

@@ -5,7 +5,7 @@ import type {SubjectRef} from 'src/domain/subject';
 import {type ThreadEdit, applyEdit} from 'src/domain/thread/edits';
 import type {Thread} from 'src/domain/thread/types';
 
-export type OpenThread = {
+type OpenThread = {
   /** How many screens show it. With none, it leaves memory. */
   screens: number;
   thread: Thread | null;
