@@ -26,12 +26,14 @@ function toJsonSchema(_key: string, value: unknown): unknown {
 async function check(file: string): Promise<boolean> {
   const text = readFileSync(file, 'utf8');
   const {components, paths} = JSON.parse(text, toJsonSchema) as Description;
-  // The one exception: GitHub sends null here for an invitation or a CI run.
-  set(
-    components,
-    'schemas.thread.properties.subject.properties.url.nullable',
-    true,
-  );
+  // The exceptions: GitHub sends null for these, as for an invitation.
+  for (const field of ['url', 'latest_comment_url']) {
+    set(
+      components,
+      `schemas.thread.properties.subject.properties.${field}.nullable`,
+      true,
+    );
+  }
   const ajv = addFormats(new Ajv({strict: false, logger: false}));
   ajv.addSchema({components, paths}, 'github');
 

@@ -99,6 +99,8 @@ export type Check = {
   url: string | null;
 };
 
+export type CheckList = {checks: Check[]; isPartial: boolean};
+
 export type PullDetails = {
   baseRef: string;
   headRef: string;

@@ -1,12 +1,12 @@
 import {sortBy} from 'es-toolkit';
 
-import type {Check} from 'src/domain/thread/types';
+import type {Check, CheckList} from 'src/domain/thread/types';
 
 import type {GitHubClient} from '../client';
-import {query} from '../graphql';
 import {ChecksDocument, type ChecksQuery} from '../operations.generated';
 import {toCheckState} from '../subjects';
 import {FULL_PAGE, type Page, allNodes} from './paging';
+import {queryPart} from './parts';
 
 type Pull = Extract<ChecksQuery['node'], {__typename: 'PullRequest'}>;
 type Contexts = NonNullable<Pull['statusCheckRollup']>['contexts'];
@@ -50,20 +50,24 @@ function toCheck(node: Node): Check {
 export async function fetchChecks(
   github: GitHubClient,
   pullId: string,
-): Promise<Check[]> {
+): Promise<CheckList> {
+  let isPartial = false;
   const edge = (hasNextPage: boolean): Page<Node> => ({
     pageInfo: {hasNextPage, endCursor: null},
     nodes: [],
   });
   const nodes = await allNodes(edge(true), FULL_PAGE, async paging => {
-    const {data, required} = await query(github, ChecksDocument, {
-      id: pullId,
-      ...paging,
-    });
-    const pull = required(
-      data.node?.__typename === 'PullRequest' ? data.node : null,
+    const pull = await queryPart(
+      github,
+      ChecksDocument,
+      {id: pullId, ...paging},
+      {onMissing: () => (isPartial = true)},
+      ({node}) => (node?.__typename === 'PullRequest' ? node : null),
     );
     return pull.statusCheckRollup?.contexts ?? edge(false);
   });
-  return sortBy(nodes.map(toCheck), [({state}) => ORDER.indexOf(state)]);
+  const checks = sortBy(nodes.map(toCheck), [
+    ({state}) => ORDER.indexOf(state),
+  ]);
+  return {checks, isPartial};
 }

@@ -19,7 +19,11 @@ async function openSpoilt(
 ) {
   let topic, id;
   const {github, session} = await openApp(world => {
-    topic = world.addPull('harbor/engine', {body: 'Opening', labels: ['bug']});
+    topic = world.addPull('harbor/engine', {
+      body: 'Opening',
+      labels: ['bug'],
+      checks: [{name: 'lint', state: 'FAILURE'}],
+    });
     for (const body of ['First', 'Second']) world.addComment(topic, {body});
     world.addReview(topic, {threads: [{path: 'a.ts', body: 'On a line'}]});
     for (let n = 0; n < more; n++) world.addComment(topic, {body: 'More'});
@@ -87,6 +91,14 @@ test('a hole in a page of the gap is owned up to as well', async () => {
   await tap('Show oldest');
   await shown(WITHHELD);
   await shown('Second');
+});
+
+test('checks that are withheld are not taken for none', async () => {
+  const spoil = pull => pull.statusCheckRollup.contexts.nodes.fill(null);
+  await openSpoilt(spoil, [{type: 'FORBIDDEN'}], {operation: 'Checks'});
+  await tap(/^Checks/);
+  await shown('GitHub left out some of the checks.');
+  expect(screen.queryByText('No checks have run yet')).toBeNull();
 });
 
 test('a deleted author and an unknown event type are no fault', async () => {

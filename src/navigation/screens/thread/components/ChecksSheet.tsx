@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
+import {Banner} from 'src/components/indicators/Banner';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
@@ -21,12 +22,15 @@ export function ChecksSheet({pullId}: {pullId: string}): ReactElement {
     return <FailureState failure={toFailure(error)} onRetry={refetch} />;
   }
   if (!data) return <Spinner />;
-  if (!data.length) {
+  if (!data.checks.length && !data.isPartial) {
     return <EmptyState picture="time-outline" title="No checks have run yet" />;
   }
   return (
     <>
-      {data.map(({id, name, state, summary, url}) => (
+      {data.isPartial && (
+        <Banner message="GitHub left out some of the checks." />
+      )}
+      {data.checks.map(({id, name, state, summary, url}) => (
         <MenuRow
           key={id}
           role="link"
