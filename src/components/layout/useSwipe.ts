@@ -46,9 +46,10 @@ function createSwipe(
   }
 
   function finish(): void {
-    grabbed?.();
+    const swiped = grabbed;
+    swiped?.();
     // By then the row has gone. If it has not, it must not stay off screen.
-    setTimeout(reset, 100);
+    setTimeout(() => grabbed === swiped && reset(), 600);
   }
 
   const gesture = Gesture.Pan()

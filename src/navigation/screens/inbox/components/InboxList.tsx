@@ -2,7 +2,9 @@ import {useScrollToTop} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
   type ReactElement,
+  memo,
   useCallback,
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -50,10 +52,15 @@ function itemsOf(cards: Card[]): Item[] {
 }
 
 export function InboxList(): ReactElement {
+  const {cards} = useAccountSelector(selectArrangement);
+  // Redrawing the list then takes a task of its own, which a touch can interrupt.
+  return <Cards cards={useDeferredValue(cards)} />;
+}
+
+const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
   const dispatch = useAccountDispatch();
   const {inbox} = useSession();
   const list = useRef<FlashListRef<Item>>(null);
-  const {cards} = useAccountSelector(selectArrangement);
   const filter = useAccountSelector(state => state.inboxView.filter);
   const actions = useRowActions();
   const {touches, onScroll} = useSteadyRows();
@@ -100,7 +107,7 @@ export function InboxList(): ReactElement {
       />
     </View>
   );
-}
+});
 
 /** For those who cannot pull: a screen reader's user, or a browser's. */
 function RefreshButton({
