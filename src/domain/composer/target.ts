@@ -1,8 +1,7 @@
 import type {SubjectRef} from 'src/domain/subject';
 
 /** What can be edited. An opening post is its `issue` or `pull`. */
-type PostKind =
-  'issue' | 'pull' | 'comment' | 'review' | 'reviewComment';
+type PostKind = 'issue' | 'pull' | 'comment' | 'review' | 'reviewComment';
 
 export type EditTarget = SubjectRef & {
   kind: 'edit';

@@ -1,8 +1,4 @@
-import {
-  fireEvent,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {PULL, seedThreads} from 'test/manage';
 import {openScreen} from 'test/openScreen';
