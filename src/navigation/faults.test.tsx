@@ -6,6 +6,8 @@ import {settle, unreadIds, withQuickTiming} from 'test/inbox';
 import {restart, signIn} from 'test/phone';
 import {SLOW, goTo, openApp, shown, tap} from 'test/screens';
 
+import 'src/navigation/laterScreens';
+
 withQuickTiming();
 afterEach(() => jest.restoreAllMocks());
 

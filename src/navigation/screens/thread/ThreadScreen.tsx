@@ -64,8 +64,8 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
   );
   return (
     <View style={styles.fill}>
-      <CopyBanner {...open} />
       <Summary thread={thread} />
+      <CopyBanner {...open} />
       {thread.pull ? (
         <TopTabs
           tabs={[

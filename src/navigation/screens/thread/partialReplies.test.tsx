@@ -4,6 +4,8 @@ import {openOutside} from 'src/device/browser';
 import {unreadIds, withQuickTiming} from 'test/inbox';
 import {SLOW, openApp, shown, tap} from 'test/screens';
 
+import 'src/navigation/laterScreens';
+
 jest.mock('src/device/browser', () => ({openOutside: jest.fn()}));
 withQuickTiming({settle: 600_000});
 

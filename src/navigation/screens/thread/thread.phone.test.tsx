@@ -4,6 +4,8 @@ import {ScrollView} from 'react-native';
 import {setDevice, unreadIds, withQuickTiming} from 'test/inbox';
 import {SLOW, goTo, openApp, shown, tap} from 'test/screens';
 
+import 'src/navigation/laterScreens';
+
 withQuickTiming({settle: 600_000});
 
 const repo = 'harbor/engine';
