@@ -11,6 +11,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {Confirmation, type Question} from 'src/components/layout/Confirmation';
 import {CrashGuard} from 'src/components/layout/CrashGuard';
 import {Sheet, type SheetContent} from 'src/components/layout/Sheet';
+import {inertIf} from 'src/components/layout/inertIf';
 
 import {useToastsAtTop} from './ToastHost';
 
@@ -61,7 +62,12 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
 
   return (
     <SheetContext value={sheets}>
-      <View aria-hidden={!!shown} style={styles.page}>
+      {/* Never flattened, or each sheet would move every screen to a new parent. */}
+      <View
+        collapsable={false}
+        aria-hidden={!!shown}
+        style={styles.page}
+        {...inertIf(!!shown)}>
         {children}
       </View>
       {shown && (

@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {Platform} from 'react-native';
 
 import {renderedImageAddress} from 'src/markdown/images/renderedImages';
 import type {MarkdownOptions} from 'src/markdown/options';
@@ -31,6 +32,8 @@ export function useMarkdownOptions({
       webUrl,
       repository: repo,
       pageUrl,
+      // A mouse selects by dragging; a finger gets the menu's "Copy text".
+      isSelectable: !commentId || Platform.OS === 'web',
       onLink,
       onJump,
       async resolveImage(src) {

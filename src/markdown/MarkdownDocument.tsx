@@ -5,6 +5,7 @@ import {
 } from '@shopify/flash-list';
 import {type ReactElement, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 
 import {GUTTER} from 'src/theme/metrics';
 
@@ -32,6 +33,7 @@ export function MarkdownDocument({
   ...rest
 }: Props): ReactElement {
   const list = useRef<FlashListRef<Cell>>(null);
+
   const folds = useFolds();
   const cells = useMemo(
     () => markdownCells(id, body, folds),
@@ -54,6 +56,7 @@ export function MarkdownDocument({
       extraData={withJump}
       keyExtractor={cell => cell.key}
       ListHeaderComponent={header}
+      ListFooterComponent={<SafeAreaView edges={['bottom']} />}
       renderItem={({item}) => (
         <View
           style={[

@@ -10,6 +10,8 @@ export type MarkdownOptions = {
   file?: {ref: string; path: string};
   /** The text's own page on GitHub. */
   pageUrl: string;
+  /** False where a long press opens a menu, which selecting would fight. */
+  isSelectable?: boolean;
   /** Gets an absolute http, https or mailto address. */
   onLink: (url: string) => void;
   /** Gives GitHub's signed or proxied address for an image, if it has one. */

@@ -2,7 +2,7 @@ import {StatusBar} from 'expo-status-bar';
 import {type ReactElement, useEffect} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
 import {CrashGuard} from 'src/components/layout/CrashGuard';
@@ -38,9 +38,14 @@ export function Root({runtime}: {runtime: Runtime}): ReactElement {
           <RuntimeContext value={runtime}>
             <Provider store={app} context={AppStoreContext}>
               <StatusBar style="auto" />
-              <CrashGuard>
-                <RootNavigator />
-              </CrashGuard>
+              {/* Held sideways, a phone has its notch at one side. */}
+              <SafeAreaView edges={['left', 'right']} style={{flex: 1}}>
+                <SafeAreaProvider>
+                  <CrashGuard>
+                    <RootNavigator />
+                  </CrashGuard>
+                </SafeAreaProvider>
+              </SafeAreaView>
             </Provider>
           </RuntimeContext>
         </ColorsContext>

@@ -1,16 +1,19 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {
+  Header,
   type StackNavigationOptions,
   createStackNavigator,
 } from '@react-navigation/stack';
-import {type ReactElement, type ReactNode, Suspense} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type ReactElement, Suspense} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Spinner} from 'src/components/indicators/Spinner';
+import {Text} from 'src/components/labels/Text';
 import {CrashGuard} from 'src/components/layout/CrashGuard';
 import {inertIf} from 'src/components/layout/inertIf';
-import {textStyles} from 'src/theme/type';
+import {TOUCH_TARGET} from 'src/theme/metrics';
+import {BAR_TEXT_SCALE} from 'src/theme/type';
 
 import type {Routes} from './routes';
 
@@ -23,9 +26,33 @@ export function BackButton(): ReactElement {
   );
 }
 
+// Cut in the middle, since a number or an extension ends most titles.
+function Title({children}: {children: string}): ReactElement {
+  return (
+    <Text
+      role="heading"
+      variant="large"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
 export const stackOptions: StackNavigationOptions = {
   headerTitleAlign: 'center',
-  headerTitleStyle: {fontSize: textStyles.large.fontSize, fontWeight: '500'},
+  header: props => (
+    <InertWhenCovered>
+      <Header {...props} />
+    </InertWhenCovered>
+  ),
+  headerTitle: ({children}) => <Title>{children}</Title>,
+  // A long title gives way to the buttons, and not they to it.
+  headerTitleContainerStyle: {flexShrink: 1, marginHorizontal: 4},
+  headerLeftContainerStyle: {minWidth: TOUCH_TARGET},
+  headerRightContainerStyle: {minWidth: TOUCH_TARGET},
   headerShadowVisible: false,
   headerLeft: () => <BackButton />,
   // In a browser, a detached FlashList mounts every row.
@@ -34,13 +61,9 @@ export const stackOptions: StackNavigationOptions = {
   cardStyle: {flex: 1},
 };
 
-function InertWhenCovered({children}: {children: ReactNode}): ReactElement {
+function InertWhenCovered(props: ViewProps): ReactElement {
   const isFocused = useIsFocused();
-  return (
-    <View style={styles.screen} {...inertIf(!isFocused)}>
-      {children}
-    </View>
-  );
+  return <View {...props} {...inertIf(!isFocused)} />;
 }
 
 export function guardScreen({
@@ -49,7 +72,7 @@ export function guardScreen({
   children: ReactElement;
 }): ReactElement {
   return (
-    <InertWhenCovered>
+    <InertWhenCovered style={styles.screen}>
       <CrashGuard>
         <Suspense fallback={<Spinner />}>{children}</Suspense>
       </CrashGuard>
@@ -57,4 +80,7 @@ export function guardScreen({
   );
 }
 
-const styles = StyleSheet.create({screen: {flex: 1}});
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+  title: {fontWeight: '500'},
+});

@@ -3,6 +3,7 @@ import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
+import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
@@ -42,7 +43,11 @@ export function Button({
       disabled={disabled || busy}
       style={[styles.button, styles[kind], compact && styles.compact, style]}>
       {busy && <ActivityIndicator aria-hidden color={colors[INK[kind]]} />}
-      <Text variant="label" color={INK[kind]} style={styles.text}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={compact ? BAR_TEXT_SCALE : undefined}
+        color={INK[kind]}
+        style={styles.text}>
         {label}
       </Text>
     </Touchable>
@@ -55,10 +60,12 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 8,
-    padding: 15,
+    minHeight: 50,
+    paddingVertical: 4,
+    paddingHorizontal: 15,
     borderRadius: 15,
   },
-  compact: {minHeight: TOUCH_TARGET, paddingVertical: 4, paddingHorizontal: 14},
+  compact: {minHeight: TOUCH_TARGET, paddingHorizontal: 14},
   filled: {backgroundColor: colors.button},
   outline: {borderWidth: 1, borderColor: colors.button},
   danger: {backgroundColor: colors.danger},

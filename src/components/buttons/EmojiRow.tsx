@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {
@@ -11,6 +11,9 @@ import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
+
+/** Eight full targets fit across this; a narrower phone gets two rows of four. */
+const ONE_ROW_WIDTH = 360;
 
 type Props = {
   label: string;
@@ -29,11 +32,12 @@ export function EmojiRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const isSingle = typeof chosen === 'string';
+  const isNarrow = useWindowDimensions().width < ONE_ROW_WIDTH;
   return (
     <View
       role={isSingle ? 'radiogroup' : 'group'}
       aria-label={label}
-      style={styles.row}>
+      style={[styles.row, isNarrow && styles.twoRows]}>
       {REACTION_TYPES.map(type => {
         const isOn = isSingle ? chosen === type : chosen.includes(type);
         return (
@@ -56,7 +60,6 @@ export function EmojiRow({
 }
 
 const useStyles = themedStyles(colors => ({
-  // Eight full targets fit across a 360-point phone; a narrower one wraps.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -64,6 +67,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 4,
     paddingVertical: 8,
   },
+  twoRows: {alignSelf: 'center', width: 288, columnGap: 20, rowGap: 4},
   emoji: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

@@ -36,7 +36,7 @@ export function Field({
           {label}
         </Text>
       )}
-      <View style={styles.box}>
+      <View style={[styles.box, !!trailing && styles.open]}>
         {leading}
         <Input
           aria-label={label}
@@ -65,8 +65,10 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 16,
     backgroundColor: colors.field,
   },
+  open: {paddingRight: 0},
   input: {
     flex: 1,
+    paddingVertical: 6,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     fontSize: textStyles.large.fontSize,

@@ -18,7 +18,7 @@ export function ScreenHeader({title, beside, children}: Props): ReactElement {
         </Text>
         {beside}
       </View>
-      <View style={styles.group}>{children}</View>
+      <View style={[styles.group, styles.end]}>{children}</View>
     </View>
   );
 }
@@ -37,4 +37,5 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: TOUCH_TARGET,
   },
+  end: {marginLeft: 'auto'},
 });

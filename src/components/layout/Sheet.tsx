@@ -132,5 +132,5 @@ const useStyles = themedStyles(colors => ({
     paddingLeft: GUTTER,
     paddingRight: 4,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: 6},
 }));

@@ -5,7 +5,10 @@ import {TabView} from 'react-native-tab-view';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
+import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
+
+import {inertIf} from './inertIf';
 
 type Props<Key extends string> = {
   tabs: {key: Key; title: string}[];
@@ -31,6 +34,7 @@ export function TopTabs<Key extends string>({
       <ScrollView
         horizontal
         role="tablist"
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}>
         {tabs.map(({key, title}) => (
@@ -41,7 +45,10 @@ export function TopTabs<Key extends string>({
             aria-selected={key === active}
             onPress={() => onChange(key)}
             style={[styles.tab, key === active && styles.active]}>
-            <Text variant="large" color={key === active ? 'ink' : 'secondary'}>
+            <Text
+              variant="large"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              color={key === active ? 'ink' : 'secondary'}>
               {title}
             </Text>
           </Touchable>
@@ -58,20 +65,25 @@ export function TopTabs<Key extends string>({
       navigationState={{index, routes: tabs}}
       onIndexChange={next => onChange(tabs[next]?.key ?? active)}
       renderTabBar={() => bar}
-      renderScene={({route}) => renderTab(route.key)}
+      renderScene={({route}) => (
+        <View style={styles.scene} {...inertIf(route.key !== active)}>
+          {renderTab(route.key)}
+        </View>
+      )}
     />
   );
 }
 
 const useStyles = themedStyles(colors => ({
   bar: {backgroundColor: colors.page},
+  scene: {flex: 1},
   tabs: {flexGrow: 1},
   tab: {
     flexGrow: 1,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     borderBottomWidth: 2,
     borderBottomColor: colors.border,
   },

@@ -57,6 +57,7 @@ function CopyButton({id}: {id: string}): ReactElement {
 export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
   const {id, content, label = '', columns, continued, last} = node;
   const styles = useStyles();
+  const {isSelectable = true} = useCell().options;
   const column = COLUMN_WIDTH * useWindowDimensions().fontScale;
   const suggestion = label === 'suggestion';
   const drawing = DRAWN_BY_GITHUB.get(label);
@@ -74,7 +75,7 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
         <Sideways id={id}>
           <View style={styles.lines}>
             <ColoredCode
-              selectable
+              selectable={isSelectable}
               code={content}
               language={languageOf(label)}
               style={{
@@ -91,7 +92,7 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
           </View>
         )}
       </View>
-      {drawing && last && <Notice text={drawing} />}
+      {!!drawing && last && <Notice text={drawing} />}
     </View>
   );
 }

@@ -61,9 +61,10 @@ export function Paragraph({
   style,
 }: Props & Pick<TextProps, 'role' | 'style'>): ReactElement {
   const {heading, align, muted} = look;
+  const {isSelectable = true} = useCell().options;
   return (
     <Text
-      selectable
+      selectable={isSelectable}
       role={role ?? (heading ? 'heading' : undefined)}
       aria-level={role ? undefined : heading}
       color={muted || heading === 6 ? 'secondary' : 'ink'}

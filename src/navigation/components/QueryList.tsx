@@ -1,6 +1,7 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Spinner} from 'src/components/indicators/Spinner';
 import {UNANCHORED} from 'src/components/layout/unanchored';
@@ -54,6 +55,7 @@ export function QueryList<Item>({
     return arrange?.(loaded) ?? loaded;
   }, [answer, arrange, keyExtractor]);
 
+  const {bottom} = useSafeAreaInsets();
   const {control} = usePullToRefresh(query.refetch);
 
   function loadMore(): void {
@@ -76,6 +78,7 @@ export function QueryList<Item>({
         keyExtractor={keyExtractor}
         maintainVisibleContentPosition={UNANCHORED}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{paddingBottom: bottom}}
         onEndReached={hasPageFailed ? undefined : loadMore}
         onEndReachedThreshold={1}
         // Always there: on Android, adding it later would remount the list.

@@ -1,5 +1,5 @@
 import {type ReactElement, useLayoutEffect} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {DEFAULT_REF, baseName, parentOf} from 'src/domain/repository/contents';
@@ -39,7 +39,9 @@ export function CodeScreen({
       {query.data ? (
         <ContentsView place={{repo, ref, path}} size={size} line={line} />
       ) : (
-        <QueryState query={query} />
+        <ScrollView>
+          <QueryState query={query} />
+        </ScrollView>
       )}
     </View>
   );

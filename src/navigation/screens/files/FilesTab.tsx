@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {countBy} from 'es-toolkit/array';
 import {type ReactElement, useMemo} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {EmptyState} from 'src/components/indicators/EmptyState';
@@ -17,7 +16,7 @@ const pathOf = ({path}: FileChange): string => path;
 export function FilesTab({thread}: {thread: Thread}): ReactElement {
   const {repo, number, pull, reviewThreads} = thread;
   const navigation = useNavigation();
-  const {bottom} = useSafeAreaInsets();
+
   const query = usePullFilesInfiniteQuery({
     repo,
     number,
@@ -40,7 +39,7 @@ export function FilesTab({thread}: {thread: Thread}): ReactElement {
         empty={
           <EmptyState picture="documents-outline" title="No files changed" />
         }
-        contentContainerStyle={{paddingBottom: bottom}}
+
         renderItem={({item: file}) => (
           <FileRow
             file={file}

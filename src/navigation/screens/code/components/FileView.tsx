@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
 import {View, useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {Text} from 'src/components/labels/Text';
@@ -17,6 +18,7 @@ type Props = {path: string; text: string; line?: number};
 
 export function FileView({path, text, line}: Props): ReactElement {
   const styles = useStyles();
+  const {bottom} = useSafeAreaInsets();
   const {fontScale} = useWindowDimensions();
   const rows = useMemo(() => fileRows(text), [text]);
   if (!rows.length)
@@ -31,7 +33,7 @@ export function FileView({path, text, line}: Props): ReactElement {
       tabIndex={0}
       data={rows}
       initialScrollIndex={linked > 0 ? linked : undefined}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{paddingTop: 8, paddingBottom: bottom + 8}}
       renderItem={({item, index}) => (
         <View
           testID="file-row"
@@ -55,7 +57,6 @@ export function FileView({path, text, line}: Props): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  content: {paddingVertical: 8},
   row: {flexDirection: 'row', gap: 12, paddingHorizontal: 12},
   linked: {backgroundColor: colors.accentWash},
   number: {textAlign: 'right', userSelect: 'none'},

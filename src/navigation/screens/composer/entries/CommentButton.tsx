@@ -6,6 +6,7 @@ import {Icon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {commentOn} from 'src/domain/composer/offers';
 import type {ThreadHeader} from 'src/domain/thread/types';
+import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useEntry} from '../hooks/useEntry';
@@ -16,7 +17,7 @@ export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
   const {hasDraft, open} = useEntry(target);
   const label = hasDraft ? 'Continue your draft' : 'Write a comment';
   return (
-    // The bar stays solid over the list while a press dims its content.
+    // The bar stays solid while a press dims its content.
     <View style={styles.bar}>
       {target ? (
         <Touchable label={label} style={styles.content} onPress={open}>
@@ -24,6 +25,7 @@ export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
             <Icon name="create-outline" size={18} color="accentInk" />
           )}
           <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             color={hasDraft ? 'accentInk' : 'secondary'}
             style={styles.text}>
             {label}
@@ -32,7 +34,10 @@ export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
       ) : (
         <View style={styles.content}>
           <Icon name="lock-closed-outline" size={18} color="secondary" />
-          <Text color="secondary" style={styles.text}>
+          <Text
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            color="secondary"
+            style={styles.text}>
             {thread.isArchived
               ? 'This repository is archived'
               : 'This conversation is locked'}

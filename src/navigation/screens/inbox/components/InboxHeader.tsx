@@ -6,6 +6,7 @@ import {Text} from 'src/components/labels/Text';
 import {TabHeader} from 'src/navigation/components/TabHeader';
 import {useAccountSelector} from 'src/redux/hooks';
 import {selectListed, selectUnreadCount} from 'src/redux/inbox/selectors';
+import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useMarkAll} from '../hooks/useMarkAll';
@@ -19,6 +20,7 @@ function UnreadCount(): ReactElement | null {
     <View style={[styles.pill, !count && styles.quiet]}>
       <Text
         testID="unread-count"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
         variant="label"
         color={count ? 'onAccent' : 'secondary'}
         style={styles.count}>

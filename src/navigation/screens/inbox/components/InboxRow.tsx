@@ -1,5 +1,5 @@
 import {type ReactElement, memo} from 'react';
-import {View} from 'react-native';
+import {PixelRatio, View} from 'react-native';
 
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
@@ -80,7 +80,9 @@ export const InboxRow = memo(function InboxRow({
         </View>
         <View style={styles.words}>
           <View style={styles.top}>
-            <Text numberOfLines={2} style={styles.title}>
+            <Text
+              numberOfLines={Math.ceil(2 * PixelRatio.getFontScale())}
+              style={styles.title}>
               {row.title}
             </Text>
             <Text variant="caption" color="secondary" style={styles.age}>
@@ -108,28 +110,35 @@ export const InboxRow = memo(function InboxRow({
               variant="caption"
               color="secondary"
               numberOfLines={1}
-              style={styles.place}>
+              ellipsizeMode="middle">
               {place}
+              {!!reason && ' ·'}
             </Text>
-            <Text
-              variant="caption"
-              color={isForMe(row) ? 'accentInk' : 'secondary'}
-              numberOfLines={1}
-              style={styles.reason}>
-              {reason && `· ${reason}`}
-            </Text>
-            {checks && (
-              <Octicon name={checks.icon} color={checks.color} size={12} />
-            )}
-            {checks && (
+            <View style={styles.tail}>
               <Text
                 variant="caption"
-                color="secondary"
+                color={isForMe(row) ? 'accentInk' : 'secondary'}
                 numberOfLines={1}
-                style={styles.checks}>
-                {checks.name}
+                style={styles.reason}>
+                {reason}
               </Text>
-            )}
+              <View aria-hidden style={styles.room}>
+                {checks && (
+                  <View style={styles.checks}>
+                    <View style={styles.mark}>
+                      <Octicon
+                        name={checks.icon}
+                        color={checks.color}
+                        size={12}
+                      />
+                    </View>
+                    <Text variant="caption" color="secondary" numberOfLines={1}>
+                      {checks.name}
+                    </Text>
+                  </View>
+                )}
+              </View>
+            </View>
           </View>
         </View>
       </SwipeRow>
@@ -158,8 +167,17 @@ const useStyles = themedStyles(colors => ({
   age: {minWidth: 28, paddingTop: 2, textAlign: 'right'},
   latest: {position: 'absolute', left: 0, right: 0},
   actor: {fontWeight: '600'},
-  foot: {flexDirection: 'row', alignItems: 'center', gap: 4},
-  place: {flexShrink: 3},
-  reason: {flexShrink: 1, marginRight: 2},
-  checks: {flexShrink: 100},
+  foot: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
+  tail: {flexDirection: 'row', flexGrow: 1, maxWidth: '100%', gap: 6},
+  reason: {flexShrink: 1},
+  // Checks arrive late and take only spare room. Words that do not fit wrap out of sight.
+  room: {flexGrow: 1, minWidth: 12, overflow: 'hidden'},
+  checks: {
+    position: 'absolute',
+    inset: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 4,
+  },
+  mark: {height: '100%', justifyContent: 'center'},
 }));

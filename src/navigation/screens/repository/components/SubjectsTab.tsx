@@ -36,6 +36,8 @@ function Subjects({filter}: {filter: SubjectFilter}): ReactElement {
       testID={`${kind}-list`}
       query={query}
       keyExtractor={keyOf}
+      automaticallyAdjustKeyboardInsets
+      keyboardDismissMode="on-drag"
       renderItem={({item}) => (
         <SubjectRow subject={item} repo={repo} kind={kind} />
       )}

@@ -46,7 +46,7 @@ export function CodeStep({code, isReached, onCancel}: Props): ReactElement {
         </>
       }>
       <View style={styles.card}>
-        <Text selectable maxFontSizeMultiplier={1.3} style={styles.code}>
+        <Text selectable allowFontScaling={false} style={styles.code}>
           {userCode}
         </Text>
         <IconButton

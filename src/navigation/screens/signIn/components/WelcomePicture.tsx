@@ -45,7 +45,11 @@ export function WelcomePicture(): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg viewBox="0 0 320 280" style={StyleSheet.absoluteFill}>
+      <Svg
+        viewBox="0 0 320 280"
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}>
         <Circle cx={160} cy={140} r={132} fill={colors.pastel} />
         <Row place="translate(54 42)" state="open" length={128} />
         <Rect

@@ -8,13 +8,7 @@ import type {ThreadOrigin} from 'src/navigation/routes';
 import {CommentButton} from 'src/navigation/screens/composer/entries/CommentButton';
 import {NextButton} from 'src/navigation/screens/inbox/components/NextButton';
 
-const HEIGHT = 50;
 const MARGIN = 12;
-
-/** The bar floats over the list, which must end this far up. */
-export function useBottomBarInset(): number {
-  return useSafeAreaInsets().bottom + HEIGHT + 2 * MARGIN;
-}
 
 type Props = {
   subject: SubjectRef;
@@ -26,7 +20,7 @@ type Props = {
 export function BottomBar({thread, origin}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, {bottom: bottom + MARGIN}]}>
+    <View style={[styles.bar, {paddingBottom: bottom + MARGIN}]}>
       {thread && <CommentButton thread={thread} />}
       {origin && <NextButton origin={origin} />}
     </View>
@@ -35,12 +29,10 @@ export function BottomBar({thread, origin}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    position: 'absolute',
-    left: MARGIN,
-    right: MARGIN,
+    paddingTop: 8,
+    paddingHorizontal: MARGIN,
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: 8,
-    pointerEvents: 'box-none',
   },
 });

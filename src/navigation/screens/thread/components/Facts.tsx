@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
@@ -44,6 +44,7 @@ type Props = {
 
 export function Facts({thread, isWhole}: Props): ReactElement {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const {pull, labels, assignees, milestone} = thread;
   const facts: Record<string, string | ReactNode[] | null | undefined> = {
     Title: isWhole ? thread.title : null,
@@ -63,7 +64,10 @@ export function Facts({thread, isWhole}: Props): ReactElement {
         .filter(([, value]) => (isWhole ? value != null : value?.length))
         .map(([name, value]) => (
           <View key={name} style={styles.fact}>
-            <Text variant="small" color="secondary" style={styles.name}>
+            <Text
+              variant="small"
+              color="secondary"
+              style={{minWidth: 72 * fontScale}}>
               {name}
             </Text>
             <View style={styles.value}>
@@ -82,9 +86,15 @@ export function Facts({thread, isWhole}: Props): ReactElement {
 }
 
 const useStyles = themedStyles(() => ({
-  fact: {flexDirection: 'row', gap: 8, paddingTop: 8},
-  name: {minWidth: 72},
-  value: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+  fact: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, paddingTop: 8},
+
+  value: {
+    flex: 1,
+    minWidth: 190,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 4,
+  },
   label: {
     maxWidth: '100%',
     paddingHorizontal: 8,

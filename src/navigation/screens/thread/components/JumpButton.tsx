@@ -6,19 +6,17 @@ import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-import {useBottomBarInset} from './BottomBar';
-
 type Props = {count: number; onPress: () => void};
 
 /** Leads back to the unread part, after a look at what came before it. */
 export function JumpButton({count, onPress}: Props): ReactElement {
   const styles = useStyles();
-  const bottom = useBottomBarInset();
+
   return (
     <Touchable
       label={`Jump to ${count} new`}
       onPress={onPress}
-      style={[styles.button, {bottom}]}>
+      style={styles.button}>
       <Icon name="arrow-down" size={16} color="onAccent" />
       <Text variant="label" color="onAccent">
         Jump to {count} new
@@ -30,6 +28,7 @@ export function JumpButton({count, onPress}: Props): ReactElement {
 const useStyles = themedStyles(colors => ({
   button: {
     position: 'absolute',
+    bottom: 8,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

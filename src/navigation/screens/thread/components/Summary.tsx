@@ -8,6 +8,7 @@ import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
 import {useSheets} from 'src/contexts/SheetHost';
 import type {Thread} from 'src/domain/thread/types';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
+import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {ChecksSheet} from './ChecksSheet';
@@ -41,13 +42,21 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
 
   return (
     <View style={styles.summary}>
-      <Text role="heading" variant="heading" numberOfLines={2}>
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        numberOfLines={2}>
         {title}
       </Text>
       <View style={styles.line}>
         <View style={[styles.chip, {backgroundColor: colors[state.color]}]}>
           <Octicon name={state.icon} size={13} color="onState" />
-          <Text testID="thread-state" variant="small" color="onState">
+          <Text
+            testID="thread-state"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            variant="small"
+            color="onState">
             {state.name}
           </Text>
         </View>
@@ -59,6 +68,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
             variant="small"
             color="secondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
             style={styles.shrink}>
             {about.join(' · ')}
           </Text>
@@ -70,7 +80,10 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
             onPress={showChecks}
             style={styles.target}>
             <Octicon name={checks.icon} size={14} color={checks.color} />
-            <Text variant="small" color={checks.color}>
+            <Text
+              variant="small"
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              color={checks.color}>
               {checks.name}
             </Text>
           </Touchable>

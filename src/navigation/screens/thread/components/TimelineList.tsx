@@ -13,6 +13,7 @@ import type {SubjectRef} from 'src/domain/subject';
 import {anchoredComment} from 'src/domain/thread/landing';
 import type {Row} from 'src/domain/thread/rows';
 import type {Thread} from 'src/domain/thread/types';
+import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import type {Cell} from 'src/markdown/cells';
 
 import {useGapLoader} from '../hooks/useGapLoader';
@@ -20,7 +21,6 @@ import {useRows} from '../hooks/useRows';
 import {GapRow} from '../rows/GapRow';
 import {RowToolsContext} from '../rows/RowTools';
 import {RowView} from '../rows/RowView';
-import {useBottomBarInset} from './BottomBar';
 import {JumpButton} from './JumpButton';
 
 type Props = {
@@ -38,7 +38,7 @@ const kindOf = ({kind}: Row<Cell>): string => kind;
 export function TimelineList(props: Props): ReactElement {
   const {subject, thread, lastReadAt, anchor, addedId, onRefresh} = props;
   const list = useRef<FlashListRef<Row<Cell>>>(null);
-  const paddingBottom = useBottomBarInset();
+
   const anchoredId = useMemo(
     () => anchoredComment(thread, anchor)?.id,
     [thread, anchor],
@@ -73,11 +73,7 @@ export function TimelineList(props: Props): ReactElement {
     [loadGap],
   );
 
-  const [isPulled, setPulled] = useState(false);
-  function pull(): void {
-    setPulled(true);
-    void onRefresh().then(() => setPulled(false));
-  }
+  const {control} = usePullToRefresh(onRefresh);
 
   const [isNewsBelow, setNewsBelow] = useState(false);
   function watchNews(): void {
@@ -96,18 +92,23 @@ export function TimelineList(props: Props): ReactElement {
           getItemType={kindOf}
           renderItem={renderRow}
           initialScrollIndex={start > 0 ? start : undefined}
-          refreshing={isPulled}
-          onRefresh={pull}
+          refreshControl={control}
           onScroll={watchNews}
           onContentSizeChange={watchNews}
-          contentContainerStyle={{paddingBottom}}
+          contentContainerStyle={styles.content}
         />
+        {isNewsBelow && divider?.kind === 'divider' && (
+          <JumpButton
+            count={divider.count}
+            onPress={() => jumpTo(divider.key)}
+          />
+        )}
       </View>
-      {isNewsBelow && divider?.kind === 'divider' && (
-        <JumpButton count={divider.count} onPress={() => jumpTo(divider.key)} />
-      )}
     </RowToolsContext>
   );
 }
 
-const styles = StyleSheet.create({list: {flex: 1}});
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  content: {paddingBottom: 8},
+});

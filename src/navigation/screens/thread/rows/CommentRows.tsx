@@ -65,7 +65,10 @@ export function ReactionsRow({comment}: Props): ReactElement {
       {isBlank && kind === 'opening' && (
         <Text color="secondary">No description.</Text>
       )}
-      <ReactionBar subject={subject} comment={comment} />
+      {/* A bare verdict has no words to react to. */}
+      {!(isBlank && kind === 'review') && (
+        <ReactionBar subject={subject} comment={comment} />
+      )}
     </CommentPart>
   );
 }

@@ -64,9 +64,11 @@ export function ReviewThreadHead({thread, isFolded}: Props): ReactElement {
           aria-expanded={!isFolded}
           onPress={() => setOpen(id, isFolded)}
           style={styles.title}>
-          {name}
-          {isOutdated && <Tag name="Outdated" color="warning" />}
-          {isResolved && <Tag name="Resolved" color="open" />}
+          <View style={styles.words}>
+            {name}
+            {isOutdated && <Tag name="Outdated" color="warning" />}
+            {isResolved && <Tag name="Resolved" color="open" />}
+          </View>
           <Icon
             name={isFolded ? 'chevron-down' : 'chevron-up'}
             size={18}
@@ -89,7 +91,14 @@ const useStyles = themedStyles(colors => ({
     minHeight: TOUCH_TARGET,
     paddingVertical: 6,
   },
-  place: {flex: 1},
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
+  place: {flexGrow: 1, flexShrink: 1},
   hunk: {
     marginBottom: 12,
     overflow: 'hidden',
