@@ -41,7 +41,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
   }
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !pull && styles.ruled]}>
       <Text
         role="heading"
         variant="heading"
@@ -95,6 +95,8 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   summary: {paddingHorizontal: GUTTER, backgroundColor: colors.page},
+  // With no tabs below it, it would run into a white bubble.
+  ruled: {borderBottomWidth: 1, borderBottomColor: colors.border},
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
