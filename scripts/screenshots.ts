@@ -1,0 +1,42 @@
+import {chromium} from '@playwright/test';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+
+import {startServer} from 'server/index';
+
+import {launchOptions} from '../e2e/support/chromium';
+import {type Leg, walk} from '../e2e/support/tour';
+
+/** For each walk, the files to write, by the name of the screen. */
+const WALKS: [Leg, 'light' | 'dark', Record<string, string>][] = [
+  ['the inbox', 'light', {inbox: 'inbox', sweep: 'sweep'}],
+  ['a pull request', 'light', {thread: 'thread', diff: 'diff'}],
+  ['the inbox', 'dark', {inbox: 'inbox-dark'}],
+];
+
+/** Writes the README's pictures from the tour of the demo account. */
+async function main(): Promise<void> {
+  const browser = await chromium.launch(launchOptions);
+  for (const [leg, colorScheme, files] of WALKS) {
+    // A walk clears the inbox, so each gets a fresh demo.
+    const dataDir = mkdtempSync(join(tmpdir(), 'notifications-shots-'));
+    const server = await startServer({PORT: '0', DATA_DIR: dataDir});
+    const page = await browser.newPage({
+      baseURL: server.url,
+      viewport: {width: 390, height: 844},
+      hasTouch: true,
+      colorScheme,
+    });
+    await walk(page, leg, async screen => {
+      const file = files[screen];
+      if (file) await page.screenshot({path: `docs/screenshots/${file}.png`});
+    });
+    await page.close();
+    await server.close();
+    rmSync(dataDir, {recursive: true});
+  }
+  await browser.close();
+}
+
+void main();
