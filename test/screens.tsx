@@ -1,9 +1,21 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 
 import {Root} from 'src/navigation/Root';
+
+// Loaded now, so that compiling it does not stall a test halfway.
+import 'src/navigation/laterScreens';
+
 import type {Routes} from 'src/navigation/routes';
 
 import {launch, signIn, startGitHub} from './phone';
+
+configure({asyncUtilTimeout: 20_000});
 
 /** Draws the whole app on a runtime, as a launch does. */
 export async function renderApp(runtime) {
@@ -33,14 +45,11 @@ export function goTo<Name extends keyof Routes>(
   act(() => tabs!.props.navigation.push(name, params));
 }
 
-export const SLOW = {timeout: 15_000};
-
 /** Waits for text that the user can see. */
-export const shown = (text: string | RegExp) =>
-  screen.findAllByText(text, {}, SLOW);
+export const shown = (text: string | RegExp) => screen.findAllByText(text);
 
 /** Waits for a control, and presses the topmost of that name. */
 export async function tap(label: string | RegExp) {
-  const controls = await screen.findAllByLabelText(label, {}, SLOW);
+  const controls = await screen.findAllByLabelText(label);
   fireEvent.press(controls.at(-1)!);
 }

@@ -2,8 +2,6 @@ import {screen} from '@testing-library/react-native';
 
 import {goTo, openApp, shown, tap} from 'test/screens';
 
-import 'src/navigation/laterScreens';
-
 import * as search from './screens/search/SearchScreen';
 import * as checks from './screens/thread/components/ChecksSheet';
 import * as timeline from './screens/thread/components/TimelineList';

@@ -4,9 +4,7 @@ import {HTTP} from 'src/apis/http';
 import {expectBelongings, makeBelongings} from 'test/belongings';
 import {settle, unreadIds, withQuickTiming} from 'test/inbox';
 import {restart, signIn} from 'test/phone';
-import {SLOW, goTo, openApp, shown, tap} from 'test/screens';
-
-import 'src/navigation/laterScreens';
+import {goTo, openApp, shown, tap} from 'test/screens';
 
 withQuickTiming();
 afterEach(() => jest.restoreAllMocks());
@@ -54,7 +52,7 @@ const inRepository = (tab?) => async () => {
   if (tab) await tap(tab);
 };
 const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, SLOW), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 const pull = () =>
   act(() => {
     const [list] = screen.UNSAFE_root.findAll(({props}) => props.onRefresh);
@@ -176,7 +174,7 @@ const READS: Record<string, Read> = {
 async function openWithBelongings() {
   const app = await openApp(seed);
   const {session} = app;
-  await waitFor(() => expect(unreadIds(session)).toHaveLength(3), SLOW);
+  await waitFor(() => expect(unreadIds(session)).toHaveLength(3));
   let swiped = '';
   act(() => void (swiped = makeBelongings(session)));
   const rows = unreadIds(session);
@@ -192,7 +190,7 @@ async function during({faults}, call, fault, meet) {
   const usual = HTTP.timeoutMs;
   if (fault === 'hang') HTTP.timeoutMs = 300;
   const rule = faults.on(call, fault);
-  await meet(() => waitFor(() => expect(rule.hits).not.toBe(0), SLOW)).finally(
+  await meet(() => waitFor(() => expect(rule.hits).not.toBe(0))).finally(
     () => (HTTP.timeoutMs = usual),
   );
   rule.remove();
@@ -222,7 +220,7 @@ test.each(Object.entries(READS))(
 
     await next();
     const last = FAULTS.at(-1)![1];
-    await waitFor(() => expect(screen.queryByText(last)).toBeNull(), SLOW);
+    await waitFor(() => expect(screen.queryByText(last)).toBeNull());
     await shown(loaded);
     expectNothingLost();
     await act(() => settle(session));

@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import {defineTask} from 'expo-task-manager';
 
 import {createPushGateway} from 'src/device/pushGateway';
+import {withQuickTiming} from 'test/inbox';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 import {renderApp} from 'test/screens';
 
@@ -24,6 +25,8 @@ jest.mock('expo-background-fetch', () => ({
   BackgroundFetchResult: {NoData: 1, NewData: 2},
   registerTaskAsync: jest.fn(async () => {}),
 }));
+
+withQuickTiming();
 
 const os = jest.mocked(Notifications);
 const HINT = /badge stays hidden/;

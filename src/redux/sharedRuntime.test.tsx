@@ -42,7 +42,7 @@ test('the app opened during a background run keeps its own writes and the run’
 
   const [App] = jest.mocked(registerRootComponent).mock.lastCall!;
   render(<App />);
-  await screen.findAllByTestId(/^inbox-row-/, {}, SLOW);
+  await screen.findAllByTestId(/^inbox-row-/);
   let swiped = '';
   act(() => void (swiped = makeBelongings(sharedRuntime().activeSession())));
   release();

@@ -8,9 +8,6 @@ import {limitTo} from 'test/fullStorage';
 import {loadedInbox, unread, unreadIds, withQuickTiming} from 'test/inbox';
 import {launch, restart, startGitHub} from 'test/phone';
 import {renderApp, shown, tap} from 'test/screens';
-
-import 'src/navigation/laterScreens';
-
 import sample from 'test/storedVersion1.json';
 
 import {STORED} from './storedShapes';

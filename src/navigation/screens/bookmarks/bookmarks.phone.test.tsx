@@ -1,8 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-// Loaded ahead, so that a cold Jest cache does not count against a wait.
-import 'src/navigation/laterScreens';
-
 import {bookmarkAdded} from 'src/redux/bookmarks/bookmarksSlice';
 import {followRenames} from 'src/redux/bookmarks/followRenames';
 import {dragRow} from 'test/gestures';
@@ -10,10 +7,9 @@ import {setDevice} from 'test/inbox';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 import {renderApp} from 'test/screens';
 
-const SLOW = {timeout: 10_000};
 const LOCATE = {operation: 'LocateBookmarks'};
 const EMPTY = 'Tap the bookmark icon on any repository, issue or pull request';
-const row = name => screen.findByRole('button', {name}, SLOW);
+const row = name => screen.findByRole('button', {name});
 const kept = session => session.store.getState().bookmarks.all;
 
 function bookmark(session, node) {
@@ -56,10 +52,7 @@ test('after a restart offline, rows show, and go by a swipe or their button', as
   await openTab(runtime);
   act(() => void setDevice(runtime, {isOnline: false}));
   dragRow(await row('Axis is off, Issue · tide/charts#1'), -200);
-  await waitFor(
-    () => expect(screen.queryByText('Axis is off')).toBeNull(),
-    SLOW,
-  );
+  await waitFor(() => expect(screen.queryByText('Axis is off')).toBeNull());
   fireEvent.press(await row('Remove Mend the axis'));
   expect(screen.queryByText(EMPTY)).toBeNull();
   fireEvent.press(await row('Remove tide/charts'));
@@ -78,12 +71,10 @@ test('a bookmark follows a rename, even when the old name is taken', async () =>
   const renamed = await row('Axis is off by one, Issue · tide/graphs#1');
   await act(async () => fireEvent.press(renamed));
   const asked = () => github.requests.all.map(call => call.variables);
-  await waitFor(
-    () =>
-      expect(asked()).toContainEqual(
-        expect.objectContaining({name: 'graphs', number: 1}),
-      ),
-    SLOW,
+  await waitFor(() =>
+    expect(asked()).toContainEqual(
+      expect.objectContaining({name: 'graphs', number: 1}),
+    ),
   );
 });
 

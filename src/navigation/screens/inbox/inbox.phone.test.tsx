@@ -13,13 +13,12 @@ jest.mock('expo-haptics', () => ({
 
 withQuickTiming({undo: 300, settle: 600_000});
 
-const SLOW = {timeout: 10_000};
 const rowOf = id => screen.queryByTestId(`inbox-row-${id}`);
 
 async function openInbox(count: number) {
   const app = await openApp(world => world.populate('ana', count));
   const [id] = app.github.world.unreadIds('ana');
-  await screen.findByTestId(`inbox-row-${id}`, {}, SLOW);
+  await screen.findByTestId(`inbox-row-${id}`);
   return {...app, id, world: app.github.world};
 }
 
@@ -31,13 +30,10 @@ test.each([-200, 200])(
     const {id, world} = await openInbox(3);
     (Haptics.impactAsync as jest.Mock).mockClear();
     drag(id, distance);
-    await waitFor(() => expect(rowOf(id)).toBeNull(), SLOW);
+    await waitFor(() => expect(rowOf(id)).toBeNull());
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
     expect(screen.getByTestId('unread-count')).toHaveTextContent('2');
-    await waitFor(
-      () => expect(world.notification(id).unread).toBe(false),
-      SLOW,
-    );
+    await waitFor(() => expect(world.notification(id).unread).toBe(false));
   },
 );
 
@@ -54,7 +50,7 @@ test('the menu is offered as accessibility actions, less the writes when offline
     nativeEvent: {actionName: 'done'},
   });
   expect(screen.getByText('Marked as done')).toBeTruthy();
-  await waitFor(() => expect(world.notification(id).isDone).toBe(true), SLOW);
+  await waitFor(() => expect(world.notification(id).isDone).toBe(true));
 });
 
 test("mark all asks first, and Android's back button declines", async () => {
@@ -68,5 +64,5 @@ test("mark all asks first, and Android's back button declines", async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Mark all'}));
   fireEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
   expect(screen.getByText('Inbox zero')).toBeTruthy();
-  await waitFor(() => expect(world.unreadIds('ana')).toEqual([]), SLOW);
+  await waitFor(() => expect(world.unreadIds('ana')).toEqual([]));
 });

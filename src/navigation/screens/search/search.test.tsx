@@ -10,11 +10,10 @@ import {setDevice} from 'test/inbox';
 import {restart, signIn} from 'test/phone';
 import {openApp} from 'test/screens';
 
-const SLOW = {timeout: 10_000};
 const SEARCH = {operation: 'SearchRepositories'};
 const field = () => screen.getByLabelText('Search repositories');
 const type = text => fireEvent.changeText(field(), text);
-const shown = text => screen.findByText(text, {}, SLOW);
+const shown = text => screen.findByText(text);
 const press = name => fireEvent.press(screen.getByRole('button', {name}));
 const results = () => screen.getByTestId('search-results');
 const recent = session =>
@@ -53,9 +52,8 @@ test('typing searches once after a pause, and is kept only when acted on', async
   expect(recent(session)).toEqual([]);
   press('lantern/docs, Private, 1 star');
   expect(recent(session)).toEqual(['docs']);
-  await waitFor(
-    () => expect(screen.getByRole('button', {name: 'Back'})).toBeTruthy(),
-    SLOW,
+  await waitFor(() =>
+    expect(screen.getByRole('button', {name: 'Back'})).toBeTruthy(),
   );
 });
 
@@ -66,7 +64,7 @@ test('an answer never shows under other text, however late it comes', async () =
   const held = github.faults.hold(SEARCH);
   type('react');
   expect(screen.queryByText('lantern/docs')).toBeNull();
-  await screen.findByTestId('search-results', {}, SLOW);
+  await screen.findByTestId('search-results');
   await act(() => held.reached);
   expect(within(results()).getByLabelText('Loading')).toBeTruthy();
   submit('nothing');
@@ -83,7 +81,7 @@ test.each([
   const {github} = await openSearch();
   github.faults.on(SEARCH, fault);
   submit('docs');
-  expect(await within(results()).findByText(message, {}, SLOW)).toBeTruthy();
+  expect(await within(results()).findByText(message)).toBeTruthy();
 });
 
 test('Retry loads what failed', async () => {
@@ -118,7 +116,7 @@ test('a failed next page keeps the first, and waits for Retry', async () => {
   expect(reachEnd().props.data).toHaveLength(30);
   expect(github.requests.find(SEARCH)).toHaveLength(2);
   press('Retry');
-  await waitFor(() => expect(reachEnd().props.data).toHaveLength(45), SLOW);
+  await waitFor(() => expect(reachEnd().props.data).toHaveLength(45));
   expect(github.requests.find(SEARCH)).toHaveLength(3);
 });
 
@@ -129,10 +127,7 @@ test('a search that is too long is refused, with the text kept', async () => {
   expect(field()).toHaveDisplayValue('x'.repeat(257));
   expect(recent(session)).toEqual([]);
   submit('😀'.repeat(256));
-  await waitFor(
-    () => expect(github.requests.find(SEARCH)).toHaveLength(1),
-    SLOW,
-  );
+  await waitFor(() => expect(github.requests.find(SEARCH)).toHaveLength(1));
 });
 
 test('recent searches repeat, go one by one, outlast a restart and are per account', async () => {

@@ -2,9 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {openOutside} from 'src/device/browser';
 import {unreadIds, withQuickTiming} from 'test/inbox';
-import {SLOW, openApp, shown, tap} from 'test/screens';
-
-import 'src/navigation/laterScreens';
+import {openApp, shown, tap} from 'test/screens';
 
 jest.mock('src/device/browser', () => ({openOutside: jest.fn()}));
 withQuickTiming({settle: 600_000});
@@ -41,10 +39,10 @@ async function openSpoilt(
     spoil(node ?? repository.issueOrPullRequest);
     return {...reply, body: {...reply.body, errors}};
   });
-  fireEvent.press(await screen.findByTestId(`inbox-row-${id}`, {}, SLOW));
+  fireEvent.press(await screen.findByTestId(`inbox-row-${id}`));
   await shown('Opening');
   const untilMarked = () =>
-    waitFor(() => expect(github.world.unreadIds('ana')).toEqual([]), SLOW);
+    waitFor(() => expect(github.world.unreadIds('ana')).toEqual([]));
   return {session, id, untilMarked};
 }
 

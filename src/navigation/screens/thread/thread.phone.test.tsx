@@ -2,17 +2,15 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 
 import {setDevice, unreadIds, withQuickTiming} from 'test/inbox';
-import {SLOW, goTo, openApp, shown, tap} from 'test/screens';
-
-import 'src/navigation/laterScreens';
+import {goTo, openApp, shown, tap} from 'test/screens';
 
 withQuickTiming({settle: 600_000});
 
 const repo = 'harbor/engine';
 const openRow = async id =>
-  fireEvent.press(await screen.findByTestId(`inbox-row-${id}`, {}, SLOW));
+  fireEvent.press(await screen.findByTestId(`inbox-row-${id}`));
 const untilUnread = (world, ids) =>
-  waitFor(() => expect(world.unreadIds('ana')).toEqual(ids), SLOW);
+  waitFor(() => expect(world.unreadIds('ana')).toEqual(ids));
 
 async function openWithComments(count: number) {
   let topic, id;
@@ -35,7 +33,7 @@ async function followScroll(text: string) {
     fireEvent.scroll(list!, {nativeEvent: {contentOffset: {x: 0, y}}});
     expect(y).toBeGreaterThan(844);
     expect(screen.getByText(text)).toBeOnTheScreen();
-  }, SLOW);
+  });
   expect(screen.queryByText('Opening post')).toBeNull();
 }
 
