@@ -5,7 +5,6 @@ import {defineTask} from 'expo-task-manager';
 import {expectBelongings, makeBelongings} from 'test/belongings';
 import {loadedInbox, unreadIds, withQuickTiming} from 'test/inbox';
 import {restart} from 'test/phone';
-import {SLOW} from 'test/screens';
 
 import {sharedRuntime} from './sharedRuntime';
 

@@ -8,6 +8,11 @@ import {useColors} from 'src/theme/useColors';
 export type IconName = keyof typeof Ionicons.glyphMap;
 export type OcticonName = keyof typeof Octicons.glyphMap;
 
+/** Called at launch, so that icons draw at once, and a browser has them offline. */
+export function loadIcons(): void {
+  void Promise.allSettled([Ionicons.loadFont(), Octicons.loadFont()]);
+}
+
 type Props<Name> = {name: Name; size?: number; color?: ColorName};
 
 export function Icon({

@@ -63,6 +63,6 @@ test("mark all asks first, and Android's back button declines", async () => {
 
   fireEvent.press(screen.getByRole('button', {name: 'Mark all'}));
   fireEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
-  expect(screen.getByText('Inbox zero')).toBeTruthy();
+  await screen.findByText('Inbox zero');
   await waitFor(() => expect(world.unreadIds('ana')).toEqual([]));
 });

@@ -4,10 +4,10 @@ import {
   type ReactElement,
   memo,
   useCallback,
-  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -53,8 +53,15 @@ function itemsOf(cards: Card[]): Item[] {
 
 export function InboxList(): ReactElement {
   const {cards} = useAccountSelector(selectArrangement);
-  // Redrawing the list then takes a task of its own, which a touch can interrupt.
-  return <Cards cards={useDeferredValue(cards)} />;
+  // The list redraws in a task of its own, which halves a swipe's longest one.
+  // Not by `useDeferredValue`: FlashList crashes if scrolled in mid-render.
+  const [drawn, setDrawn] = useState(cards);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(cards));
+    return () => clearTimeout(timer);
+  }, [cards]);
+  // An empty list would claim "Inbox zero" until then.
+  return <Cards cards={drawn.length ? drawn : cards} />;
 }
 
 const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
