@@ -38,10 +38,13 @@ export function useMarkdownOptions({
       onJump,
       async resolveImage(src) {
         if (!commentId) return null;
-        return renderedImageAddress(
-          await dispatch(fetchRenderedBody(commentId)),
-          src,
-        );
+        const find = async (maxAgeSeconds?: number): Promise<string | null> =>
+          renderedImageAddress(
+            await dispatch(fetchRenderedBody(commentId, maxAgeSeconds)),
+            src,
+          );
+        // HTML from before an edit lacks the pictures that the edit added.
+        return (await find()) ?? find(1);
       },
     }),
     [commentId, dispatch, onJump, onLink, pageUrl, repo, webUrl],

@@ -20,10 +20,16 @@ const {endpoints} = githubApi.injectEndpoints({
 
 /** A comment as GitHub renders it, fetched once for all of its pictures. */
 export const fetchRenderedBody =
-  (commentId: string): AccountThunk<Promise<string>> =>
+  (
+    commentId: string,
+    maxAgeSeconds = SIGNED_ADDRESSES.forceRefetch,
+  ): AccountThunk<Promise<string>> =>
   async dispatch => {
     const {data = ''} = await dispatch(
-      endpoints.renderedBody.initiate(commentId, SIGNED_ADDRESSES),
+      endpoints.renderedBody.initiate(commentId, {
+        ...SIGNED_ADDRESSES,
+        forceRefetch: maxAgeSeconds,
+      }),
     );
     return data;
   };

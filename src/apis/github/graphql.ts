@@ -4,6 +4,8 @@ import type {Call, GitHubClient} from './client';
 import {type GraphqlError, graphqlFailure} from './failures';
 import type {TypedDocumentString} from './operations.generated';
 
+type Body<Data> = {data?: Data; errors?: GraphqlError[]};
+
 type Answer<Data> = {
   /** Possibly partial: whatever failed is null, and is named in `errors`. */
   data: Data;
@@ -11,6 +13,11 @@ type Answer<Data> = {
   /** Returns a part that the caller cannot do without, or throws why not. */
   required<T>(part: T | null | undefined): T;
 };
+
+/** One field of a team fails the whole query if the token lacks `read:org`. */
+function withoutTeams(text: string): string {
+  return text.replace(/\.\.\. on Team \{[^{}]*\}/g, '');
+}
 
 export async function query<Data, Variables extends object>(
   github: GitHubClient,
@@ -20,12 +27,20 @@ export async function query<Data, Variables extends object>(
 ): Promise<Answer<Data>> {
   const text = document.toString().replace(/\s+/g, ' ');
   const operationName = text.match(/(?:query|mutation) (\w+)/)?.[1];
-  const {body} = await github.send<{data?: Data; errors?: GraphqlError[]}>({
-    ...options,
-    method: 'POST',
-    path: '/graphql',
-    body: {query: text, operationName, variables},
-  });
+  const send = (query: string): Promise<{body?: Body<Data>}> =>
+    github.send<Body<Data>>({
+      ...options,
+      method: 'POST',
+      path: '/graphql',
+      body: {query, operationName, variables},
+    });
+  let {body} = await send(text);
+  const lacksScope =
+    !body?.data &&
+    body?.errors?.some(({type}) => type === 'INSUFFICIENT_SCOPES');
+  if (lacksScope && withoutTeams(text) !== text) {
+    ({body} = await send(withoutTeams(text)));
+  }
   if (!body?.data && !body?.errors) throw new RequestError(FAILURES.garbled);
 
   const errors = body.errors ?? [];

@@ -39,9 +39,13 @@ export function chosenIn(thread: ThreadHeader, kind: PickerKind): Choice[] {
       return assignees.map(personChoice);
     case 'reviewers':
       // Choosing someone who has already reviewed asks them again.
-      return (pull?.reviewers ?? [])
-        .filter(({isRequested}) => isRequested)
-        .map(personChoice);
+      return (
+        (pull?.reviewers ?? [])
+          .filter(({isRequested}) => isRequested)
+          // A team cannot be withdrawn without its slug.
+          .filter(({isTeam, login}) => !isTeam || login.includes('/'))
+          .map(personChoice)
+      );
     case 'milestone':
       return milestone ? [{id: milestone.id, name: milestone.title}] : [];
   }

@@ -1,3 +1,4 @@
+import {toFailure} from 'src/domain/failure';
 import type {Choice, PickerKind} from 'src/domain/manage/choices';
 import type {Page} from 'src/domain/page';
 import {splitRepo} from 'src/domain/subject';
@@ -8,6 +9,7 @@ import {
   LabelChoicesDocument,
   MilestoneChoicesDocument,
   PeopleChoicesDocument,
+  TeamChoicesDocument,
 } from '../operations.generated';
 import type {Page as Connection} from '../thread/paging';
 
@@ -16,6 +18,26 @@ export type ChoiceSearch = {repo: string; kind: PickerKind; text: string};
 function toPage(connection: Connection<Choice>): Page<Choice> {
   const {hasNextPage, endCursor} = connection.pageInfo;
   return {items: nodesOf(connection), next: hasNextPage ? endCursor : null};
+}
+
+/** None for an account that may not see them. */
+async function fetchTeams(
+  github: GitHubClient,
+  repo: string,
+  text: string | null,
+): Promise<Choice[]> {
+  try {
+    const {data} = await query(github, TeamChoicesDocument, {
+      ...splitRepo(repo),
+      text,
+    });
+    const owner = data.repository?.owner;
+    if (owner?.__typename !== 'Organization') return [];
+    return nodesOf(owner.teams).map(team => ({...team, isTeam: true}));
+  } catch (error) {
+    if (toFailure(error).kind === 'forbidden') return [];
+    throw error;
+  }
 }
 
 export async function fetchChoices(
@@ -32,14 +54,10 @@ export async function fetchChoices(
     const {data, required} = await query(github, MilestoneChoicesDocument, ask);
     return toPage(required(data.repository?.milestones));
   }
-  const {data, required} = await query(github, PeopleChoicesDocument, {
-    ...ask,
-    withTeams: kind === 'reviewers',
-  });
-  const {assignableUsers, owner} = required(data.repository);
-  const people = toPage(assignableUsers);
+  const {data, required} = await query(github, PeopleChoicesDocument, ask);
+  const people = toPage(required(data.repository).assignableUsers);
   // Teams follow the last page of people.
-  if (people.next || owner?.__typename !== 'Organization') return people;
-  const teams = nodesOf(owner.teams).map(team => ({...team, isTeam: true}));
+  if (people.next || kind !== 'reviewers') return people;
+  const teams = await fetchTeams(github, repo, ask.text);
   return {items: [...people.items, ...teams], next: null};
 }

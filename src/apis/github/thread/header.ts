@@ -41,13 +41,15 @@ function toReviewers(pull: PullFields): Reviewer[] {
   for (const {requestedReviewer: node} of nodesOf(pull.reviewRequests)) {
     if (!node) continue;
     const actor = 'login' in node ? node : null;
-    reviewers.set(node.id, {
+    // A team whose fields the token may not read has no id.
+    const id = 'id' in node ? node.id : `team ${reviewers.size}`;
+    reviewers.set(id, {
       ...toActor(actor),
-      id: node.id,
+      id,
       login: reviewerName(node),
       isTeam: !actor,
       isRequested: true,
-      verdict: reviewers.get(node.id)?.verdict ?? null,
+      verdict: reviewers.get(id)?.verdict ?? null,
     });
   }
   return [...reviewers.values()];

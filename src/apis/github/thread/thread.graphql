@@ -1,10 +1,20 @@
+# Each type is named, so that `withoutTeams` leaves nothing asked of a team.
 fragment ReviewerFields on RequestedReviewer {
   __typename
-  ... on Node {
+  ... on User {
     id
+    ...ActorFields
   }
-  ...ActorFields
+  ... on Bot {
+    id
+    ...ActorFields
+  }
+  ... on Mannequin {
+    id
+    ...ActorFields
+  }
   ... on Team {
+    id
     combinedSlug
   }
 }

@@ -18,6 +18,7 @@ export function toTimelinePage(
   subject: IssueTimelineFragment | PullTimelineFragment,
   from: Gap,
   end: GapEnd,
+  asked = 0,
 ): TimelinePage {
   const isPull = 'pullItems' in subject;
   const page = isPull ? subject.pullItems : subject.issueItems;
@@ -26,12 +27,19 @@ export function toTimelinePage(
       'body' in node ? toComment(node) : (toEvent(node, isPull) ?? []),
   );
   const {hasNextPage, hasPreviousPage, startCursor, endCursor} = page.pageInfo;
-  const count = page.filteredCount - (page.nodes?.length ?? 0);
+  const size = page.nodes?.length ?? 0;
+  const left = page.filteredCount - size;
+  // Past the gap's far cursor, "another page" may be one that is already held.
+  // Otherwise it is believed: a count alone must never hide items.
+  const isBounded = !!(end === 'oldest' ? from.before : from.after);
+  const isFilled =
+    isBounded && left <= 0 && (size < asked || size === from.count);
+  const count = Math.max(left, 1);
   const rest =
     end === 'oldest'
       ? hasNextPage && endCursor && {...from, count, after: endCursor}
       : hasPreviousPage && startCursor && {...from, count, before: startCursor};
-  return {from, end, items, gap: rest && count > 0 ? rest : null};
+  return {from, end, items, gap: rest && !isFilled ? rest : null};
 }
 
 type Ask = {id: string; gap: Gap; end: GapEnd; size?: number};
@@ -52,6 +60,6 @@ export function fetchTimelinePage(
       ({node}) =>
         node && ('issueItems' in node || 'pullItems' in node) ? node : null,
     );
-    return toTimelinePage(subject, gap, end);
+    return toTimelinePage(subject, gap, end, count);
   });
 }

@@ -1,0 +1,55 @@
+import {chosenIn} from 'src/domain/manage/choices';
+import {WHOLE_GAP} from 'src/domain/thread/timeline';
+import {startGitHub} from 'test/phone';
+
+import {createGitHubClient} from '../client';
+import {fetchChoices} from '../manage/choices';
+import {fetchThread} from './fetchThread';
+import {toTimelinePage} from './timeline';
+
+test('a token without read:org reads a pull request and lists people', async () => {
+  const {world, host} = await startGitHub();
+  const pull = world.addPull('o/n', {number: 1});
+  world.setReviewers(pull, [world.addTeam('o/core'), world.addUser('mira')], {
+    actor: 'ana',
+  });
+  const token = world.addToken('ana', {scopes: ['repo']});
+  const github = createGitHubClient(host, {token: async () => token});
+  const thread = await fetchThread(github, {repo: 'o/n', number: 1}, {});
+  expect(thread.pull.reviewers.map(({login}) => login)).toEqual([
+    'a team',
+    'mira',
+  ]);
+  expect(chosenIn(thread, 'reviewers')).toMatchObject([{name: 'mira'}]);
+  const search = {repo: 'o/n', text: ''};
+  expect(
+    await fetchChoices(github, {...search, kind: 'reviewers'}, null),
+  ).toEqual(await fetchChoices(github, {...search, kind: 'assignees'}, null));
+});
+
+test.each([
+  [
+    'stays, whatever the count, while the host has an earlier page',
+    WHOLE_GAP,
+    2,
+    true,
+  ],
+  [
+    'stays after a full page that the count does not explain',
+    {count: 1, after: 'a', before: 'z'},
+    2,
+    true,
+  ],
+  ['closes on its last items', {count: 2, after: 'a', before: 'z'}, 2, false],
+  ['closes on a short page', {count: 9, after: 'a', before: 'z'}, 100, false],
+])('a gap %s', (_, from, asked, stays) => {
+  const pageInfo = {
+    hasPreviousPage: true,
+    hasNextPage: true,
+    startCursor: 'm',
+    endCursor: 'n',
+  };
+  const issueItems = {filteredCount: 2, pageInfo, nodes: [null, null]};
+  const {gap} = toTimelinePage({issueItems}, from, 'newest', asked);
+  expect(gap?.before).toBe(stays ? 'm' : undefined);
+});
