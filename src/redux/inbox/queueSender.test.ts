@@ -48,6 +48,24 @@ describe('a swipe', () => {
     expect(unreadIds(session)[0]).toBe(id);
   });
 
+  test('is not sent on the word of a poll that the phone slept through', async () => {
+    const {world, session, faults} = await loadedInbox(1);
+    const [id] = unreadIds(session);
+    const held = faults.hold({method: 'GET', path: '/notifications'});
+    swipe(session, id);
+    const settling = settle(session);
+    await held.reached;
+    world.bump(id);
+    const {now} = Date;
+    const clock = jest
+      .spyOn(Date, 'now')
+      .mockImplementation(() => now() + 3_600_000);
+    held.release();
+    await settling;
+    clock.mockRestore();
+    expect([world.unreadIds('ana'), unreadIds(session)]).toEqual([[id], [id]]);
+  });
+
   test('stays away through a stale reply, until there is newer activity', async () => {
     const {world, session} = await loadedInbox(2);
     const [id, other] = unreadIds(session);
@@ -168,6 +186,17 @@ describe('mark all', () => {
       [late],
       [late],
     ]);
+  });
+
+  test('waits if the list could not be read in full', async () => {
+    const {world, session, faults} = await loadedInbox(5);
+    markAll(session);
+    const late = old(world, {repo: 'late/arrival'});
+    faults.on({method: 'GET'}, 502);
+    await settle(session);
+    faults.clear();
+    await settle(session);
+    expect(world.unreadIds('ana')).toEqual([late]);
   });
 
   test('clears only what its question counted', async () => {

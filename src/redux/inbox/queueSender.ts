@@ -63,7 +63,11 @@ export function createQueueSender({
       const fresh = released().filter(({id}) => !checked.batchIds.has(id));
       if (fresh.length || Math.abs(Date.now() - checked.at) > TIMING.recheck) {
         const isFull = fresh.some(needsFullList);
-        const isFresh = await list.poll({isFull, isVerified: true});
+        let isFresh = await list.poll({isFull, isVerified: true});
+        if (isFull && !isFresh) return false;
+        // The phone may have slept between the host's answer and now.
+        if (isFresh && list.age() >= list.interval())
+          isFresh = await list.poll({isVerified: true});
         checked = {batchIds, at: Date.now()};
         if (isFresh) return true;
       }
