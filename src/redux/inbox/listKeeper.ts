@@ -125,7 +125,8 @@ export function keepList(
     lingering = new Set(rows.filter(isSent).map(row => row.id));
     complete(rows, first);
     store.dispatch(inboxChanged({isPastLimit, isArriving: false}));
-    forgetOldClears();
+    // A sweep under way shifts pages, so this pass may have missed its rows.
+    if (pages.length === 1 || !lingering.size) forgetOldClears();
     return pages.length;
   }
 

@@ -175,6 +175,21 @@ describe('mark all', () => {
     expect([world.unreadIds('ana').length, unread(session)]).toEqual([300, []]);
   });
 
+  test('of thousands keeps away rows that a pass missed as the host worked', async () => {
+    const {session, faults} = await loadedInbox(2050, world => {
+      world.inbox.sweepSeconds = 600;
+    });
+    markAll(session);
+    await settle(session);
+    faults.once(
+      {path: '/notifications', where: call => call.query.page === '30'},
+      {status: 200, body: []},
+    );
+    await session.inbox.refresh();
+    await session.inbox.refresh();
+    expect(unread(session).length).toBe(0);
+  });
+
   test('spares what was delivered late with an older time', async () => {
     const {world, session} = await loadedInbox(120);
     markAll(session);
