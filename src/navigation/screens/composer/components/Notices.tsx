@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner} from 'src/components/indicators/Banner';
 import {type Failure, isUnanswered} from 'src/domain/failure';
 import {useOpenLink} from 'src/hooks/useOpenLink';
-import {useIsOnline} from 'src/redux/hooks';
+import {useAppSelector, useIsOnline} from 'src/redux/hooks';
 
 type Props = {
   isOverflowing: boolean;
@@ -18,10 +18,16 @@ export function Notices({
   onRetry,
 }: Props): ReactElement | null {
   const isOnline = useIsOnline();
+  const isStorageFull = useAppSelector(state => state.device.isStorageFull);
   const openLink = useOpenLink();
   if (isOverflowing) {
     return (
       <Banner message="That is more text than a draft can hold, so it was not added." />
+    );
+  }
+  if (isStorageFull && !failure) {
+    return (
+      <Banner message="This phone's storage is full, so your draft may not be kept." />
     );
   }
   if (!isOnline) {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {ReviewThread} from 'src/domain/thread/types';
 import {ReplyButton} from 'src/navigation/screens/composer/entries/ReplyButton';
@@ -15,8 +15,10 @@ export function ReviewThreadFoot({
   const bubble = useBubbleStyles();
   const {subject} = useRowTools();
   return (
-    <View style={[bubble.part, bubble.bottom, bubble.padded]}>
+    <View style={[bubble.part, bubble.bottom, styles.foot]}>
       <ReplyButton subject={subject} reviewThread={thread} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({foot: {minHeight: 12, paddingRight: 0}});
