@@ -71,7 +71,7 @@ test('acceptance 10: a new issue needs a title, and opens once sent', async ({
 }) => {
   const {repo} = await signInWithIssue(page, github);
   await page
-    .getByRole('button', {name: /^harbor\/engine|^Open harbor\/engine/})
+    .getByRole('button', {name: 'harbor/engine, 1 unread'})
     .first()
     .click();
   await button(page, 'New issue').click();

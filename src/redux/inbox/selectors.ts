@@ -19,8 +19,9 @@ const selectDetails = (state: AccountState): DetailsById => state.details.byId;
 const selectFilter = (state: AccountState): Filter => state.inboxView.filter;
 const selectBatches = (state: AccountState): Batch[] => state.queue.batches;
 
-const selectCleared = derive([state => state.queue], ({sent, batches}) =>
-  latestSeen([sent, ...batches.map(batch => batch.rows)]),
+const selectCleared = derive(
+  [state => state.queue.sent, selectBatches],
+  (sent, batches) => latestSeen([sent, ...batches.map(batch => batch.rows)]),
 );
 
 /** The one source of the list, its counts and the badge. */

@@ -26,9 +26,7 @@ export function Notices({
     );
   }
   if (isStorageFull && !failure) {
-    return (
-      <Banner message="This phone's storage is full, so your draft may not be kept." />
-    );
+    return <Banner message="Storage is full, so your draft may not be kept." />;
   }
   if (!isOnline) {
     return (
