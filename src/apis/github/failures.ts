@@ -116,6 +116,7 @@ export function graphqlFailure(errors: GraphqlError[]): Failure {
     return forbidden(said);
   }
   // An error with no type is the host's own fault, such as a query it gave up.
-  const kind = first.type ? 'rejected' : 'server';
+  const gaveUp = !first.type || first.type === 'RESOURCE_LIMITS_EXCEEDED';
+  const kind = gaveUp ? 'server' : 'rejected';
   return {kind, message: said || 'GitHub refused the request.'};
 }

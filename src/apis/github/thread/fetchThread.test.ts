@@ -1,10 +1,13 @@
+import {RequestError} from 'src/domain/failure';
 import {chosenIn} from 'src/domain/manage/choices';
 import {WHOLE_GAP} from 'src/domain/thread/timeline';
 import {startGitHub} from 'test/phone';
 
 import {createGitHubClient} from '../client';
+import {graphqlFailure} from '../failures';
 import {fetchChoices} from '../manage/choices';
 import {fetchThread} from './fetchThread';
+import {withSmallerRetry} from './paging';
 import {toTimelinePage} from './timeline';
 
 test('a token without read:org reads a pull request and lists people', async () => {
@@ -52,4 +55,13 @@ test.each([
   const issueItems = {filteredCount: 2, pageInfo, nodes: [null, null]};
   const {gap} = toTimelinePage({issueItems}, from, 'newest', asked);
   expect(gap?.before).toBe(stays ? 'm' : undefined);
+});
+
+test('a query past the resource limits is asked again, smaller', async () => {
+  const failure = graphqlFailure([{type: 'RESOURCE_LIMITS_EXCEEDED'}]);
+  const size = await withSmallerRetry(40, async size => {
+    if (size > 10) throw new RequestError(failure);
+    return size;
+  });
+  expect(size).toBe(10);
 });
