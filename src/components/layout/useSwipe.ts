@@ -32,6 +32,7 @@ function createSwipe(
   const {width} = Dimensions.get('window');
   let action = (): void => {};
   let grabbed: (() => void) | null = null;
+  let committed: (() => void) | null = null;
 
   function grab(): void {
     grabbed = action;
@@ -45,8 +46,14 @@ function createSwipe(
     showDragged(false);
   }
 
+  function commit(): void {
+    hapticTick();
+    committed = grabbed;
+  }
+
   function finish(): void {
-    const swiped = grabbed;
+    const swiped = committed;
+    committed = null;
     swiped?.();
     // By then the row has gone. If it has not, it must not stay off screen.
     setTimeout(() => grabbed === swiped && reset(), 600);
@@ -68,11 +75,13 @@ function createSwipe(
       const way = Math.sign(translationX);
       const reach = (translationX + velocityX * FOLLOW_THROUGH) * way;
       const isSwiped = isReleased && reach > FAR_ENOUGH;
-      if (isSwiped) scheduleOnRN(hapticTick);
+      if (isSwiped) scheduleOnRN(commit);
       offset.set(
         withTiming(isSwiped ? way * width : 0, GLIDE, isAtRest => {
           'worklet';
-          if (isAtRest) scheduleOnRN(isSwiped ? finish : reset);
+          // A swipe counts even if its cell is recycled in mid-glide.
+          if (isSwiped) scheduleOnRN(finish);
+          else if (isAtRest) scheduleOnRN(reset);
         }),
       );
     });

@@ -1,6 +1,7 @@
 import {debounce} from 'es-toolkit/function';
 import PQueue from 'p-queue';
 
+import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import type {AccountStore} from 'src/redux/accountStore';
 import {selectActiveAccount} from 'src/redux/accounts/accountsSlice';
 import type {Services} from 'src/redux/services';
@@ -54,14 +55,25 @@ export function createInboxSync(
     isLeaving: () => !app.getState().device.isForeground,
   });
 
+  function retryDelay(): number {
+    const {inbox, queue, connection} = store.getState();
+    const backoff = Math.min(
+      TIMING.firstRetry * (4 / 3) ** (setbacks - 1),
+      list.interval(),
+    );
+    const isBulk = queue.batches.some(({reach}) => reach !== 'thread');
+    if (!isBulk || !connection.isReachable) return backoff;
+    // Each try of a bulk call rereads every page, which costs budget.
+    const perPage = Math.min(setbacks * 1000, TIMING.rereadPerPage);
+    return Math.max(backoff, (inbox.rows.length / PAGE_SIZE) * perPage);
+  }
+
   function scheduleNext(isBehind: boolean): void {
     clearTimeout(timer);
     setbacks = isBehind ? setbacks + 1 : 0;
     if (!isLive()) return;
     const blocked = store.getState().connection.blockedUntil.core - Date.now();
-    const usual = isBehind
-      ? Math.min(TIMING.firstRetry * (4 / 3) ** (setbacks - 1), list.interval())
-      : list.interval();
+    const usual = isBehind ? retryDelay() : list.interval();
     timer = setTimeout(() => void cycle(), blocked > 0 ? blocked : usual);
   }
 

@@ -30,8 +30,6 @@ export type ListKeeper = {
   interval(): number;
 };
 
-// Rereading a long list only to drop rows may cost 450 requests an hour.
-const REREAD_MS_PER_PAGE = 8000;
 const REMEMBERED_CLEARS = 2000;
 
 /** Its caller runs one poll at a time and no write beside it: pages are offsets. */
@@ -91,7 +89,7 @@ export function keepList(
     const surplus = (rows: Notification[]): number =>
       rows.filter(isOnHost).length - count;
     const isRereadDue =
-      Date.now() - rereadAt > (count / PAGE_SIZE) * REREAD_MS_PER_PAGE;
+      Date.now() - rereadAt > (count / PAGE_SIZE) * TIMING.rereadPerPage;
 
     let rows = [merged, thinned].find(each => surplus(each) === 0);
     if (!isRereadDue && (surplus(merged) > 0 || inbox().isPastLimit))

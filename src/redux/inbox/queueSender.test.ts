@@ -1,3 +1,5 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
 import {
   loadedInbox,
   setDevice,
@@ -269,4 +271,15 @@ test("a repository's clear goes thread by thread if its call is refused", async 
   session.store.dispatch(clearCard(unread(session)));
   await settle(session);
   expect(world.unreadIds('ana')).toEqual([]);
+});
+
+test('a bulk call that keeps failing does not reread a long list in a loop', async () => {
+  TIMING.firstRetry = 1;
+  const {runtime, session, faults, requests} = await loadedInbox(300);
+  faults.on(PUT, 'cut-off');
+  setDevice(runtime, {isForeground: true});
+  markAll(session);
+  await settle(session);
+  await sleep(1000);
+  expect([requests.find(PUT).length, queued(session)]).toEqual([1, 300]);
 });

@@ -8,6 +8,8 @@ export const TIMING = {
   recheck: 15_000,
   /** Grows by a third with each failure, up to the poll interval. */
   firstRetry: 2000,
+  /** Between rereadings of a long list: at most 450 requests an hour. */
+  rereadPerPage: 8000,
   /** Keeps a background run within what the phone allows. */
   backgroundRun: 20_000,
   /** How long the list rests before threads are fetched ahead. */
