@@ -1,6 +1,11 @@
 import type {Reducer, Store} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {type PersistConfig, persistReducer, persistStore} from 'redux-persist';
+import {
+  FLUSH,
+  type PersistConfig,
+  persistReducer,
+  persistStore,
+} from 'redux-persist';
 
 import type {Shelf} from 'src/device/storage';
 
@@ -52,7 +57,12 @@ export function persisted<State extends object>(
       removeItem: () => shelf.remove(name),
     },
   };
-  return persistReducer(config, reducer) as unknown as Reducer<State>;
+  const storing = persistReducer(config, reducer) as unknown as Reducer<State>;
+  return (state, action) => {
+    const next = storing(state, action);
+    // redux-persist answers a flush with a copy, which would redraw screens.
+    return state && action.type === FLUSH ? state : next;
+  };
 }
 
 export type Persistence = {
