@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {shallowEqual} from 'react-redux';
 
 import {Button} from 'src/components/buttons/Button';
 import {EmptyState} from 'src/components/indicators/EmptyState';
@@ -28,7 +27,6 @@ export function EmptyInbox(): ReactElement {
   const isOnline = useIsOnline();
   const {hasLoaded, hasHadAny, failure} = useAccountSelector(
     state => state.inbox,
-    shallowEqual,
   );
   const filter = useAccountSelector(state => state.inboxView.filter);
   const unread = useAccountSelector(selectUnreadCount);
