@@ -46,7 +46,7 @@ test('the app opened during a background run keeps its own writes and the run’
   act(() => void (swiped = makeBelongings(sharedRuntime().activeSession())));
   release();
   await act(() => task);
-  expect(screen.getByTestId(`inbox-row-${arrival}`)).toBeOnTheScreen();
+  await screen.findByTestId(`inbox-row-${arrival}`);
   expect(screen.queryByTestId(`inbox-row-${swiped}`)).toBeNull();
 
   screen.unmount();
