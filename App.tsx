@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {loadIcons} from 'src/components/labels/Icon';
 import {Root} from 'src/navigation/Root';
-import {sharedRuntime} from 'src/redux/sharedRuntime';
+import {sharedRuntime} from 'src/redux/runtime/sharedRuntime';
 
 loadIcons();
 

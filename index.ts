@@ -1,12 +1,12 @@
 import {registerRootComponent} from 'expo';
 
 import {createPushGateway} from 'src/device/pushGateway';
-import {keepBadge} from 'src/redux/badge';
-import {sharedRuntime} from 'src/redux/sharedRuntime';
+import {syncBadge} from 'src/redux/badge/badge';
+import {sharedRuntime} from 'src/redux/runtime/sharedRuntime';
 
 import {App} from './App';
 
 // Outside React, because a background launch mounts no component.
-keepBadge(sharedRuntime(), createPushGateway());
+syncBadge(sharedRuntime(), createPushGateway());
 
 registerRootComponent(App);

@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
-import {deviceChanged} from 'src/redux/deviceSlice';
+import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {clearRows} from 'src/redux/inbox/actions';
 import {heldReleased} from 'src/redux/inbox/queueSlice';
 import {selectUnread} from 'src/redux/inbox/selectors';

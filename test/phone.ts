@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import {config} from 'src/device/config';
-import {createRuntime} from 'src/redux/runtime';
+import {createRuntime} from 'src/redux/runtime/runtime';
 import type {startStandIn} from 'standin/index';
 
 type StandIn = Awaited<ReturnType<typeof startStandIn>>;

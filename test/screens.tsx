@@ -9,7 +9,7 @@ import {
 import {Root} from 'src/navigation/Root';
 
 // Loaded now, so that compiling it does not stall a test halfway.
-import 'src/navigation/laterScreens';
+import 'src/navigation/lazyScreens';
 
 import type {Routes} from 'src/navigation/routes';
 

@@ -15,7 +15,7 @@ import {inertIf} from 'src/components/layout/inertIf';
 
 import {useToastsAtTop} from './ToastHost';
 
-type Sheets = {
+type SheetControls = {
   /**
    * Replaces any sheet that is open. The body is drawn outside the screen: it
    * has the stores and `useNavigation`, but not the screen's props or context.
@@ -25,11 +25,11 @@ type Sheets = {
   close(): void;
 };
 
-const SheetContext = createContext<Sheets | null>(null);
+const SheetHostContext = createContext<SheetControls | null>(null);
 
-export function useSheets(): Sheets {
-  const sheets = useContext(SheetContext);
-  if (!sheets) throw new Error('useSheets needs a SheetHost');
+export function useSheetHost(): SheetControls {
+  const sheets = useContext(SheetHostContext);
+  if (!sheets) throw new Error('useSheetHost needs a SheetHost');
   return sheets;
 }
 
@@ -38,7 +38,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
     null,
   );
   useToastsAtTop(!!shown);
-  const sheets = useMemo((): Sheets => {
+  const sheets = useMemo((): SheetControls => {
     const close = (): void => setShown(null);
     function open(content: SheetContent): void {
       Keyboard.dismiss();
@@ -61,7 +61,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
   }, []);
 
   return (
-    <SheetContext value={sheets}>
+    <SheetHostContext value={sheets}>
       {/* Never flattened, or each sheet would move every screen to a new parent. */}
       <View
         collapsable={false}
@@ -79,7 +79,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
           onClose={sheets.close}
         />
       )}
-    </SheetContext>
+    </SheetHostContext>
   );
 }
 

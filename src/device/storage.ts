@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 type Shape = {safeParse(value: unknown): {success: boolean}};
 
 /** JSON entries. One that is missing, damaged or misshapen reads as undefined. */
-export type Shelf = {
+export type KeyValueStore = {
   read<T extends object>(name: string, shape?: Shape): Promise<T | undefined>;
   /** Resolves to false when the device would not take the entry. */
   write(name: string, value: object): Promise<boolean>;
@@ -12,9 +12,9 @@ export type Shelf = {
 
 export type Storage = {
   /** What the user made. Each entry is kept twice, and outranks caches. */
-  kept: Shelf;
+  kept: KeyValueStore;
   /** What can be fetched again. Any entry may be gone at any time. */
-  cache: Shelf;
+  cache: KeyValueStore;
   /** Deletes both shelves, and ignores writes from then on. */
   wipe(): Promise<void>;
 };

@@ -3,7 +3,7 @@ import {
   bookmarkAdded,
   bookmarkRemoved,
 } from 'src/redux/bookmarks/bookmarksSlice';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
 /** Takes no target while it is still loading; `toggle` then does nothing. */
 export function useBookmark(target: Bookmarkable | null | undefined): {

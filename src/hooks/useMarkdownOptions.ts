@@ -3,8 +3,8 @@ import {Platform} from 'react-native';
 
 import {renderedImageAddress} from 'src/markdown/images/renderedImages';
 import type {MarkdownOptions} from 'src/markdown/options';
-import {useAccountDispatch, useSession} from 'src/redux/hooks';
-import {fetchRenderedBody} from 'src/redux/renderedBodyApi';
+import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
+import {fetchRenderedBody} from 'src/redux/thread/renderedBodyApi';
 
 import {useOpenLink} from './useOpenLink';
 

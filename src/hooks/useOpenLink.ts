@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 
 import {openOutside} from 'src/device/browser';
 import {linkTarget} from 'src/domain/links';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 
 const SCREENS = {repository: 'Repository', code: 'Code', thread: 'Thread'};
 

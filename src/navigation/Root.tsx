@@ -8,9 +8,9 @@ import {Provider} from 'react-redux';
 import {CrashGuard} from 'src/components/layout/CrashGuard';
 import {watchForeground} from 'src/device/foreground';
 import {watchNetwork} from 'src/device/network';
-import {deviceChanged} from 'src/redux/deviceSlice';
-import {AppStoreContext, RuntimeContext} from 'src/redux/hooks';
-import type {Runtime} from 'src/redux/runtime';
+import {deviceChanged} from 'src/redux/device/deviceSlice';
+import type {Runtime} from 'src/redux/runtime/runtime';
+import {AppStoreContext, RuntimeContext} from 'src/redux/store/hooks';
 import {dark, light} from 'src/theme/colors';
 import {ColorsContext} from 'src/theme/useColors';
 

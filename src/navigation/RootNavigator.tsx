@@ -2,7 +2,11 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {Provider} from 'react-redux';
 
-import {SessionContext, useAppSelector, useRuntime} from 'src/redux/hooks';
+import {
+  SessionContext,
+  useAppSelector,
+  useRuntime,
+} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
 
 import {SignedInNavigator} from './SignedInNavigator';

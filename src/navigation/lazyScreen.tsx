@@ -1,13 +1,13 @@
 import {type ComponentType, type ReactElement, use} from 'react';
 
-type Screens = typeof import('./laterScreens');
+type Screens = typeof import('./lazyScreens');
 
 let screens: Screens | undefined;
 let loading: Promise<Screens> | undefined;
 
 /** Called once the inbox shows, so that a tap then waits for nothing. */
-export function loadLaterScreens(): Promise<Screens> {
-  loading ??= import('./laterScreens').then(
+export function loadLazyScreens(): Promise<Screens> {
+  loading ??= import('./lazyScreens').then(
     loaded => (screens = loaded),
     (error: unknown) => {
       // Long enough for the screen to show the failure; a retry starts afresh.
@@ -22,7 +22,7 @@ export function lazyScreen<Name extends keyof Screens>(
   name: Name,
 ): Screens[Name] {
   return function LazyScreen(props: object): ReactElement {
-    const loaded = screens ?? use(loadLaterScreens());
+    const loaded = screens ?? use(loadLazyScreens());
     const Screen = loaded[name] as ComponentType<object>;
     return <Screen {...props} />;
   } as Screens[Name];

@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Avatar} from 'src/components/labels/Avatar';
-import {useSheets} from 'src/contexts/SheetHost';
-import {useAppSelector, useSession} from 'src/redux/hooks';
+import {useSheetHost} from 'src/contexts/SheetHost';
+import {useAppSelector, useSession} from 'src/redux/store/hooks';
 
 import {AccountMenu} from './AccountMenu';
 
 export function AccountButton(): ReactElement {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const {login, avatarUrl} = useAppSelector(useSession().account);
   return (
     <Touchable

@@ -5,10 +5,10 @@ import {IconButton} from 'src/components/buttons/IconButton';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Avatar} from 'src/components/labels/Avatar';
 import {Icon} from 'src/components/labels/Icon';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import type {Account} from 'src/domain/account';
 import {accountChosen} from 'src/redux/accounts/accountsSlice';
-import {useAppSelector, useRuntime} from 'src/redux/hooks';
+import {useAppSelector, useRuntime} from 'src/redux/store/hooks';
 import {themedStyles} from 'src/theme/useColors';
 
 import {AccountRemoval} from './AccountRemoval';
@@ -24,7 +24,7 @@ function describe({host, isSignedOut, warning}: Account): string {
 export function AccountList(): ReactElement {
   const styles = useStyles();
   const {app} = useRuntime();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const {list, activeId} = useAppSelector(state => state.accounts);
 
   function choose({id}: Account): void {

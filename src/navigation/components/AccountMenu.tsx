@@ -4,14 +4,14 @@ import {StyleSheet, View} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Icon} from 'src/components/labels/Icon';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 
 import {AccountList} from './AccountList';
 
 /** The accounts and "Add account", for the switcher and for Settings. */
 export function AccountMenu(): ReactElement {
   const navigation = useNavigation();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
 
   function add(): void {
     sheets.close();

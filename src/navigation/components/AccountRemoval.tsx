@@ -3,13 +3,13 @@ import {StyleSheet} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {Confirmation} from 'src/components/layout/Confirmation';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import {openOutside} from 'src/device/browser';
 import {config} from 'src/device/config';
 import {type Account, revokeUrlOf} from 'src/domain/account';
 import {toFailure} from 'src/domain/failure';
-import {useRuntime} from 'src/redux/hooks';
+import {useRuntime} from 'src/redux/store/hooks';
 
 const LOSS =
   'Its drafts, bookmarks, recent searches and changes not yet sent are deleted from this device.';
@@ -18,7 +18,7 @@ const ACCESS = 'Its token is forgotten here, but stays valid until revoked.';
 /** The body of the sheet that confirms a removal. */
 export function AccountRemoval({account}: {account: Account}): ReactElement {
   const runtime = useRuntime();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const toast = useToast();
   const {isDemo} = account.host;
 

@@ -4,7 +4,7 @@ import {Banner} from 'src/components/indicators/Banner';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {type Failure, toFailure} from 'src/domain/failure';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 
 /** The part of an RTK Query hook's result that says how the request went. */
 export type QueryStatus = {

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 
 import {useToast} from 'src/contexts/ToastHost';
 import {warningShown} from 'src/redux/accounts/accountsSlice';
-import {useAppSelector, useRuntime, useSession} from 'src/redux/hooks';
+import {useAppSelector, useRuntime, useSession} from 'src/redux/store/hooks';
 
 /** Says once, on arrival, what the token just pasted cannot do. */
 export function SignInWarning(): null {

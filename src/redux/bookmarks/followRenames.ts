@@ -1,8 +1,8 @@
 import {chunk} from 'es-toolkit';
 
 import {MOST_IDS, locate} from 'src/apis/github/bookmarks/locate';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
-import type {AccountThunk} from '../accountStore';
 import {bookmarksLocated} from './bookmarksSlice';
 
 /** GitHub follows a former name only until another repository takes it. */

@@ -8,8 +8,8 @@ import {
   untouched,
 } from 'src/domain/composer/draft';
 import {type ComposerTarget, draftKey} from 'src/domain/composer/target';
-import type {AccountState} from 'src/redux/accountStore';
-import type {Session} from 'src/redux/session';
+import type {Session} from 'src/redux/runtime/session';
+import type {AccountState} from 'src/redux/store/accountStore';
 
 import {draftCleared, draftSaved} from './draftsSlice';
 

@@ -3,7 +3,7 @@ import {
   searchReferences,
 } from 'src/apis/github/composer/references';
 import type {Reference} from 'src/domain/composer/references';
-import {githubApi} from 'src/redux/githubApi';
+import {githubApi} from 'src/redux/api/githubApi';
 
 export const {useRecentReferencesQuery, useSearchedReferencesQuery} =
   githubApi.injectEndpoints({

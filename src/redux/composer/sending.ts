@@ -16,7 +16,7 @@ import {
   isUnanswered,
   toFailure,
 } from 'src/domain/failure';
-import type {Session} from 'src/redux/session';
+import type {Session} from 'src/redux/runtime/session';
 import {editThread} from 'src/redux/thread/editing';
 import {refreshThread} from 'src/redux/thread/loading';
 

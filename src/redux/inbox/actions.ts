@@ -1,6 +1,6 @@
 import type {Version} from 'src/domain/inbox/notification';
 import type {Batch} from 'src/domain/inbox/queue';
-import type {AccountState, AccountThunk} from 'src/redux/accountStore';
+import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
 import {batchQueued} from './queueSlice';
 import {

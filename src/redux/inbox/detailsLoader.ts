@@ -9,7 +9,7 @@ import {
   currentDetails,
   subjectOf,
 } from 'src/domain/inbox/notification';
-import type {AccountStore} from 'src/redux/accountStore';
+import type {AccountStore} from 'src/redux/store/accountStore';
 
 import {detailsArrived, detailsNarrowed} from './detailsSlice';
 import {selectUnread} from './selectors';

@@ -2,10 +2,10 @@ import {debounce} from 'es-toolkit/function';
 import PQueue from 'p-queue';
 
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
-import type {AccountStore} from 'src/redux/accountStore';
 import {selectActiveAccount} from 'src/redux/accounts/accountsSlice';
-import type {Services} from 'src/redux/services';
-import {watch} from 'src/redux/watch';
+import type {AccountStore} from 'src/redux/store/accountStore';
+import type {Services} from 'src/redux/store/services';
+import {watch} from 'src/redux/store/watch';
 
 import {createDetailsLoader} from './detailsLoader';
 import {keepList} from './listKeeper';

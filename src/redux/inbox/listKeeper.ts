@@ -15,7 +15,7 @@ import {
   pollSince,
 } from 'src/domain/inbox/listing';
 import type {Notification} from 'src/domain/inbox/notification';
-import type {AccountStore} from 'src/redux/accountStore';
+import type {AccountStore} from 'src/redux/store/accountStore';
 
 import {type InboxState, inboxChanged} from './inboxSlice';
 import {sentForgotten} from './queueSlice';

@@ -2,7 +2,7 @@ import {delay} from 'es-toolkit/promise';
 import type PQueue from 'p-queue';
 
 import type {Batch} from 'src/domain/inbox/queue';
-import type {AccountStore} from 'src/redux/accountStore';
+import type {AccountStore} from 'src/redux/store/accountStore';
 
 import type {ListKeeper} from './listKeeper';
 import {selectQueuedCount} from './selectors';

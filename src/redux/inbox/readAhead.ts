@@ -4,7 +4,7 @@ import {debounce} from 'es-toolkit/function';
 import type {GitHubClient} from 'src/apis/github/client';
 import {toFailure} from 'src/domain/failure';
 import {type Notification, subjectOf} from 'src/domain/inbox/notification';
-import type {AccountStore} from 'src/redux/accountStore';
+import type {AccountStore} from 'src/redux/store/accountStore';
 import {fetchAhead} from 'src/redux/thread/fetchAhead';
 
 import {selectArrangement} from './selectors';

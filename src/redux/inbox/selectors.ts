@@ -6,7 +6,7 @@ import {arrange, rowAfter} from 'src/domain/inbox/cards';
 import {type Filter, sortIntoFilters} from 'src/domain/inbox/filters';
 import type {DetailsById, Notification} from 'src/domain/inbox/notification';
 import {type Batch, isCovered, latestSeen} from 'src/domain/inbox/queue';
-import type {AccountState} from 'src/redux/accountStore';
+import type {AccountState} from 'src/redux/store/accountStore';
 
 // The default memoiser would keep a whole list for every state still alive.
 const derive = createSelectorCreator({

@@ -7,7 +7,7 @@ import {
 import {type Failure, isUnanswered, toFailure} from 'src/domain/failure';
 import {type Write, planWrite} from 'src/domain/inbox/planWrite';
 import type {Batch} from 'src/domain/inbox/queue';
-import type {AccountThunk} from 'src/redux/accountStore';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {batchNarrowed, rowsSettled} from './queueSlice';
 import {noticeChanged} from './viewSlice';

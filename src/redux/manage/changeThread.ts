@@ -3,7 +3,7 @@ import {type Failure, isUnanswered, toFailure} from 'src/domain/failure';
 import type {SubjectRef} from 'src/domain/subject';
 import type {ThreadEdit} from 'src/domain/thread/edits';
 import type {Thread} from 'src/domain/thread/types';
-import type {AccountThunk} from 'src/redux/accountStore';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 import {editThread} from 'src/redux/thread/editing';
 import {refreshThread} from 'src/redux/thread/loading';
 import {openKey, selectThread} from 'src/redux/thread/threadSlice';

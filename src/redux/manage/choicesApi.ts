@@ -1,8 +1,8 @@
 import {type ChoiceSearch, fetchChoices} from 'src/apis/github/manage/choices';
 import type {Choice} from 'src/domain/manage/choices';
 import type {Page} from 'src/domain/page';
-import {githubApi} from 'src/redux/githubApi';
-import {infiniteQueryOptions} from 'src/redux/paging';
+import {githubApi} from 'src/redux/api/githubApi';
+import {infiniteQueryOptions} from 'src/redux/api/paging';
 
 export const {useChoicesInfiniteQuery} = githubApi.injectEndpoints({
   endpoints: build => ({

@@ -1,7 +1,7 @@
 import {fetchMergeability} from 'src/apis/github/manage/merge';
 import type {Mergeability} from 'src/domain/manage/merging';
 import type {SubjectRef} from 'src/domain/subject';
-import {githubApi} from 'src/redux/githubApi';
+import {githubApi} from 'src/redux/api/githubApi';
 
 export const {useMergeabilityQuery} = githubApi.injectEndpoints({
   endpoints: build => ({

@@ -5,7 +5,7 @@ import type {ReactionType} from 'src/domain/reaction';
 import type {SubjectRef} from 'src/domain/subject';
 import {commentsOf} from 'src/domain/thread/timeline';
 import type {Comment, Reactions, Thread} from 'src/domain/thread/types';
-import type {AccountState} from 'src/redux/accountStore';
+import type {AccountState} from 'src/redux/store/accountStore';
 import {editThread} from 'src/redux/thread/editing';
 import {selectThread} from 'src/redux/thread/threadSlice';
 

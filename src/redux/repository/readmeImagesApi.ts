@@ -3,7 +3,7 @@ import {
   fetchReadmeHtml,
 } from 'src/apis/github/repository/contents';
 import type {Place} from 'src/domain/repository/contents';
-import {githubApi} from 'src/redux/githubApi';
+import {githubApi} from 'src/redux/api/githubApi';
 
 export const {endpoints: readmeImages} = githubApi.injectEndpoints({
   endpoints: build => ({

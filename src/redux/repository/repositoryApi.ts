@@ -12,8 +12,8 @@ import type {
   Repository,
   SubjectFilter,
 } from 'src/domain/repository/types';
-import {githubApi} from 'src/redux/githubApi';
-import {infiniteQueryOptions} from 'src/redux/paging';
+import {githubApi} from 'src/redux/api/githubApi';
+import {infiniteQueryOptions} from 'src/redux/api/paging';
 
 export const {
   useRepositoryQuery,

@@ -1,5 +1,5 @@
 import {type ApiStatus, fetchApiStatus} from 'src/apis/status';
-import {githubApi} from 'src/redux/githubApi';
+import {githubApi} from 'src/redux/api/githubApi';
 
 export const {useApiStatusQuery} = githubApi.injectEndpoints({
   endpoints: build => ({

@@ -1,6 +1,6 @@
 import {fetchChecks} from 'src/apis/github/thread/checks';
 import type {CheckList} from 'src/domain/thread/types';
-import {githubApi} from 'src/redux/githubApi';
+import {githubApi} from 'src/redux/api/githubApi';
 
 export const {useChecksQuery} = githubApi.injectEndpoints({
   endpoints: build => ({

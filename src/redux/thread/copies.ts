@@ -1,8 +1,8 @@
 import PQueue from 'p-queue';
 
-import type {Shelf} from 'src/device/storage';
+import type {KeyValueStore} from 'src/device/storage';
 import type {Thread} from 'src/domain/thread/types';
-import {STORED_COPY, STORED_INDEX} from 'src/redux/storedShapes';
+import {STORED_COPY, STORED_INDEX} from 'src/redux/persistence/storedShapes';
 
 import {BUDGET, type Listing, type Pool, admit} from './copyIndex';
 
@@ -22,7 +22,7 @@ export type Copies = {
   fetchedAhead: Map<string, number>;
 };
 
-function openCopies(cache: Shelf): Copies {
+function openCopies(cache: KeyValueStore): Copies {
   const turns = new PQueue({concurrency: 1});
   const inTurn = <T>(task: () => Promise<T>): Promise<T> =>
     turns.add(task, {throwOnTimeout: true});
@@ -62,9 +62,9 @@ function openCopies(cache: Shelf): Copies {
   };
 }
 
-const opened = new WeakMap<Shelf, Copies>();
+const opened = new WeakMap<KeyValueStore, Copies>();
 
-export function copiesIn(cache: Shelf): Copies {
+export function copiesIn(cache: KeyValueStore): Copies {
   const copies = opened.get(cache) ?? openCopies(cache);
   opened.set(cache, copies);
   return copies;

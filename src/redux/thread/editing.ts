@@ -2,7 +2,7 @@ import {fetchTimelinePage} from 'src/apis/github/thread/timeline';
 import type {SubjectRef} from 'src/domain/subject';
 import {type ThreadEdit, applyEdit} from 'src/domain/thread/edits';
 import type {GapEnd} from 'src/domain/thread/timeline';
-import type {AccountThunk} from 'src/redux/accountStore';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {copiesIn} from './copies';
 import {openKey, selectThread, threadSlice} from './threadSlice';

@@ -1,7 +1,7 @@
 import {fetchThread} from 'src/apis/github/thread/fetchThread';
 import type {SubjectRef} from 'src/domain/subject';
 import {holdsLanding, isCurrent} from 'src/domain/thread/landing';
-import type {AccountThunk} from 'src/redux/accountStore';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {copiesIn} from './copies';
 import {threadKey} from './threadSlice';

@@ -5,7 +5,7 @@ import {toFailure} from 'src/domain/failure';
 import type {SubjectRef} from 'src/domain/subject';
 import {type Landing, holdsLanding, isCurrent} from 'src/domain/thread/landing';
 import type {Thread} from 'src/domain/thread/types';
-import type {AccountThunk} from 'src/redux/accountStore';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {copiesIn} from './copies';
 import {openKey, threadKey, threadSlice} from './threadSlice';

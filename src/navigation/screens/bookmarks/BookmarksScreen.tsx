@@ -12,7 +12,7 @@ import {
   useAccountDispatch,
   useAccountSelector,
   useIsOnline,
-} from 'src/redux/hooks';
+} from 'src/redux/store/hooks';
 
 import {BookmarkRow} from './components/BookmarkRow';
 

@@ -5,10 +5,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from 'src/components/buttons/Button';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Field} from 'src/components/inputs/Field';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {assess, isSameWriting, untouched} from 'src/domain/composer/draft';
 import type {ScreenProps} from 'src/navigation/routes';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {BodyEditor} from './components/BodyEditor';
@@ -22,7 +22,7 @@ export function ComposerScreen({
   route: {params: target},
 }: ScreenProps<'Composer'>): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const isOnline = useIsOnline();
   const {writing, isOverflowing, change, saveNow} = useDraft(target);
   const {isSending, failure, send} = useSend(target);

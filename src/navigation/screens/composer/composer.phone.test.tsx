@@ -3,7 +3,7 @@ import MarkdownIt from 'markdown-it';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {AppState} from 'react-native';
 
-import {deviceChanged} from 'src/redux/deviceSlice';
+import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {signIn} from 'test/phone';
 import {openApp} from 'test/screens';
 

@@ -12,7 +12,7 @@ import type {ScreenProps} from 'src/navigation/routes';
 import {useLayout} from 'src/navigation/screens/thread/hooks/useLayout';
 import {RowToolsContext} from 'src/navigation/screens/thread/rows/RowTools';
 import {RowView} from 'src/navigation/screens/thread/rows/RowView';
-import {useAccountSelector} from 'src/redux/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadSlice';
 import {themedStyles} from 'src/theme/useColors';
 

@@ -7,7 +7,7 @@ import {EmptyState} from 'src/components/indicators/EmptyState';
 import {type FileChange, MOST_FILES} from 'src/domain/files/fileChange';
 import type {Thread} from 'src/domain/thread/types';
 import {QueryList} from 'src/navigation/components/QueryList';
-import {usePullFilesInfiniteQuery} from 'src/redux/filesApi';
+import {usePullFilesInfiniteQuery} from 'src/redux/files/filesApi';
 
 import {FileRow} from './FileRow';
 

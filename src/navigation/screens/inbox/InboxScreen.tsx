@@ -2,9 +2,9 @@ import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useToast} from 'src/contexts/ToastHost';
-import {loadLaterScreens} from 'src/navigation/lazyScreen';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
+import {loadLazyScreens} from 'src/navigation/lazyScreen';
 import {noticeChanged} from 'src/redux/inbox/viewSlice';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
 import {FilterBar} from './components/FilterBar';
 import {InboxBanners} from './components/InboxBanners';
@@ -26,7 +26,7 @@ export function InboxScreen(): ReactElement {
   const hasLoaded = useAccountSelector(state => state.inbox.hasLoaded);
   useEffect(() => {
     if (!hasLoaded) return;
-    const load = (): void => void loadLaterScreens().catch(() => {});
+    const load = (): void => void loadLazyScreens().catch(() => {});
     const timer = setTimeout(load, AFTER_FIRST_ROWS_MS);
     return () => clearTimeout(timer);
   }, [hasLoaded]);

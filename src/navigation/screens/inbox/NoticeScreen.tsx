@@ -7,8 +7,8 @@ import {EmptyState} from 'src/components/indicators/EmptyState';
 import {Octicon} from 'src/components/labels/Icon';
 import {plainName} from 'src/domain/inbox/vocabulary';
 import type {ScreenProps} from 'src/navigation/routes';
-import {useAccountDispatch} from 'src/redux/hooks';
 import {markOpened} from 'src/redux/inbox/actions';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {NextButton} from './components/NextButton';

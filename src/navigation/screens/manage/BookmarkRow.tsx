@@ -1,14 +1,14 @@
 import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import type {ThreadHeader} from 'src/domain/thread/types';
 import {useBookmark} from 'src/hooks/useBookmark';
 
 export function BookmarkRow({thread}: {thread: ThreadHeader}): ReactElement {
   const {id: nodeId, repo, number, title, pull} = thread;
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const toast = useToast();
   const {isBookmarked, toggle} = useBookmark({
     nodeId,

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import {canDelete} from 'src/domain/manage/rights';
-import {useAccountDispatch, useIsOnline} from 'src/redux/hooks';
 import {deleteComment} from 'src/redux/manage/writes';
+import {useAccountDispatch, useIsOnline} from 'src/redux/store/hooks';
 
 import type {CommentProps} from './useReactions';
 
@@ -14,7 +14,7 @@ export function DeleteRow({
   comment,
 }: CommentProps): ReactElement | null {
   const dispatch = useAccountDispatch();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const toast = useToast();
   const isOnline = useIsOnline();
   if (!canDelete(comment)) return null;

@@ -3,13 +3,13 @@ import {ActivityIndicator} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import type {IconName} from 'src/components/labels/Icon';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import {type PickerKind, chosenIn} from 'src/domain/manage/choices';
 import {type Switch, canDo} from 'src/domain/manage/rights';
 import type {Thread} from 'src/domain/thread/types';
-import {useIsOnline} from 'src/redux/hooks';
 import {switchThread} from 'src/redux/manage/writes';
+import {useIsOnline} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
 
 import {MergeSheet} from './MergeSheet';
@@ -28,7 +28,7 @@ const SWITCHES: Record<Switch, {verb: string; done: string; icon: IconName}> = {
 /** The rows of the Actions sheet that write, each only with the right to. */
 export function ManageRows({thread}: {thread: Thread}): ReactElement {
   const {pull} = thread;
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const toast = useToast();
   const {accent} = useColors();
   const {run, isBusy, error} = useWrite();

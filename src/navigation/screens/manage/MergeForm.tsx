@@ -8,8 +8,8 @@ import {SheetInput} from 'src/components/inputs/SheetInput';
 import {Text} from 'src/components/labels/Text';
 import type {MergeMethod, Mergeability} from 'src/domain/manage/merging';
 import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
-import {useIsOnline} from 'src/redux/hooks';
 import {mergePull} from 'src/redux/manage/writes';
+import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {ChoiceMark} from './ChoiceMark';

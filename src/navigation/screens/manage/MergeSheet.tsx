@@ -9,8 +9,8 @@ import {openOutside} from 'src/device/browser';
 import {toFailure} from 'src/domain/failure';
 import {OBSTACLES, obstacleTo} from 'src/domain/manage/merging';
 import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
-import {useAccountDispatch} from 'src/redux/hooks';
 import {useMergeabilityQuery} from 'src/redux/manage/mergeabilityApi';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 import {refreshThread} from 'src/redux/thread/loading';
 import {GUTTER} from 'src/theme/metrics';
 

@@ -19,9 +19,9 @@ import {
 import type {Thread} from 'src/domain/thread/types';
 import {useDebounced} from 'src/hooks/useDebounced';
 import {QueryList} from 'src/navigation/components/QueryList';
-import {useIsOnline} from 'src/redux/hooks';
 import {useChoicesInfiniteQuery} from 'src/redux/manage/choicesApi';
 import {saveChoices} from 'src/redux/manage/writes';
+import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {ChoiceRow} from './ChoiceRow';

@@ -5,19 +5,19 @@ import {Touchable} from 'src/components/buttons/Touchable';
 import {toggled} from 'src/components/buttons/toggled';
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {hapticTick} from 'src/device/haptics';
 import {REACTIONS, REACTION_TYPES} from 'src/domain/reaction';
-import {useAppSelector, useIsOnline} from 'src/redux/hooks';
+import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-import {ReactionPicker} from './ReactionPicker';
+import {ReactionChoices} from './ReactionChoices';
 import {type CommentProps, useReactions} from './useReactions';
 
 export function ReactionBar(props: CommentProps): ReactElement | null {
   const styles = useStyles();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const isOnline = useIsOnline();
   const usual = useAppSelector(state => state.settings.defaultReaction);
   const {reactions, viewerReactions, viewerCanReact, toggle} =
@@ -29,7 +29,7 @@ export function ReactionBar(props: CommentProps): ReactElement | null {
 
   function offerAll(): void {
     hapticTick();
-    sheets.open({title: 'React', body: <ReactionPicker {...props} />});
+    sheets.open({title: 'React', body: <ReactionChoices {...props} />});
   }
   return (
     <View style={styles.bar}>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 /** Why a sheet's write failed, or why it is disabled. */

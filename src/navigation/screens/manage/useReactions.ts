@@ -3,8 +3,8 @@ import {withWishes} from 'src/domain/manage/reactions';
 import type {ReactionType} from 'src/domain/reaction';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment, Reactions} from 'src/domain/thread/types';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
 import {toggleReaction} from 'src/redux/manage/reacting';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
 export type CommentProps = {subject: SubjectRef; comment: Comment};
 

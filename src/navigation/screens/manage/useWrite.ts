@@ -1,9 +1,9 @@
 import {useEffect, useRef, useState} from 'react';
 
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
-import {useAccountDispatch} from 'src/redux/hooks';
 import type {Write} from 'src/redux/manage/changeThread';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 
 type SheetWrite = {
   /** Resolves to true if the write was made. */
@@ -18,7 +18,7 @@ type SheetWrite = {
  */
 export function useWrite(): SheetWrite {
   const dispatch = useAccountDispatch();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const toast = useToast();
   const [isBusy, setIsBusy] = useState(false);
   const [error, setError] = useState<string | null>(null);

@@ -7,8 +7,8 @@ import {SearchField} from 'src/components/inputs/SearchField';
 import {searchProblem, tidySearch} from 'src/domain/search';
 import {useDebounced} from 'src/hooks/useDebounced';
 import {TabHeader} from 'src/navigation/components/TabHeader';
-import {useAccountDispatch} from 'src/redux/hooks';
 import {searchRemembered} from 'src/redux/search/searchesSlice';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {RecentSearches} from './components/RecentSearches';

@@ -10,8 +10,8 @@ import {config} from 'src/device/config';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {AccountMenu} from 'src/navigation/components/AccountMenu';
 import {TabHeader} from 'src/navigation/components/TabHeader';
-import {useAppSelector, useRuntime} from 'src/redux/hooks';
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
+import {useAppSelector, useRuntime} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {version} from '../../../../package.json';

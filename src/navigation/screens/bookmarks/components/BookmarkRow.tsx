@@ -8,7 +8,7 @@ import {Text} from 'src/components/labels/Text';
 import {SwipeRow} from 'src/components/layout/SwipeRow';
 import type {Bookmark} from 'src/domain/bookmark';
 import {bookmarkRemoved} from 'src/redux/bookmarks/bookmarksSlice';
-import {useAccountDispatch} from 'src/redux/hooks';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 

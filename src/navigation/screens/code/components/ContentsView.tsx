@@ -10,7 +10,7 @@ import {useContentsQuery} from 'src/redux/repository/repositoryApi';
 
 import {EntryRow} from './EntryRow';
 import {FileView} from './FileView';
-import {OpenOnGitHub, Undrawn} from './Undrawn';
+import {OpenOnGitHub, UnsupportedFile} from './UnsupportedFile';
 
 type Props = {place: Place; size?: number; line?: number};
 
@@ -53,7 +53,7 @@ export function ContentsView({place, size = 0, line}: Props): ReactElement {
     );
   }
   if (contents.kind !== 'text')
-    return <Undrawn contents={contents} place={place} />;
+    return <UnsupportedFile contents={contents} place={place} />;
   return (
     <>
       <StaleBanner query={query} />

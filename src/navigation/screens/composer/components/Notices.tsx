@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner} from 'src/components/indicators/Banner';
 import {type Failure, isUnanswered} from 'src/domain/failure';
 import {useOpenLink} from 'src/hooks/useOpenLink';
-import {useAppSelector, useIsOnline} from 'src/redux/hooks';
+import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
 
 type Props = {
   isOverflowing: boolean;

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Text} from 'src/components/labels/Text';
 import {useMarkdownOptions} from 'src/hooks/useMarkdownOptions';
 import {MarkdownDocument} from 'src/markdown/MarkdownDocument';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 export function Preview({

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import type {IconName} from 'src/components/labels/Icon';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {editOf, quoteOf} from 'src/domain/composer/offers';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
-import {useAccountSelector} from 'src/redux/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadSlice';
 
 import {useEntry} from '../hooks/useEntry';
@@ -15,7 +15,7 @@ import {useEntry} from '../hooks/useEntry';
 type RowProps = {label: string; icon: IconName; target: ComposerTarget | null};
 
 function ComposeRow({target, ...row}: RowProps): ReactElement | null {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const {hasDraft, open} = useEntry(target);
   function choose(): void {
     sheets.close();

@@ -5,7 +5,7 @@ import {Button} from 'src/components/buttons/Button';
 import {replyTo} from 'src/domain/composer/offers';
 import type {SubjectRef} from 'src/domain/subject';
 import type {ReviewThread} from 'src/domain/thread/types';
-import {useAccountSelector} from 'src/redux/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadSlice';
 
 import {useEntry} from '../hooks/useEntry';

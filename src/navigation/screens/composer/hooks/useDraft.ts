@@ -11,7 +11,7 @@ import {
 } from 'src/domain/composer/draft';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import {selectDraft, selectRoom, storeDraft} from 'src/redux/composer/drafts';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 
 const SAVE_AFTER_MS = 1000;
 

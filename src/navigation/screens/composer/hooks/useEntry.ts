@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import type {ComposerTarget} from 'src/domain/composer/target';
 import {selectDraft} from 'src/redux/composer/drafts';
-import {useAccountSelector} from 'src/redux/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 
 /** For a control that leads to the composer. Saving a draft again redraws nothing. */
 export function useEntry(target: ComposerTarget | null): {

@@ -6,7 +6,7 @@ import type {Writing} from 'src/domain/composer/draft';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import type {Failure} from 'src/domain/failure';
 import {sendDraft, sendUnderWay} from 'src/redux/composer/sending';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 
 type Sender = {
   isSending: boolean;

@@ -9,8 +9,8 @@ import {Avatar} from 'src/components/labels/Avatar';
 import {Text} from 'src/components/labels/Text';
 import {hapticTick} from 'src/device/haptics';
 import type {Card} from 'src/domain/inbox/cards';
-import {useAccountDispatch} from 'src/redux/hooks';
 import {clearCard} from 'src/redux/inbox/actions';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 

@@ -7,14 +7,14 @@ import {Spinner} from 'src/components/indicators/Spinner';
 import {openOutside} from 'src/device/browser';
 import {FAILURES} from 'src/domain/failure';
 import {FILTERS} from 'src/domain/inbox/filters';
+import {selectUnreadCount} from 'src/redux/inbox/selectors';
+import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {
   useAccountDispatch,
   useAccountSelector,
   useIsOnline,
   useSession,
-} from 'src/redux/hooks';
-import {selectUnreadCount} from 'src/redux/inbox/selectors';
-import {filterChosen} from 'src/redux/inbox/viewSlice';
+} from 'src/redux/store/hooks';
 
 import {InboxZeroPicture} from './InboxZeroPicture';
 

@@ -4,9 +4,9 @@ import {shallowEqual} from 'react-redux';
 
 import {FilterChip} from 'src/components/buttons/FilterChip';
 import {FILTERS, FILTER_KEYS} from 'src/domain/inbox/filters';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
 import {selectFilterCounts} from 'src/redux/inbox/selectors';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 export function FilterBar(): ReactElement | null {

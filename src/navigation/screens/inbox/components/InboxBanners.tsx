@@ -4,13 +4,13 @@ import {Banner} from 'src/components/indicators/Banner';
 import {FAILURES, type Failure, rateLimited} from 'src/domain/failure';
 import {INBOX_LIMITS} from 'src/domain/inbox/notification';
 import {counted} from 'src/domain/wording';
+import {selectQueuedCount} from 'src/redux/inbox/selectors';
 import {
   useAccountSelector,
   useAppSelector,
   useIsOnline,
   useSession,
-} from 'src/redux/hooks';
-import {selectQueuedCount} from 'src/redux/inbox/selectors';
+} from 'src/redux/store/hooks';
 
 function useRateLimit(): Failure | null {
   const until = useAccountSelector(({connection: {blockedUntil}}) =>

@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
 import {Text} from 'src/components/labels/Text';
 import {TabHeader} from 'src/navigation/components/TabHeader';
-import {useAccountSelector} from 'src/redux/hooks';
 import {selectListed, selectUnreadCount} from 'src/redux/inbox/selectors';
+import {useAccountSelector} from 'src/redux/store/hooks';
 import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 

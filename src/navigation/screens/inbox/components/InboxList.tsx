@@ -17,13 +17,13 @@ import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
+import {selectArrangement} from 'src/redux/inbox/selectors';
+import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
 import {
   useAccountDispatch,
   useAccountSelector,
   useSession,
-} from 'src/redux/hooks';
-import {selectArrangement} from 'src/redux/inbox/selectors';
-import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
+} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {useRowActions} from '../hooks/useRowActions';

@@ -14,7 +14,7 @@ import {isForMe, plainName} from 'src/domain/inbox/vocabulary';
 import {splitRepo} from 'src/domain/subject';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
-import {useAccountSelector, useIsOnline} from 'src/redux/hooks';
+import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
 import {themedStyles} from 'src/theme/useColors';
 
 import type {RowActions} from '../hooks/useRowActions';

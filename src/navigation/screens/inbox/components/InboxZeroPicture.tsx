@@ -5,7 +5,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {Icon} from 'src/components/labels/Icon';
 import {Lottie} from 'src/device/lottie';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 
 const SIZE = {width: 140, height: 140};
 

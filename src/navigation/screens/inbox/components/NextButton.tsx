@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 
 import {Button} from 'src/components/buttons/Button';
 import type {Version} from 'src/domain/inbox/notification';
-import {useAccountSelector, useSession} from 'src/redux/hooks';
 import {selectListed, selectRowAfter} from 'src/redux/inbox/selectors';
+import {useAccountSelector, useSession} from 'src/redux/store/hooks';
 
 import {threadRouteOf} from '../threadRoute';
 

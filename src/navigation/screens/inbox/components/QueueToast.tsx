@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 
 import {Toast} from 'src/components/indicators/Toast';
+import {heldUndone} from 'src/redux/inbox/queueSlice';
+import {selectProgress, selectUndoable} from 'src/redux/inbox/selectors';
 import {
   useAccountDispatch,
   useAccountSelector,
   useIsOnline,
-} from 'src/redux/hooks';
-import {heldUndone} from 'src/redux/inbox/queueSlice';
-import {selectProgress, selectUndoable} from 'src/redux/inbox/selectors';
+} from 'src/redux/store/hooks';
 
 const DONE = {read: 'marked as read', done: 'marked as done', mute: 'muted'};
 

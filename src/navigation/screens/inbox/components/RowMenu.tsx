@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import type {IconName} from 'src/components/labels/Icon';
 import type {ClearAction} from 'src/domain/inbox/queue';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 
 export type RowCommand = ClearAction | 'browse';
 

@@ -1,7 +1,7 @@
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {FILTERS} from 'src/domain/inbox/filters';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
 import {prepareSweep} from 'src/redux/inbox/actions';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
 function whatStays(spared: number): string {
   if (!spared) return 'Anything newer stays unread.';
@@ -12,7 +12,7 @@ function whatStays(spared: number): string {
 /** Asks, then clears exactly the rows that the question counted. */
 export function useMarkAll(): () => void {
   const dispatch = useAccountDispatch();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const filter = useAccountSelector(state => state.inboxView.filter);
   const isPastLimit = useAccountSelector(state => state.inbox.isPastLimit);
   return () => {

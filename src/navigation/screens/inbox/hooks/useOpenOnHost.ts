@@ -5,7 +5,7 @@ import {fetchReleasePage} from 'src/apis/github/inbox/notifications';
 import {openOutside} from 'src/device/browser';
 import type {Notification} from 'src/domain/inbox/notification';
 import {pageOf} from 'src/domain/inbox/vocabulary';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 
 const PATIENCE_MS = 1500;
 

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import type {Notification} from 'src/domain/inbox/notification';
-import {useAccountDispatch, useSession} from 'src/redux/hooks';
 import {clearRows, markOpened, pinRows} from 'src/redux/inbox/actions';
+import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
 
 import {type RowCommand, RowMenu} from '../components/RowMenu';
 import {threadRouteOf} from '../threadRoute';
@@ -21,7 +21,7 @@ export type RowActions = {
 export function useRowActions(): RowActions {
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const toast = useToast();
   const openOnHost = useOpenOnHost();
   const {app} = useSession();

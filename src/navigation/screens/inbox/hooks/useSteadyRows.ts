@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useRef} from 'react';
 import type {ScrollViewProps, ViewProps} from 'react-native';
 
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
 import {pinRows} from 'src/redux/inbox/actions';
 import {selectArrangement, selectUndoable} from 'src/redux/inbox/selectors';
 import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
 const REST_MS = 5000;
 const NEAR_TOP = 8;

@@ -6,7 +6,7 @@ import {IconButton} from 'src/components/buttons/IconButton';
 import {toggled} from 'src/components/buttons/toggled';
 import type {Repository} from 'src/domain/repository/types';
 import {useBookmark} from 'src/hooks/useBookmark';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 
 export function HeaderActions({
   repository,

@@ -7,7 +7,7 @@ import type {Repository} from 'src/domain/repository/types';
 import {MarkdownDocument} from 'src/markdown/MarkdownDocument';
 import {QueryState, StaleBanner} from 'src/navigation/components/QueryState';
 import {FileView} from 'src/navigation/screens/code/components/FileView';
-import {Undrawn} from 'src/navigation/screens/code/components/Undrawn';
+import {UnsupportedFile} from 'src/navigation/screens/code/components/UnsupportedFile';
 import {useReadmeOptions} from 'src/navigation/screens/repository/hooks/useReadmeOptions';
 import {useReadmeQuery} from 'src/redux/repository/repositoryApi';
 
@@ -42,7 +42,12 @@ export function ReadmeTab({
     );
   }
   if (readme.kind !== 'text')
-    return <Undrawn contents={readme} place={{repo, ref: DEFAULT_REF, path}} />;
+    return (
+      <UnsupportedFile
+        contents={readme}
+        place={{repo, ref: DEFAULT_REF, path}}
+      />
+    );
   return (
     <>
       <StaleBanner query={query} />

@@ -5,9 +5,9 @@ import {DEFAULT_REF, pageUrlOf, parentOf} from 'src/domain/repository/contents';
 import {useOpenLink} from 'src/hooks/useOpenLink';
 import {renderedImageAddress} from 'src/markdown/images/renderedImages';
 import type {MarkdownOptions} from 'src/markdown/options';
-import {useAccountDispatch, useSession} from 'src/redux/hooks';
-import {SIGNED_ADDRESSES} from 'src/redux/renderedBodyApi';
 import {readmeImages} from 'src/redux/repository/readmeImagesApi';
+import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
+import {SIGNED_ADDRESSES} from 'src/redux/thread/renderedBodyApi';
 
 export function useReadmeOptions(repo: string, path: string): MarkdownOptions {
   const dispatch = useAccountDispatch();

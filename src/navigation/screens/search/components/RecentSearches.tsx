@@ -7,8 +7,8 @@ import {EmptyState} from 'src/components/indicators/EmptyState';
 import {Icon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/hooks';
 import {searchForgotten} from 'src/redux/search/searchesSlice';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 

@@ -4,8 +4,8 @@ import {Linking, Platform, StyleSheet, Switch, View} from 'react-native';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Banner} from 'src/components/indicators/Banner';
 import {inertIf} from 'src/components/layout/inertIf';
-import {useAppSelector, useRuntime} from 'src/redux/hooks';
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
+import {useAppSelector, useRuntime} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
 
 const OPEN_SETTINGS = {

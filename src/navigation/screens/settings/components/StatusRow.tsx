@@ -4,8 +4,8 @@ import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Icon} from 'src/components/labels/Icon';
-import {useAppSelector} from 'src/redux/hooks';
 import {useApiStatusQuery} from 'src/redux/settings/statusApi';
+import {useAppSelector} from 'src/redux/store/hooks';
 import type {ColorName} from 'src/theme/colors';
 
 const INDICATORS = new Map<string | undefined, ColorName>([

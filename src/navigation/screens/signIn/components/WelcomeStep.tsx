@@ -8,7 +8,7 @@ import type {Account} from 'src/domain/account';
 import {AccountList} from 'src/navigation/components/AccountList';
 import {BackButton} from 'src/navigation/stack';
 import {selectActiveAccount} from 'src/redux/accounts/accountsSlice';
-import {useAppSelector} from 'src/redux/hooks';
+import {useAppSelector} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 

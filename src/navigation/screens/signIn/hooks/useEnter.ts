@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 
 import type {Grant} from 'src/domain/account';
-import {useRuntime} from 'src/redux/hooks';
+import {useRuntime} from 'src/redux/store/hooks';
 
 /** Returns the last step of a sign-in: store the account, show its inbox. */
 export function useEnter(): (grant: Grant) => Promise<void> {

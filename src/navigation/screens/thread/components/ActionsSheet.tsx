@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {MenuRow} from 'src/components/buttons/MenuRow';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {openOutside} from 'src/device/browser';
 import type {SubjectRef} from 'src/domain/subject';
 import {BookmarkRow} from 'src/navigation/screens/manage/BookmarkRow';
 import {ManageRows} from 'src/navigation/screens/manage/ManageRows';
-import {useAccountSelector} from 'src/redux/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadSlice';
 
 import {useShare} from '../hooks/useShare';
@@ -16,7 +16,7 @@ type Props = {subject: SubjectRef};
 
 function ActionsSheet({subject}: Props): ReactElement | null {
   const thread = useAccountSelector(state => selectThread(state, subject));
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const {share} = useShare();
   if (!thread) return null;
   const closing = (act: () => unknown) => (): void => {
@@ -42,7 +42,7 @@ function ActionsSheet({subject}: Props): ReactElement | null {
 }
 
 export function ActionsButton({subject}: Props): ReactElement {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const body = <ActionsSheet subject={subject} />;
   return (
     <IconButton

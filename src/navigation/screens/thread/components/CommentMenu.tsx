@@ -1,19 +1,19 @@
 import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
 import {ComposeRows} from 'src/navigation/screens/composer/entries/ComposeRows';
 import {DeleteRow} from 'src/navigation/screens/manage/DeleteRow';
-import {ReactionPicker} from 'src/navigation/screens/manage/ReactionPicker';
+import {ReactionChoices} from 'src/navigation/screens/manage/ReactionChoices';
 
 import {useShare} from '../hooks/useShare';
 
 type Props = {subject: SubjectRef; comment: Comment};
 
 function CommentMenu({subject, comment}: Props): ReactElement {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const {copy, share} = useShare();
   const closing = (act: () => unknown) => (): void => {
     sheets.close();
@@ -21,7 +21,7 @@ function CommentMenu({subject, comment}: Props): ReactElement {
   };
   return (
     <>
-      <ReactionPicker subject={subject} comment={comment} />
+      <ReactionChoices subject={subject} comment={comment} />
       <ComposeRows subject={subject} comment={comment} />
       {!!comment.body && (
         <MenuRow
@@ -42,7 +42,7 @@ function CommentMenu({subject, comment}: Props): ReactElement {
 
 /** Returns the function that opens a comment's menu. */
 export function useCommentMenu(props: Props): () => void {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const title = `Comment by ${props.comment.author.login}`;
   return () => sheets.open({title, body: <CommentMenu {...props} />});
 }

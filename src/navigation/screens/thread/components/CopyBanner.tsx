@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {openOutside} from 'src/device/browser';
-import {useIsOnline} from 'src/redux/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 
 import type {ShownThread} from '../hooks/useThread';
 

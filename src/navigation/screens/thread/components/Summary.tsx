@@ -5,7 +5,7 @@ import {Touchable} from 'src/components/buttons/Touchable';
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
-import {useSheets} from 'src/contexts/SheetHost';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import type {Thread} from 'src/domain/thread/types';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {BAR_TEXT_SCALE} from 'src/theme/type';
@@ -18,7 +18,7 @@ import {Facts} from './Facts';
 export function Summary({thread}: {thread: Thread}): ReactElement {
   const styles = useStyles();
   const colors = useColors();
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const {id, title, pull, opening, locked} = thread;
   const state = stateLook(thread.state, !!pull);
   const checks = pull?.checks && CHECK_LOOKS[pull.checks.state];

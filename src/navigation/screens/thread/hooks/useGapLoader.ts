@@ -5,7 +5,7 @@ import type {SubjectRef} from 'src/domain/subject';
 import type {Row} from 'src/domain/thread/rows';
 import type {GapEnd} from 'src/domain/thread/timeline';
 import type {Cell} from 'src/markdown/cells';
-import {useAccountDispatch} from 'src/redux/hooks';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 import {loadGap} from 'src/redux/thread/editing';
 
 type List = FlashListRef<Row<Cell>>;

@@ -3,7 +3,7 @@ import {useCallback, useMemo, useState} from 'react';
 import type {Layout} from 'src/domain/thread/rows';
 import {type Cell, markdownCells} from 'src/markdown/cells';
 import {useFolds} from 'src/markdown/folds';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 
 type Folding = {
   layout: Layout<Cell>;

@@ -5,12 +5,12 @@ import type {SubjectRef} from 'src/domain/subject';
 import {isCurrent} from 'src/domain/thread/landing';
 import type {Thread} from 'src/domain/thread/types';
 import type {Routes} from 'src/navigation/routes';
+import {markOpened} from 'src/redux/inbox/actions';
 import {
   useAccountDispatch,
   useAccountSelector,
   useIsOnline,
-} from 'src/redux/hooks';
-import {markOpened} from 'src/redux/inbox/actions';
+} from 'src/redux/store/hooks';
 import {openThread, refreshThread} from 'src/redux/thread/loading';
 import {threadKey} from 'src/redux/thread/threadSlice';
 

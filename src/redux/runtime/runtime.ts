@@ -1,14 +1,14 @@
 import {deleteAccountRecord} from 'src/apis/backend/accounts';
 import {type Account, type Grant, accountIdOf} from 'src/domain/account';
-
 import {
   accountRemoved,
   accountSignedIn,
   selectActiveAccount,
-} from './accounts/accountsSlice';
-import {type AppStore, createAppStore} from './appStore';
-import {githubApi} from './githubApi';
-import {startPersistence} from './persistence';
+} from 'src/redux/accounts/accountsSlice';
+import {githubApi} from 'src/redux/api/githubApi';
+import {startPersistence} from 'src/redux/persistence/persistence';
+import {type AppStore, createAppStore} from 'src/redux/store/appStore';
+
 import {type Session, openSession} from './session';
 
 /** Everything that outlives a screen. The background task shares it. */

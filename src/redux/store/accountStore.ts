@@ -5,20 +5,21 @@ import {
   configureStore,
 } from '@reduxjs/toolkit';
 
-import {bookmarksSlice} from './bookmarks/bookmarksSlice';
-import {draftsSlice} from './composer/draftsSlice';
-import {connectionSlice} from './connectionSlice';
-import {deviceChanged} from './deviceSlice';
-import {githubApi} from './githubApi';
-import {detailsSlice, trimDetails} from './inbox/detailsSlice';
-import {inboxSlice, trimInbox} from './inbox/inboxSlice';
-import {queueSlice} from './inbox/queueSlice';
-import {viewSlice} from './inbox/viewSlice';
-import {wishesSlice} from './manage/wishesSlice';
-import {persisted} from './persistence';
-import {searchesSlice} from './search/searchesSlice';
+import {githubApi} from 'src/redux/api/githubApi';
+import {bookmarksSlice} from 'src/redux/bookmarks/bookmarksSlice';
+import {draftsSlice} from 'src/redux/composer/draftsSlice';
+import {connectionSlice} from 'src/redux/connection/connectionSlice';
+import {deviceChanged} from 'src/redux/device/deviceSlice';
+import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
+import {inboxSlice, trimInbox} from 'src/redux/inbox/inboxSlice';
+import {queueSlice} from 'src/redux/inbox/queueSlice';
+import {viewSlice} from 'src/redux/inbox/viewSlice';
+import {wishesSlice} from 'src/redux/manage/wishesSlice';
+import {persisted} from 'src/redux/persistence/persistence';
+import {searchesSlice} from 'src/redux/search/searchesSlice';
+import {threadSlice} from 'src/redux/thread/threadSlice';
+
 import type {Services} from './services';
-import {threadSlice} from './thread/threadSlice';
 
 /**
  * Each account has a store of its own, so a late reply can only land in the

@@ -6,10 +6,11 @@ import {
   useSelector,
 } from 'react-redux';
 
+import type {Runtime} from 'src/redux/runtime/runtime';
+import type {Session} from 'src/redux/runtime/session';
+
 import type {AccountState, AccountStore} from './accountStore';
 import type {AppState} from './appStore';
-import type {Runtime} from './runtime';
-import type {Session} from './session';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 export const SessionContext = createContext<Session | null>(null);

@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 
 import {EmojiRow} from 'src/components/buttons/EmojiRow';
-import {useSheets} from 'src/contexts/SheetHost';
-import {useAccountSelector, useIsOnline} from 'src/redux/hooks';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {selectComment} from 'src/redux/manage/reacting';
+import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
 
 import {type CommentProps, useReactions} from './useReactions';
 
 /** All eight reactions, for a sheet. */
-export function ReactionPicker({
+export function ReactionChoices({
   subject,
   comment: opened,
 }: CommentProps): ReactElement | null {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const isOnline = useIsOnline();
   // A sheet keeps the props that it was opened with.
   const comment = useAccountSelector(

@@ -1,15 +1,26 @@
 import {createGitHubClient} from 'src/apis/github/client';
 import {openStorage} from 'src/device/storage';
 import type {Account} from 'src/domain/account';
-
-import {type AccountStore, createAccountStore} from './accountStore';
-import {accountSignedOut, selectAccounts} from './accounts/accountsSlice';
-import {type CredentialKeeper, keepCredentials} from './accounts/credentials';
-import type {AppStore} from './appStore';
-import {rateLimitHit, reachChanged} from './connectionSlice';
-import {type InboxSync, createInboxSync} from './inbox/inboxSync';
-import {type Persistence, startPersistence} from './persistence';
-import type {Services} from './services';
+import {
+  accountSignedOut,
+  selectAccounts,
+} from 'src/redux/accounts/accountsSlice';
+import {
+  type CredentialKeeper,
+  keepCredentials,
+} from 'src/redux/accounts/credentials';
+import {rateLimitHit, reachChanged} from 'src/redux/connection/connectionSlice';
+import {type InboxSync, createInboxSync} from 'src/redux/inbox/inboxSync';
+import {
+  type Persistence,
+  startPersistence,
+} from 'src/redux/persistence/persistence';
+import {
+  type AccountStore,
+  createAccountStore,
+} from 'src/redux/store/accountStore';
+import type {AppStore} from 'src/redux/store/appStore';
+import type {Services} from 'src/redux/store/services';
 
 /** One account at work: its store, its client and its storage. */
 export type Session = Services & {

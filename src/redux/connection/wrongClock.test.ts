@@ -1,7 +1,6 @@
+import {prepareSweep} from 'src/redux/inbox/actions';
 import {loadedInbox, settle, unreadIds, withQuickTiming} from 'test/inbox';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
-
-import {prepareSweep} from './inbox/actions';
 
 withQuickTiming();
 

@@ -13,7 +13,7 @@ import {
   submoduleUrl,
 } from 'src/domain/repository/contents';
 import {useOpenLink} from 'src/hooks/useOpenLink';
-import {useSession} from 'src/redux/hooks';
+import {useSession} from 'src/redux/store/hooks';
 
 const REASONS = {
   tooLarge: 'This file is over 1 MB.',
@@ -85,7 +85,7 @@ function Explanation({contents, place}: Props): ReactElement {
 }
 
 /** What has no lines to draw, and where to go from it. */
-export function Undrawn(props: Props): ReactElement {
+export function UnsupportedFile(props: Props): ReactElement {
   return (
     <ScrollView>
       <Explanation {...props} />

@@ -2,8 +2,7 @@ import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 
 import type {GitHubClient} from 'src/apis/github/client';
 import {type Failure, toFailure} from 'src/domain/failure';
-
-import type {Services} from './services';
+import type {Services} from 'src/redux/store/services';
 
 type Request = (github: GitHubClient, services: Services) => Promise<unknown>;
 

@@ -4,14 +4,14 @@ import * as Notifications from 'expo-notifications';
 import {defineTask} from 'expo-task-manager';
 
 import {createPushGateway} from 'src/device/pushGateway';
+import {accountChosen} from 'src/redux/accounts/accountsSlice';
+import {deviceChanged} from 'src/redux/device/deviceSlice';
+import {createRuntime} from 'src/redux/runtime/runtime';
 import {withQuickTiming} from 'test/inbox';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 import {renderApp} from 'test/screens';
 
-import {accountChosen} from './accounts/accountsSlice';
-import {keepBadge} from './badge';
-import {deviceChanged} from './deviceSlice';
-import {createRuntime} from './runtime';
+import {syncBadge} from './badge';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -52,7 +52,7 @@ async function open(answer = true) {
   const github = await startGitHub();
   const rows = [1, 2, 3].map(() => github.world.notify('ana', {}));
   const runtime = await launch();
-  stop = keepBadge(runtime, createPushGateway());
+  stop = syncBadge(runtime, createPushGateway());
   const session = await signIn(runtime, github);
   expect(os.requestPermissionsAsync).not.toHaveBeenCalled();
   await renderApp(runtime);
@@ -134,7 +134,7 @@ test('a background launch updates it and stores the list, at most every 15 minut
   github.world.notify('ana', {});
 
   const runtime = createRuntime();
-  stop = keepBadge(runtime, createPushGateway());
+  stop = syncBadge(runtime, createPushGateway());
   expect(await runTask()).toBe(BackgroundFetchResult.NewData);
   expect(written()).toEqual([1, 2]);
   expect(os.requestPermissionsAsync).not.toHaveBeenCalled();

@@ -1,8 +1,7 @@
 import {query} from 'src/apis/github/graphql';
 import {RenderedBodyDocument} from 'src/apis/github/operations.generated';
-
-import type {AccountThunk} from './accountStore';
-import {githubApi} from './githubApi';
+import {githubApi} from 'src/redux/api/githubApi';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
 /** One request serves many pictures, but a signature lasts only about five minutes. */
 export const SIGNED_ADDRESSES = {forceRefetch: 30, subscribe: false};

@@ -7,7 +7,7 @@ import {
   persistStore,
 } from 'redux-persist';
 
-import type {Shelf} from 'src/device/storage';
+import type {KeyValueStore} from 'src/device/storage';
 
 import {STORED} from './storedShapes';
 
@@ -15,7 +15,7 @@ import {STORED} from './storedShapes';
 const FORMAT_VERSION = 1;
 
 type Options<State> = {
-  shelf: Shelf;
+  shelf: KeyValueStore;
   name: keyof typeof STORED;
   /** Cuts the entry down to what fits. */
   trim?: (entry: State) => State;

@@ -1,11 +1,10 @@
 import {type EnhancedStore, configureStore} from '@reduxjs/toolkit';
 
 import {openStorage} from 'src/device/storage';
-
-import {accountsSlice} from './accounts/accountsSlice';
-import {deviceChanged, deviceSlice} from './deviceSlice';
-import {persisted} from './persistence';
-import {settingsSlice} from './settings/settingsSlice';
+import {accountsSlice} from 'src/redux/accounts/accountsSlice';
+import {deviceChanged, deviceSlice} from 'src/redux/device/deviceSlice';
+import {persisted} from 'src/redux/persistence/persistence';
+import {settingsSlice} from 'src/redux/settings/settingsSlice';
 
 export type AppState = {
   accounts: ReturnType<typeof accountsSlice.reducer>;

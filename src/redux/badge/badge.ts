@@ -1,17 +1,16 @@
 import type {PushGateway} from 'src/device/pushGateway';
-
-import {deviceChanged} from './deviceSlice';
-import {selectUnreadCount} from './inbox/selectors';
-import type {Runtime} from './runtime';
-import type {Session} from './session';
-import {settingsChanged} from './settings/settingsSlice';
-import {watch} from './watch';
+import {deviceChanged} from 'src/redux/device/deviceSlice';
+import {selectUnreadCount} from 'src/redux/inbox/selectors';
+import type {Runtime} from 'src/redux/runtime/runtime';
+import type {Session} from 'src/redux/runtime/session';
+import {settingsChanged} from 'src/redux/settings/settingsSlice';
+import {watch} from 'src/redux/store/watch';
 
 /**
  * Keeps the icon's badge at the active account's unread count, with the app on
  * screen or not. Returns a function that stops it.
  */
-export function keepBadge(runtime: Runtime, gateway: PushGateway): () => void {
+export function syncBadge(runtime: Runtime, gateway: PushGateway): () => void {
   const {app} = runtime;
   const stops = [gateway.register()];
   let followed: Session | null = null;

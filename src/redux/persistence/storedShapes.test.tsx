@@ -3,6 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {mapValues} from 'es-toolkit';
 import * as SecureStore from 'expo-secure-store';
 
+import {copiesIn} from 'src/redux/thread/copies';
 import {expectBelongings, makeBelongings} from 'test/belongings';
 import {limitTo} from 'test/fullStorage';
 import {loadedInbox, unread, unreadIds, withQuickTiming} from 'test/inbox';
@@ -11,7 +12,6 @@ import {renderApp, shown, tap} from 'test/screens';
 import sample from 'test/storedVersion1.json';
 
 import {STORED} from './storedShapes';
-import {copiesIn} from './thread/copies';
 
 withQuickTiming();
 
