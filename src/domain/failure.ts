@@ -67,3 +67,17 @@ export function toFailure(error: unknown): Failure {
 export function isUnanswered({kind}: Failure): boolean {
   return kind === 'unreachable' || kind === 'timeout' || kind === 'garbled';
 }
+
+/** True when a failed write may have been made, so it must not be resent blindly. */
+export function mayHaveLanded(failure: Failure): boolean {
+  const {kind} = failure;
+  return isUnanswered(failure) || kind === 'server' || kind === 'unexpected';
+}
+
+/**
+ * True when GitHub gave up on a query, and may manage a smaller one. It says so
+ * with a 502 or a 504, or with a GraphQL error, which has no status.
+ */
+export function isTooHeavy({kind, status}: Failure): boolean {
+  return kind === 'server' && [502, 504, undefined].includes(status);
+}

@@ -13,7 +13,7 @@ import {
 import {
   type Failure,
   RequestError,
-  isUnanswered,
+  mayHaveLanded,
   toFailure,
 } from 'src/domain/failure';
 import type {Session} from 'src/redux/runtime/session';
@@ -29,14 +29,6 @@ const underWay = new Map<string, Promise<Outcome>>();
 
 function sendKey(session: Session, target: ComposerTarget): string {
   return `${session.account().id} ${draftKey(target)}`;
-}
-
-function mayHaveBeenMade(failure: Failure): boolean {
-  return (
-    isUnanswered(failure) ||
-    failure.kind === 'server' ||
-    failure.kind === 'unexpected'
-  );
 }
 
 function show(
@@ -96,7 +88,7 @@ async function postOnce(
     return await post(github, target, writing);
   } catch (error) {
     // A refusal says nothing of an earlier try, which may still arrive.
-    if (!doubt && !mayHaveBeenMade(toFailure(error)))
+    if (!doubt && !mayHaveLanded(toFailure(error)))
       store.dispatch(doubtChanged({key}));
     throw error;
   }

@@ -1,5 +1,5 @@
 import type {GitHubClient} from 'src/apis/github/client';
-import {type Failure, isUnanswered, toFailure} from 'src/domain/failure';
+import {type Failure, mayHaveLanded, toFailure} from 'src/domain/failure';
 import type {SubjectRef} from 'src/domain/subject';
 import type {ThreadEdit} from 'src/domain/thread/edits';
 import type {Thread} from 'src/domain/thread/types';
@@ -46,7 +46,7 @@ export function afterFailure(
   return async dispatch => {
     const failure = toFailure(error);
     const reading = dispatch(reread(ref));
-    if (!isUnanswered(failure) && failure.kind !== 'server') return failure;
+    if (!mayHaveLanded(failure)) return failure;
     const thread = await reading;
     if (thread) return isMade(thread) ? null : failure;
     const message = `${failure.message} Refresh to see whether it went through.`;

@@ -1,4 +1,4 @@
-import {toFailure} from 'src/domain/failure';
+import {isTooHeavy, toFailure} from 'src/domain/failure';
 
 export type Page<Node> = {
   pageInfo: {hasNextPage: boolean; endCursor: string | null};
@@ -15,9 +15,7 @@ export async function withSmallerRetry<T>(
   try {
     return await ask(size);
   } catch (error) {
-    const {kind, status} = toFailure(error);
-    const gaveUp = kind === 'server' && [502, 504, undefined].includes(status);
-    if (!gaveUp) throw error;
+    if (!isTooHeavy(toFailure(error))) throw error;
     return ask(Math.ceil(size / 4));
   }
 }

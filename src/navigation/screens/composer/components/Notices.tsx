@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Banner} from 'src/components/indicators/Banner';
-import {type Failure, isUnanswered} from 'src/domain/failure';
+import {type Failure, mayHaveLanded} from 'src/domain/failure';
 import {useOpenLink} from 'src/hooks/useOpenLink';
 import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
 
@@ -35,9 +35,10 @@ export function Notices({
   }
   if (!failure) return null;
   const {message, helpUrl} = failure;
-  const mayPass = isUnanswered(failure) || failure.kind === 'server';
   const retry =
-    mayPass && onRetry ? {label: 'Retry', onPress: onRetry} : undefined;
+    mayHaveLanded(failure) && onRetry
+      ? {label: 'Retry', onPress: onRetry}
+      : undefined;
   const help = helpUrl && {
     label: 'Open GitHub',
     onPress: () => openLink(helpUrl),
