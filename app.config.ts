@@ -1,5 +1,11 @@
 import type {ExpoConfig} from 'expo/config';
-import {withEntitlementsPlist, withGradleProperties} from 'expo/config-plugins';
+import {
+  withDangerousMod,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
+import {existsSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
 
 import {version} from './package.json';
 
@@ -16,7 +22,6 @@ const APP_ID = process.env.APP_ID?.trim() || 'app.notificationsclient';
 const config: ExpoConfig = {
   name: 'Notifications',
   slug: 'github-notifications-client',
-  scheme: 'github-notifications-client',
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
@@ -25,6 +30,8 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: {usesNonExemptEncryption: false},
     infoPlist: {
+      // Expo would register the bundle id as a scheme. No link leads into the app.
+      CFBundleURLTypes: [],
       // The dev server is the one local address that the app ever picks itself.
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
@@ -57,6 +64,8 @@ const config: ExpoConfig = {
   },
   web: {bundler: 'metro', output: 'single', favicon: './assets/favicon.png'},
   plugins: [
+    // iOS 27 stops an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', {ios: {enableSceneSupport: true}}],
     ['expo-secure-store', {faceIDPermission: false}],
     'expo-notifications',
     'expo-background-fetch',
@@ -97,4 +106,31 @@ function withRoomToStore(base: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withoutPush(withRoomToStore(config));
+/**
+ * `expo prebuild` copies Expo and React into `dependencies`, which are what the
+ * installed server downloads. This takes the copies out again.
+ */
+function withPackageKept(
+  base: ExpoConfig,
+  platform: 'ios' | 'android',
+): ExpoConfig {
+  return withDangerousMod(base, [
+    platform,
+    mod => {
+      for (const name of ['package.json', 'package-lock.json']) {
+        const path = join(mod.modRequest.projectRoot, name);
+        if (!existsSync(path)) continue;
+        const file = JSON.parse(readFileSync(path, 'utf8'));
+        const {dependencies, devDependencies} = file.packages?.[''] ?? file;
+        Object.keys(devDependencies).forEach(key => delete dependencies[key]);
+        writeFileSync(path, `${JSON.stringify(file, null, 2)}\n`);
+      }
+      return mod;
+    },
+  ]);
+}
+
+export default withPackageKept(
+  withPackageKept(withoutPush(withRoomToStore(config)), 'ios'),
+  'android',
+);

@@ -23,6 +23,21 @@ test('iOS asks for background fetch and nothing else', () => {
   );
 });
 
+test('iOS has the scene life cycle', () => {
+  const {UISceneConfigurations} = ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toEqual([
+    expect.objectContaining({
+      UISceneDelegateClassName: 'EXExpoAppSceneDelegate',
+    }),
+  ]);
+});
+
+test('no link leads into the app, since nothing would handle it', () => {
+  expect(ios.infoPlist.CFBundleURLTypes).toEqual([]);
+  const [{activity}] = manifest.application;
+  expect(JSON.stringify(activity)).not.toContain('android:scheme');
+});
+
 test('Android asks only for the network, haptics and background fetch', () => {
   const asked = manifest['uses-permission']
     .filter(({$}) => $['tools:node'] !== 'remove')

@@ -7,7 +7,10 @@ import {startServer} from 'server/index';
 import {listen} from 'server/listen';
 import {loadEnvironment, readSettings} from 'server/settings';
 
-import {runExpo} from './expo';
+import {hasExpoLogin, runExpo} from './expo';
+
+const IPHONE_HINT =
+  'Expo Go on an iPhone needs `npx expo login` first, and a network.';
 
 /** Returns the port if it is free; 0 finds any. The dev server binds them all. */
 async function freePort(port: number): Promise<number> {
@@ -34,6 +37,7 @@ async function phoneAddress(port: number): Promise<string> {
 runCommand(async () => {
   const env = loadEnvironment();
   const settings = readSettings(env);
+  const isSignedIn = await hasExpoLogin();
   const port = await freePort(settings.port).catch(error => {
     if (env.PORT?.trim()) throw error;
     return freePort(0);
@@ -49,6 +53,10 @@ runCommand(async () => {
     env: {
       ...process.env,
       ...(isHeadless && {EXPO_UNSTABLE_HEADLESS: '1'}),
+      // Expo Go on an iPhone needs the user's name, which offline mode omits.
+      // Online, a login that cannot be checked would fail every phone's request.
+      EXPO_OFFLINE: isSignedIn ? '0' : '1',
+      EXPO_NO_DEPENDENCY_VALIDATION: '1',
       DEV_BACKEND_URL: backend.url,
       EXPO_PUBLIC_APP_CONFIG: JSON.stringify(settings.app),
     },
@@ -58,6 +66,7 @@ runCommand(async () => {
   void phoneAddress(port).then(address => {
     console.log(`\nIn a browser: http://localhost:${port}`);
     console.log(`On a phone: scan the QR code, or open ${address}\n`);
+    if (!isSignedIn) console.log(`${IPHONE_HINT}\n`);
     if (isHeadless) console.log(renderUnicodeCompact(address));
   });
 

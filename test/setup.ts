@@ -8,6 +8,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.requireMock(
+  'react-native/Libraries/BatchedBridge/NativeModules',
+).default.RNCClipboard = {};
 jest.mock('@react-native-clipboard/clipboard', () => ({
   __esModule: true,
   default: jest.requireActual(

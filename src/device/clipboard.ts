@@ -1,13 +1,20 @@
-/** Resolves to false where there is no clipboard module, as in Expo Go. */
-export async function copyText(text: string): Promise<boolean> {
-  try {
-    // Loaded late, because it throws on import without its native module.
-    const {default: Clipboard} =
-      // eslint-disable-next-line @typescript-eslint/no-require-imports
-      require('@react-native-clipboard/clipboard') as typeof import('@react-native-clipboard/clipboard');
-    Clipboard.setString(text);
-    return true;
-  } catch {
-    return false;
+import {type TurboModule, TurboModuleRegistry} from 'react-native';
+
+type Clipboard = TurboModule & {setString(text: string): void};
+
+function findClipboard(): Clipboard | null {
+  // Without its native module the library throws on import, which Metro reports
+  // as fatal even inside a `try`. Expo Go has only React Native's own module.
+  if (!TurboModuleRegistry.get('RNCClipboard')) {
+    return TurboModuleRegistry.get<Clipboard>('Clipboard');
   }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('@react-native-clipboard/clipboard').default;
+}
+
+/** Resolves to whether the text was copied. */
+export async function copyText(text: string): Promise<boolean> {
+  const clipboard = findClipboard();
+  clipboard?.setString(text);
+  return Boolean(clipboard);
 }
