@@ -1,7 +1,6 @@
-import {Platform} from 'react-native';
+import {storageCapacity} from 'src/device/capacity';
 
-// A browser stores about 5 MB in all; our phone builds store 32 MB.
-const IS_TIGHT = Platform.OS === 'web';
+const IS_TIGHT = storageCapacity() < 32_000_000;
 
 /**
  * Bytes of JSON for each account. Threads that were opened and threads fetched
