@@ -14,6 +14,7 @@ const layers = [
   'theme',
   'domain',
 ];
+const screens = 'src/navigation/screens';
 const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
 
 module.exports = defineConfig([
@@ -47,6 +48,12 @@ module.exports = defineConfig([
               target: `src/${layer}`,
               from: layers.slice(0, index + 1).map(above => `src/${above}`),
             })),
+            {target: `${screens}/files`, from: `${screens}/thread`},
+            {target: `${screens}/thread`, from: `${screens}/files`},
+            {
+              target: 'src/navigation/conversation',
+              from: [`${screens}/files`, `${screens}/thread`],
+            },
             {target: 'src', from: ['server', 'standin', 'test']},
           ],
         },

@@ -1,5 +1,5 @@
 import {openThread} from 'src/redux/thread/loading';
-import {selectThread} from 'src/redux/thread/threadSlice';
+import {selectThread} from 'src/redux/thread/threadApi';
 
 import {until} from './inbox';
 import {launch, signIn, startGitHub} from './phone';

@@ -11,7 +11,7 @@ export type Bookmarkable = {
 
 export type Bookmark = Bookmarkable & {createdAt: number};
 
-/** By id, or else by place: a deleted repository's name can be used again. */
+/** Matches by id or by name, since a recreated repository has a new id. */
 export function isSameTarget(a: Bookmarkable, b: Bookmarkable): boolean {
   return (
     a.nodeId === b.nodeId ||

@@ -1,11 +1,11 @@
 import {attempt} from 'es-toolkit';
 
-import type {Place} from './repository/contents';
+import type {CodeLocation} from './repository/contents';
 import type {SubjectRef} from './subject';
 
 export type LinkTarget =
   | {kind: 'repository'; repo: string}
-  | ({kind: 'code'; line?: number} & Place)
+  | ({kind: 'code'; line?: number} & CodeLocation)
   | ({kind: 'thread'; anchor?: string; tab?: 'files'} & SubjectRef);
 
 // First segments that are GitHub's own pages, and never an owner.
@@ -22,7 +22,7 @@ const PLACE =
 const CODE =
   /^(\/[^/]+\/[^/]+)\/(?:blob|tree|raw)\/(?:refs\/(?:heads|tags)\/)?([^/]+)\/?(.*?)\/?$/;
 
-function codeTarget({repo, ref, path}: Place, anchor = ''): LinkTarget {
+function codeTarget({repo, ref, path}: CodeLocation, anchor = ''): LinkTarget {
   // A stray percent sign is part of the name.
   const decoded = (text: string): string =>
     attempt(() => decodeURIComponent(text))[1] ?? text;

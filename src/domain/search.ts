@@ -1,4 +1,4 @@
-const MOST_RECENT = 15;
+const MAX_RECENT = 15;
 /** GitHub refuses a longer search. */
 const LONGEST_SEARCH = 256;
 
@@ -24,7 +24,7 @@ export function withRecent(
 ): RecentSearch[] {
   const folded = search.query.toLowerCase();
   const others = recent.filter(({query}) => query.toLowerCase() !== folded);
-  return [search, ...others].slice(0, MOST_RECENT);
+  return [search, ...others].slice(0, MAX_RECENT);
 }
 
 export function searchProblem(query: string): string | null {

@@ -8,10 +8,10 @@ import {fetchRenderedBody} from 'src/redux/thread/renderedBodyApi';
 
 import {useOpenLink} from './useOpenLink';
 
-type Place = {
+type CommentSource = {
   repo: string;
   pageUrl: string;
-  /** Without one, as in a preview, other sites' pictures wait for a tap. */
+  /** Absent in a preview, where other sites' pictures load only on a tap. */
   commentId?: string;
   onJump?: MarkdownOptions['onJump'];
 };
@@ -22,7 +22,7 @@ export function useMarkdownOptions({
   pageUrl,
   commentId,
   onJump,
-}: Place): MarkdownOptions {
+}: CommentSource): MarkdownOptions {
   const dispatch = useAccountDispatch();
   const onLink = useOpenLink();
   const {webUrl} = useSession().github.host;

@@ -4,7 +4,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import type {FileChange} from 'src/domain/files/fileChange';
 import type {Notification} from 'src/domain/inbox/notification';
-import type {Place} from 'src/domain/repository/contents';
+import type {CodeLocation} from 'src/domain/repository/contents';
 import type {SubjectRef} from 'src/domain/subject';
 
 export type TabRoutes = {
@@ -37,7 +37,7 @@ export type Routes = {
 
   Repository: {repo: string};
   /** `size` is from the folder's listing, and spares a request for a large file. */
-  Code: Place & {size?: number; line?: number};
+  Code: CodeLocation & {size?: number; line?: number};
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<

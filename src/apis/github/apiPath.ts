@@ -7,7 +7,7 @@ export function apiPath(
 ): string {
   const escaped = values.map(value => {
     const segments = String(value).split('/');
-    // No escape keeps these from climbing out of the path.
+    // Even when escaped, "." and ".." would lead to another path.
     if (segments.some(segment => segment === '.' || segment === '..')) {
       throw new RequestError(FAILURES.notFound);
     }

@@ -72,9 +72,9 @@ export function rateLimitIn(reply: Reply): Failure | null {
     : null;
 }
 
-function forbidden(said: string, ssoHeader?: string): Failure {
+function forbidden(reason: string, ssoHeader?: string): Failure {
   const kind = 'forbidden';
-  if (ssoHeader?.startsWith('required') || /SAML/.test(said)) {
+  if (ssoHeader?.startsWith('required') || /SAML/.test(reason)) {
     return {
       kind,
       message:
@@ -82,28 +82,28 @@ function forbidden(said: string, ssoHeader?: string): Failure {
       helpUrl: ssoHeader?.match(/url=(\S+)/)?.[1],
     };
   }
-  if (/OAuth App access restrictions/i.test(said)) {
+  if (/OAuth App access restrictions/i.test(reason)) {
     return {
       kind,
       message:
         'This organisation has blocked this app. Ask an owner to approve it, or sign in with a token.',
     };
   }
-  return {kind, message: `No permission${said ? `: ${said}` : '.'}`};
+  return {kind, message: `No permission${reason ? `: ${reason}` : '.'}`};
 }
 
 /** Explains a reply whose status is not a success and not a rate limit. */
 export function statusFailure({status, headers, body}: Reply): Failure {
-  const said = hostMessage(body);
+  const reason = hostMessage(body);
   if (status === 401) return {...FAILURES.signedOut, status};
   if (status === 403)
-    return {...forbidden(said, headers['x-github-sso']), status};
+    return {...forbidden(reason, headers['x-github-sso']), status};
   if (status === 404) return {...FAILURES.notFound, status};
   if (status >= 500) {
     const message = `GitHub is having trouble (error ${status}). Try again.`;
     return {kind: 'server', message, status};
   }
-  const message = said || `GitHub refused the request (error ${status}).`;
+  const message = reason || `GitHub refused the request (error ${status}).`;
   return {kind: 'rejected', message, status};
 }
 
@@ -111,12 +111,12 @@ export function statusFailure({status, headers, body}: Reply): Failure {
 export function graphqlFailure(errors: GraphqlError[]): Failure {
   const [first] = errors;
   if (!first || first.type === 'NOT_FOUND') return FAILURES.notFound;
-  const said = first.message ?? '';
+  const reason = first.message ?? '';
   if (first.type === 'FORBIDDEN' || first.type === 'INSUFFICIENT_SCOPES') {
-    return forbidden(said);
+    return forbidden(reason);
   }
   // An error with no type is the host's own fault, such as a query it gave up.
   const gaveUp = !first.type || first.type === 'RESOURCE_LIMITS_EXCEEDED';
   const kind = gaveUp ? 'server' : 'rejected';
-  return {kind, message: said || 'GitHub refused the request.'};
+  return {kind, message: reason || 'GitHub refused the request.'};
 }

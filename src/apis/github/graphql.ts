@@ -6,7 +6,7 @@ import type {TypedDocumentString} from './operations.generated';
 
 type Body<Data> = {data?: Data; errors?: GraphqlError[]};
 
-type Answer<Data> = {
+type QueryResult<Data> = {
   /** Possibly partial: whatever failed is null, and is named in `errors`. */
   data: Data;
   errors: GraphqlError[];
@@ -24,7 +24,7 @@ export async function query<Data, Variables extends object>(
   document: TypedDocumentString<Data, Variables>,
   variables: Variables,
   options: Pick<Call, 'isBackground'> = {},
-): Promise<Answer<Data>> {
+): Promise<QueryResult<Data>> {
   const text = document.toString().replace(/\s+/g, ' ');
   const operationName = text.match(/(?:query|mutation) (\w+)/)?.[1];
   const send = (query: string): Promise<{body?: Body<Data>}> =>

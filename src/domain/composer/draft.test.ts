@@ -1,4 +1,4 @@
-import {assess, withQuote} from './draft';
+import {validateDraft, withQuote} from './draft';
 import {draftKey} from './target';
 
 const ref = {repo: 'o/n', number: 1};
@@ -30,12 +30,12 @@ test.each([
   ['an emptied comment', edit, '', '', false],
   ['an emptied opening post', {...edit, post: 'issue'} as const, '', '', true],
 ])('whether %s can be sent', (_, target, title, body, canSend) => {
-  expect(assess(target, {title, body}).canSend).toBe(canSend);
+  expect(validateDraft(target, {title, body}).canSend).toBe(canSend);
 });
 
 test('the counter appears above 60,000 characters', () => {
   const counter = (n: number) =>
-    assess(comment, {title: '', body: '🎉'.repeat(n)}).counter;
+    validateDraft(comment, {title: '', body: '🎉'.repeat(n)}).counter;
   expect([counter(60_000), counter(60_001)]).toEqual([null, 60_001]);
 });
 

@@ -18,7 +18,7 @@ const MAX_TITLE = 256;
 const COUNTER_ABOVE = 60_000;
 
 // In UTF-16 units. The drafts share one entry, and Android reads 2 MB at most.
-const ROOM = {shared: 300_000, least: 10_000, most: 150_000};
+const DRAFT_SIZE = {total: 300_000, min: 10_000, max: 150_000};
 
 function withUnixLines(text: string): string {
   return text.replace(/\r\n?/g, '\n');
@@ -30,7 +30,7 @@ function characters(text: string): number {
 }
 
 /** The text as it is sent. Leading spaces stay, since they make a code block. */
-export function tidied({title, body}: Writing): Writing {
+export function normalizeWriting({title, body}: Writing): Writing {
   return {
     title: title.replace(/\s*[\r\n]\s*/g, ' ').trim(),
     body: withUnixLines(body).trimEnd(),
@@ -38,12 +38,12 @@ export function tidied({title, body}: Writing): Writing {
 }
 
 export function isSameWriting(one: Writing, other: Writing): boolean {
-  const [a, b] = [tidied(one), tidied(other)];
+  const [a, b] = [normalizeWriting(one), normalizeWriting(other)];
   return a.title === b.title && a.body.trimStart() === b.body.trimStart();
 }
 
 /** What the composer holds when there is no draft. */
-export function untouched(target: ComposerTarget): Writing {
+export function initialWriting(target: ComposerTarget): Writing {
   const body = target.kind === 'edit' ? withUnixLines(target.body) : '';
   return {title: '', body};
 }
@@ -52,20 +52,27 @@ export function sizeOf({title, body}: Writing): number {
   return title.length + body.length;
 }
 
-/** How large a draft may grow beside the others. */
-export function roomBeside(others: Writing[]): number {
-  return clamp(ROOM.shared - sumBy(others, sizeOf), ROOM.least, ROOM.most);
+/** How large a draft may grow, given the other drafts. */
+export function maxDraftSize(others: Writing[]): number {
+  return clamp(
+    DRAFT_SIZE.total - sumBy(others, sizeOf),
+    DRAFT_SIZE.min,
+    DRAFT_SIZE.max,
+  );
 }
 
-export type Assessment = {
+export type DraftValidation = {
   canSend: boolean;
   titleError: string | null;
   /** The body's length, once it is near enough to the limit to show. */
   counter: number | null;
 };
 
-export function assess(target: ComposerTarget, writing: Writing): Assessment {
-  const {title, body} = tidied(writing);
+export function validateDraft(
+  target: ComposerTarget,
+  writing: Writing,
+): DraftValidation {
+  const {title, body} = normalizeWriting(writing);
   const length = characters(body);
   const titleLength = characters(title);
   const titleError =
@@ -77,7 +84,8 @@ export function assess(target: ComposerTarget, writing: Writing): Assessment {
     target.kind === 'edit' && ['issue', 'pull'].includes(target.post);
   const isFilled = target.kind === 'issue' ? !!title : isOpening || !!body;
   const isChanged =
-    target.kind !== 'edit' || body !== tidied(untouched(target)).body;
+    target.kind !== 'edit' ||
+    body !== normalizeWriting(initialWriting(target)).body;
   return {
     canSend: isFilled && isChanged && !titleError && length <= MAX_BODY,
     titleError,

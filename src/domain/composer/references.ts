@@ -53,7 +53,7 @@ export function numbersFor(term: string): number[] | null {
   );
 }
 
-/** `searched` is what the host found for this term, which may match a stem. */
+/** `searched` holds GitHub's results for this term, which may match only a word's stem. */
 export function matchReferences(
   term: string,
   recent: Reference[],

@@ -83,7 +83,7 @@ function link(editing: Editing): Editing {
 
 function mention(editing: Editing): Editing {
   const inline = withoutEdgeSpace(editing);
-  // GitHub takes "a@b" for an address.
+  // GitHub reads "a@b" as an e-mail address, not as a mention.
   const space = /\w/.test(inline.text[inline.start - 1] ?? '') ? ' ' : '';
   return replaced(inline, `${space}@${selectedIn(inline)}`);
 }

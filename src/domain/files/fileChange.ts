@@ -11,7 +11,7 @@ export type FileChange = {
 };
 
 /** GitHub lists no more of a pull request's files than this. */
-export const MOST_FILES = 3000;
+export const MAX_FILES = 3000;
 
 const EMPTY_BLOB = 'e69de29bb2d1d6434b8b29ae775ad8c2e48c5391';
 

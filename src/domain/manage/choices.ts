@@ -19,7 +19,7 @@ export type Choice = {
 export type ChoiceChange = {added: Choice[]; removed: Choice[]};
 
 /** GitHub's limits. */
-export const MOST_CHOSEN: Record<PickerKind, number> = {
+export const MAX_CHOSEN: Record<PickerKind, number> = {
   labels: 100,
   assignees: 10,
   reviewers: Infinity,
@@ -71,11 +71,14 @@ export function changeBetween(before: Choice[], after: Choice[]): ChoiceChange {
   };
 }
 
-/** The choices whose part of a change is missing from what the host holds. */
-export function leftUndone(change: ChoiceChange, held: Choice[]): Choice[] {
+/** The additions and removals that `current` does not reflect. */
+export function unappliedChoices(
+  change: ChoiceChange,
+  current: Choice[],
+): Choice[] {
   return [
-    ...change.added.filter(choice => !isAmong(held, choice)),
-    ...change.removed.filter(choice => isAmong(held, choice)),
+    ...change.added.filter(choice => !isAmong(current, choice)),
+    ...change.removed.filter(choice => isAmong(current, choice)),
   ];
 }
 

@@ -4,7 +4,7 @@ export type Mergeability = {
   state: string;
   isDraft: boolean;
   headOid: string;
-  /** GitHub's `MergeableState`, which tells only of conflicts. */
+  /** GitHub's `MergeableState`, which reports only conflicts. */
   mergeable: string;
   mergeStateStatus: string;
   hasQueue: boolean;
@@ -24,7 +24,7 @@ export type MergeRequest = {
   headOid: string;
 };
 
-export const OBSTACLES = {
+export const MERGE_BLOCKERS = {
   finished: 'This pull request is no longer open.',
   draft: 'This pull request is a draft. It must be marked ready for review.',
   stack:
@@ -40,13 +40,13 @@ export const OBSTACLES = {
   behind: 'This branch is behind its base branch, and must be updated first.',
 } as const;
 
-export type Obstacle = keyof typeof OBSTACLES;
+export type MergeBlocker = keyof typeof MERGE_BLOCKERS;
 
 /** Why a pull request, last seen at `seenOid`, cannot be merged from here. */
-export function obstacleTo(
+export function findMergeBlocker(
   pull: Mergeability,
   seenOid: string,
-): Obstacle | null {
+): MergeBlocker | null {
   const {mergeable, mergeStateStatus: status} = pull;
   if (pull.state !== 'OPEN') return 'finished';
   if (pull.isDraft) return 'draft';

@@ -2,24 +2,31 @@ import {REACTION_TYPES, type ReactionType} from 'src/domain/reaction';
 import type {Reactions} from 'src/domain/thread/types';
 
 /** The reactions that the user has turned on or off, not yet confirmed. */
-export type Wishes = Partial<Record<ReactionType, boolean>>;
+export type PendingReactions = Partial<Record<ReactionType, boolean>>;
 
-export function unmetWishes(held: Reactions, wishes: Wishes): ReactionType[] {
+export function unsentReactions(
+  confirmed: Reactions,
+  pendingReactions: PendingReactions,
+): ReactionType[] {
   return REACTION_TYPES.filter(
-    type => wishes[type] === !held.viewerReactions.includes(type),
+    type =>
+      pendingReactions[type] === !confirmed.viewerReactions.includes(type),
   );
 }
 
-/** What the host will hold once the wishes are met. */
-export function withWishes(held: Reactions, wishes: Wishes = {}): Reactions {
-  const reactions = {...held.reactions};
-  for (const type of unmetWishes(held, wishes)) {
-    const count = (reactions[type] ?? 0) + (wishes[type] ? 1 : -1);
+/** The reactions as they will be once GitHub confirms the pending ones. */
+export function withPendingReactions(
+  confirmed: Reactions,
+  pendingReactions: PendingReactions = {},
+): Reactions {
+  const reactions = {...confirmed.reactions};
+  for (const type of unsentReactions(confirmed, pendingReactions)) {
+    const count = (reactions[type] ?? 0) + (pendingReactions[type] ? 1 : -1);
     if (count > 0) reactions[type] = count;
     else delete reactions[type];
   }
   const viewerReactions = REACTION_TYPES.filter(
-    type => wishes[type] ?? held.viewerReactions.includes(type),
+    type => pendingReactions[type] ?? confirmed.viewerReactions.includes(type),
   );
-  return {reactions, viewerReactions, viewerCanReact: held.viewerCanReact};
+  return {reactions, viewerReactions, viewerCanReact: confirmed.viewerCanReact};
 }

@@ -10,7 +10,7 @@ export function isWriter(thread: ThreadHeader): boolean {
 
 const canTriage = (thread: ThreadHeader): boolean => thread.viewerCanLabel;
 
-// Each joins the account's right with the state in which it makes sense.
+// Each rule checks the account's permission and the thread's state.
 const RULES = {
   close: ({state, viewerCanClose}) => viewerCanClose && !isFinished(state),
   reopen: ({state, viewerCanReopen}) =>
@@ -19,7 +19,7 @@ const RULES = {
   unlock: thread => isWriter(thread) && thread.locked,
   labels: canTriage,
   assignees: thread => thread.viewerCanAssign,
-  // A pull request has no field for these two, which take the same role.
+  // GitHub has no `viewerCan` field for these two. They need the triage role.
   milestone: canTriage,
   reviewers: thread => !!thread.pull && canTriage(thread),
   merge: thread =>
@@ -27,7 +27,7 @@ const RULES = {
 } satisfies Record<string, (thread: ThreadHeader) => boolean>;
 
 type ThreadAction = keyof typeof RULES;
-export type Switch = 'close' | 'reopen' | 'lock' | 'unlock';
+export type StateAction = 'close' | 'reopen' | 'lock' | 'unlock';
 
 export function canDo(thread: ThreadHeader, action: ThreadAction): boolean {
   return !thread.isArchived && RULES[action](thread);

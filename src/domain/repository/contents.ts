@@ -1,5 +1,5 @@
 /** A file or folder. The top folder's path is empty. */
-export type Place = {repo: string; ref: string; path: string};
+export type CodeLocation = {repo: string; ref: string; path: string};
 
 export type FolderEntry = {
   kind: 'folder' | 'file' | 'symlink' | 'submodule';
@@ -31,7 +31,10 @@ export const baseName = (path: string): string =>
 export const parentOf = (path: string): string =>
   path.split('/').slice(0, -1).join('/');
 
-export function pageUrlOf(webUrl: string, {repo, ref, path}: Place): string {
+export function pageUrlOf(
+  webUrl: string,
+  {repo, ref, path}: CodeLocation,
+): string {
   const segments = `${ref}/${path}`.split('/').map(encodeURIComponent);
   return `${webUrl}/${repo}/blob/${segments.join('/')}`;
 }

@@ -48,7 +48,10 @@ function replaceComment(
   };
 }
 
-export function worse(known: Missing | undefined, next: Missing): Missing {
+export function worstMissing(
+  known: Missing | undefined,
+  next: Missing,
+): Missing {
   return known === 'failed' ? known : next;
 }
 
@@ -78,7 +81,7 @@ export function applyEdit(thread: Thread, edit: ThreadEdit): Thread {
       return {...thread, reviewThreads};
     }
     case 'noteMissing':
-      return {...thread, missing: worse(thread.missing, edit.missing)};
+      return {...thread, missing: worstMissing(thread.missing, edit.missing)};
     case 'fillGap':
       return {...thread, timeline: withPage(timeline, edit.page)};
   }

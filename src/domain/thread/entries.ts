@@ -1,6 +1,6 @@
 import {groupBy} from 'es-toolkit';
 
-import {hasTrueTime, isComment, itemsOf} from './timeline';
+import {hasReliableTime, isComment, itemsOf} from './timeline';
 import type {Comment, ReviewThread, Thread, TimelineItem} from './types';
 
 /** One thing in a conversation, before it is cut into rows. */
@@ -9,13 +9,13 @@ export type Entry =
   | {kind: 'gap'; count: number}
   | {kind: 'divider'; count: number; isAtLeast: boolean}
   | {kind: 'reviewThread'; thread: ReviewThread}
-  /** Stands in the old place of a review thread that has new replies. */
+  /** Marks where a review thread was before its new replies moved it down. */
   | {kind: 'pointer'; thread: ReviewThread};
 
 export type Reading = {
   /** Null when the thread was never read, or not opened from the inbox. */
   lastReadAt: number | null;
-  /** The account's login: its own doings are not news. */
+  /** The account's login: its own activity never counts as new. */
   viewer: string;
   /** A comment to show even if it would be folded, or lies in the gap. */
   focusId?: string;
@@ -30,13 +30,13 @@ export function isNew(item: TimelineItem, reading: Reading): boolean {
 }
 
 /** GitHub wraps each reply in an empty review, and adds a close to a merge. */
-function isEcho(item: TimelineItem, isMerged: boolean): boolean {
+function isRedundant(item: TimelineItem, isMerged: boolean): boolean {
   return isComment(item)
     ? item.verdict === 'commented' && !item.body.trim()
     : item.type === 'closed' && isMerged;
 }
 
-function newsIn(entry: Entry, reading: Reading): number {
+function countNew(entry: Entry, reading: Reading): number {
   if (entry.kind === 'reviewThread') {
     return entry.thread.comments.filter(one => isNew(one, reading)).length;
   }
@@ -48,10 +48,10 @@ function withDivider(
   reading: Reading,
   isGapNew: boolean,
 ): Entry[] {
-  const news = entries.map(entry => newsIn(entry, reading));
-  const count = news.reduce((sum, one) => sum + one, 0);
+  const newCounts = entries.map(entry => countNew(entry, reading));
+  const count = newCounts.reduce((sum, one) => sum + one, 0);
   const at = entries.findIndex(
-    (entry, index) => news[index] || (isGapNew && entry.kind === 'gap'),
+    (entry, index) => newCounts[index] || (isGapNew && entry.kind === 'gap'),
   );
   if (!count) return entries;
   const divider: Entry = {kind: 'divider', count, isAtLeast: isGapNew};
@@ -67,13 +67,13 @@ export function entriesOf(thread: Thread, reading: Reading): Entry[] {
   const {head, gap, tail} = thread.timeline;
   const items = itemsOf(thread.timeline);
   const ids = new Set(items.map(({id}) => id));
-  const gapEnd = tail.find(hasTrueTime)?.createdAt ?? Infinity;
+  const gapEnd = tail.find(hasReliableTime)?.createdAt ?? Infinity;
   const byReview = groupBy(thread.reviewThreads, one => one.reviewId ?? '');
   const mergedAt = items.find(
     item => !isComment(item) && item.type === 'merged',
   )?.createdAt;
 
-  /** The comment by whose time a thread is placed, if not by its review. */
+  /** The comment whose time positions a review thread; none if it follows its review. */
   function placedBy({comments, reviewId}: ReviewThread): Comment | undefined {
     const [first] = comments;
     const firstNew = comments.find(comment => isNew(comment, reading));
@@ -84,25 +84,28 @@ export function entriesOf(thread: Thread, reading: Reading): Entry[] {
     const isFocus = comments.some(({id}) => id === reading.focusId);
     return !isInGap || isFocus ? first : undefined;
   }
-  const loose = thread.reviewThreads
+  const placedByTime = thread.reviewThreads
     .flatMap(one => {
       const at = placedBy(one)?.createdAt;
       return at === undefined ? [] : [{thread: one, at}];
     })
     .sort((a, b) => b.at - a.at);
-  const moved = new Set(loose.map(one => one.thread));
+  const moved = new Set(placedByTime.map(one => one.thread));
 
   const entries: Entry[] = [];
-  function placeLoose(before: number): void {
-    while (loose.length && loose[loose.length - 1]!.at < before) {
-      entries.push({kind: 'reviewThread', thread: loose.pop()!.thread});
+  function placeThreadsBefore(before: number): void {
+    while (
+      placedByTime.length &&
+      placedByTime[placedByTime.length - 1]!.at < before
+    ) {
+      entries.push({kind: 'reviewThread', thread: placedByTime.pop()!.thread});
     }
   }
   function place(item: TimelineItem): void {
-    if (hasTrueTime(item)) placeLoose(item.createdAt);
+    if (hasReliableTime(item)) placeThreadsBefore(item.createdAt);
     const threads = byReview[item.id] ?? [];
     const isMerged = item.createdAt >= (mergedAt ?? Infinity);
-    if (!isEcho(item, isMerged)) entries.push(item);
+    if (!isRedundant(item, isMerged)) entries.push(item);
     for (const one of threads) {
       const kind = moved.has(one) ? 'pointer' : 'reviewThread';
       entries.push({kind, thread: one});
@@ -111,7 +114,7 @@ export function entriesOf(thread: Thread, reading: Reading): Entry[] {
   head.forEach(place);
   if (gap) entries.push({kind: 'gap', count: gap.count});
   tail.forEach(place);
-  placeLoose(Infinity);
+  placeThreadsBefore(Infinity);
 
   const isGapNew = !!gap && gapEnd > (reading.lastReadAt ?? Infinity);
   return withDivider(entries, reading, isGapNew);

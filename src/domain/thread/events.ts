@@ -46,7 +46,7 @@ const PHRASES = {
 
 export type EventType = keyof typeof PHRASES;
 
-type Said = {type: EventType; detail?: string};
+type EventSummary = {type: EventType; detail?: string};
 
 /** "a", "a and b", "a, b and c". */
 function listed(words: string[]): string {
@@ -57,7 +57,7 @@ function listed(words: string[]): string {
 }
 
 /** Says what one actor did in a run of events, without the actor's name. */
-export function describeRun(run: Said[]): string {
+export function describeRun(run: EventSummary[]): string {
   const clauses: {type: EventType; details: string[]}[] = [];
   for (const {type, detail = ''} of run) {
     const last = clauses[clauses.length - 1];

@@ -20,8 +20,8 @@ export function anchoredComment(
   return commentsOf(thread).find(({url}) => url.endsWith(ending));
 }
 
-/** True when the place where the thread should open has been fetched. */
-export function holdsLanding(
+/** True when the item at which the thread should open has been fetched. */
+export function includesLanding(
   thread: Thread,
   {lastReadAt, anchor}: Landing,
 ): boolean {

@@ -26,7 +26,7 @@ type Keyed = {key: string};
 
 const LINKS_SHOWN = 3;
 const RUN_MS = 24 * 60 * 60_000;
-/** These would be lost in a sentence about something else. */
+/** These events get a row of their own, so that they stand out. */
 const ALONE: EventType[] = ['closed', 'reopened', 'merged'];
 
 function commentRows<Cell extends Keyed>(

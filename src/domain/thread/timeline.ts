@@ -14,7 +14,7 @@ export type TimelinePage = {
 };
 
 /** A timeline of which nothing has been fetched. */
-export const WHOLE_GAP: Gap = {count: 0, after: null, before: null};
+export const UNFETCHED_GAP: Gap = {count: 0, after: null, before: null};
 
 export function isComment(item: TimelineItem): item is Comment {
   return item.kind !== 'event';
@@ -49,22 +49,24 @@ export function withPage(timeline: Timeline, page: TimelinePage): Timeline {
     : {head, gap: page.gap, tail: [...items, ...tail]};
 }
 
-/** A commit's date is its author's word, and may be long before its push. */
-export function hasTrueTime(item: TimelineItem): boolean {
+/** A commit's date is set by its author, and may be long before its push. */
+export function hasReliableTime(item: TimelineItem): boolean {
   return isComment(item) ? !item.isPending : item.type !== 'committed';
 }
 
 /** True when the gap hides nothing that is newer than `time`. */
 export function reachesBackTo({gap, tail}: Timeline, time: number): boolean {
-  return !gap || tail.some(item => hasTrueTime(item) && item.createdAt <= time);
+  return (
+    !gap || tail.some(item => hasReliableTime(item) && item.createdAt <= time)
+  );
 }
 
 /** How many of the items in `known`'s tail are still in `fresh`'s gap. */
-export function countBehind(fresh: Timeline, known: Timeline): number {
+export function countKnownInGap(fresh: Timeline, known: Timeline): number {
   const ids = new Set(fresh.tail.map(({id}) => id));
   const overlap = known.tail.findIndex(({id}) => ids.has(id));
-  const start = fresh.tail.find(hasTrueTime)?.createdAt ?? Infinity;
-  // One that is newer than the fresh tail's start has been deleted.
+  const start = fresh.tail.find(hasReliableTime)?.createdAt ?? Infinity;
+  // A known item that is newer than this, yet not in the fresh tail, was deleted.
   return known.tail
     .slice(0, overlap < 0 ? undefined : overlap)
     .filter(({createdAt}) => createdAt <= start).length;

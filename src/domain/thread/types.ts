@@ -136,14 +136,14 @@ export type ThreadHeader = {
   viewerCanAssign: boolean;
 };
 
-/** Why the host left parts out. Only what `failed` may come on another try. */
+/** Why a response was partial. A retry can help only with `failed`. */
 export type Missing = 'failed' | 'withheld';
 
 export type Thread = ThreadHeader & {
   opening: Comment;
   timeline: Timeline;
   reviewThreads: ReviewThread[];
-  /** It holds all that had happened by this time. */
+  /** The thread includes all activity up to this time. 0 for a first page. */
   currentAsOf: number;
   missing?: Missing;
 };

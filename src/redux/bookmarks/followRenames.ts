@@ -1,17 +1,17 @@
 import {chunk} from 'es-toolkit';
 
-import {MOST_IDS, locate} from 'src/apis/github/bookmarks/locate';
+import {MAX_IDS, locate} from 'src/apis/github/bookmarks/locate';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {bookmarksLocated} from './bookmarksSlice';
 
-/** GitHub follows a former name only until another repository takes it. */
+/** Updates stored names, since an old name works only until someone reuses it. */
 export const followRenames =
   (): AccountThunk<Promise<void>> =>
   async (dispatch, getState, {github}) => {
     const ids = getState().bookmarks.all.map(({nodeId}) => nodeId);
     try {
-      for (const some of chunk(ids, MOST_IDS)) {
+      for (const some of chunk(ids, MAX_IDS)) {
         dispatch(bookmarksLocated(await locate(github, some)));
       }
     } catch {

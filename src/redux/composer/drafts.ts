@@ -3,9 +3,9 @@ import {omit} from 'es-toolkit';
 import {
   type Draft,
   type Writing,
+  initialWriting,
   isSameWriting,
-  roomBeside,
-  untouched,
+  maxDraftSize,
 } from 'src/domain/composer/draft';
 import {type ComposerTarget, draftKey} from 'src/domain/composer/target';
 import type {Session} from 'src/redux/runtime/session';
@@ -20,11 +20,11 @@ export function selectDraft(
   return state.drafts.byKey[draftKey(target)];
 }
 
-export function selectRoom(
+export function selectMaxDraftSize(
   state: AccountState,
   target: ComposerTarget,
 ): number {
-  return roomBeside(
+  return maxDraftSize(
     Object.values(omit(state.drafts.byKey, [draftKey(target)])),
   );
 }
@@ -37,7 +37,7 @@ export function storeDraft(
 ): void {
   const key = draftKey(target);
   store.dispatch(
-    isSameWriting(writing, untouched(target))
+    isSameWriting(writing, initialWriting(target))
       ? draftCleared({key})
       : draftSaved({key, writing}),
   );

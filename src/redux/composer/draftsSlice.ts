@@ -14,12 +14,13 @@ export const draftsSlice = createSlice({
     draftCleared({byKey}, {payload: {key}}: For) {
       delete byKey[key];
     },
-    /** With a baseline, a send is in doubt; without one, it no longer is. */
-    doubtChanged({byKey}, {payload}: For<{baseline?: Baseline}>) {
+    /** A baseline marks a send as unconfirmed, and no baseline clears the mark. */
+    unconfirmedSendChanged({byKey}, {payload}: For<{baseline?: Baseline}>) {
       const draft = byKey[payload.key];
       if (draft) draft.unconfirmed = payload.baseline;
     },
   },
 });
 
-export const {draftSaved, draftCleared, doubtChanged} = draftsSlice.actions;
+export const {draftSaved, draftCleared, unconfirmedSendChanged} =
+  draftsSlice.actions;

@@ -3,7 +3,7 @@ import type {ComposerTarget} from 'src/domain/composer/target';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 
 import {selectDraft, storeDraft} from './drafts';
-import {sendDraft} from './sending';
+import {sendDraft} from './sendApi';
 
 const WRITING = {title: 'Title', body: 'Same words'};
 const bodies = posts => posts.map(({body}) => body);

@@ -6,12 +6,12 @@ import {selectActiveAccount} from 'src/redux/accounts/accountsSlice';
 import type {AccountStore} from 'src/redux/store/accountStore';
 import type {Services} from 'src/redux/store/services';
 import {watch} from 'src/redux/store/watch';
+import {createPrefetcher} from 'src/redux/thread/prefetcher';
 
 import {createDetailsLoader} from './detailsLoader';
 import {keepList} from './listKeeper';
 import {createQueueSender} from './queueSender';
 import {heldReleased} from './queueSlice';
-import {createReadAhead} from './readAhead';
 import {selectListed} from './selectors';
 import {TIMING} from './timing';
 
@@ -46,7 +46,7 @@ export function createInboxSync(
   const isLive = (): boolean => isOnline() && isOnScreen();
 
   const details = createDetailsLoader(store, github, isLive);
-  const ahead = createReadAhead(store, github, isLive);
+  const ahead = createPrefetcher(store, github, isLive);
   const sendQueue = createQueueSender({
     store,
     list,

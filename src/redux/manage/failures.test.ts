@@ -4,8 +4,8 @@ import {commentsOf} from 'src/domain/thread/timeline';
 import {setDevice} from 'test/inbox';
 import {ISSUE, PULL, WRITES, openedThreads} from 'test/manage';
 
-import {toggleReaction} from './reacting';
-import {deleteComment, mergePull, saveChoices, switchThread} from './writes';
+import {toggleReaction} from './reactionsApi';
+import {changeState, deleteComment, mergePull, saveChoices} from './writesApi';
 
 const deleting = kind => t =>
   deleteComment(
@@ -46,32 +46,32 @@ const EACH_WRITE: [string, (t) => any, object, (t) => unknown][] = [
   ],
   [
     'close an issue',
-    () => switchThread(ISSUE, 'close'),
+    () => changeState(ISSUE, 'close'),
     {},
     t => t.issue.state === 'CLOSED',
   ],
   [
     'reopen an issue',
-    () => switchThread(ISSUE, 'reopen'),
+    () => changeState(ISSUE, 'reopen'),
     CLOSED,
     t => t.issue.state === 'OPEN',
   ],
   [
     'close a pull request',
-    () => switchThread(PULL, 'close'),
+    () => changeState(PULL, 'close'),
     {},
     t => t.pull.state === 'CLOSED',
   ],
   [
     'reopen a pull request',
-    () => switchThread(PULL, 'reopen'),
+    () => changeState(PULL, 'reopen'),
     CLOSED,
     t => t.pull.state === 'OPEN',
   ],
-  ['lock', () => switchThread(PULL, 'lock'), {}, t => t.pull.locked],
+  ['lock', () => changeState(PULL, 'lock'), {}, t => t.pull.locked],
   [
     'unlock',
-    () => switchThread(PULL, 'unlock'),
+    () => changeState(PULL, 'unlock'),
     {locked: true},
     t => !t.pull.locked,
   ],
@@ -135,7 +135,7 @@ describe.each(EACH_WRITE)('%s', (_name, write, seed, isMade) => {
       await t.settled();
       expect(t.requests.find(WRITES)).toHaveLength(1);
       expect([t.shown(), t.shown(ISSUE)]).toEqual(before);
-      expect(t.getState().wishes).toEqual({});
+      expect(t.getState().pendingReactions).toEqual({});
       expect(isMade(t)).toBe(false);
     }
   });

@@ -1,8 +1,8 @@
-import {withWishes} from 'src/domain/manage/reactions';
+import {withPendingReactions} from 'src/domain/manage/reactions';
 import {refreshThread} from 'src/redux/thread/loading';
 import {PULL, WRITES, openedThreads} from 'test/manage';
 
-import {selectComment, toggleReaction} from './reacting';
+import {selectComment, toggleReaction} from './reactionsApi';
 
 async function start() {
   const t = await openedThreads();
@@ -11,9 +11,9 @@ async function start() {
     ...t,
     tap: type => t.dispatch(toggleReaction(PULL, id, type)),
     counts: () =>
-      withWishes(
+      withPendingReactions(
         selectComment(t.getState(), PULL, id)!,
-        t.getState().wishes[id],
+        t.getState().pendingReactions[id],
       ).reactions,
     onHost: () =>
       t.comment.reactions

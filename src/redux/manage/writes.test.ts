@@ -1,12 +1,12 @@
 import {fetchChoices} from 'src/apis/github/manage/choices';
 import {fetchMergeability} from 'src/apis/github/manage/merge';
 import {chosenIn} from 'src/domain/manage/choices';
-import {obstacleTo} from 'src/domain/manage/merging';
+import {findMergeBlocker} from 'src/domain/manage/merging';
 import {canDelete, canDo} from 'src/domain/manage/rights';
 import {commentsOf} from 'src/domain/thread/timeline';
 import {ISSUE, PULL, WRITES, openedThreads} from 'test/manage';
 
-import {mergePull, saveChoices, switchThread} from './writes';
+import {changeState, mergePull, saveChoices} from './writesApi';
 
 const ACTIONS = [
   'close',
@@ -47,7 +47,7 @@ it('offers an issue no reviewers and no merge', async () => {
 it('lets even an admin delete only their own comments and review comments', async () => {
   const t = await openedThreads({permission: 'ADMIN'}, {author: 'ana'});
   t.world.addComment(t.pull, {author: 'bo', body: 'Theirs'});
-  await t.dispatch(switchThread(PULL, 'lock'));
+  await t.dispatch(changeState(PULL, 'lock'));
   await t.settled();
   const comments = commentsOf(t.shown());
   expect(comments.map(({body}) => body)).toContain('Theirs');
@@ -70,11 +70,11 @@ it.each([
   [{stack: {id: 'S_1', number: 1, size: 2}}, 'stack'],
   [{headRefOid: 'f'.repeat(40)}, 'moved'],
   [{state: 'MERGED'}, 'finished'],
-])('the obstacle to merging with %j is %s', async (facts, expected) => {
+])('the blocker to merging with %j is %s', async (facts, expected) => {
   const t = await openedThreads();
   Object.assign(t.pull, facts);
   const pull = await fetchMergeability(t.session.github, PULL);
-  expect(obstacleTo(pull, t.shown().pull.headOid)).toBe(expected);
+  expect(findMergeBlocker(pull, t.shown().pull.headOid)).toBe(expected);
 });
 
 it.each([
@@ -101,7 +101,7 @@ it.each([
 
 it('reopens a draft as a draft', async () => {
   const t = await openedThreads({}, {state: 'CLOSED', isDraft: true});
-  await t.dispatch(switchThread(PULL, 'reopen'));
+  await t.dispatch(changeState(PULL, 'reopen'));
   await t.settled();
   expect(t.shown().state).toBe('draft');
 });
@@ -129,7 +129,7 @@ it('withdraws the review requests of a team and a bot', async () => {
     t.world.addTeam('o/core'),
     t.world.addUser('lint[bot]'),
   );
-  await t.dispatch(switchThread(PULL, 'lock'));
+  await t.dispatch(changeState(PULL, 'lock'));
   await t.settled();
   const removed = chosenIn(t.shown(), 'reviewers').filter(
     ({name}) => name !== 'cy',

@@ -3,7 +3,7 @@ import {act, screen} from '@testing-library/react-native';
 import {mapValues} from 'es-toolkit';
 import * as SecureStore from 'expo-secure-store';
 
-import {copiesIn} from 'src/redux/thread/copies';
+import {getThreadCache} from 'src/redux/thread/threadCache';
 import {expectBelongings, makeBelongings} from 'test/belongings';
 import {limitTo} from 'test/fullStorage';
 import {loadedInbox, unread, unreadIds, withQuickTiming} from 'test/inbox';
@@ -94,7 +94,9 @@ describe.each(Object.entries(DAMAGES))('an entry that is %s', (_how, spoil) => {
     expect(Object.keys(details.byId)).toHaveLength(
       victim === 'cache:details' ? 0 : 4,
     );
-    const copy = await copiesIn(session.storage.cache).read('harbor/engine#1');
+    const copy = await getThreadCache(session.storage.cache).read(
+      'harbor/engine#1',
+    );
     expect(copy === null).toBe(victim.startsWith('cache:thread'));
   });
 });

@@ -2,7 +2,7 @@ import {
   fetchDownloadUrls,
   fetchReadmeHtml,
 } from 'src/apis/github/repository/contents';
-import type {Place} from 'src/domain/repository/contents';
+import type {CodeLocation} from 'src/domain/repository/contents';
 import {githubApi} from 'src/redux/api/githubApi';
 
 export const {endpoints: readmeImages} = githubApi.injectEndpoints({
@@ -10,7 +10,7 @@ export const {endpoints: readmeImages} = githubApi.injectEndpoints({
     readmeHtml: build.query<string, string>({
       query: repo => github => fetchReadmeHtml(github, repo),
     }),
-    downloadUrls: build.query<Record<string, string | null>, Place>({
+    downloadUrls: build.query<Record<string, string | null>, CodeLocation>({
       query: folder => github => fetchDownloadUrls(github, folder),
     }),
   }),

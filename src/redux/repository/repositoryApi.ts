@@ -3,9 +3,9 @@ import {fetchRepository} from 'src/apis/github/repository/repository';
 import {fetchSubjects} from 'src/apis/github/repository/subjectLists';
 import type {Page} from 'src/domain/page';
 import type {
+  CodeLocation,
   Contents,
   FileContents,
-  Place,
 } from 'src/domain/repository/contents';
 import type {
   ListedSubject,
@@ -28,7 +28,7 @@ export const {
     readme: build.query<FileContents | null, string>({
       query: repo => github => fetchReadme(github, repo),
     }),
-    contents: build.query<Contents, Place>({
+    contents: build.query<Contents, CodeLocation>({
       query: place => github => fetchContents(github, place),
     }),
     subjects: build.infiniteQuery<
@@ -41,7 +41,7 @@ export const {
         ({queryArg, pageParam}) =>
         github =>
           fetchSubjects(github, queryArg, pageParam),
-      // Or an item that was just closed would be missing from the other chip.
+      // A cached list of closed items would lack one that was just closed.
       keepUnusedDataFor: 0,
     }),
   }),

@@ -14,10 +14,10 @@ import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
 import {inboxSlice, trimInbox} from 'src/redux/inbox/inboxSlice';
 import {queueSlice} from 'src/redux/inbox/queueSlice';
 import {viewSlice} from 'src/redux/inbox/viewSlice';
-import {wishesSlice} from 'src/redux/manage/wishesSlice';
+import {pendingReactionsSlice} from 'src/redux/manage/pendingReactionsSlice';
 import {persisted} from 'src/redux/persistence/persistence';
 import {searchesSlice} from 'src/redux/search/searchesSlice';
-import {threadSlice} from 'src/redux/thread/threadSlice';
+import {threadSlice} from 'src/redux/thread/threadApi';
 
 import type {Services} from './services';
 
@@ -65,7 +65,7 @@ export function createAccountStore(services: Services) {
       name: 'connection',
     }),
     threads: threadSlice.reducer,
-    wishes: wishesSlice.reducer,
+    pendingReactions: pendingReactionsSlice.reducer,
     github: githubApi.reducer,
   };
   return configureStore({

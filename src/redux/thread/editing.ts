@@ -4,8 +4,8 @@ import {type ThreadEdit, applyEdit} from 'src/domain/thread/edits';
 import type {GapEnd} from 'src/domain/thread/timeline';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
-import {copiesIn} from './copies';
-import {openKey, selectThread, threadSlice} from './threadSlice';
+import {openKey, selectThread, threadSlice} from './threadApi';
+import {getThreadCache} from './threadCache';
 
 /**
  * Changes the thread on screen, if it still is, and its offline copy. A load
@@ -15,7 +15,7 @@ export function editThread(ref: SubjectRef, edit: ThreadEdit): AccountThunk {
   return (dispatch, getState, {storage}) => {
     const key = openKey(getState(), ref);
     dispatch(threadSlice.actions.edited({key, edit}));
-    void copiesIn(storage.cache).update(
+    void getThreadCache(storage.cache).update(
       key,
       'opened',
       stored => stored && applyEdit(stored, edit),

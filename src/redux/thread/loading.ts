@@ -1,14 +1,18 @@
 import {nanoid} from '@reduxjs/toolkit';
 
-import {fetchThread} from 'src/apis/github/thread/fetchThread';
+import {fetchThread} from 'src/apis/github/thread/fetchIssueOrPull';
 import {toFailure} from 'src/domain/failure';
 import type {SubjectRef} from 'src/domain/subject';
-import {type Landing, holdsLanding, isCurrent} from 'src/domain/thread/landing';
+import {
+  type Landing,
+  includesLanding,
+  isCurrent,
+} from 'src/domain/thread/landing';
 import type {Thread} from 'src/domain/thread/types';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
-import {copiesIn} from './copies';
-import {openKey, threadKey, threadSlice} from './threadSlice';
+import {openKey, threadKey, threadSlice} from './threadApi';
+import {getThreadCache} from './threadCache';
 
 const {screenOpened, screenClosed, loadBegan, previewed, loadEnded} =
   threadSlice.actions;
@@ -43,7 +47,7 @@ export function refreshThread(
       if (getState().threads[key]?.load?.id !== id) return;
       dispatch(loadEnded({key, id, thread}));
       const shown = getState().threads[key]?.thread ?? null;
-      await copiesIn(storage.cache).update(key, 'opened', () => shown);
+      await getThreadCache(storage.cache).update(key, 'opened', () => shown);
     } catch (error) {
       dispatch(loadEnded({key, id, failure: toFailure(error)}));
     }
@@ -57,18 +61,18 @@ export function openThread(
 ): AccountThunk<() => void> {
   return (dispatch, _getState, {storage, app}) => {
     const key = threadKey(ref);
-    const copies = copiesIn(storage.cache);
+    const threadCache = getThreadCache(storage.cache);
 
     async function load(): Promise<void> {
-      const copy = await copies.read(key);
+      const copy = await threadCache.read(key);
       const isGood =
-        copy && isCurrent(copy, landing) && holdsLanding(copy, landing);
+        copy && isCurrent(copy, landing) && includesLanding(copy, landing);
       function showCopy(): void {
         if (copy) dispatch(previewed({key, thread: copy}));
       }
       if (isGood || !app.getState().device.isOnline) showCopy();
       // Reading a copy is a use of it.
-      if (copy) void copies.update(key, 'opened', stored => stored);
+      if (copy) void threadCache.update(key, 'opened', stored => stored);
       const timer = setTimeout(showCopy, PATIENCE_MS);
       await dispatch(refreshThread(ref, landing, copy));
       clearTimeout(timer);

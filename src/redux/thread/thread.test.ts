@@ -5,11 +5,11 @@ import {describeRun} from 'src/domain/thread/events';
 import {threadRows} from 'src/domain/thread/rows';
 import {launch, signIn, startGitHub} from 'test/phone';
 
-import {BUDGET, admit} from './copyIndex';
 import {editThread, loadGap} from './editing';
-import {fetchAhead} from './fetchAhead';
 import {openThread, refreshThread} from './loading';
-import {selectThread} from './threadSlice';
+import {prefetchThread} from './prefetchThread';
+import {selectThread} from './threadApi';
+import {BUDGET, insertAndEvict} from './threadCacheIndex';
 
 const ref = {repo: 'o/n', number: 1};
 const THREAD = {operation: 'Thread'};
@@ -116,11 +116,11 @@ test('events by one actor are grouped, and unknown ones and a merge’s close ar
   ]);
 });
 
-test('a thread fetched ahead is fetched once, and opens with no answer from the host', async () => {
+test('a prefetched thread is fetched once, and opens with no answer from the host', async () => {
   const {open, store, requests, faults, thread} = await start(1);
   const landing = {updatedAt: 2e12, lastReadAt: null};
-  await store.dispatch(fetchAhead(ref, landing));
-  await store.dispatch(fetchAhead(ref, landing));
+  await store.dispatch(prefetchThread(ref, landing));
+  await store.dispatch(prefetchThread(ref, landing));
   expect(requests.find(THREAD)).toHaveLength(1);
   expect(store.getState().threads).toEqual({});
   faults.on(THREAD, 'hang');
@@ -130,7 +130,7 @@ test('a thread fetched ahead is fetched once, and opens with no answer from the 
 
 test('a damaged copy is fetched again', async () => {
   const {open, store, thread} = await start(1);
-  await store.dispatch(fetchAhead(ref, {updatedAt: 1, lastReadAt: null}));
+  await store.dispatch(prefetchThread(ref, {updatedAt: 1, lastReadAt: null}));
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.setItem(
     keys.find(key => key.endsWith('thread-0')),
@@ -140,11 +140,11 @@ test('a damaged copy is fetched again', async () => {
   expect(thread().timeline.tail).toMatchObject([{body: 'c0'}]);
 });
 
-test('fetching ahead evicts its own least recent copies, and none that was opened', () => {
+test('prefetching evicts its own least recent entries, and none that was opened', () => {
   const bytes = BUDGET.ahead / 2;
-  let {index} = admit([], {key: 'read', pool: 'opened', bytes});
+  let {index} = insertAndEvict([], {key: 'read', pool: 'opened', bytes});
   for (const key of 'abac')
-    ({index} = admit(index, {key, pool: 'ahead', bytes}));
+    ({index} = insertAndEvict(index, {key, pool: 'ahead', bytes}));
   expect(index.map(({key}) => key)).toEqual(['c', 'a', 'read']);
   expect(new Set(index.map(({slot}) => slot)).size).toBe(3);
 });

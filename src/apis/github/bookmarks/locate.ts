@@ -4,9 +4,9 @@ import type {GitHubClient} from '../client';
 import {query} from '../graphql';
 import {LocateBookmarksDocument} from '../operations.generated';
 
-export const MOST_IDS = 100;
+export const MAX_IDS = 100;
 
-/** Where these are now. What is deleted or out of reach is left out. */
+/** The current names and titles of these nodes, less any deleted or inaccessible. */
 export async function locate(
   github: GitHubClient,
   ids: string[],

@@ -15,18 +15,18 @@ import type {Posted} from './posts';
 export type PastPost = Writing &
   Posted & {id: string; createdAt: number; viewerDidAuthor: boolean};
 
-type Place = {target: NewPostTarget; author: string};
+type PostLocation = {target: NewPostTarget; author: string};
 type Paging = {size: number; before: string | null};
 /** Oldest first. */
-type Page = {posts: PastPost[]; pageInfo: EarlierPageFragment};
+type PostPage = {posts: PastPost[]; pageInfo: EarlierPageFragment};
 
 const PAGE_SIZE = 30;
 
 async function fetchPage(
   github: GitHubClient,
-  {target, author}: Place,
+  {target, author}: PostLocation,
   paging: Paging,
-): Promise<Page> {
+): Promise<PostPage> {
   if (target.kind === 'issue') {
     const {data, required} = await query(github, IssueHistoryDocument, {
       ...splitRepo(target.repo),
@@ -62,27 +62,27 @@ async function fetchPage(
 
 export async function fetchBaseline(
   github: GitHubClient,
-  place: Place,
+  location: PostLocation,
 ): Promise<Baseline> {
-  const {posts} = await fetchPage(github, place, {size: 1, before: null});
+  const {posts} = await fetchPage(github, location, {size: 1, before: null});
   return {id: posts[0]?.id ?? null, createdAt: posts[0]?.createdAt ?? 0};
 }
 
 /** The user's posts that came after the baseline, newest first. */
 export async function fetchOwnPostsSince(
   github: GitHubClient,
-  place: Place,
+  location: PostLocation,
   baseline: Baseline,
 ): Promise<PastPost[]> {
   const found: PastPost[] = [];
   let before: string | null = null;
   do {
-    const {posts, pageInfo}: Page = await fetchPage(github, place, {
+    const {posts, pageInfo}: PostPage = await fetchPage(github, location, {
       size: PAGE_SIZE,
       before,
     });
     for (const one of posts.reverse()) {
-      // The time serves when the baseline's own post has since been deleted.
+      // Compare times too, since the baseline's post may have been deleted.
       if (one.id === baseline.id || one.createdAt < baseline.createdAt)
         return found;
       if (one.viewerDidAuthor) found.push(one);

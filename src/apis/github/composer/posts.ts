@@ -15,7 +15,7 @@ import {
 } from '../operations.generated';
 import {toComment} from '../thread/comments';
 
-/** A comment that was made but could not be read back has neither. */
+/** Empty for a comment that was posted but could not be read back. */
 export type Posted = {comment?: Comment; issueNumber?: number};
 
 async function postIssue(

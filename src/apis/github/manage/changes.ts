@@ -1,4 +1,4 @@
-import type {Switch} from 'src/domain/manage/rights';
+import type {StateAction} from 'src/domain/manage/rights';
 import type {ReactionType} from 'src/domain/reaction';
 import type {Comment, Reactions, ThreadHeader} from 'src/domain/thread/types';
 
@@ -39,10 +39,10 @@ export async function sendDeletion(
 }
 
 /** Gives what has changed in the header. */
-export async function sendSwitch(
+export async function sendStateAction(
   github: GitHubClient,
   {id, pull}: ThreadHeader,
-  action: Switch,
+  action: StateAction,
 ): Promise<Partial<ThreadHeader>> {
   if (action === 'lock') await mutate(github, LockDocument, {id});
   if (action === 'unlock') await mutate(github, UnlockDocument, {id});

@@ -11,7 +11,7 @@ import {
   PeopleChoicesDocument,
   TeamChoicesDocument,
 } from '../operations.generated';
-import type {Page as Connection} from '../thread/paging';
+import type {Connection} from '../thread/paging';
 
 export type ChoiceSearch = {repo: string; kind: PickerKind; text: string};
 
@@ -45,19 +45,31 @@ export async function fetchChoices(
   {repo, kind, text}: ChoiceSearch,
   after: string | null,
 ): Promise<Page<Choice>> {
-  const ask = {...splitRepo(repo), text: text || null, after};
+  const variables = {...splitRepo(repo), text: text || null, after};
   if (kind === 'labels') {
-    const {data, required} = await query(github, LabelChoicesDocument, ask);
+    const {data, required} = await query(
+      github,
+      LabelChoicesDocument,
+      variables,
+    );
     return toPage(required(data.repository?.labels));
   }
   if (kind === 'milestone') {
-    const {data, required} = await query(github, MilestoneChoicesDocument, ask);
+    const {data, required} = await query(
+      github,
+      MilestoneChoicesDocument,
+      variables,
+    );
     return toPage(required(data.repository?.milestones));
   }
-  const {data, required} = await query(github, PeopleChoicesDocument, ask);
+  const {data, required} = await query(
+    github,
+    PeopleChoicesDocument,
+    variables,
+  );
   const people = toPage(required(data.repository).assignableUsers);
   // Teams follow the last page of people.
   if (people.next || kind !== 'reviewers') return people;
-  const teams = await fetchTeams(github, repo, ask.text);
+  const teams = await fetchTeams(github, repo, variables.text);
   return {items: [...people.items, ...teams], next: null};
 }

@@ -6,12 +6,12 @@ import {query} from 'src/apis/github/graphql';
 import {WholeFolderDocument} from 'src/apis/github/operations.generated';
 import {toFailure} from 'src/domain/failure';
 import {
+  type CodeLocation,
   type Contents,
   DEFAULT_REF,
   type FileContents,
   type FolderEntry,
   MAX_FILE_BYTES,
-  type Place,
   foldersFirst,
 } from 'src/domain/repository/contents';
 import {splitRepo} from 'src/domain/subject';
@@ -36,7 +36,7 @@ const KINDS_BY_MODE: Record<number, FolderEntry['kind']> = {
   0o160000: 'submodule',
 };
 
-const contentsCall = ({repo, ref, path}: Place): Call => ({
+const contentsCall = ({repo, ref, path}: CodeLocation): Call => ({
   path: apiPath`/repos/${repo}/contents/${path}`,
   params: ref === DEFAULT_REF ? {} : {ref},
 });
@@ -69,7 +69,7 @@ function toFile(item: Item): FileContents {
 
 async function wholeFolder(
   github: GitHubClient,
-  {repo, ref, path}: Place,
+  {repo, ref, path}: CodeLocation,
 ): Promise<FolderEntry[]> {
   const {data, required} = await query(github, WholeFolderDocument, {
     ...splitRepo(repo),
@@ -88,7 +88,7 @@ async function wholeFolder(
 
 export async function fetchContents(
   github: GitHubClient,
-  place: Place,
+  place: CodeLocation,
 ): Promise<Contents> {
   try {
     const {body} = await github.send<Item | Item[]>(contentsCall(place));
@@ -134,7 +134,7 @@ export async function fetchReadmeHtml(
 /** By path, an address signed for that file alone. A listing has them without the bytes. */
 export async function fetchDownloadUrls(
   github: GitHubClient,
-  folder: Place,
+  folder: CodeLocation,
 ): Promise<Record<string, string | null>> {
   const {body} = await github.send<Item[]>(contentsCall(folder));
   return Object.fromEntries(body.map(item => [item.path, item.download_url]));

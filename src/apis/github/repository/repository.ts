@@ -4,7 +4,7 @@ import {RepositoryOverviewDocument} from 'src/apis/github/operations.generated';
 import type {Repository} from 'src/domain/repository/types';
 import {splitRepo} from 'src/domain/subject';
 
-/** Over GraphQL, which follows a rename without the redirect that costs iOS its token. */
+/** Uses GraphQL: REST redirects after a rename, and iOS then drops the token. */
 export async function fetchRepository(
   github: GitHubClient,
   repo: string,

@@ -5,7 +5,7 @@ import type {Check, CheckList} from 'src/domain/thread/types';
 import type {GitHubClient} from '../client';
 import {ChecksDocument, type ChecksQuery} from '../operations.generated';
 import {toCheckState} from '../subjects';
-import {FULL_PAGE, type Page, allNodes} from './paging';
+import {type Connection, FULL_PAGE, allNodes} from './paging';
 import {queryPart} from './parts';
 
 type Pull = Extract<ChecksQuery['node'], {__typename: 'PullRequest'}>;
@@ -20,9 +20,9 @@ const CONCLUSIONS: Record<string, Check['state']> = {
   STALE: 'skipped',
 };
 
-function summarise(state: string, said: string | null): string {
+function summarise(state: string, description: string | null): string {
   const words = state[0] + state.slice(1).toLowerCase().replace(/_/g, ' ');
-  return said ? `${words} · ${said}` : words;
+  return description ? `${words} · ${description}` : words;
 }
 
 function toCheck(node: Node): Check {
@@ -52,11 +52,11 @@ export async function fetchChecks(
   pullId: string,
 ): Promise<CheckList> {
   let isPartial = false;
-  const edge = (hasNextPage: boolean): Page<Node> => ({
+  const emptyPage = (hasNextPage: boolean): Connection<Node> => ({
     pageInfo: {hasNextPage, endCursor: null},
     nodes: [],
   });
-  const nodes = await allNodes(edge(true), FULL_PAGE, async paging => {
+  const nodes = await allNodes(emptyPage(true), FULL_PAGE, async paging => {
     const pull = await queryPart(
       github,
       ChecksDocument,
@@ -64,7 +64,7 @@ export async function fetchChecks(
       {onMissing: () => (isPartial = true)},
       ({node}) => (node?.__typename === 'PullRequest' ? node : null),
     );
-    return pull.statusCheckRollup?.contexts ?? edge(false);
+    return pull.statusCheckRollup?.contexts ?? emptyPage(false);
   });
   const checks = sortBy(nodes.map(toCheck), [
     ({state}) => ORDER.indexOf(state),

@@ -9,7 +9,7 @@ import type {
 import {toActor} from '../subjects';
 import {reviewerName} from './header';
 
-type Said = [EventType, (string | null)?, TimelineEvent['link']?];
+type EventSummary = [EventType, (string | null)?, TimelineEvent['link']?];
 type Linked = LinkedCommitFragment | LinkedSubjectFragment;
 
 function toLink(node: Linked | null): TimelineEvent['link'] {
@@ -37,7 +37,10 @@ const WITHOUT_DETAIL: Record<string, EventType> = {
   HeadRefRestoredEvent: 'branchRestored',
 };
 
-function said(node: EventFieldsFragment, isPull: boolean): Said | undefined {
+function summarize(
+  node: EventFieldsFragment,
+  isPull: boolean,
+): EventSummary | undefined {
   switch (node.__typename) {
     case 'LabeledEvent':
       return ['labeled', `“${node.label.name}”`];
@@ -112,7 +115,7 @@ export function toEvent(
       link: toLink(node.commit),
     };
   }
-  const [type, detail, link] = said(node, isPull) ?? [];
+  const [type, detail, link] = summarize(node, isPull) ?? [];
   if (!type || !('actor' in node)) return null;
   return {
     id: node.id,

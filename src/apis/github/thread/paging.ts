@@ -1,6 +1,6 @@
 import {isTooHeavy, toFailure} from 'src/domain/failure';
 
-export type Page<Node> = {
+export type Connection<Node> = {
   pageInfo: {hasNextPage: boolean; endCursor: string | null};
   nodes: (Node | null)[] | null;
 };
@@ -10,27 +10,30 @@ export const FULL_PAGE = 100;
 /** GitHub gives up on a query after 10 s, and may manage a smaller one. */
 export async function withSmallerRetry<T>(
   size: number,
-  ask: (size: number) => Promise<T>,
+  fetchPage: (size: number) => Promise<T>,
 ): Promise<T> {
   try {
-    return await ask(size);
+    return await fetchPage(size);
   } catch (error) {
     if (!isTooHeavy(toFailure(error))) throw error;
-    return ask(Math.ceil(size / 4));
+    return fetchPage(Math.ceil(size / 4));
   }
 }
 
 /** The nodes of `page` and of every page after it. */
 export async function allNodes<Node>(
-  page: Page<Node>,
+  page: Connection<Node>,
   size: number,
-  ask: (paging: {size: number; after: string | null}) => Promise<Page<Node>>,
+  fetchPage: (paging: {
+    size: number;
+    after: string | null;
+  }) => Promise<Connection<Node>>,
 ): Promise<Node[]> {
   const nodes = [...(page.nodes ?? [])];
   let {pageInfo} = page;
   while (pageInfo.hasNextPage) {
     const after = pageInfo.endCursor;
-    const next = await withSmallerRetry(size, size => ask({size, after}));
+    const next = await withSmallerRetry(size, size => fetchPage({size, after}));
     nodes.push(...(next.nodes ?? []));
     if (next.pageInfo.endCursor === after) break;
     pageInfo = next.pageInfo;

@@ -6,7 +6,7 @@ import {query} from '../graphql';
 import type {TypedDocumentString} from '../operations.generated';
 
 export type PartOptions = Pick<Call, 'isBackground'> & {
-  /** Hears of each reply that has holes in it. */
+  /** Called for each partial response. */
   onMissing(missing: Missing): void;
 };
 

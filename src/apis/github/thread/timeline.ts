@@ -29,8 +29,8 @@ export function toTimelinePage(
   const {hasNextPage, hasPreviousPage, startCursor, endCursor} = page.pageInfo;
   const size = page.nodes?.length ?? 0;
   const left = page.filteredCount - size;
-  // Past the gap's far cursor, "another page" may be one that is already held.
-  // Otherwise it is believed: a count alone must never hide items.
+  // GitHub may report another page that lies past the gap's far end and is
+  // already loaded. Only then do the counts overrule it, so no item is hidden.
   const isBounded = !!(end === 'oldest' ? from.before : from.after);
   const isFilled =
     isBounded && left <= 0 && (size < asked || size === from.count);
@@ -42,11 +42,11 @@ export function toTimelinePage(
   return {from, end, items, gap: rest && !isFilled ? rest : null};
 }
 
-type Ask = {id: string; gap: Gap; end: GapEnd; size?: number};
+type PageRequest = {id: string; gap: Gap; end: GapEnd; size?: number};
 
 export function fetchTimelinePage(
   github: GitHubClient,
-  {id, gap, end, size = FULL_PAGE}: Ask,
+  {id, gap, end, size = FULL_PAGE}: PageRequest,
   options: PartOptions,
 ): Promise<TimelinePage> {
   return withSmallerRetry(Math.min(size, FULL_PAGE), async count => {

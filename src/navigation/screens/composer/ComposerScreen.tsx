@@ -6,7 +6,11 @@ import {Button} from 'src/components/buttons/Button';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Field} from 'src/components/inputs/Field';
 import {useSheetHost} from 'src/contexts/SheetHost';
-import {assess, isSameWriting, untouched} from 'src/domain/composer/draft';
+import {
+  initialWriting,
+  isSameWriting,
+  validateDraft,
+} from 'src/domain/composer/draft';
 import type {ScreenProps} from 'src/navigation/routes';
 import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
@@ -27,7 +31,7 @@ export function ComposerScreen({
   const {writing, isOverflowing, change, saveNow} = useDraft(target);
   const {isSending, failure, send} = useSend(target);
   const [isPreviewing, setIsPreviewing] = useState(false);
-  const {canSend, titleError, counter} = assess(target, writing);
+  const {canSend, titleError, counter} = validateDraft(target, writing);
   const isIssue = target.kind === 'issue';
   const isEdit = target.kind === 'edit';
 
@@ -43,7 +47,7 @@ export function ComposerScreen({
       message: 'The text goes back to what is on GitHub.',
       confirmLabel: 'Discard',
       isDestructive: true,
-      onConfirm: () => change(untouched(target)),
+      onConfirm: () => change(initialWriting(target)),
     });
   }
 
@@ -52,7 +56,7 @@ export function ComposerScreen({
       {/* Android too: an edge-to-edge window does not shrink for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ComposerHeader target={target}>
-          {isEdit && !isSameWriting(writing, untouched(target)) && (
+          {isEdit && !isSameWriting(writing, initialWriting(target)) && (
             <IconButton
               label="Discard changes"
               icon="arrow-undo-outline"

@@ -3,12 +3,11 @@ import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {EmptyState} from 'src/components/indicators/EmptyState';
+import {LineCounts} from 'src/components/labels/LineCounts';
 import {Text} from 'src/components/labels/Text';
 import {openOutside} from 'src/device/browser';
 import {type FileChange, whyNoDiff} from 'src/domain/files/fileChange';
 import {themedStyles} from 'src/theme/useColors';
-
-import {LineCounts} from './FileRow';
 
 type Props = {file: FileChange; pageUrl: string | null};
 

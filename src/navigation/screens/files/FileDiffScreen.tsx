@@ -8,12 +8,12 @@ import {fileName} from 'src/domain/files/fileChange';
 import {type Row, reviewThreadRows} from 'src/domain/thread/rows';
 import type {Cell} from 'src/markdown/cells';
 import {languageOf} from 'src/markdown/code/colorLines';
+import {RowContext} from 'src/navigation/conversation/rows/RowContext';
+import {RowView} from 'src/navigation/conversation/rows/RowView';
+import {useLayout} from 'src/navigation/conversation/useLayout';
 import type {ScreenProps} from 'src/navigation/routes';
-import {useLayout} from 'src/navigation/screens/thread/hooks/useLayout';
-import {RowToolsContext} from 'src/navigation/screens/thread/rows/RowTools';
-import {RowView} from 'src/navigation/screens/thread/rows/RowView';
 import {useAccountSelector} from 'src/redux/store/hooks';
-import {selectThread} from 'src/redux/thread/threadSlice';
+import {selectThread} from 'src/redux/thread/threadApi';
 import {themedStyles} from 'src/theme/useColors';
 
 import {DiffHeading} from './DiffHeading';
@@ -48,7 +48,7 @@ export function FileDiffScreen({
   );
   const items = useMemo(() => {
     const here = reviewThreads?.filter(({path}) => path === file.path) ?? [];
-    // Under its own line, a thread needs no copy of it.
+    // A review thread shown under its line need not repeat that line.
     return withThreads(lines, here, (one, isAtLine) =>
       reviewThreadRows(isAtLine ? {...one, hunk: []} : one, layout),
     );
@@ -65,7 +65,7 @@ export function FileDiffScreen({
     [lines],
   );
   const language = languageOf(file.path);
-  const tools = useMemo(() => {
+  const rowContext = useMemo(() => {
     function jumpTo(key: string): void {
       const index = list.current?.props.data?.findIndex(
         item => item.key === key,
@@ -76,7 +76,7 @@ export function FileDiffScreen({
   }, [repo, number, setOpen]);
 
   return (
-    <RowToolsContext value={tools}>
+    <RowContext value={rowContext}>
       <View testID="diff" style={styles.screen}>
         <FlashList
           ref={list}
@@ -100,7 +100,7 @@ export function FileDiffScreen({
           contentContainerStyle={{paddingBottom: bottom}}
         />
       </View>
-    </RowToolsContext>
+    </RowContext>
   );
 }
 

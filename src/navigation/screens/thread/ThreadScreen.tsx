@@ -6,13 +6,13 @@ import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {TopTabs} from 'src/components/layout/TopTabs';
 import type {ScreenProps} from 'src/navigation/routes';
-import {FilesTab} from 'src/navigation/screens/files/FilesTab';
 import {useColors} from 'src/theme/useColors';
 
-import {ActionsButton} from './components/ActionsSheet';
+import {ActionsButton} from './actions/ActionsSheet';
 import {BottomBar} from './components/BottomBar';
-import {CopyBanner} from './components/CopyBanner';
+import {FilesTab} from './components/FilesTab';
 import {Summary} from './components/Summary';
+import {ThreadBanner} from './components/ThreadBanner';
 import {TimelineList} from './components/TimelineList';
 import {useThread} from './hooks/useThread';
 
@@ -65,7 +65,7 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
   return (
     <View style={styles.fill}>
       <Summary thread={thread} />
-      <CopyBanner {...open} />
+      <ThreadBanner {...open} />
       {thread.pull ? (
         <TopTabs
           tabs={[

@@ -3,7 +3,10 @@ import {ScrollView} from 'react-native';
 
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {toFailure} from 'src/domain/failure';
-import {MAX_FILE_BYTES, type Place} from 'src/domain/repository/contents';
+import {
+  type CodeLocation,
+  MAX_FILE_BYTES,
+} from 'src/domain/repository/contents';
 import {QueryList} from 'src/navigation/components/QueryList';
 import {QueryState, StaleBanner} from 'src/navigation/components/QueryState';
 import {useContentsQuery} from 'src/redux/repository/repositoryApi';
@@ -12,11 +15,11 @@ import {EntryRow} from './EntryRow';
 import {FileView} from './FileView';
 import {OpenOnGitHub, UnsupportedFile} from './UnsupportedFile';
 
-type Props = {place: Place; size?: number; line?: number};
+type Props = {place: CodeLocation; size?: number; line?: number};
 
 const keyOf = ({path}: {path: string}): string => path;
 
-/** Whatever is at a path: only the host's answer tells a folder from a file. */
+/** Shows a folder or a file. Which it is, is known only from the response. */
 export function ContentsView({place, size = 0, line}: Props): ReactElement {
   const isTooLarge = size > MAX_FILE_BYTES;
   const query = useContentsQuery(place, {skip: isTooLarge});

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Octicon} from 'src/components/labels/Icon';
-import type {FolderEntry, Place} from 'src/domain/repository/contents';
+import type {CodeLocation, FolderEntry} from 'src/domain/repository/contents';
 
 const LOOKS = {
   folder: {icon: 'file-directory-fill', color: 'accent', hint: 'Folder'},
@@ -12,7 +12,7 @@ const LOOKS = {
   submodule: {icon: 'file-submodule', color: 'accent', hint: 'Submodule'},
 } as const;
 
-type Props = {entry: FolderEntry; folder: Place};
+type Props = {entry: FolderEntry; folder: CodeLocation};
 
 export function EntryRow({entry, folder}: Props): ReactElement {
   const navigation = useNavigation();

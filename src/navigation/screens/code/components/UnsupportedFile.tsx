@@ -6,8 +6,8 @@ import {Button} from 'src/components/buttons/Button';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {openOutside} from 'src/device/browser';
 import {
+  type CodeLocation,
   type Contents,
-  type Place,
   linkedPath,
   pageUrlOf,
   submoduleUrl,
@@ -20,7 +20,7 @@ const REASONS = {
   binary: 'This is a binary file.',
 };
 
-export function OpenOnGitHub({place}: {place: Place}): ReactElement {
+export function OpenOnGitHub({place}: {place: CodeLocation}): ReactElement {
   const {webUrl} = useSession().github.host;
   return (
     <Button
@@ -34,7 +34,7 @@ export function OpenOnGitHub({place}: {place: Place}): ReactElement {
 
 type Props = {
   contents: Exclude<Contents, {kind: 'folder' | 'text'}>;
-  place: Place;
+  place: CodeLocation;
 };
 
 function Explanation({contents, place}: Props): ReactElement {
@@ -84,7 +84,7 @@ function Explanation({contents, place}: Props): ReactElement {
   );
 }
 
-/** What has no lines to draw, and where to go from it. */
+/** Explains why a file has no text to show, and offers a link onward. */
 export function UnsupportedFile(props: Props): ReactElement {
   return (
     <ScrollView>

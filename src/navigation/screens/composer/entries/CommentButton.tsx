@@ -4,17 +4,16 @@ import {View} from 'react-native';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
-import {commentOn} from 'src/domain/composer/offers';
+import {commentOn} from 'src/domain/composer/allowedTargets';
 import type {ThreadHeader} from 'src/domain/thread/types';
+import {useComposerLink} from 'src/navigation/screens/composer/hooks/useComposerLink';
 import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
-
-import {useEntry} from '../hooks/useEntry';
 
 export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
   const styles = useStyles();
   const target = commentOn(thread);
-  const {hasDraft, open} = useEntry(target);
+  const {hasDraft, open} = useComposerLink(target);
   const label = hasDraft ? 'Continue your draft' : 'Write a comment';
   return (
     // The bar stays solid while a press dims its content.

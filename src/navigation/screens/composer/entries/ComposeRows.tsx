@@ -3,20 +3,19 @@ import type {ReactElement} from 'react';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import type {IconName} from 'src/components/labels/Icon';
 import {useSheetHost} from 'src/contexts/SheetHost';
-import {editOf, quoteOf} from 'src/domain/composer/offers';
+import {editOf, quoteOf} from 'src/domain/composer/allowedTargets';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
+import {useComposerLink} from 'src/navigation/screens/composer/hooks/useComposerLink';
 import {useAccountSelector} from 'src/redux/store/hooks';
-import {selectThread} from 'src/redux/thread/threadSlice';
-
-import {useEntry} from '../hooks/useEntry';
+import {selectThread} from 'src/redux/thread/threadApi';
 
 type RowProps = {label: string; icon: IconName; target: ComposerTarget | null};
 
 function ComposeRow({target, ...row}: RowProps): ReactElement | null {
   const sheets = useSheetHost();
-  const {hasDraft, open} = useEntry(target);
+  const {hasDraft, open} = useComposerLink(target);
   function choose(): void {
     sheets.close();
     open();

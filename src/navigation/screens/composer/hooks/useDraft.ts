@@ -5,12 +5,16 @@ import {AppState} from 'react-native';
 
 import {
   type Writing,
+  initialWriting,
   sizeOf,
-  untouched,
   withQuote,
 } from 'src/domain/composer/draft';
 import type {ComposerTarget} from 'src/domain/composer/target';
-import {selectDraft, selectRoom, storeDraft} from 'src/redux/composer/drafts';
+import {
+  selectDraft,
+  selectMaxDraftSize,
+  storeDraft,
+} from 'src/redux/composer/drafts';
 import {useSession} from 'src/redux/store/hooks';
 
 const SAVE_AFTER_MS = 1000;
@@ -28,7 +32,7 @@ export function useDraft(target: ComposerTarget): DraftEditor {
   const session = useSession();
   const stored = useCallback(
     (): Writing =>
-      selectDraft(session.store.getState(), target) ?? untouched(target),
+      selectDraft(session.store.getState(), target) ?? initialWriting(target),
     [session, target],
   );
   const save = useMemo(
@@ -65,8 +69,8 @@ export function useDraft(target: ComposerTarget): DraftEditor {
 
   function change(part: Partial<Writing>): void {
     const next = {...writing, ...part};
-    const room = selectRoom(session.store.getState(), target);
-    const fits = sizeOf(next) <= Math.max(room, sizeOf(writing));
+    const maxSize = selectMaxDraftSize(session.store.getState(), target);
+    const fits = sizeOf(next) <= Math.max(maxSize, sizeOf(writing));
     setIsOverflowing(!fits);
     if (!fits) return;
     setWriting(next);

@@ -5,7 +5,7 @@ import {useToast} from 'src/contexts/ToastHost';
 import type {Writing} from 'src/domain/composer/draft';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import type {Failure} from 'src/domain/failure';
-import {sendDraft, sendUnderWay} from 'src/redux/composer/sending';
+import {sendDraft, sendUnderWay} from 'src/redux/composer/sendApi';
 import {useSession} from 'src/redux/store/hooks';
 
 type Sender = {

@@ -7,7 +7,7 @@ import type {Notification} from 'src/domain/inbox/notification';
 import {pageOf} from 'src/domain/inbox/vocabulary';
 import {useSession} from 'src/redux/store/hooks';
 
-const PATIENCE_MS = 1500;
+const LOOKUP_TIMEOUT_MS = 1500;
 
 /** Opens a row's best page on the host. Resolves to whether it opened. */
 export function useOpenOnHost(): (row: Notification) => Promise<boolean> {
@@ -18,7 +18,7 @@ export function useOpenOnHost(): (row: Notification) => Promise<boolean> {
       if (row.type !== 'Release' || !row.subjectId) return openOutside(page);
       const exact = withTimeout(
         () => fetchReleasePage(github, row),
-        PATIENCE_MS,
+        LOOKUP_TIMEOUT_MS,
       );
       return openOutside((await exact.catch(() => null)) ?? page);
     },

@@ -7,12 +7,12 @@ import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import type {Thread} from 'src/domain/thread/types';
+import {ThreadDetails} from 'src/navigation/conversation/ThreadDetails';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {BAR_TEXT_SCALE} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {ChecksSheet} from './ChecksSheet';
-import {Facts} from './Facts';
 
 /** Stays above the list, since a thread often opens far from its top. */
 export function Summary({thread}: {thread: Thread}): ReactElement {
@@ -31,7 +31,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
   function showDetails(): void {
     const body = (
       <View style={styles.sheet}>
-        <Facts thread={thread} isWhole />
+        <ThreadDetails thread={thread} isFull />
       </View>
     );
     sheets.open({title: 'Details', body});

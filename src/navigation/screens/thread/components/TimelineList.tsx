@@ -15,12 +15,12 @@ import type {Row} from 'src/domain/thread/rows';
 import type {Thread} from 'src/domain/thread/types';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import type {Cell} from 'src/markdown/cells';
+import {GapRow} from 'src/navigation/conversation/rows/GapRow';
+import {RowContext} from 'src/navigation/conversation/rows/RowContext';
+import {RowView} from 'src/navigation/conversation/rows/RowView';
+import {useGapLoader} from 'src/navigation/screens/thread/hooks/useGapAnchor';
 
-import {useGapLoader} from '../hooks/useGapLoader';
 import {useRows} from '../hooks/useRows';
-import {GapRow} from '../rows/GapRow';
-import {RowToolsContext} from '../rows/RowTools';
-import {RowView} from '../rows/RowView';
 import {JumpButton} from './JumpButton';
 
 type Props = {
@@ -57,7 +57,7 @@ export function TimelineList(props: Props): ReactElement {
     if (addedId) jumpTo(addedId, 0.3);
   }, [addedId, jumpTo]);
   const {repo} = thread;
-  const tools = useMemo(
+  const rowContext = useMemo(
     () => ({subject, repo, setOpen, jumpTo}),
     [subject, repo, setOpen, jumpTo],
   );
@@ -75,15 +75,15 @@ export function TimelineList(props: Props): ReactElement {
 
   const {control} = usePullToRefresh(onRefresh);
 
-  const [isNewsBelow, setNewsBelow] = useState(false);
-  function watchNews(): void {
+  const [isDividerBelow, setDividerBelow] = useState(false);
+  function trackDivider(): void {
     const end = list.current?.computeVisibleIndices().endIndex ?? -1;
-    setNewsBelow(end >= 0 && dividerAt > end);
+    setDividerBelow(end >= 0 && dividerAt > end);
   }
   const divider = rows[dividerAt];
 
   return (
-    <RowToolsContext value={tools}>
+    <RowContext value={rowContext}>
       <View testID="timeline" style={styles.list}>
         <FlashList
           ref={list}
@@ -93,18 +93,18 @@ export function TimelineList(props: Props): ReactElement {
           renderItem={renderRow}
           initialScrollIndex={start > 0 ? start : undefined}
           refreshControl={control}
-          onScroll={watchNews}
-          onContentSizeChange={watchNews}
+          onScroll={trackDivider}
+          onContentSizeChange={trackDivider}
           contentContainerStyle={styles.content}
         />
-        {isNewsBelow && divider?.kind === 'divider' && (
+        {isDividerBelow && divider?.kind === 'divider' && (
           <JumpButton
             count={divider.count}
             onPress={() => jumpTo(divider.key)}
           />
         )}
       </View>
-    </RowToolsContext>
+    </RowContext>
   );
 }
 

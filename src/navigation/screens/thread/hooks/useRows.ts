@@ -3,8 +3,7 @@ import {useMemo} from 'react';
 import {type Row, threadRows} from 'src/domain/thread/rows';
 import type {Thread} from 'src/domain/thread/types';
 import type {Cell} from 'src/markdown/cells';
-
-import {useLayout} from './useLayout';
+import {useLayout} from 'src/navigation/conversation/useLayout';
 
 type Rows = {rows: Row<Cell>[]; setOpen(key: string, isOpen: boolean): void};
 

@@ -12,14 +12,14 @@ import {
   useIsOnline,
 } from 'src/redux/store/hooks';
 import {openThread, refreshThread} from 'src/redux/thread/loading';
-import {threadKey} from 'src/redux/thread/threadSlice';
+import {threadKey} from 'src/redux/thread/threadApi';
 
 export type ShownThread = {
   subject: SubjectRef;
   thread: Thread | null;
   failure: Failure | null;
   /** What shows is older than the notification that led here. */
-  isBehind: boolean;
+  isOutdated: boolean;
   addedId: string | null;
   refresh(): Promise<void>;
 };
@@ -54,7 +54,7 @@ export function useThread(params: Routes['Thread']): ShownThread {
   }, [isOnline, refresh]);
 
   // A first page is dated 0: it is not old, only not yet whole.
-  const isBehind =
+  const isOutdated =
     !!thread?.currentAsOf && thread.currentAsOf < (origin?.updatedAt ?? 0);
-  return {subject, thread, failure, isBehind, addedId, refresh};
+  return {subject, thread, failure, isOutdated, addedId, refresh};
 }

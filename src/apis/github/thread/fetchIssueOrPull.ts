@@ -1,0 +1,109 @@
+import type {GitHubClient} from 'src/apis/github/client';
+import {ThreadDocument} from 'src/apis/github/operations.generated';
+import {type SubjectRef, splitRepo} from 'src/domain/subject';
+import {worstMissing} from 'src/domain/thread/edits';
+import {type Landing, includesLanding} from 'src/domain/thread/landing';
+import {
+  type GapEnd,
+  UNFETCHED_GAP,
+  countKnownInGap,
+  withPage,
+} from 'src/domain/thread/timeline';
+import type {Missing, Thread, Timeline} from 'src/domain/thread/types';
+
+import {toOpening} from './comments';
+import {toHeader} from './header';
+import {FULL_PAGE, withSmallerRetry} from './paging';
+import {type PartOptions, queryPart} from './parts';
+import {fetchReviewThreads, toReviewThreads} from './reviewThreads';
+import {fetchTimelinePage, toTimelinePage} from './timeline';
+
+/** Timeline items. With half as many review threads, the query costs 2 points. */
+const FIRST_PAGE = 40;
+const MAX_PAGES = 30;
+
+type FetchThreadOptions = Landing & {
+  /** The timeline on screen. The result includes at least as much of it. */
+  known?: Timeline;
+  isBackground?: boolean;
+  /** Called with the first response, before any further page is fetched. */
+  onFirstPage?(thread: Thread): void;
+};
+
+function nextPage(
+  thread: Thread,
+  wanted: FetchThreadOptions,
+): {end: GapEnd; size: number} | null {
+  if (!includesLanding(thread, wanted)) return {end: 'newest', size: FULL_PAGE};
+  const {timeline} = thread;
+  if (!wanted.known) return null;
+  const behind = countKnownInGap(timeline, wanted.known);
+  if (behind) return {end: 'newest', size: behind};
+  const ahead = wanted.known.head.length - timeline.head.length;
+  return ahead > 0 ? {end: 'oldest', size: ahead} : null;
+}
+
+async function extendTimeline(
+  github: GitHubClient,
+  thread: Thread,
+  wanted: FetchThreadOptions,
+  options: PartOptions,
+): Promise<Timeline> {
+  let {timeline} = thread;
+  for (let pages = 0; timeline.gap && pages < MAX_PAGES; pages++) {
+    const next = nextPage({...thread, timeline}, wanted);
+    if (!next) break;
+    const request = {id: thread.id, gap: timeline.gap, ...next};
+    const page = await fetchTimelinePage(github, request, options);
+    timeline = withPage(timeline, page);
+  }
+  return timeline;
+}
+
+/** The header, every review thread, and the timeline as far as it is wanted. */
+export async function fetchThread(
+  github: GitHubClient,
+  {repo, number}: SubjectRef,
+  wanted: FetchThreadOptions,
+): Promise<Thread> {
+  let missing: Missing | undefined;
+  const options: PartOptions = {
+    isBackground: wanted.isBackground,
+    onMissing: next => (missing = worstMissing(missing, next)),
+  };
+  const node = await withSmallerRetry(FIRST_PAGE, last =>
+    queryPart(
+      github,
+      ThreadDocument,
+      {...splitRepo(repo), number, last, threads: Math.ceil(last / 2)},
+      options,
+      data => data.repository?.issueOrPullRequest,
+    ),
+  );
+  const header = toHeader(node);
+  const threads = 'reviewThreads' in node ? node.reviewThreads : null;
+  const first: Thread = {
+    ...header,
+    opening: toOpening(node),
+    timeline: withPage(
+      {head: [], gap: UNFETCHED_GAP, tail: []},
+      toTimelinePage(node, UNFETCHED_GAP, 'newest'),
+    ),
+    reviewThreads: threads ? toReviewThreads(threads) : [],
+    currentAsOf: 0,
+  };
+  wanted.onFirstPage?.(first);
+
+  const reviewThreads = threads
+    ? await fetchReviewThreads(github, header.id, threads, options)
+    : [];
+  const thread = {...first, reviewThreads};
+  const timeline = await extendTimeline(github, thread, wanted, options);
+  return {
+    ...thread,
+    timeline,
+    missing,
+    // The notification was known before the request was sent.
+    currentAsOf: Math.max(header.updatedAt, wanted.updatedAt ?? 0),
+  };
+}

@@ -1,0 +1,85 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from 'src/components/buttons/Button';
+import {MenuRow} from 'src/components/buttons/MenuRow';
+import {Field} from 'src/components/inputs/Field';
+import {SheetInput} from 'src/components/inputs/SheetInput';
+import {Text} from 'src/components/labels/Text';
+import type {MergeMethod, Mergeability} from 'src/domain/manage/merging';
+import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
+import {mergePull} from 'src/redux/manage/writesApi';
+import {useIsOnline} from 'src/redux/store/hooks';
+import {GUTTER} from 'src/theme/metrics';
+
+import {ChoiceMark} from './ChoiceMark';
+import {SheetNote} from './SheetNote';
+import {useWrite} from './useSheetMutation';
+
+const WORDS: Record<MergeMethod, {label: string; detail: string}> = {
+  merge: {label: 'Merge commit', detail: 'Keeps every commit, and adds one'},
+  squash: {label: 'Squash', detail: 'Combines the commits into one'},
+  rebase: {label: 'Rebase', detail: 'Replays each commit on the base branch'},
+};
+
+type Props = {thread: ThreadHeader; pull: PullDetails; options: Mergeability};
+
+export function MergeForm({thread, pull, options}: Props): ReactElement {
+  const {headOid, headRef, baseRef} = pull;
+  const isOnline = useIsOnline();
+  const {run, isBusy, error} = useWrite();
+  const [method, setMethod] = useState(options.defaultMethod);
+  // Until the user types, the title follows the method.
+  const [typed, setTyped] = useState<string | null>(null);
+  const usualTitle = options.titles[method];
+  const title = typed ?? usualTitle ?? '';
+
+  return (
+    <>
+      <Text variant="small" color="secondary" style={styles.summary}>
+        {`${headRef} at ${headOid.slice(0, 7)} into ${baseRef}`}
+      </Text>
+      <View role="radiogroup" aria-label="Merge method">
+        {options.methods.map(one => (
+          <MenuRow
+            key={one}
+            {...WORDS[one]}
+            role="radio"
+            aria-checked={one === method}
+            trailing={<ChoiceMark isSingle isOn={one === method} />}
+            onPress={() => setMethod(one)}
+          />
+        ))}
+      </View>
+      {usualTitle !== undefined && (
+        <View style={styles.field}>
+          <Field
+            label="Commit title"
+            input={SheetInput}
+            value={title}
+            placeholder={usualTitle}
+            returnKeyType="done"
+            onChangeText={setTyped}
+          />
+        </View>
+      )}
+      <View style={styles.foot}>
+        <SheetNote error={error} />
+        <Button
+          label="Confirm merge"
+          busy={isBusy}
+          disabled={!isOnline}
+          style={styles.confirm}
+          onPress={() => void run(mergePull(thread, {method, title, headOid}))}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {paddingHorizontal: GUTTER, paddingBottom: 4},
+  field: {paddingHorizontal: GUTTER, paddingTop: GUTTER},
+  foot: {paddingTop: 8},
+  confirm: {marginHorizontal: GUTTER, marginTop: 8},
+});

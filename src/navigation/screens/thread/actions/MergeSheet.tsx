@@ -1,0 +1,64 @@
+import {type ReactElement, useEffect} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from 'src/components/buttons/Button';
+import {FailureState} from 'src/components/indicators/FailureState';
+import {Spinner} from 'src/components/indicators/Spinner';
+import {Text} from 'src/components/labels/Text';
+import {openOutside} from 'src/device/browser';
+import {toFailure} from 'src/domain/failure';
+import {MERGE_BLOCKERS, findMergeBlocker} from 'src/domain/manage/merging';
+import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
+import {useMergeabilityQuery} from 'src/redux/manage/mergeabilityApi';
+import {useAccountDispatch} from 'src/redux/store/hooks';
+import {refreshThread} from 'src/redux/thread/loading';
+import {GUTTER} from 'src/theme/metrics';
+
+import {MergeForm} from './MergeForm';
+
+const ASK_AGAIN_MS = 2000;
+
+/** As they were when the sheet opened: a later push must not be merged unseen. */
+type Props = {thread: ThreadHeader; pull: PullDetails};
+
+export function MergeSheet({thread, pull}: Props): ReactElement {
+  const {repo, number, url} = thread;
+  const dispatch = useAccountDispatch();
+  const {data, error, isFetching, refetch} = useMergeabilityQuery({
+    repo,
+    number,
+  });
+  const blocker = data && findMergeBlocker(data, pull.headOid);
+  const isWaiting = blocker === 'unknown' && !isFetching && !error;
+  const isOutdated = blocker === 'moved' || blocker === 'finished';
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => void refetch(), ASK_AGAIN_MS);
+    return () => clearTimeout(timer);
+  }, [isWaiting, refetch]);
+  useEffect(() => {
+    if (isOutdated) void dispatch(refreshThread({repo, number}));
+  }, [isOutdated, dispatch, repo, number]);
+
+  if (error && !isFetching && blocker !== null) {
+    return <FailureState failure={toFailure(error)} onRetry={refetch} />;
+  }
+  if (!data) return <Spinner />;
+  if (!blocker) return <MergeForm thread={thread} pull={pull} options={data} />;
+  return (
+    <View style={styles.body}>
+      <Text role="alert">{MERGE_BLOCKERS[blocker]}</Text>
+      {blocker === 'unknown' && <Spinner />}
+      <Button
+        kind="outline"
+        label="Open on GitHub"
+        onPress={() => void openOutside(url)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {gap: GUTTER, paddingHorizontal: GUTTER},
+});

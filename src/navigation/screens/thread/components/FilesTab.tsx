@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {countBy} from 'es-toolkit/array';
+import {type ReactElement, useMemo} from 'react';
+
+import {Banner} from 'src/components/indicators/Banner';
+import {EmptyState} from 'src/components/indicators/EmptyState';
+import {type FileChange, MAX_FILES} from 'src/domain/files/fileChange';
+import type {Thread} from 'src/domain/thread/types';
+import {QueryList} from 'src/navigation/components/QueryList';
+import {usePullFilesInfiniteQuery} from 'src/redux/files/filesApi';
+
+import {FileRow} from './FileRow';
+
+const pathOf = ({path}: FileChange): string => path;
+
+export function FilesTab({thread}: {thread: Thread}): ReactElement {
+  const {repo, number, pull, reviewThreads} = thread;
+  const navigation = useNavigation();
+
+  const query = usePullFilesInfiniteQuery({
+    repo,
+    number,
+    headOid: pull?.headOid ?? '',
+  });
+  const threadCounts = useMemo(
+    () =>
+      new Map(Object.entries(countBy(reviewThreads, ({path}) => `/${path}`))),
+    [reviewThreads],
+  );
+  return (
+    <>
+      {(pull?.changedFiles ?? 0) > MAX_FILES && (
+        <Banner message={`GitHub lists only the first ${MAX_FILES} files.`} />
+      )}
+      <QueryList
+        testID="changed-files"
+        query={query}
+        keyExtractor={pathOf}
+        empty={
+          <EmptyState picture="documents-outline" title="No files changed" />
+        }
+
+        renderItem={({item: file}) => (
+          <FileRow
+            file={file}
+            threads={threadCounts.get(`/${file.path}`) ?? 0}
+            onPress={() =>
+              navigation.navigate('FileDiff', {repo, number, file})
+            }
+          />
+        )}
+      />
+    </>
+  );
+}
