@@ -1,6 +1,7 @@
 import type {HttpBindings} from '@hono/node-server';
 
 import type {LoggedRequest} from './faults/requestLog';
+import type {Transport} from './faults/transport';
 import type {World} from './world';
 import type {Actor, Token} from './world/types';
 
@@ -11,6 +12,11 @@ export type Site = {world: World; apiUrl: string; webUrl: string};
 export type Call = Site & {token: Token; viewer: Actor};
 
 export type Env = {
-  Bindings: HttpBindings;
-  Variables: {site: Site; call: Call; logged: LoggedRequest};
+  Bindings: HttpBindings | Transport;
+  Variables: {
+    site: Site;
+    call: Call;
+    logged: LoggedRequest;
+    resourceLimit?: number;
+  };
 };

@@ -3,14 +3,16 @@ const GRAPHQL_TYPES: Record<number, string> = {
   404: 'NOT_FOUND',
 };
 
-/** A "no" from the host, which REST and GraphQL each put in their own form. */
+type Extras = {errors?: object[]; headers?: Record<string, string>};
+
+/** An error from the host, which REST and GraphQL each put in their own form. */
 export class Refusal extends Error {
   type: string;
 
   constructor(
     readonly status: number,
     message: string,
-    readonly errors?: object[],
+    readonly extras: Extras = {},
   ) {
     super(message);
     this.type = GRAPHQL_TYPES[status] ?? 'UNPROCESSABLE';
@@ -28,7 +30,7 @@ export function found<T>(
 export function restError(
   status: number,
   message: string,
-  {errors, headers}: {errors?: object[]; headers?: Record<string, string>} = {},
+  {errors, headers}: Extras = {},
 ): Response {
   const documentation_url = 'https://docs.github.com/rest';
   return Response.json(

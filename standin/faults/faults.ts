@@ -13,6 +13,10 @@ export type Fault =
   | 'cut-off'
   | 'apply-then-hang'
   | 'apply-then-drop'
+  /** A gateway's 502, which a browser reports as a network error. */
+  | '502-without-cors'
+  /** A GraphQL reply in which each connection after this many has failed. */
+  | {resourceLimit: number}
   /** A rate limit that lasts `seconds`, and comes as `status` if given. */
   | {limit: 'primary' | 'secondary'; seconds?: number; status?: number}
   /** A GraphQL error of this `type`, with HTTP 200 and no data. */

@@ -1,15 +1,17 @@
 import {RESPONSE_ALREADY_SENT} from '@hono/node-server/utils/response';
 import type {Context, MiddlewareHandler, Next} from 'hono';
-import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {Env} from '../call';
 import {hostHeaders} from '../rest/headers';
 import type {Fault, Faults} from './faults';
 import {replyFor} from './replies';
 import type {LoggedRequest, RequestLog} from './requestLog';
+import {type Transport, socketTransport} from './transport';
 
-async function describe(c: Context<Env>): Promise<LoggedRequest> {
-  const startedAt = performance.now();
+async function describe(
+  c: Context<Env>,
+  startedAt: number,
+): Promise<LoggedRequest> {
   const {world, webUrl} = c.var.site;
   const base = new URL(webUrl).pathname.replace(/\/$/, '');
   const {pathname} = new URL(c.req.url);
@@ -35,85 +37,83 @@ async function describe(c: Context<Env>): Promise<LoggedRequest> {
     token,
     login: world.tokens.get(token ?? '')?.user.login,
     points: 0,
+    threadsSent: 0,
     startedAt,
   };
 }
 
-/** Waits until the connection is gone; `drop` sees to that itself. */
-async function abandon(c: Context<Env>, drop: boolean): Promise<Response> {
-  const {outgoing} = c.env;
-  if (drop) outgoing.destroy();
-  if (!outgoing.destroyed) {
-    await new Promise(resolve => outgoing.once('close', resolve));
+function addHostHeaders(c: Context<Env>, reply: Response): Response {
+  for (const [name, value] of Object.entries(hostHeaders(c))) {
+    if (!reply.headers.has(name)) reply.headers.set(name, value);
   }
-  return RESPONSE_ALREADY_SENT;
-}
-
-async function cutOff(c: Context<Env>): Promise<Response> {
-  const body = Buffer.from(await c.res.arrayBuffer());
-  c.env.outgoing.writeHead(c.res.status, {
-    ...Object.fromEntries(c.res.headers),
-    ...hostHeaders(c),
-    'content-length': body.length,
-  });
-  await new Promise(resolve =>
-    c.env.outgoing.write(body.subarray(0, body.length / 2), resolve),
-  );
-  return abandon(c, true);
+  return reply;
 }
 
 async function answer(
   c: Context<Env>,
   next: Next,
+  transport: Transport,
   fault: Fault | undefined,
 ): Promise<Response> {
+  const {site, logged} = c.var;
+
+  async function handle(): Promise<Response> {
+    await next();
+    logged.handledAt = transport.now();
+    const reply = addHostHeaders(c, c.res);
+    transport.handled?.(logged);
+    return reply;
+  }
+
   switch (fault) {
     case undefined:
-      await next();
-      return c.res;
+      return handle();
     case 'hang':
     case 'drop':
-      return abandon(c, fault === 'drop');
+      return transport.abandon(fault === 'drop');
     case 'apply-then-hang':
     case 'apply-then-drop':
-      await next();
-      return abandon(c, fault === 'apply-then-drop');
+      await handle();
+      return transport.abandon(fault === 'apply-then-drop');
     case 'cut-off':
-      await next();
-      return cutOff(c);
+      return transport.cutOff(await handle());
+    case '502-without-cors':
+      return replyFor(502, site, false);
   }
-  if (typeof fault !== 'object' || !('wait' in fault)) {
-    return replyFor(fault, c.var.site, c.var.logged.path === '/graphql');
+  if (typeof fault === 'object' && 'wait' in fault) {
+    const reply = await handle();
+    await fault.wait();
+    return reply;
   }
-  await next();
-  // A held reply keeps the date on which it was computed.
-  c.header('Date', hostHeaders(c).Date);
-  await fault.wait();
-  return c.res;
+  if (typeof fault === 'object' && 'resourceLimit' in fault) {
+    c.set('resourceLimit', fault.resourceLimit);
+    return handle();
+  }
+  return addHostHeaders(c, replyFor(fault, site, logged.path === '/graphql'));
 }
 
-/** Logs each request, and plays the latency and the fault that it is due. */
+/** Logs each request, and applies the latency and any fault that matches it. */
 export function withFaults(
   faults: Faults,
   requests: RequestLog,
 ): MiddlewareHandler<Env> {
   return async (c, next) => {
-    const logged = await describe(c);
+    const transport = 'outgoing' in c.env ? socketTransport(c.env) : c.env;
+    const logged = await describe(c, transport.now());
     c.set('logged', logged);
     const oneWay = logged.side === 'api' ? faults.latency / 2 : 0;
-    const reply = await requests.during(logged, async () => {
-      const fault = faults.take(logged);
-      if (oneWay) await sleep(oneWay);
-      const response = await answer(c, next, fault);
-      if (response === RESPONSE_ALREADY_SENT) return response;
-      for (const [name, value] of Object.entries(hostHeaders(c))) {
-        if (!response.headers.has(name)) response.headers.set(name, value);
-      }
-      if (oneWay) await sleep(oneWay);
-      return response;
-    });
-    // Hono would copy the first reply's headers on to the second.
-    c.res = undefined;
-    c.res = reply;
+    requests.start(logged);
+    try {
+      const loss = await transport.receive(logged, oneWay);
+      const fault = loss ?? faults.take(logged);
+      const reply = await answer(c, next, transport, fault);
+      logged.status = reply.status;
+      if (reply !== RESPONSE_ALREADY_SENT) await transport.send(oneWay);
+      // Hono would copy the first reply's headers on to the second.
+      c.res = undefined;
+      c.res = reply;
+    } finally {
+      requests.end(logged, transport.now());
+    }
   };
 }

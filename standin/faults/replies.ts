@@ -18,7 +18,7 @@ const MESSAGES: Record<number, string> = {
 };
 const SECONDARY =
   'You have exceeded a secondary rate limit. Please wait a few minutes before you try again.';
-const SSO =
+export const SSO =
   'Resource protected by organization SAML enforcement. You must grant your OAuth token access to this organization.';
 const BLOCKED =
   'Although you appear to have the correct authorization credentials, the `harbor` organization has enabled OAuth App access restrictions, meaning that data access to third-parties is limited.';
@@ -49,13 +49,15 @@ export function primaryLimit(
     : restError(status, message, {headers});
 }
 
+type ReplyFault = Exclude<Fault, {wait: unknown} | {resourceLimit: unknown}>;
+
 /** The reply for a fault that takes the place of the true one. */
 export function replyFor(
-  fault: Fault,
+  fault: ReplyFault,
   site: Site,
   isGraphql: boolean,
 ): Response {
-  const as = (other: Fault): Response => replyFor(other, site, isGraphql);
+  const as = (other: ReplyFault): Response => replyFor(other, site, isGraphql);
   if (fault === 429) return as({limit: 'secondary', status: 429});
   if (typeof fault === 'number') return as({status: fault});
   if (fault === 'rate-limit') return as({limit: 'primary'});
@@ -83,7 +85,7 @@ export function replyFor(
       ? as({body: {errors: [{message: SECONDARY}]}, headers})
       : as({status: status ?? 403, message: SECONDARY, headers});
   }
-  const {status = 200, message, body, headers} = 'wait' in fault ? {} : fault;
+  const {status = 200, message, body, headers} = fault;
   if (typeof body === 'string') return new Response(body, {status, headers});
   if (body !== undefined) return Response.json(body, {status, headers});
   if (status < 400) return new Response(null, {status, headers});

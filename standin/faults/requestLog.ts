@@ -13,9 +13,13 @@ export type LoggedRequest = {
   login?: string;
   /** What a GraphQL call cost. */
   points: number;
+  /** How many notifications the reply held, even if it was then lost. */
+  threadsSent: number;
   status?: number;
-  /** By `performance.now()`. */
+  /** Times are by `performance.now()`, or by a simulation's clock. */
   startedAt: number;
+  /** When the host acted on it. Missing if a fault came first. */
+  handledAt?: number;
   endedAt?: number;
 };
 
@@ -48,7 +52,7 @@ export function matches(match: Match, request: LoggedRequest): boolean {
 }
 
 // The demo runs for days, and nobody clears its log.
-const KEPT = 20_000;
+const MAX_ENTRIES = 20_000;
 
 export class RequestLog {
   all: LoggedRequest[] = [];
@@ -70,22 +74,14 @@ export class RequestLog {
     this.maxInFlight = this.inFlight;
   }
 
-  /** Logs a request for as long as `answer` takes. */
-  async during(
-    request: LoggedRequest,
-    answer: () => Promise<Response>,
-  ): Promise<Response> {
-    const weight = request.side === 'api' ? 1 : 0;
-    if (this.all.push(request) > KEPT) this.all.shift();
-    this.inFlight += weight;
+  start(request: LoggedRequest): void {
+    if (this.all.push(request) > MAX_ENTRIES) this.all.shift();
+    if (request.side === 'api') this.inFlight++;
     this.maxInFlight = Math.max(this.maxInFlight, this.inFlight);
-    try {
-      const response = await answer();
-      request.status = response.status;
-      return response;
-    } finally {
-      this.inFlight -= weight;
-      request.endedAt = performance.now();
-    }
+  }
+
+  end(request: LoggedRequest, endedAt: number): void {
+    request.endedAt = endedAt;
+    if (request.side === 'api') this.inFlight--;
   }
 }

@@ -125,3 +125,32 @@ test('leaves events for writes, and refuses them without the right', async () =>
     'IssueComment',
   ]);
 });
+
+test('leaves a lone reply out of the timeline alone', async () => {
+  const pull = s.world.addPull('a/b');
+  s.world.addReview(pull, {threads: [{replies: [{body: 'Done'}]}]});
+  const {data} =
+    await s.graphql(`{ node(id: "${pull.id}") { ... on PullRequest {
+    timelineItems { totalCount }
+    reviews { totalCount }
+    reviewThreads(first: 1) { nodes { comments { totalCount } } }
+  } } }`);
+  expect(data.node).toEqual({
+    timelineItems: {totalCount: 1},
+    reviews: {totalCount: 2},
+    reviewThreads: {nodes: [{comments: {totalCount: 2}}]},
+  });
+});
+
+test('gives part of the data when it runs out of resources', async () => {
+  const ids = [s.world.addIssue().id, s.world.addIssue().id];
+  s.faults.once('/graphql', {resourceLimit: 1});
+  const {data, errors} = await s.graphql(
+    'query ($ids: [ID!]!) { nodes(ids: $ids) { ... on Issue { comments { totalCount } } } }',
+    {ids},
+  );
+  expect(data.nodes).toEqual([{comments: {totalCount: 0}}, null]);
+  expect(errors).toMatchObject([
+    {type: 'RESOURCE_LIMITS_EXCEEDED', path: ['nodes', 1, 'comments']},
+  ]);
+});

@@ -30,7 +30,7 @@ const check = memoize((query: string): Checked => {
 });
 
 function run(c: Context<Env>): ExecutionResult {
-  const {call, logged} = c.var;
+  const {call, logged, resourceLimit = Infinity} = c.var;
   const {query = '', operationName} = bodyOf<Record<string, string>>(c);
   const {document, errors} = check(query);
   if (!document || errors.length) return {errors};
@@ -58,7 +58,7 @@ function run(c: Context<Env>): ExecutionResult {
     operationName,
     variableValues: given,
     rootValue: {},
-    contextValue: {...call, cost},
+    contextValue: {...call, cost, connectionsLeft: resourceLimit},
     fieldResolver: resolveField,
   });
 }

@@ -33,6 +33,11 @@ export const resolveField: GraphQLFieldResolver<
     const {clientMutationId} = args.input;
     return {clientMutationId, ...mutate(call, args.input as never)};
   }
+  const isPaged = getNamedType(returnType).name.endsWith('Connection');
+  if (isPaged && call.connectionsLeft-- <= 0) {
+    const error = new Error('Resource limits for this query exceeded.');
+    throw Object.assign(error, {type: 'RESOURCE_LIMITS_EXCEEDED'});
+  }
   const isEvent = 'actor' in source && source[fieldName] === undefined;
   const resolve =
     resolversByType[parentType.name]?.[fieldName] ??
@@ -41,6 +46,5 @@ export const resolveField: GraphQLFieldResolver<
     (resolve
       ? resolve(source as never, call, args as never)
       : source[fieldName]) ?? blank(returnType);
-  const isPaged = getNamedType(returnType).name.endsWith('Connection');
   return isPaged && Array.isArray(value) ? connection(value, args) : value;
 };

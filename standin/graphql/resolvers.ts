@@ -3,7 +3,11 @@ import {found} from '../refusal';
 import {canSee} from '../rights';
 import type {Node, Repo} from '../world/types';
 
-export type GraphqlCall = Call & {cost: {points: number; nodes: number}};
+export type GraphqlCall = Call & {
+  cost: {points: number; nodes: number};
+  /** How many more connections resolve before the resource limit. */
+  connectionsLeft: number;
+};
 
 /**
  * A type's fields that its records do not hold. One that returns an array

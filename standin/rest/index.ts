@@ -14,7 +14,7 @@ const [BY_NAME, BY_ID] = REPO_PATHS;
 export const api = new Hono<Env>()
   .onError(error => {
     if (!(error instanceof Refusal)) throw error;
-    return restError(error.status, error.message, {errors: error.errors});
+    return restError(error.status, error.message, error.extras);
   })
   .use(authenticate)
   .use(`${BY_NAME}/*`, redirectRenamed)

@@ -68,3 +68,71 @@ test('refuses fine-grained and expired tokens', async () => {
   s.world.clock.advance(60);
   expect((await s.send('GET /user')).status).toBe(401);
 });
+
+const listedIds = async (path = '/notifications') =>
+  (await s.json(`GET ${path}`)).map(thread => thread.id);
+
+test('lists show a read late, while the thread itself is current', async () => {
+  s.world.clock.freeze();
+  s.world.inbox.lagSeconds = 5;
+  const {id} = s.world.notify('ana', {repo: 'a/b'});
+  await s.send(`PATCH /notifications/threads/${id}`);
+  expect((await s.json(`GET /notifications/threads/${id}`)).unread).toBe(false);
+  s.world.clock.advance(4);
+  expect(await listedIds()).toEqual([id]);
+  expect(await listedIds('/repos/a/b/notifications')).toEqual([id]);
+  s.world.clock.advance(1);
+  expect(await listedIds()).toEqual([]);
+});
+
+test('is out of order by days, in the same way on every call', async () => {
+  const threads = s.world.populate('ana', 40);
+  const old = s.world.notify('ana', {at: s.world.clock.ago('1d')});
+  const ids = await listedIds();
+  expect(ids).toHaveLength(threads.length + 1);
+  expect(ids.at(-1)).not.toBe(old.id);
+  expect(await listedIds()).toEqual(ids);
+});
+
+test('mostly leaves last_read_at null, and marks unread in place', async () => {
+  const threads = s.world.populate('ana', 50);
+  const before = await s.json('GET /notifications');
+  await s.send('PUT /notifications', {});
+  threads.forEach(({id}) => s.world.markUnread(id));
+  const after = await s.json('GET /notifications');
+  expect(after.map(t => t.updated_at)).toEqual(before.map(t => t.updated_at));
+  const known = after.filter(thread => thread.last_read_at).length;
+  expect(known).toBeGreaterThan(0);
+  expect(known).toBeLessThan(25);
+});
+
+test("the viewer's own comment moves a thread, and leaves it read", async () => {
+  const thread = s.world.notify('ana');
+  s.world.markRead(thread.id);
+  s.world.clock.freeze();
+  s.world.clock.advance(60);
+  await s.graphql(
+    'mutation ($id: ID!) { addComment(input: {subjectId: $id, body: "Hi"}) { clientMutationId } }',
+    {id: thread.topic.id},
+  );
+  expect(await s.json(`GET /notifications/threads/${thread.id}`)).toMatchObject(
+    {
+      unread: false,
+      updated_at: s.world.clock.now(),
+    },
+  );
+});
+
+test('hides rows behind SSO, but marks them with the whole inbox', async () => {
+  const shown = s.world.notify('ana', {repo: 'open/a'});
+  s.world.notify('ana', {repo: 'corp/b'});
+  s.world.inbox.ssoOwners = ['corp'];
+  const {headers} = await s.send('GET /notifications');
+  expect(headers.get('x-github-sso')).toMatch(
+    /^partial-results; organizations=\d+$/,
+  );
+  expect(await listedIds()).toEqual([shown.id]);
+  expect((await s.send('GET /repos/corp/b/notifications')).status).toBe(403);
+  await s.send('PUT /notifications', {});
+  expect(s.world.unreadIds('ana')).toEqual([]);
+});

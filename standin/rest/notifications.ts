@@ -1,9 +1,12 @@
 import {type Context, Hono} from 'hono';
 
 import type {Env} from '../call';
+import {SSO} from '../faults/replies';
 import {Refusal, found} from '../refusal';
+import type {World} from '../world';
 import {timeOf} from '../world/clock';
-import type {Notification} from '../world/types';
+import {fractionOf} from '../world/store';
+import type {Notification, Repo} from '../world/types';
 import {REPO_PATHS, bodyOf, pageOf, repoOf} from './request';
 import {notificationJson, subscriptionJson} from './shapes/notification';
 
@@ -21,10 +24,23 @@ function requireScope(c: Context<Env>): void {
   }
 }
 
+const needsSso = ({inbox}: World, {owner}: Repo): boolean =>
+  inbox.ssoOwners.includes(owner.login);
+
+function requireSso(c: Context<Env>, repo: Repo): void {
+  const {world, webUrl} = c.var.call;
+  if (!needsSso(world, repo)) return;
+  const url = `${webUrl}/orgs/${repo.owner.login}/sso`;
+  throw new Refusal(403, SSO, {
+    headers: {'X-GitHub-SSO': `required; url=${url}`},
+  });
+}
+
 function threadsOf(c: Context<Env>): Notification[] {
   requireScope(c);
   const {world, viewer} = c.var.call;
   const repo = c.var.logged.path !== INBOX && repoOf(c);
+  if (repo) requireSso(c, repo);
   return world
     .inboxOf(viewer.login)
     .filter(thread => !repo || thread.repository === repo);
@@ -33,8 +49,11 @@ function threadsOf(c: Context<Env>): Notification[] {
 function threadOf(c: Context<Env>): Notification {
   requireScope(c);
   const {world, viewer} = c.var.call;
-  const thread = world.notifications.get(c.req.param('id') ?? '');
-  return found(thread?.user === viewer && thread);
+  world.finishSweeps(world.clock.ms());
+  const any = world.notifications.get(c.req.param('id') ?? '');
+  const thread = found(any?.user === viewer && any);
+  requireSso(c, thread.repository);
+  return thread;
 }
 
 function readTime(value: string, name: string): string {
@@ -44,10 +63,28 @@ function readTime(value: string, name: string): string {
   return timeOf(value);
 }
 
-/** Some threads sort as if up to ten minutes older, the same on every call. */
-function looseRank({id, updatedAt}: Notification): number {
-  const luck = Number(id) % 37 || 0;
-  return Date.parse(updatedAt) - (luck < 11 ? luck * 60_000 : 0);
+/** Some threads sort as if minutes older, and one in ten as if days older. */
+function sortTime({inbox}: World, {id, updatedAt}: Notification): number {
+  const luck = fractionOf(`order ${id}`);
+  const minutes = luck > 0.7 ? luck * 10 : 0;
+  const days = luck < 0.1 ? luck * 10 * inbox.disorderDays : 0;
+  return Date.parse(updatedAt) - (minutes + days * 24 * 60) * 60_000;
+}
+
+/** The threads as lists show them: late to see a read, and short of SSO's. */
+function listedThreads(c: Context<Env>): Notification[] {
+  const {world} = c.var.call;
+  const {lagSeconds, ssoOwners} = world.inbox;
+  const seenUpTo = lagSeconds ? world.clock.ms() - lagSeconds * 1000 : Infinity;
+  if (ssoOwners.length && c.var.logged.path === INBOX) {
+    const ids = ssoOwners.map(login => world.actors.get(login)?.databaseId);
+    c.header('X-GitHub-SSO', `partial-results; organizations=${ids.join(',')}`);
+  }
+  return threadsOf(c)
+    .filter(thread => !needsSso(world, thread.repository))
+    .map(thread =>
+      (thread.readAtMs ?? 0) > seenUpTo ? {...thread, unread: true} : thread,
+    );
 }
 
 function list(c: Context<Env>): Response {
@@ -55,8 +92,7 @@ function list(c: Context<Env>): Response {
   const {all, participating, since, before} = c.req.query();
   const from = since && readTime(since, 'since');
   const until = before && readTime(before, 'before');
-  const inbox = threadsOf(c);
-  const threads = inbox.filter(
+  const threads = listedThreads(c).filter(
     ({unread, reason, updatedAt}) =>
       (unread || all === 'true') &&
       (participating !== 'true' || reason !== 'subscribed') &&
@@ -75,10 +111,13 @@ function list(c: Context<Env>): Response {
     : c.req.header('If-None-Match') === 'W/""';
   if (isUnchanged) return c.body(null, 304);
 
-  threads.sort((a, b) => looseRank(b) - looseRank(a));
+  const sorted = threads
+    .map(thread => ({thread, time: sortTime(call.world, thread)}))
+    .sort((a, b) => b.time - a.time);
   const most = c.var.logged.path === INBOX ? 50 : 100;
-  const page = pageOf(c, threads, {usual: 50, most});
-  return c.json(page.map(thread => notificationJson(call, thread)));
+  const page = pageOf(c, sorted, {usual: 50, most});
+  c.var.logged.threadsSent = page.length;
+  return c.json(page.map(({thread}) => notificationJson(call, thread)));
 }
 
 function markAll(c: Context<Env>): Response {
@@ -102,7 +141,11 @@ function markAll(c: Context<Env>): Response {
 export const notifications = new Hono<Env>()
   .on('GET', LISTS, list)
   .on('PUT', LISTS, markAll)
-  .get(THREAD, c => c.json(notificationJson(c.var.call, threadOf(c))))
+  .get(THREAD, c => {
+    const thread = threadOf(c);
+    c.var.logged.threadsSent = 1;
+    return c.json(notificationJson(c.var.call, thread));
+  })
   .patch(THREAD, c => {
     c.var.call.world.markRead(threadOf(c).id);
     return c.body(null, 205);

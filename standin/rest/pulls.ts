@@ -16,7 +16,7 @@ function pullOf(c: Context<Env>): Pull {
 }
 
 const invalid = (message: string): Refusal =>
-  new Refusal(422, 'Validation Failed', [{code: 'custom', message}]);
+  new Refusal(422, 'Validation Failed', {errors: [{code: 'custom', message}]});
 
 function reply(c: Context<Env>): Response {
   const {call} = c.var;

@@ -9,11 +9,13 @@ export type Span = `${number}${keyof typeof SECONDS_IN}`;
 
 /** The host's clock. It follows real time unless it is frozen or moved. */
 export class Clock {
+  /** The time that it follows. A simulation puts its own here. */
+  source = (): number => Date.now();
   private offset = 0;
   private frozenAt: number | null = null;
 
   ms(): number {
-    return (this.frozenAt ?? Date.now()) + this.offset;
+    return (this.frozenAt ?? this.source()) + this.offset;
   }
 
   now(): Time {
@@ -34,7 +36,7 @@ export class Clock {
   }
 
   freeze(when: string | number | Date = this.now()): void {
-    this.frozenAt = Date.now();
+    this.frozenAt = this.source();
     this.set(when);
   }
 }

@@ -1,8 +1,8 @@
-import type {Time} from './clock';
+import {type Time, timeOf} from './clock';
 import {addUser} from './people';
 import type {PostSeed} from './post';
 import {addRepo} from './repos';
-import {type Store, sha} from './store';
+import {type Store, fractionOf, sha} from './store';
 import {addComment, addIssue, addPull} from './topics';
 import type {Notification, Repo, Topic} from './types';
 
@@ -55,11 +55,16 @@ export function notify(
     isMuted: false,
     updatedAt: at,
     lastReadAt: null,
+    readAtMs: null,
     ...seed,
     type,
     topic,
   };
   store.notifications.set(notification.id, notification);
+  if (topic) {
+    const others = store.notificationsByTopic.get(topic) ?? [];
+    store.notificationsByTopic.set(topic, [...others, notification]);
+  }
   return notification;
 }
 
@@ -68,7 +73,7 @@ export function finishSweeps(store: Store, ms = Infinity): void {
   for (const {dueAt, cutOff, threads} of store.sweeps) {
     if (dueAt > ms) continue;
     for (const thread of threads) {
-      if (thread.updatedAt <= cutOff) markRead(store, thread.id);
+      if (thread.updatedAt <= cutOff) markRead(store, thread.id, dueAt);
     }
   }
   store.sweeps = store.sweeps.filter(sweep => sweep.dueAt > ms);
@@ -99,10 +104,21 @@ export function bump(
 }
 
 /** Reads a thread, as on the website. */
-export function markRead(store: Store, id: string): void {
+export function markRead(
+  store: Store,
+  id: string,
+  ms = store.clock.ms(),
+): void {
   const thread = notification(store, id);
+  if (thread.unread) thread.readAtMs = ms;
   thread.unread = false;
-  thread.lastReadAt = store.clock.now();
+  const isRecorded = fractionOf(`last read ${id}`) < store.inbox.lastReadShare;
+  thread.lastReadAt = isRecorded ? timeOf(ms) : null;
+}
+
+/** Marks a thread unread, as on the website. Its `updated_at` stays. */
+export function markUnread(store: Store, id: string): void {
+  Object.assign(notification(store, id), {unread: true, isDone: false});
 }
 
 /** A user's threads, read and unread, newest first. */
@@ -110,7 +126,10 @@ export function inboxOf(store: Store, login: string): Notification[] {
   finishSweeps(store, store.clock.ms());
   return [...store.notifications.values()]
     .filter(thread => thread.user.login === login)
-    .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+    .sort(
+      (a, b) =>
+        Number(b.updatedAt > a.updatedAt) - Number(b.updatedAt < a.updatedAt),
+    );
 }
 
 export const unreadIds = (store: Store, login: string): string[] =>

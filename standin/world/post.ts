@@ -35,14 +35,25 @@ export function postFields(
   };
 }
 
-/** Puts an item in its place in time. */
-export function append<Item extends TimelineItem>(item: Item): Item {
+/** Adds an item to its timeline, in order of time. */
+export function append<Item extends TimelineItem>(
+  store: Store,
+  item: Item,
+): Item {
   const {topic, createdAt} = item;
   const before = topic.timeline.findLastIndex(
     other => other.createdAt <= createdAt,
   );
   topic.timeline.splice(before + 1, 0, item);
   if (topic.updatedAt < createdAt) topic.updatedAt = createdAt;
+
+  // A user's own activity moves their thread without making it unread.
+  const actor = 'actor' in item ? item.actor : item.author;
+  for (const thread of store.notificationsByTopic.get(topic) ?? []) {
+    if (thread.user === actor && thread.updatedAt < createdAt) {
+      thread.updatedAt = createdAt;
+    }
+  }
   return item;
 }
 

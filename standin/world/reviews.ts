@@ -60,6 +60,7 @@ export function addReview(
   {state = 'COMMENTED', threads = [], ...seed}: ReviewSeed = {},
 ): Review {
   const review: Review = append(
+    store,
     register(store, 'PullRequestReview', {
       ...postFields(store, pull.repository, {author: 'tomas', ...seed}),
       topic: pull,

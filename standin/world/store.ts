@@ -1,7 +1,16 @@
+import {memoize} from 'es-toolkit';
 import {createHash} from 'node:crypto';
 
 import {Clock, type Time} from './clock';
-import type {Actor, Node, Notification, Repo, Team, Token} from './types';
+import type {
+  Actor,
+  Node,
+  Notification,
+  Repo,
+  Team,
+  Token,
+  Topic,
+} from './types';
 
 export const HOURLY_LIMIT = 5000;
 export type Budget = {remaining: number; reset: number};
@@ -17,6 +26,7 @@ export class Store {
   /** By full name in lower case, former names included. */
   repos = new Map<string, Repo>();
   notifications = new Map<string, Notification>();
+  notificationsByTopic = new Map<Topic, Notification[]>();
   budgets = new Map<string, Budget>();
   /** Mark-all calls that were answered 202 and have yet to finish. */
   sweeps: {dueAt: number; cutOff: Time; threads: Notification[]}[] = [];
@@ -29,6 +39,19 @@ export class Store {
     sweepLimit: 100,
     /** How long such a mark-all takes. */
     sweepSeconds: 3,
+    /** For how long lists and counts still show a thread that was read. */
+    lagSeconds: 0,
+    /** Some threads sort as if they were up to this much older. */
+    disorderDays: 3,
+    /** The share of threads whose `last_read_at` is set by reading them. */
+    lastReadShare: 0.2,
+    /** Organisations whose threads are hidden until single sign-on. */
+    ssoOwners: [] as string[],
+  };
+
+  timeline = {
+    /** Whether a lone reply in a review thread shows as an empty review. */
+    showsLoneReplies: false,
   };
 
   device = {
@@ -51,6 +74,11 @@ export class Store {
 
 export const sha = (text: string | Buffer): string =>
   createHash('sha1').update(text).digest('hex');
+
+/** A number from 0 to 1 that looks random, and is the same for the same key. */
+export const fractionOf = memoize(
+  (key: string): number => parseInt(sha(key).slice(0, 8), 16) / 2 ** 32,
+);
 
 /** Gives `fields` an identity, by which `node(id:)` then finds it. */
 export function register<Name extends string, Fields extends object>(

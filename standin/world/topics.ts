@@ -97,7 +97,7 @@ export function addComment(
   seed: PostSeed = {},
 ): Comment {
   const post = postFields(store, topic.repository, {body: 'Thanks!', ...seed});
-  return append(register(store, 'IssueComment', {...post, topic}));
+  return append(store, register(store, 'IssueComment', {...post, topic}));
 }
 
 /** Adds any member of the timeline unions, given its GraphQL fields. */
@@ -112,6 +112,7 @@ export function addEvent(
   }: Deed & Record<string, unknown> = {},
 ): TimelineEvent {
   return append(
+    store,
     register(store, type, {
       topic,
       repository: topic.repository,

@@ -207,4 +207,6 @@ export type Notification = {
   isMuted: boolean;
   updatedAt: Time;
   lastReadAt: Time | null;
+  /** When it last went from unread to read, in milliseconds. */
+  readAtMs: number | null;
 };

@@ -15,6 +15,13 @@ type TimelineArgs = PageArgs & {since?: string; itemTypes?: string[]};
 export const isShown = (item: TimelineItem, {viewer}: Call): boolean =>
   !isReview(item) || item.state !== 'PENDING' || item.author === viewer;
 
+const isLoneReply = (item: TimelineItem): boolean =>
+  isReview(item) &&
+  item.state === 'COMMENTED' &&
+  !item.body &&
+  item.comments.length > 0 &&
+  item.comments.every(comment => comment !== comment.thread.comments[0]);
+
 const enumName = (type: string): string =>
   constantCase(type).replace('V_2', 'V2');
 
@@ -38,7 +45,11 @@ export const topicResolvers: Resolvers<Topic> = {
   },
   timelineItems({timeline, updatedAt}, call, args: TimelineArgs) {
     const since = args.since ? timeOf(args.since) : '';
-    const items = timeline.filter(item => isShown(item, call));
+    const items = timeline.filter(
+      item =>
+        isShown(item, call) &&
+        (call.world.timeline.showsLoneReplies || !isLoneReply(item)),
+    );
     const keep = ({createdAt, __typename}: TimelineItem): boolean =>
       createdAt >= since &&
       (args.itemTypes?.includes(enumName(__typename)) ?? true);

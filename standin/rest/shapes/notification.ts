@@ -1,16 +1,24 @@
 import {repoApiUrl} from '../../addresses';
 import type {Site} from '../../call';
-import {isComment} from '../../world/post';
+import {isComment, isReview} from '../../world/post';
 import type {Notification} from '../../world/types';
 import {repoJson} from './repo';
 
 const threadUrl = ({apiUrl}: Site, {id}: Notification): string =>
   `${apiUrl}/notifications/threads/${id}`;
 
+function latestCommentPath({topic}: Notification): string | undefined {
+  const latest = topic?.timeline.at(-1);
+  if (!latest) return undefined;
+  if (isComment(latest)) return `issues/comments/${latest.databaseId}`;
+  const comment = isReview(latest) ? latest.comments.at(-1) : undefined;
+  return comment && `pulls/comments/${comment.databaseId}`;
+}
+
 export function notificationJson(site: Site, thread: Notification): object {
   const repoUrl = repoApiUrl(site, thread.repository);
   const url = thread.path && `${repoUrl}/${thread.path}`;
-  const latest = thread.topic?.timeline.at(-1);
+  const commentPath = latestCommentPath(thread);
   return {
     id: thread.id,
     unread: thread.unread,
@@ -20,10 +28,7 @@ export function notificationJson(site: Site, thread: Notification): object {
     subject: {
       title: thread.topic?.title ?? thread.title,
       url,
-      latest_comment_url:
-        latest && isComment(latest)
-          ? `${repoUrl}/issues/comments/${latest.databaseId}`
-          : url,
+      latest_comment_url: commentPath ? `${repoUrl}/${commentPath}` : url,
       type: thread.type,
     },
     repository: repoJson(site, thread.repository),
