@@ -11,6 +11,7 @@ import {useColors} from 'src/theme/useColors';
 
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
+import {StorageReadFailure} from './components/StorageReadFailure';
 
 const PAGE_TITLE = {formatter: (): string => 'Notifications'};
 
@@ -20,7 +21,7 @@ function useHasResolved(promise: Promise<void>): boolean {
   return resolved === promise;
 }
 
-export function RootNavigator(): ReactElement | null {
+export function RootNavigator(): ReactElement {
   const runtime = useRuntime();
   const session = useAppSelector(() => runtime.activeSession());
   const isLoaded = useHasResolved(
@@ -35,7 +36,7 @@ export function RootNavigator(): ReactElement | null {
     };
   }, [page, ink, border, accent]);
 
-  if (!isLoaded) return null;
+  if (!isLoaded) return <StorageReadFailure />;
   // The key drops one account's screens when another takes over.
   return (
     <NavigationContainer

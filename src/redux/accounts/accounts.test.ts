@@ -117,9 +117,9 @@ test('a signed-out account keeps its queue, and sends it on its return', async (
 test('removal wipes storage, keychain and record, and spares other accounts', async () => {
   const {github, runtime, session, token} = await signInByCode();
   await session.inbox.refresh();
-  await session.storage.kept.write('draft', {body: 'unsent'});
+  await session.storage.userData.write('draft', {body: 'unsent'});
   const other = await signIn(runtime, github, 'bo');
-  await other.storage.kept.write('draft', {body: 'mine'});
+  await other.storage.userData.write('draft', {body: 'mine'});
   await runtime.flush();
   const ana = session.account();
   expect(await storedText()).toContain(ana.id);
@@ -131,7 +131,9 @@ test('removal wipes storage, keychain and record, and spares other accounts', as
   expect(await storedText()).not.toContain(ana.id);
   expect(keychainText()).not.toContain(token);
   await waitFor(async () => expect(await records()).toEqual([]));
-  expect(await later.storage.kept.read('draft')).toEqual({body: 'mine'});
+  expect(await later.storage.userData.read('draft', json => json)).toEqual({
+    body: 'mine',
+  });
   expect((await later.github.send({path: '/user'})).body).toMatchObject({
     login: 'bo',
   });

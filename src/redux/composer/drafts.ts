@@ -29,9 +29,8 @@ export function selectMaxDraftSize(
   );
 }
 
-/** Writes to storage without waiting for a timer: the app may be closing. */
 export function storeDraft(
-  {store, persistence}: Session,
+  {store}: Session,
   target: ComposerTarget,
   writing: Writing,
 ): void {
@@ -41,5 +40,4 @@ export function storeDraft(
       ? draftCleared({key})
       : draftSaved({key, writing}),
   );
-  void persistence.flush();
 }

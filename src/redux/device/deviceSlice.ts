@@ -3,15 +3,12 @@ import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 type DeviceState = {
   isOnline: boolean;
   isForeground: boolean;
-  /** Something that the user made could not be stored. */
-  isStorageFull: boolean;
   isBadgeDenied: boolean;
 };
 
 const initialState: DeviceState = {
   isOnline: true,
   isForeground: false,
-  isStorageFull: false,
   isBadgeDenied: false,
 };
 

@@ -1,4 +1,5 @@
 import {deleteAccountRecord} from 'src/apis/backend/accounts';
+import {openStorage} from 'src/device/storage';
 import {type Account, type Grant, accountIdOf} from 'src/domain/account';
 import {
   accountRemoved,
@@ -7,6 +8,11 @@ import {
 } from 'src/redux/accounts/accountsSlice';
 import {githubApi} from 'src/redux/api/githubApi';
 import {startPersistence} from 'src/redux/persistence/persistence';
+import {
+  createStorageListener,
+  retryStorageFailures,
+} from 'src/redux/persistence/storageRecovery';
+import {APP_OWNER} from 'src/redux/persistence/storedEntries';
 import {type AppStore, createAppStore} from 'src/redux/store/appStore';
 
 import {type Session, openSession} from './session';
@@ -27,8 +33,12 @@ export type Runtime = {
 };
 
 export function createRuntime(): Runtime {
-  const app = createAppStore();
-  const persistence = startPersistence(app);
+  const storage = openStorage(
+    APP_OWNER,
+    createStorageListener(APP_OWNER, () => app),
+  );
+  const app: AppStore = createAppStore(storage);
+  const persistence = startPersistence(app, storage);
   // Kept across switches, so that each stored entry has a single writer.
   const sessions = new Map<string, Session>();
 
@@ -47,6 +57,7 @@ export function createRuntime(): Runtime {
     const all = [...sessions.values()].map(session => session.persistence);
     await Promise.all([persistence, ...all].map(each => each.flush()));
   }
+  const stopRetries = retryStorageFailures(app, flush);
 
   let shown: Session | null = null;
   let device = app.getState().device;
@@ -93,6 +104,7 @@ export function createRuntime(): Runtime {
     },
     flush,
     close() {
+      stopRetries();
       persistence.stop();
       sessions.forEach(session => session.close());
       // Ends the timers that would drop unused queries.

@@ -15,6 +15,7 @@ import {
   type Persistence,
   startPersistence,
 } from 'src/redux/persistence/persistence';
+import {createStorageListener} from 'src/redux/persistence/storageRecovery';
 import {
   type AccountStore,
   createAccountStore,
@@ -53,9 +54,13 @@ export function openSession(app: AppStore, opened: Account): Session {
       store.dispatch(reachChanged(isReachable));
     },
   });
-  const services: Services = {account, github, app, storage: openStorage(id)};
+  const storage = openStorage(
+    id,
+    createStorageListener(id, () => app),
+  );
+  const services: Services = {account, github, app, storage};
   const store = createAccountStore(services);
-  const persistence = startPersistence(store);
+  const persistence = startPersistence(store, storage);
   const inbox = createInboxSync(store, services);
   void persistence.loaded.then(inbox.start);
 

@@ -32,7 +32,7 @@ test('the app opened during a background run keeps its own writes and the run’
   const arrival = world.notify('ana', {}).id;
 
   const timers = jest.spyOn(global, 'setInterval');
-  jest.requireActual('index');
+  jest.requireActual('../../../index');
   clearInterval(timers.mock.results.at(-1)!.value);
   timers.mockRestore();
   const {reached, release} = faults.hold('/notifications');

@@ -9,7 +9,6 @@ import {githubApi} from 'src/redux/api/githubApi';
 import {bookmarksSlice} from 'src/redux/bookmarks/bookmarksSlice';
 import {draftsSlice} from 'src/redux/composer/draftsSlice';
 import {connectionSlice} from 'src/redux/connection/connectionSlice';
-import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
 import {inboxSlice, trimInbox} from 'src/redux/inbox/inboxSlice';
 import {queueSlice} from 'src/redux/inbox/queueSlice';
@@ -26,44 +25,16 @@ import type {Services} from './services';
  * account that asked. This is also the list of all that an account stores.
  */
 export function createAccountStore(services: Services) {
-  const kept = {
-    shelf: services.storage.kept,
-    onWriteFailed(): void {
-      services.app.dispatch(deviceChanged({isStorageFull: true}));
-    },
-  };
+  const {storage} = services;
   const reducer = {
-    inbox: persisted(inboxSlice.reducer, {
-      shelf: services.storage.cache,
-      name: 'inbox',
-      trim: trimInbox,
-    }),
-    details: persisted(detailsSlice.reducer, {
-      shelf: services.storage.cache,
-      name: 'details',
-      trim: trimDetails,
-    }),
-    queue: persisted(queueSlice.reducer, {
-      ...kept,
-      name: 'queue',
-    }),
-    drafts: persisted(draftsSlice.reducer, {
-      ...kept,
-      name: 'drafts',
-    }),
-    bookmarks: persisted(bookmarksSlice.reducer, {
-      ...kept,
-      name: 'bookmarks',
-    }),
-    searches: persisted(searchesSlice.reducer, {
-      ...kept,
-      name: 'searches',
-    }),
+    inbox: persisted(storage, 'inbox', inboxSlice.reducer, trimInbox),
+    details: persisted(storage, 'details', detailsSlice.reducer, trimDetails),
+    queue: persisted(storage, 'queue', queueSlice.reducer),
+    drafts: persisted(storage, 'drafts', draftsSlice.reducer),
+    bookmarks: persisted(storage, 'bookmarks', bookmarksSlice.reducer),
+    searches: persisted(storage, 'searches', searchesSlice.reducer),
     inboxView: viewSlice.reducer,
-    connection: persisted(connectionSlice.reducer, {
-      ...kept,
-      name: 'connection',
-    }),
+    connection: persisted(storage, 'connection', connectionSlice.reducer),
     threads: threadSlice.reducer,
     pendingReactions: pendingReactionsSlice.reducer,
     github: githubApi.reducer,

@@ -1,42 +1,32 @@
 import {type EnhancedStore, configureStore} from '@reduxjs/toolkit';
 
-import {openStorage} from 'src/device/storage';
+import type {Storage} from 'src/device/storage';
 import {accountsSlice} from 'src/redux/accounts/accountsSlice';
-import {deviceChanged, deviceSlice} from 'src/redux/device/deviceSlice';
+import {deviceSlice} from 'src/redux/device/deviceSlice';
 import {persisted} from 'src/redux/persistence/persistence';
+import {storageStatusSlice} from 'src/redux/persistence/storageStatusSlice';
 import {settingsSlice} from 'src/redux/settings/settingsSlice';
 
 export type AppState = {
   accounts: ReturnType<typeof accountsSlice.reducer>;
   settings: ReturnType<typeof settingsSlice.reducer>;
   device: ReturnType<typeof deviceSlice.reducer>;
+  storageStatus: ReturnType<typeof storageStatusSlice.reducer>;
 };
 
 export type AppStore = EnhancedStore<AppState>;
 
 /** What belongs to the phone and not to one account. */
-export function createAppStore(): AppStore {
-  const kept = {
-    shelf: openStorage('app').kept,
-    onWriteFailed(): void {
-      store.dispatch(deviceChanged({isStorageFull: true}));
-    },
-  };
+export function createAppStore(storage: Storage): AppStore {
   const reducer = {
-    accounts: persisted(accountsSlice.reducer, {
-      ...kept,
-      name: 'accounts',
-    }),
-    settings: persisted(settingsSlice.reducer, {
-      ...kept,
-      name: 'settings',
-    }),
+    accounts: persisted(storage, 'accounts', accountsSlice.reducer),
+    settings: persisted(storage, 'settings', settingsSlice.reducer),
     device: deviceSlice.reducer,
+    storageStatus: storageStatusSlice.reducer,
   };
-  const store: AppStore = configureStore({
+  return configureStore({
     reducer,
     middleware: defaults => defaults({serializableCheck: false}),
     devTools: false,
   });
-  return store;
 }

@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 
 import type {KeyValueStore} from 'src/device/storage';
 import type {Thread} from 'src/domain/thread/types';
-import {STORED_COPY, STORED_INDEX} from 'src/redux/persistence/storedShapes';
+import {STORED_COPY, STORED_INDEX} from 'src/redux/persistence/storedEntries';
 
 import {
   BUDGET,

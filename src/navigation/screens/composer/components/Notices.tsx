@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner} from 'src/components/indicators/Banner';
 import {type Failure, mayHaveLanded} from 'src/domain/failure';
 import {useOpenLink} from 'src/hooks/useOpenLink';
+import {selectIsStorageFull} from 'src/redux/persistence/storageStatusSlice';
 import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
 
 type Props = {
@@ -18,7 +19,7 @@ export function Notices({
   onRetry,
 }: Props): ReactElement | null {
   const isOnline = useIsOnline();
-  const isStorageFull = useAppSelector(state => state.device.isStorageFull);
+  const isStorageFull = useAppSelector(selectIsStorageFull);
   const openLink = useOpenLink();
   if (isOverflowing) {
     return (

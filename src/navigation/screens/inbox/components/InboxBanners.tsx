@@ -4,10 +4,10 @@ import {Banner} from 'src/components/indicators/Banner';
 import {FAILURES, type Failure, rateLimited} from 'src/domain/failure';
 import {INBOX_LIMITS} from 'src/domain/inbox/notification';
 import {counted} from 'src/domain/wording';
+import {StorageBanners} from 'src/navigation/components/StorageBanners';
 import {selectQueuedCount} from 'src/redux/inbox/selectors';
 import {
   useAccountSelector,
-  useAppSelector,
   useIsOnline,
   useSession,
 } from 'src/redux/store/hooks';
@@ -64,15 +64,12 @@ function ConnectionBanner(): ReactElement | null {
 
 export function InboxBanners(): ReactElement {
   const {isDemo} = useSession().account().host;
-  const isStorageFull = useAppSelector(state => state.device.isStorageFull);
   const isPastLimit = useAccountSelector(state => state.inbox.isPastLimit);
   const needsSso = useAccountSelector(state => state.inbox.needsSso);
   return (
     <>
       <ConnectionBanner />
-      {isStorageFull && (
-        <Banner message="Storage is full. Changes may be lost if the app closes." />
-      )}
+      <StorageBanners />
       {isPastLimit && (
         <Banner
           message={`Showing the newest ${INBOX_LIMITS.listed} notifications. Older ones follow as you clear these.`}

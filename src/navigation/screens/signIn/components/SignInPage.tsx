@@ -8,6 +8,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Text} from 'src/components/labels/Text';
+import {StorageBanners} from 'src/navigation/components/StorageBanners';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -39,6 +40,7 @@ export function SignInPage({
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.page, {paddingTop: top}]}>
+      <StorageBanners />
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, {paddingBottom: bottom + 24}]}>

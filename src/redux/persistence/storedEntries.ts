@@ -1,0 +1,119 @@
+import * as z from 'zod/mini';
+
+import {REACTION_TYPES} from 'src/domain/reaction';
+
+import type {EntryDefinition} from './entry';
+
+const HOUR = 3_600_000;
+const [text, number, flag] = [z.string(), z.number(), z.boolean()];
+const seen = z.record(text, number);
+
+/** Checks only one key of each item, so thousands do not slow the launch. */
+const eachHas = (key: string) =>
+  z.refine<object>(all =>
+    Object.values(all).every(item => Object(item)[key] !== undefined),
+  );
+const listOf = (key: string) =>
+  z.custom<object>(Array.isArray).check(eachHas(key));
+
+// No rate limit lasts over an hour, so a later end came from a wrong clock.
+const blockEnd = number.check(z.refine(time => time <= Date.now() + HOUR));
+
+/** The owner of the entries that belong to no account. */
+export const APP_OWNER = 'app';
+
+/** Every stored slice, under its key in its store's state. */
+export const STORED_ENTRIES = {
+  accounts: {
+    area: 'userData',
+    label: 'accounts',
+    schema: z.object({
+      list: z.array(
+        z.object({
+          id: text,
+          login: text,
+          tokenRef: text,
+          host: z.object({apiUrl: text, webUrl: text}),
+        }),
+      ),
+      activeId: z.nullable(text),
+    }),
+  },
+  settings: {
+    area: 'userData',
+    label: 'settings',
+    schema: z.object({
+      defaultReaction: z.enum(REACTION_TYPES),
+      badgeEnabled: flag,
+      hasAskedForBadge: flag,
+    }),
+  },
+  inbox: {
+    area: 'cache',
+    schema: z.object({
+      rows: listOf('title'),
+      hasLoaded: flag,
+      cutoff: z.nullable(number),
+      hasHadAny: z.nullable(flag),
+    }),
+  },
+  details: {
+    area: 'cache',
+    schema: z.object({
+      byId: z.custom<object>(all => all === Object(all)).check(eachHas('asOf')),
+    }),
+  },
+  queue: {
+    area: 'userData',
+    label: 'cleared notifications',
+    schema: z.object({
+      batches: z.array(z.object({id: number, action: text, rows: seen})),
+      nextId: number,
+      sent: seen,
+    }),
+  },
+  drafts: {
+    area: 'userData',
+    label: 'drafts',
+    schema: z.object({
+      byKey: z.record(text, z.object({title: text, body: text})),
+    }),
+  },
+  bookmarks: {
+    area: 'userData',
+    label: 'bookmarks',
+    schema: z.object({
+      all: z.array(
+        z.object({nodeId: text, kind: text, repo: text, title: text}),
+      ),
+    }),
+  },
+  searches: {
+    area: 'userData',
+    label: 'recent searches',
+    schema: z.object({recent: z.array(z.object({query: text}))}),
+  },
+  connection: {
+    area: 'userData',
+    schema: z.object({
+      blockedUntil: z.object({core: blockEnd, graphql: blockEnd}),
+    }),
+  },
+} satisfies Record<string, EntryDefinition>;
+
+export type EntryName = keyof typeof STORED_ENTRIES;
+
+export const STORED_INDEX = z.array(
+  z.object({key: text, slot: number, bytes: number}),
+);
+
+export const STORED_COPY = z.object({
+  thread: z.object({
+    title: text,
+    opening: z.object({body: text}),
+    labels: listOf('name'),
+    assignees: listOf('login'),
+    timeline: z.object({head: listOf('kind'), tail: listOf('kind')}),
+    reviewThreads: listOf('comments'),
+  }),
+});
