@@ -81,6 +81,18 @@ const LEGS = {
     await stop('add-account', 'Add another account.');
   },
 
+  async 'a second tab'({page, control, stop}: Guide) {
+    await expect(control('Sign in')).toBeVisible();
+    const url = page.url();
+    await page.goto('about:blank');
+    const firstTab = await page.context().newPage();
+    await firstTab.goto(url);
+    await expect(firstTab.getByRole('button', {name: 'Sign in'})).toBeVisible();
+    await page.bringToFront();
+    await page.goto(url);
+    await stop('other-tab', 'The app is open in another tab');
+  },
+
   async 'the inbox'({page, control, tap, stop, enter}: Guide) {
     await enter();
     await stop('inbox', 'Ready for another look');
