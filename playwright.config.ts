@@ -6,8 +6,6 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // Gestures and the undo window depend on timing. A retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 60_000,
   expect: {timeout: 10_000},
@@ -16,5 +14,7 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     hasTouch: true,
     screenshot: 'only-on-failure',
+    // Filming the screen would take CPU from gestures and animations.
+    trace: {mode: 'retain-on-failure', screenshots: false},
   },
 });
