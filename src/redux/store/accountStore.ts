@@ -5,6 +5,7 @@ import {
   configureStore,
 } from '@reduxjs/toolkit';
 
+import {devToolsEnhancers} from 'src/device/devTools';
 import {githubApi} from 'src/redux/api/githubApi';
 import {bookmarksSlice} from 'src/redux/bookmarks/bookmarksSlice';
 import {draftsSlice} from 'src/redux/composer/draftsSlice';
@@ -49,6 +50,10 @@ export function createAccountStore(services: Services) {
         serializableCheck: false,
       }).concat(githubApi.middleware),
     devTools: false,
+    enhancers: defaults =>
+      defaults().concat(
+        devToolsEnhancers(`Account ${services.account().login}`),
+      ),
   });
 }
 

@@ -1,5 +1,6 @@
 import {type EnhancedStore, configureStore} from '@reduxjs/toolkit';
 
+import {devToolsEnhancers} from 'src/device/devTools';
 import type {Storage} from 'src/device/storage';
 import {accountsSlice} from 'src/redux/accounts/accountsSlice';
 import {deviceSlice} from 'src/redux/device/deviceSlice';
@@ -28,5 +29,6 @@ export function createAppStore(storage: Storage): AppStore {
     reducer,
     middleware: defaults => defaults({serializableCheck: false}),
     devTools: false,
+    enhancers: defaults => defaults().concat(devToolsEnhancers('App')),
   });
 }
