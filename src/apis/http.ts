@@ -1,6 +1,7 @@
 import axios, {
   type AxiosInstance,
   type AxiosRequestConfig,
+  type AxiosResponse,
   isAxiosError,
 } from 'axios';
 import {Platform} from 'react-native';
@@ -17,6 +18,7 @@ export type Reply<T = unknown> = {
   body: T;
 };
 
+const BACKSTOP_DELAY_MS = 1000;
 const BODILESS = [202, 204, 205, 304];
 const NETWORK_LOGIN_REQUIRED = 511;
 
@@ -32,7 +34,6 @@ export function createHttp(baseURL?: string): AxiosInstance {
     validateStatus: null,
   });
   http.interceptors.request.use(request => {
-    request.timeout = HTTP.timeoutMs;
     if (request.method !== 'get') return request;
     // Phones cache GitHub's replies for a minute, which brings rows back.
     request.params = {...request.params, _: `${launch}-${requestCount++}`};
@@ -43,13 +44,48 @@ export function createHttp(baseURL?: string): AxiosInstance {
   return http;
 }
 
-function transportFailure(error: unknown): Failure {
+function transportFailure(error: unknown, isLate: boolean): Failure {
   if (error instanceof RequestError) return error.failure;
   if (!isAxiosError(error)) throw error;
-  if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') {
+  if (isLate || error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') {
     return FAILURES.timeout;
   }
   return error.response?.status ? FAILURES.garbled : FAILURES.unreachable;
+}
+
+/**
+ * The time limit is our own, since Android reports its time-out as a lost
+ * network and iOS restarts its own with every byte. Theirs stays as a backstop,
+ * because Android stops our timers while the app is off screen.
+ */
+async function send(
+  http: AxiosInstance,
+  request: AxiosRequestConfig,
+): Promise<AxiosResponse<string>> {
+  const {timeoutMs} = HTTP;
+  const deadline = performance.now() + timeoutMs;
+  const call = new AbortController();
+  const abort = (): void => call.abort();
+  let isLate = false;
+  const timer = setTimeout(() => {
+    isLate = true;
+    abort();
+  }, timeoutMs);
+  if (request.signal?.aborted) abort();
+  request.signal?.addEventListener?.('abort', abort);
+  try {
+    return await http.request<string>({
+      ...request,
+      signal: call.signal,
+      timeout: timeoutMs + BACKSTOP_DELAY_MS,
+    });
+  } catch (error) {
+    isLate ||= performance.now() >= deadline;
+    throw new RequestError(transportFailure(error, isLate));
+  } finally {
+    clearTimeout(timer);
+    request.signal?.removeEventListener?.('abort', abort);
+  }
 }
 
 function parseBody(status: number, text: string): unknown {
@@ -69,11 +105,7 @@ export async function exchange(
   request: AxiosRequestConfig,
   isHtml = false,
 ): Promise<Reply> {
-  const {status, headers, data} = await http
-    .request<string>(request)
-    .catch((error: unknown) => {
-      throw new RequestError(transportFailure(error));
-    });
+  const {status, headers, data} = await send(http, request);
   return {
     status,
     headers: {...headers} as Reply['headers'],
