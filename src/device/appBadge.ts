@@ -1,3 +1,4 @@
+import {requireOptionalNativeModule} from 'expo';
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 
@@ -22,6 +23,16 @@ export async function requestBadge(): Promise<void> {
   });
 }
 
-export async function writeBadge(count: number): Promise<void> {
-  await Notifications.setBadgeCountAsync(count);
+/** See modules/launcher-badge. Expo Go lacks it, and its icon is not ours. */
+type LauncherBadge = {clear(): Promise<boolean>};
+
+/** Resolves to false where the icon cannot show a count. */
+export async function writeBadge(count: number): Promise<boolean> {
+  if (Platform.OS !== 'android') {
+    await Notifications.setBadgeCountAsync(count);
+    return true;
+  }
+  const launcher = requireOptionalNativeModule<LauncherBadge>('LauncherBadge');
+  if (!launcher) return false;
+  return count ? Notifications.setBadgeCountAsync(count) : launcher.clear();
 }

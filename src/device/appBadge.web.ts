@@ -5,6 +5,7 @@ export async function isBadgeAllowed(): Promise<boolean> {
 
 export async function requestBadge(): Promise<void> {}
 
-export async function writeBadge(count: number): Promise<void> {
+export async function writeBadge(count: number): Promise<boolean> {
   await navigator.setAppBadge?.(count);
+  return true;
 }

@@ -3,6 +3,8 @@ import {onBackgroundFetch, scheduleBackgroundFetch} from './backgroundFetch';
 
 const INTERVAL_MS = 15 * 60_000;
 const TICK_MS = 60_000;
+/** A phone's alarm is inexact, and dropping one would cost a whole interval. */
+const EARLY_ALARM_MS = 2 * 60_000;
 
 type Handler = () => Promise<void>;
 
@@ -11,8 +13,8 @@ export type PushGateway = {
   /** Starts the messages, and returns a function that stops the timer. */
   register(): () => void;
   onMessage(handler: Handler): void;
-  /** Writes 0 while permission is denied. */
-  setBadge(count: number): Promise<void>;
+  /** Writes 0 while permission is denied. False if the icon cannot show one. */
+  setBadge(count: number): Promise<boolean>;
   isPermitted(): Promise<boolean>;
   askPermission(): Promise<void>;
 };
@@ -23,17 +25,25 @@ export type PushGateway = {
  */
 export function createPushGateway(): PushGateway {
   const handlers: Handler[] = [];
+  const running = new Set<Promise<unknown>>();
   let firedAt = 0;
   let wanted = 0;
 
-  async function fireIfDue(): Promise<boolean> {
+  function fireIfDue(allowedEarlyMs = 0): void {
     // A clock that was set back must not hold messages up.
-    if (Math.abs(Date.now() - firedAt) < INTERVAL_MS) return false;
+    if (Math.abs(Date.now() - firedAt) < INTERVAL_MS - allowedEarlyMs) return;
     firedAt = Date.now();
-    await Promise.allSettled(handlers.map(handle => handle()));
-    return true;
+    const run = Promise.allSettled(handlers.map(handle => handle()));
+    running.add(run);
+    void run.then(() => running.delete(run));
   }
-  onBackgroundFetch(fireIfDue);
+
+  // Waking the app also wakes the timer, which may start the check first. The
+  // phone suspends the app on our answer, so it waits for that check too.
+  onBackgroundFetch(async () => {
+    fireIfDue(EARLY_ALARM_MS);
+    return (await Promise.all(running)).length > 0;
+  });
 
   // A badge that cannot be set is no reason to trouble the user.
   const isPermitted = (): Promise<boolean> =>
@@ -43,14 +53,15 @@ export function createPushGateway(): PushGateway {
     register() {
       // Expo Go has no background fetch; the timer still runs.
       scheduleBackgroundFetch(INTERVAL_MS / 1000).catch(() => {});
-      const timer = setInterval(fireIfDue, TICK_MS);
+      const timer = setInterval(() => fireIfDue(), TICK_MS);
       return () => clearInterval(timer);
     },
     onMessage: handler => void handlers.push(handler),
     async setBadge(count) {
       // Whichever call ends last writes the newest count.
       wanted = count;
-      await writeBadge((await isPermitted()) ? wanted : 0).catch(() => {});
+      // A write that fails says nothing about the launcher.
+      return writeBadge((await isPermitted()) ? wanted : 0).catch(() => true);
     },
     isPermitted,
     askPermission: () => requestBadge().catch(() => {}),

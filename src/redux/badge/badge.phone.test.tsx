@@ -2,6 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackgroundFetchResult, registerTaskAsync} from 'expo-background-fetch';
 import * as Notifications from 'expo-notifications';
 import {defineTask} from 'expo-task-manager';
+import {Platform} from 'react-native';
 
 import {createPushGateway} from 'src/device/pushGateway';
 import {accountChosen} from 'src/redux/accounts/accountsSlice';
@@ -17,8 +18,13 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
-  setBadgeCountAsync: jest.fn(async () => true),
+  setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+}));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: name =>
+    name === 'LauncherBadge' ? mockLauncher : null,
 }));
 jest.mock('expo-task-manager', () => ({defineTask: jest.fn()}));
 jest.mock('expo-background-fetch', () => ({
@@ -30,12 +36,27 @@ withQuickTiming();
 
 const os = jest.mocked(Notifications);
 const HINT = /badge stays hidden/;
-const written = () => os.setBadgeCountAsync.mock.calls.map(([count]) => count);
+const written = () => [...shown];
 const expectBadge = count => waitFor(() => expect(written().pop()).toBe(count));
 const permit = (granted, ios?) =>
   os.getPermissionsAsync.mockResolvedValue({granted, ios} as any);
 const press = (role, name) => fireEvent.press(screen.getByRole(role, {name}));
 const runTask = () => (jest.mocked(defineTask).mock.lastCall![1] as any)();
+
+/** Every count that reached the icon. */
+let shown: number[];
+let hasBadges: boolean;
+let mockLauncher;
+beforeEach(() => {
+  shown = [];
+  hasBadges = true;
+  const show = async count => hasBadges && shown.push(count) > 0;
+  mockLauncher = {clear: () => show(0)};
+  // On Android, expo-notifications keeps a zero from the launcher.
+  os.setBadgeCountAsync.mockImplementation(async count =>
+    Platform.OS === 'android' && !count ? true : show(count),
+  );
+});
 
 let stop = () => {};
 afterEach(() => {
@@ -122,6 +143,21 @@ test('is 0 with a hint while denied, and asks only once', async () => {
     [{ios: {allowBadge: true, allowAlert: false, allowSound: false}}],
   ]);
 });
+
+if (Platform.OS === 'android') {
+  test.each([
+    ['a launcher with no badges', () => (hasBadges = false)],
+    ['Expo Go', () => (mockLauncher = null)],
+  ])('%s gets no prompt and no switch', async (_, arrange) => {
+    arrange();
+    await open();
+    press('tab', 'Settings');
+    await screen.findByText(/^Not available: /);
+    expect(screen.queryByRole('switch', {name: 'App icon badge'})).toBeNull();
+    expect(os.requestPermissionsAsync).not.toHaveBeenCalled();
+    expect(written()).toEqual([]);
+  });
+}
 
 test('a background launch updates it and stores the list, at most every 15 minutes', async () => {
   permit(true);

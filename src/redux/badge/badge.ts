@@ -24,15 +24,23 @@ export function syncBadge(runtime: Runtime, gateway: PushGateway): () => void {
     app.dispatch(deviceChanged({isBadgeDenied}));
   }
 
+  async function write(count: number): Promise<void> {
+    written = count;
+    const canShowBadge = await gateway.setBadge(count);
+    if (canShowBadge === app.getState().device.canShowBadge) return;
+    app.dispatch(deviceChanged({canShowBadge}));
+  }
+
   function update(): void {
     const {settings, device} = app.getState();
     const state = followed?.store.getState();
     const isWanted = state && settings.badgeEnabled;
     const count =
       isWanted && !device.isBadgeDenied ? selectUnreadCount(state) : 0;
-    if (count !== written) writing = gateway.setBadge((written = count));
+    if (count !== written) writing = write(count);
 
-    const canAsk = device.isForeground && state?.inbox.hasLoaded;
+    const canAsk =
+      device.canShowBadge && device.isForeground && state?.inbox.hasLoaded;
     if (isWanted && canAsk && !settings.hasAskedForBadge) {
       app.dispatch(settingsChanged({hasAskedForBadge: true}));
       void gateway.askPermission().then(readPermission);

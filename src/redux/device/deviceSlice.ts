@@ -4,12 +4,15 @@ type DeviceState = {
   isOnline: boolean;
   isForeground: boolean;
   isBadgeDenied: boolean;
+  /** Many Android launchers show no count. Null until one has been written. */
+  canShowBadge: boolean | null;
 };
 
 const initialState: DeviceState = {
   isOnline: true,
   isForeground: false,
   isBadgeDenied: false,
+  canShowBadge: null,
 };
 
 export const deviceSlice = createSlice({

@@ -20,6 +20,18 @@ export function BadgeRow(): ReactElement {
   const isDenied = useAppSelector(
     ({device, settings}) => settings.hasAskedForBadge && device.isBadgeDenied,
   );
+  const canShow = useAppSelector(state => state.device.canShowBadge);
+  if (canShow === false) {
+    return (
+      <MenuRow
+        disabled
+        label="App icon badge"
+        detail="Not available: this home screen shows no count for the app."
+        icon="notifications-off-outline"
+      />
+    );
+  }
+
   // The whole row is the control, so the switch only shows its state.
   const picture = (
     <View aria-hidden style={styles.picture} {...inertIf(true)}>
