@@ -1,5 +1,7 @@
 import type {ExpoConfig} from 'expo/config';
 import {
+  type ConfigPlugin,
+  withAppDelegate,
   withDangerousMod,
   withEntitlementsPlist,
   withGradleProperties,
@@ -94,6 +96,39 @@ function withoutPush(base: ExpoConfig): ExpoConfig {
   });
 }
 
+const BACKGROUND_START = `  public override func application(
+    _ application: UIApplication,
+    performFetchWithCompletionHandler completionHandler: @escaping (UIBackgroundFetchResult) -> Void
+  ) {
+    if let factory = reactNativeFactory {
+      factory.rootViewFactory.initializeReactHost(
+        launchOptions: nil,
+        bundleConfiguration: factory.bundleConfiguration,
+        devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+    }
+    super.application(application, performFetchWithCompletionHandler: completionHandler)
+  }
+
+`;
+
+/**
+ * Expo starts JavaScript when a scene connects, and a launch for a background
+ * fetch may have no scene. This starts it then, unless it is running.
+ */
+function withBackgroundStart(base: ExpoConfig): ExpoConfig {
+  return withAppDelegate(base, mod => {
+    const {contents} = mod.modResults;
+    const anchor = '  // Linking API';
+    if (contents.includes(BACKGROUND_START)) return mod;
+    if (!contents.includes(anchor)) throw new Error('Unknown AppDelegate');
+    mod.modResults.contents = contents.replace(
+      anchor,
+      BACKGROUND_START + anchor,
+    );
+    return mod;
+  });
+}
+
 /** Android gives AsyncStorage 6 MB, too little for several large inboxes. */
 function withRoomToStore(base: ExpoConfig): ExpoConfig {
   const key = 'AsyncStorage_db_size_in_MB';
@@ -110,27 +145,28 @@ function withRoomToStore(base: ExpoConfig): ExpoConfig {
  * `expo prebuild` copies Expo and React into `dependencies`, which are what the
  * installed server downloads. This takes the copies out again.
  */
-function withPackageKept(
-  base: ExpoConfig,
-  platform: 'ios' | 'android',
-): ExpoConfig {
-  return withDangerousMod(base, [
-    platform,
-    mod => {
-      for (const name of ['package.json', 'package-lock.json']) {
-        const path = join(mod.modRequest.projectRoot, name);
-        if (!existsSync(path)) continue;
-        const file = JSON.parse(readFileSync(path, 'utf8'));
-        const {dependencies, devDependencies} = file.packages?.[''] ?? file;
-        Object.keys(devDependencies).forEach(key => delete dependencies[key]);
-        writeFileSync(path, `${JSON.stringify(file, null, 2)}\n`);
-      }
-      return mod;
-    },
-  ]);
+function withPackageKept(platform: 'ios' | 'android'): ConfigPlugin {
+  return base =>
+    withDangerousMod(base, [
+      platform,
+      mod => {
+        for (const name of ['package.json', 'package-lock.json']) {
+          const path = join(mod.modRequest.projectRoot, name);
+          if (!existsSync(path)) continue;
+          const file = JSON.parse(readFileSync(path, 'utf8'));
+          const {dependencies, devDependencies} = file.packages?.[''] ?? file;
+          Object.keys(devDependencies).forEach(key => delete dependencies[key]);
+          writeFileSync(path, `${JSON.stringify(file, null, 2)}\n`);
+        }
+        return mod;
+      },
+    ]);
 }
 
-export default withPackageKept(
-  withPackageKept(withoutPush(withRoomToStore(config)), 'ios'),
-  'android',
-);
+export default [
+  withBackgroundStart,
+  withoutPush,
+  withRoomToStore,
+  withPackageKept('ios'),
+  withPackageKept('android'),
+].reduce((base, plugin) => plugin(base), config);
