@@ -7,6 +7,7 @@ import {type ReactElement, useMemo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import {GUTTER} from 'src/theme/metrics';
 
 import {MarkdownCell} from './MarkdownCell';
@@ -52,6 +53,7 @@ export function MarkdownDocument({
   return (
     <FlashList
       ref={list}
+      {...STILL_ON_TAP}
       data={cells}
       extraData={withJump}
       keyExtractor={cell => cell.key}

@@ -6,6 +6,8 @@ import {Text} from 'src/components/labels/Text';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
+import {useAnnouncement} from './useAnnouncement';
+
 type Props = {
   message: string;
   action?: {label: string; onPress: () => void};
@@ -14,6 +16,7 @@ type Props = {
 
 export function Banner({message, action, testID}: Props): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View testID={testID} role="status" style={styles.banner}>
       <View style={styles.dot} />

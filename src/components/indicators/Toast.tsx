@@ -1,10 +1,12 @@
-import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
+
+import {useAnnouncement} from './useAnnouncement';
 
 type Props = {
   message: string;
@@ -15,9 +17,7 @@ type Props = {
 
 export function Toast({message, action, isQuiet}: Props): ReactElement {
   const styles = useStyles();
-  useEffect(() => {
-    if (!isQuiet) AccessibilityInfo.announceForAccessibility(message);
-  }, [message, isQuiet]);
+  useAnnouncement(isQuiet ? null : message);
   return (
     <View
       role={isQuiet ? undefined : 'status'}

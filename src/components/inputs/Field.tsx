@@ -1,6 +1,7 @@
 import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 
+import {AlertText} from 'src/components/indicators/AlertText';
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {textStyles} from 'src/theme/type';
@@ -47,9 +48,9 @@ export function Field({
         {trailing}
       </View>
       {!!error && (
-        <Text role="alert" variant="small" color="danger">
+        <AlertText variant="small" color="danger">
           {error}
-        </Text>
+        </AlertText>
       )}
     </View>
   );

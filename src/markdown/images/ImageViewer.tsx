@@ -1,6 +1,12 @@
 import {Image, type ImageSource} from 'expo-image';
 import type {ReactElement} from 'react';
-import {Modal, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {
   Gesture,
   GestureDetector,
@@ -12,7 +18,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {themedStyles} from 'src/theme/useColors';
@@ -20,12 +26,21 @@ import {themedStyles} from 'src/theme/useColors';
 const MAX_ZOOM = 8;
 const STEP_ZOOM = 3;
 
-type Props = {source: ImageSource; name: string; onClose: () => void};
+type Props = {
+  source: ImageSource;
+  name: string;
+  aspectRatio: number;
+  onClose: () => void;
+};
 
 /** An image on the whole screen, to pinch and drag. */
-export function ImageViewer({source, name, onClose}: Props): ReactElement {
+export function ImageViewer({
+  source,
+  name,
+  aspectRatio,
+  onClose,
+}: Props): ReactElement {
   const styles = useStyles();
-  const {top} = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const zoom = useSharedValue(1);
   const x = useSharedValue(0);
@@ -65,39 +80,55 @@ export function ImageViewer({source, name, onClose}: Props): ReactElement {
     <Modal
       animationType="fade"
       statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={name}
       onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.page}>
-        <GestureDetector gesture={gesture}>
-          <Animated.View style={[StyleSheet.absoluteFill, moved]}>
-            <Image
-              source={source}
-              accessibilityLabel={name}
-              contentFit="contain"
-              allowDownscaling={false}
-              style={StyleSheet.absoluteFill}
-            />
-          </Animated.View>
-        </GestureDetector>
-        <View style={[styles.buttons, {top: top + 8}]}>
-          <IconButton
-            label="Zoom"
-            icon="search"
-            size={20}
-            onPress={() => toggleZoom()}
-          />
-          <IconButton label="Close image" icon="close" onPress={onClose} />
-        </View>
-      </GestureHandlerRootView>
+      {/* The app's own insets leave out a notch at the side. */}
+      <SafeAreaProvider>
+        <GestureHandlerRootView
+          style={styles.page}
+          onAccessibilityEscape={onClose}>
+          <GestureDetector gesture={gesture}>
+            <Animated.View
+              style={[StyleSheet.absoluteFill, styles.centered, moved]}>
+              <Image
+                source={source}
+                accessibilityLabel={name}
+                // Each keeps every pixel for zooming. Android crashes on a huge
+                // picture unless it may shrink it, which "fill" does only then.
+                contentFit="fill"
+                allowDownscaling={Platform.OS === 'android'}
+                style={{
+                  width: Math.min(width, height * aspectRatio),
+                  aspectRatio,
+                }}
+              />
+            </Animated.View>
+          </GestureDetector>
+          <SafeAreaView edges={['top', 'right']} style={styles.corner}>
+            <View style={styles.buttons}>
+              <IconButton
+                label="Zoom"
+                icon="search"
+                size={20}
+                onPress={() => toggleZoom()}
+              />
+              <IconButton label="Close image" icon="close" onPress={onClose} />
+            </View>
+          </SafeAreaView>
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(colors => ({
   page: {flex: 1, overflow: 'hidden', backgroundColor: colors.page},
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  corner: {position: 'absolute', top: 0, right: 0},
   buttons: {
-    position: 'absolute',
-    right: 12,
+    marginTop: 8,
+    marginRight: 12,
     flexDirection: 'row',
     borderRadius: 22,
     backgroundColor: colors.field,

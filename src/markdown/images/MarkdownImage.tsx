@@ -100,7 +100,8 @@ function RoutedImage({
         <Image
           source={source}
           accessibilityLabel={name}
-          contentFit="contain"
+          // Android would report the size that it shrank the picture to.
+          contentFit={size ? 'contain' : 'none'}
           onLoad={event => onLoad(event.source)}
           onError={onError}
           style={[styles.image, {aspectRatio}]}
@@ -110,6 +111,7 @@ function RoutedImage({
         <ImageViewer
           source={source}
           name={name}
+          aspectRatio={aspectRatio}
           onClose={() => setEnlarged(false)}
         />
       )}

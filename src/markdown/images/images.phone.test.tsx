@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
+import {Modal, Platform} from 'react-native';
 
 import {drawMarkdown, place, visibleText} from 'test/markdown';
 
@@ -89,6 +90,24 @@ test('keeps its proportions, also when drawn again, and opens full screen', asyn
   expect(requested()).toHaveLength(2);
   fireEvent.press(screen.getByLabelText('Close image'));
   expect(requested()).toHaveLength(1);
+});
+
+test('is measured unscaled, and its viewer rotates and bounds a huge one', async () => {
+  await draw('![tall](/tall.png)');
+  const image = () => screen.UNSAFE_getAllByType(Image).at(-1)!.props;
+  expect(image().contentFit).toBe('none');
+  await tell('onLoad', {source: {width: 1000, height: 40_000}});
+  expect(image().contentFit).toBe('contain');
+
+  fireEvent.press(screen.getByRole('button', {name: 'tall'}));
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain(
+    'landscape',
+  );
+  expect(image()).toMatchObject({
+    contentFit: 'fill',
+    allowDownscaling: Platform.OS === 'android',
+    style: {aspectRatio: 1 / 40},
+  });
 });
 
 test('a badge flows with its words and follows its link', async () => {

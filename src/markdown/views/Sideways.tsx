@@ -2,6 +2,8 @@ import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {lru} from 'tiny-lru';
 
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
+
 import {useCell} from './CellContext';
 
 type Track = {
@@ -51,6 +53,7 @@ export function Sideways({id, children}: Props): ReactElement {
     <ScrollView
       ref={ref}
       horizontal
+      {...STILL_ON_TAP}
       tabIndex={0}
       bounces={false}
       showsHorizontalScrollIndicator={false}

@@ -3,6 +3,7 @@ import {type ReactElement, useLayoutEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import {type DiffLine, parsePatch, withThreads} from 'src/domain/files/diff';
 import {fileName} from 'src/domain/files/fileChange';
 import {type Row, reviewThreadRows} from 'src/domain/thread/rows';
@@ -81,6 +82,7 @@ export function FileDiffScreen({
         <FlashList
           ref={list}
           tabIndex={0}
+          {...STILL_ON_TAP}
           data={items}
           keyExtractor={keyOf}
           getItemType={kindOf}

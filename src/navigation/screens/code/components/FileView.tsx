@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {Text} from 'src/components/labels/Text';
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import {fileRows} from 'src/domain/repository/fileRows';
 import {ColoredCode} from 'src/markdown/code/ColoredCode';
 import {languageOf} from 'src/markdown/code/colorLines';
@@ -31,6 +32,7 @@ export function FileView({path, text, line}: Props): ReactElement {
     <FlashList
       testID="file"
       tabIndex={0}
+      {...STILL_ON_TAP}
       data={rows}
       initialScrollIndex={linked > 0 ? linked : undefined}
       contentContainerStyle={{paddingTop: 8, paddingBottom: bottom + 8}}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
-import {Text} from 'src/components/labels/Text';
+import {AlertText} from 'src/components/indicators/AlertText';
 import {config} from 'src/device/config';
 import type {Account} from 'src/domain/account';
 import {AccountList} from 'src/navigation/components/AccountList';
@@ -59,9 +59,9 @@ export function WelcomeStep({
         <>
           {!!error && (
             <View style={[styles.card, styles.error]}>
-              <Text role="alert" variant="label" color="danger">
+              <AlertText variant="label" color="danger">
                 {error}
-              </Text>
+              </AlertText>
             </View>
           )}
           {hasBackend && !config.clientId && !error && (

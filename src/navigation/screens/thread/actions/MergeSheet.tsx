@@ -2,9 +2,9 @@ import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {AlertText} from 'src/components/indicators/AlertText';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
-import {Text} from 'src/components/labels/Text';
 import {openOutside} from 'src/device/browser';
 import {toFailure} from 'src/domain/failure';
 import {MERGE_BLOCKERS, findMergeBlocker} from 'src/domain/manage/merging';
@@ -48,7 +48,7 @@ export function MergeSheet({thread, pull}: Props): ReactElement {
   if (!blocker) return <MergeForm thread={thread} pull={pull} options={data} />;
   return (
     <View style={styles.body}>
-      <Text role="alert">{MERGE_BLOCKERS[blocker]}</Text>
+      <AlertText>{MERGE_BLOCKERS[blocker]}</AlertText>
       {blocker === 'unknown' && <Spinner />}
       <Button
         kind="outline"

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Text} from 'src/components/labels/Text';
+import {AlertText} from 'src/components/indicators/AlertText';
 import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
@@ -14,13 +14,12 @@ export function SheetNote({
   const isOnline = useIsOnline();
   if (isOnline && !error) return null;
   return (
-    <Text
-      role="alert"
+    <AlertText
       variant="small"
       color={error ? 'danger' : 'secondary'}
       style={styles.note}>
       {error ?? 'You are offline. Changes need a connection.'}
-    </Text>
+    </AlertText>
   );
 }
 

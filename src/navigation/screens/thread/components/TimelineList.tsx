@@ -9,6 +9,7 @@ import {
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import type {SubjectRef} from 'src/domain/subject';
 import {anchoredComment} from 'src/domain/thread/landing';
 import type {Row} from 'src/domain/thread/rows';
@@ -87,6 +88,7 @@ export function TimelineList(props: Props): ReactElement {
       <View testID="timeline" style={styles.list}>
         <FlashList
           ref={list}
+          {...STILL_ON_TAP}
           data={rows}
           keyExtractor={keyOf}
           getItemType={kindOf}

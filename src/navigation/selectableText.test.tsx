@@ -1,0 +1,34 @@
+import {screen} from '@testing-library/react-native';
+
+import {openScreen} from 'test/openScreen';
+
+const repo = 'acme/app';
+const TEXT = 'Some prose\n\n```\nsome code\n```';
+const file = {
+  path: 'a.txt',
+  status: 'added',
+  additions: 1,
+  deletions: 0,
+  patch: '@@ -0,0 +1 @@\n+some code',
+};
+
+test.each([
+  ['Repository', {repo}],
+  ['Code', {repo, ref: 'HEAD', path: 'README.md'}],
+  ['Code', {repo, ref: 'HEAD', path: 'a.txt'}],
+  ['Thread', {repo, number: 1}],
+  ['FileDiff', {repo, number: 1, file}],
+])('on Android, a tap on text scrolls nothing: %s %j', async (name, params) => {
+  await openScreen(name, params, ({world}) => {
+    world.addRepo(repo, {contents: {'README.md': TEXT, 'a.txt': 'some code'}});
+    world.addIssue(repo, {body: TEXT});
+  });
+  const scrolls: unknown[] = [];
+  const text = await screen.findByText(/some code/);
+  for (let view = text.parent; view; view = view.parent) {
+    if (String(view.type).endsWith('ScrollView')) {
+      scrolls.push(view.props.scrollsChildToFocus);
+    }
+  }
+  expect(new Set(scrolls)).toEqual(new Set([false]));
+});
