@@ -9,14 +9,14 @@ import {layoutCell} from './layout/layoutCell';
 import {absoluteUrl} from './links';
 import type {MarkdownOptions} from './options';
 import {anchorPosition} from './parse/find';
-import {CellContext, type CellTools} from './views/CellContext';
-import {draw} from './views/renderer';
+import {CellContext, type CellContextValue} from './views/CellContext';
+import {renderLayout} from './views/renderer';
 
 type Props = {cell: Cell; options: MarkdownOptions};
 
-function follow(
+function openHref(
   href: string,
-  {id, text}: CellTools['cell'],
+  {id, text}: CellContextValue['cell'],
   options: MarkdownOptions,
 ): void {
   const position =
@@ -38,7 +38,7 @@ function Blocks({cell: {id, text, from, to}, options}: Props): ReactNode {
   const toggled = useFoldsOf(id);
   const views = useMemo(
     () =>
-      draw(
+      renderLayout(
         layoutCell(
           {text, from, to},
           {mode, webUrl, repository, pageUrl},
@@ -47,15 +47,15 @@ function Blocks({cell: {id, text, from, to}, options}: Props): ReactNode {
       ),
     [text, from, to, mode, webUrl, repository, pageUrl, toggled],
   );
-  const tools = useMemo(
-    (): CellTools => ({
+  const context = useMemo(
+    (): CellContextValue => ({
       cell: {id, text},
       options,
-      follow: href => follow(href, {id, text}, options),
+      openHref: href => openHref(href, {id, text}, options),
     }),
     [id, text, options],
   );
-  return <CellContext value={tools}>{views}</CellContext>;
+  return <CellContext value={context}>{views}</CellContext>;
 }
 
 /** Draws one cell, or its plain text if that fails. */

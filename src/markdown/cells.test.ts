@@ -78,7 +78,7 @@ test('the first cell finds a link that is defined far below', () => {
     'a',
     `[badge][b]\n\n${'text\n\n'.repeat(9000)}[b]: https://b.dev`,
   );
-  expect(layoutCell(first, place).children[0].children[0].look.href).toBe(
+  expect(layoutCell(first, place).children[0].children[0].format.href).toBe(
     'https://b.dev',
   );
 });

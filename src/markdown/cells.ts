@@ -1,8 +1,11 @@
-import {closedStretches} from './closedStretches';
+import {collapsedRanges} from './collapsedRanges';
 import type {Folds} from './folds';
 import {CELL_CHARACTERS, CELL_LINES, MAX_CHARACTERS} from './limits';
 
-/** One list row: it draws the blocks that start in its stretch of the text. */
+/**
+ * One list row. It draws the blocks that start between `from` and `to` in the
+ * text.
+ */
 export type Cell = {
   key: string;
   id: string;
@@ -13,20 +16,23 @@ export type Cell = {
   last: boolean;
 };
 
-/** Where a cell's worth of lines ends. */
-export function lineRunEnd(text: string, from: number): number {
-  const stretch = text.slice(from, from + CELL_CHARACTERS);
+/**
+ * The position at which a cell that starts at `from` reaches its limit of lines
+ * or characters.
+ */
+export function cellLimitEnd(text: string, from: number): number {
+  const part = text.slice(from, from + CELL_CHARACTERS);
   let end = 0;
   for (let line = 0; line < CELL_LINES; line++) {
-    end = stretch.indexOf('\n', end) + 1;
-    if (end === 0) return from + stretch.length;
+    end = part.indexOf('\n', end) + 1;
+    if (end === 0) return from + part.length;
   }
   return from + end;
 }
 
 /** A cell ends before a heading, so that a link to the heading lands on it. */
 function cellEnd(text: string, from: number): number {
-  const end = lineRunEnd(text, from);
+  const end = cellLimitEnd(text, from);
   if (from === 0 && end === text.length) return end;
   const heading = text.slice(from, end + 2).indexOf('\n\n#');
   return heading < 0 ? end : from + heading + 2;
@@ -37,13 +43,12 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
   if (!/\S/.test(body)) return [];
   const text = body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
   const length = Math.min(text.length, MAX_CHARACTERS);
-  const closed = closedStretches(text, folds?.get(id));
+  const closed = collapsedRanges(text, folds?.get(id));
   const cells: Cell[] = [];
   for (let from = 0; from < length;) {
-    // What a closed fold hides joins one cell, so the list mounts no empty rows.
-    const hidden = closed.find(
-      stretch => stretch.from < from && from < stretch.to,
-    );
+    // Text inside a closed `details` becomes one cell, so the list mounts no
+    // empty rows.
+    const hidden = closed.find(part => part.from < from && from < part.to);
     const end = hidden?.to ?? cellEnd(text, from);
     const to = Math.min(end, length);
     const key = `${id}:${from}`;

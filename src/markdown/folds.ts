@@ -29,7 +29,10 @@ export function toggleFold(textId: string, fold: Fold): void {
 
 export const currentFolds = (): Folds => folds;
 
-/** For `markdownCells`: a list gains the rows of a long fold when it opens. */
+/**
+ * Pass the result to `markdownCells`, so that opening a long `details` adds its
+ * rows to the list.
+ */
 export function useFolds(): Folds {
   return useSyncExternalStore(subscribe, currentFolds, currentFolds);
 }

@@ -5,7 +5,7 @@ export const MAX_NESTING = 32;
 /** Levels of Markdown and HTML elements together. */
 export const MAX_ELEMENT_DEPTH = 64;
 export const MAX_COLUMNS = 50;
-/** Most of a phone screen of source text. */
+/** About one phone screen of source text. */
 export const CELL_CHARACTERS = 1200;
 export const CELL_LINES = 20;
 /** A paragraph or code block up to this length is never cut. */

@@ -1,6 +1,9 @@
 import type {MarkdownOptions} from './options';
 
-type Base = Pick<MarkdownOptions, 'webUrl' | 'repository' | 'file' | 'pageUrl'>;
+type UrlBase = Pick<
+  MarkdownOptions,
+  'webUrl' | 'repository' | 'file' | 'pageUrl'
+>;
 
 /** A quick check for drawing: the address is relative, or http, https or mailto. */
 export function isFollowable(href: string): boolean {
@@ -13,7 +16,7 @@ const encodePath = (path: string): string =>
 /** Resolves an address as GitHub's page would, or gives null if it is not safe to open. */
 export function absoluteUrl(
   href: string,
-  {webUrl, repository, file, pageUrl}: Base,
+  {webUrl, repository, file, pageUrl}: UrlBase,
   view: 'blob' | 'raw' = 'blob',
 ): URL | null {
   const root =

@@ -1,4 +1,4 @@
-/** What the renderer needs to know about the place where a text is shown. */
+/** What the renderer needs to know about where a text is shown. */
 export type MarkdownOptions = {
   /** A comment keeps its line breaks and links references; a README does not. */
   mode: 'comment' | 'readme';
@@ -10,7 +10,10 @@ export type MarkdownOptions = {
   file?: {ref: string; path: string};
   /** The text's own page on GitHub. */
   pageUrl: string;
-  /** False where a long press opens a menu, which selecting would fight. */
+  /**
+   * False where a long press opens a menu, since it would also start a
+   * selection.
+   */
   isSelectable?: boolean;
   /** Gets an absolute http, https or mailto address. */
   onLink: (url: string) => void;

@@ -5,7 +5,10 @@ import type {ColorName} from 'src/theme/colors';
 
 export type CodeToken = {text: string; color?: ColorName};
 
-/** Longer lines are minified or data, and would take hundreds of text runs. */
+/**
+ * Longer lines are minified code or data, and would need hundreds of `Text`
+ * views.
+ */
 const MAX_COLORED_LINE = 1000;
 
 const COLORS: Partial<Record<TokenType, ColorName>> = {
@@ -17,8 +20,8 @@ const COLORS: Partial<Record<TokenType, ColorName>> = {
   comment: 'syntaxComment',
 };
 
-/** Common endings and labels that the library does not know. */
-const MORE_NAMES = new Map(
+/** File extensions and fence labels that the library does not know. */
+const LANGUAGE_ALIASES = new Map(
   Object.entries({
     javascript: 'mjs cjs',
     typescript: 'mts cts',
@@ -45,12 +48,12 @@ const DIFF_COLORS: Record<string, ColorName> = {
 /** The language for a fence's label or a file's path; undefined for plain text. */
 export function languageOf(labelOrPath: string): string | undefined {
   const name = labelOrPath.slice(labelOrPath.lastIndexOf('/') + 1);
-  const ending = name.slice(name.lastIndexOf('.') + 1).toLowerCase();
-  const language = lang(ending) ?? MORE_NAMES.get(ending);
+  const extension = name.slice(name.lastIndexOf('.') + 1).toLowerCase();
+  const language = lang(extension) ?? LANGUAGE_ALIASES.get(extension);
   return language === 'plaintext' ? undefined : language;
 }
 
-/** Each line's runs of colour. Their text joins up to the line again. */
+/** The coloured tokens of each line. Joined, their text is the line. */
 export function colorLines(code: string, language?: string): CodeToken[][] {
   const config = languages.find(({id}) => id === language)?.config;
   const lines = code.split('\n');

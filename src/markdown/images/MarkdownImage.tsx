@@ -48,7 +48,7 @@ function RoutedImage({
   route: ImageRoute;
 }): ReactElement {
   const styles = useStyles();
-  const {options, follow} = useCell();
+  const {options, openHref} = useCell();
   const {state, size, allow, onLoad, onError} = useImageAddress(route, options);
   const [enlarged, setEnlarged] = useState(false);
   const name = image.alt.trim() || 'Image';
@@ -63,7 +63,7 @@ function RoutedImage({
       <Touchable
         testID="image"
         label={`${name}. ${hint}`}
-        onPress={waiting ? allow : () => follow(link ?? route.url)}
+        onPress={waiting ? allow : () => openHref(link ?? route.url)}
         style={styles.standIn}>
         <Icon name="image-outline" size={18} color="secondary" />
         <View style={styles.words}>
@@ -79,7 +79,7 @@ function RoutedImage({
   }
 
   const {width, aspectRatio} = imageBox(image, size);
-  // Cached by its lasting address, since a signed one changes.
+  // Cached by its original address, since a signed address changes.
   const source =
     state.status === 'ready'
       ? {uri: state.address, cacheKey: route.url}
@@ -92,7 +92,7 @@ function RoutedImage({
         label={name}
         role={link ? 'link' : 'button'}
         hitSlop={BADGE_SLOP}
-        onPress={link ? () => follow(link) : enlarge}
+        onPress={link ? () => openHref(link) : enlarge}
         onLongPress={enlarge}
         accessibilityActions={[{name: 'longpress', label: 'Show full screen'}]}
         onAccessibilityAction={enlarge}

@@ -12,7 +12,10 @@ const pixels = (value?: string): number | undefined =>
     ? Number.parseFloat(value!) || undefined
     : undefined;
 
-/** The room for an image: what the author asked for, in the image's own proportions. */
+/**
+ * An image's size: the width that the author asked for, with the image's own
+ * aspect ratio.
+ */
 export function imageBox(
   image: ImageSource,
   natural?: Size,

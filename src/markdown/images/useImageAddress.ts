@@ -10,22 +10,25 @@ type State =
   | {status: 'resolving' | 'waiting' | 'failed'}
   | {status: 'ready'; address: string; lastTry: boolean};
 
-type Loading = {
+type ImageLoading = {
   state: State;
   size?: Size;
-  /** The reader asks for the image from its own site. */
+  /** Loads the image from its own site, after the user has agreed. */
   allow: () => void;
   onLoad: (size: Size) => void;
   onError: () => void;
 };
 
-/** An image that is scrolled back to takes its place at once. */
+/**
+ * Sizes of loaded images, so that scrolling back to one does not shift the
+ * layout.
+ */
 const loaded = lru<{address: string; size: Size}>(200);
 
 export function useImageAddress(
   {kind, url}: ImageRoute,
   {resolveImage, webUrl}: MarkdownOptions,
-): Loading {
+): ImageLoading {
   const [size, setSize] = useState(loaded.get(url)?.size);
   const [state, setState] = useState((): State => {
     const address = loaded.get(url)?.address ?? (kind === 'direct' && url);
@@ -54,7 +57,7 @@ export function useImageAddress(
     allow: () => setState({status: 'ready', address: url, lastTry: true}),
     onLoad({width, height}) {
       if (state.status !== 'ready' || !width || !height) return;
-      // The first answer stands: a later one may describe a scaled copy.
+      // Keep the first size reported: a later one may describe a scaled copy.
       const natural = size ?? {width, height};
       loaded.set(url, {address: state.address, size: natural});
       setSize(natural);

@@ -1,30 +1,37 @@
 import {TOO_DEEP} from '../limits';
-import {BLOCK_TAGS, type Element, childrenIn} from '../parse/element';
+import {BLOCK_TAGS, type SourceElement, childrenIn} from '../parse/element';
 import {expandInline} from '../parse/inline';
-import {Run} from './Run';
+import {InlineBuilder} from './InlineBuilder';
+import {childScope} from './childScope';
 import {codeOf, imageOf} from './leaves';
 import {markerOf} from './listMarkers';
-import {inside} from './look';
-import {type Node, node} from './nodes';
-import type {Scope} from './scope';
+import {type LayoutNode, node} from './nodes';
+import type {LayoutScope} from './scope';
 import {tableOf} from './table';
 
-const isContinued = (element: Element, scope: Scope): boolean =>
+const isContinued = (element: SourceElement, scope: LayoutScope): boolean =>
   element.start < scope.range.from;
 
-function deeper(scope: Scope, muted = scope.look.muted): Scope {
-  return {...scope, depth: scope.depth + 1, look: {...scope.look, muted}};
+function indentedScope(
+  scope: LayoutScope,
+  muted = scope.format.muted,
+): LayoutScope {
+  return {...scope, depth: scope.depth + 1, format: {...scope.format, muted}};
 }
 
 /** What an element holds, as a stack of blocks. */
-export function contentOf(element: Element, scope: Scope, tight = false): Node {
+export function contentOf(
+  element: SourceElement,
+  scope: LayoutScope,
+  tight = false,
+): LayoutNode {
   const blocks = blocksOf(element, scope);
   const spaced =
     isContinued(element, scope) && blocks.length > 0 && !blocks[0]!.continued;
   return node('stack', {spaced, tight}, blocks);
 }
 
-function detailsOf(element: Element, scope: Scope): Node[] {
+function detailsOf(element: SourceElement, scope: LayoutScope): LayoutNode[] {
   const {id, start, attributes} = element;
   const open =
     (attributes.open !== undefined) !==
@@ -59,7 +66,11 @@ function detailsOf(element: Element, scope: Scope): Node[] {
   ];
 }
 
-function blockOf(element: Element, parent: Element, scope: Scope): Node[] {
+function blockOf(
+  element: SourceElement,
+  parent: SourceElement,
+  scope: LayoutScope,
+): LayoutNode[] {
   const continued = isContinued(element, scope);
   const {depth} = scope;
   switch (element.tag) {
@@ -75,7 +86,7 @@ function blockOf(element: Element, parent: Element, scope: Scope): Node[] {
       return detailsOf(element, scope);
     case 'blockquote': {
       const alert = element.attributes[' alert'];
-      const content = contentOf(element, deeper(scope, !alert));
+      const content = contentOf(element, indentedScope(scope, !alert));
       return [node('quote', {alert, depth, continued}, [content])];
     }
     case 'ul':
@@ -84,7 +95,7 @@ function blockOf(element: Element, parent: Element, scope: Scope): Node[] {
       return [{...contentOf(element, scope, true), continued}];
     case 'li':
     case 'dd': {
-      const content = contentOf(element, deeper(scope), true);
+      const content = contentOf(element, indentedScope(scope), true);
       return [
         node('item', {...markerOf(element, parent, depth), depth, continued}, [
           content,
@@ -96,47 +107,47 @@ function blockOf(element: Element, parent: Element, scope: Scope): Node[] {
   }
 }
 
-function blocksOf(container: Element, outer: Scope): Node[] {
-  const blocks: Node[] = [];
-  const run = new Run();
-  function endRun(): void {
-    const block = run.take(outer.look);
+function blocksOf(container: SourceElement, outer: LayoutScope): LayoutNode[] {
+  const blocks: LayoutNode[] = [];
+  const inline = new InlineBuilder();
+  function flushInline(): void {
+    const block = inline.take(outer.format);
     if (!block) return;
-    // A paragraph that was cut carries on with no gap.
+    // A paragraph that is split between cells has no gap at the split.
     block.continued =
       blocks.length === 0 &&
       container.tag === 'p' &&
       isContinued(container, outer);
     blocks.push(block);
   }
-  function visit(parent: Element, scope: Scope): void {
+  function visit(parent: SourceElement, scope: LayoutScope): void {
     for (const child of childrenIn(parent, scope.range)) {
       const {tag} = child;
-      if (tag === '#text') run.addText(child.text, scope);
+      if (tag === '#text') inline.addText(child.text, scope);
       else if (tag === '#inline')
         visit(expandInline(child, scope.definitions), scope);
-      else if (tag === '#softbreak' && scope.place.mode === 'readme')
-        run.addText(' ', scope);
-      else if (tag === '#softbreak' || tag === 'br') run.addBreak();
+      else if (tag === '#softbreak' && scope.options.mode === 'readme')
+        inline.addText(' ', scope);
+      else if (tag === '#softbreak' || tag === 'br') inline.addBreak();
       else if (tag === 'img' || tag === 'picture') {
         const image = imageOf(child, scope);
-        if (image) run.addImage(image);
+        if (image) inline.addImage(image);
       } else if (tag === 'video' && child.attributes.src) {
-        run.addText(
+        inline.addText(
           'Video',
-          inside(
+          childScope(
             {...child, tag: 'a', attributes: {href: child.attributes.src}},
             scope,
           ),
         );
       } else if (BLOCK_TAGS.has(tag) || tag === '#too-deep') {
-        endRun();
-        for (const block of blockOf(child, parent, inside(child, scope)))
+        flushInline();
+        for (const block of blockOf(child, parent, childScope(child, scope)))
           blocks.push(block);
-      } else visit(child, inside(child, scope));
+      } else visit(child, childScope(child, scope));
     }
   }
   visit(container, outer);
-  endRun();
+  flushInline();
   return blocks;
 }

@@ -3,28 +3,28 @@ import type {Fold} from '../folds';
 import {MAX_CHARACTERS, TOO_LONG} from '../limits';
 import {documentUpTo} from '../parse/document';
 import {contentOf} from './blocks';
-import {type Node, keyed, node} from './nodes';
-import type {Place} from './scope';
+import {type LayoutNode, assignKeys, node} from './nodes';
+import type {LayoutOptions} from './scope';
 
 /** The nodes that one cell draws. Only its own inline text is parsed. */
 export function layoutCell(
   {text, from, to}: Pick<Cell, 'text' | 'from' | 'to'>,
-  place: Place,
+  options: LayoutOptions,
   toggled: Fold[] = [],
-): Node {
+): LayoutNode {
   const {root, definitions} = documentUpTo(text, to);
   const last = to >= Math.min(text.length, MAX_CHARACTERS);
   const range = {from, to: last ? Infinity : to};
   const content = contentOf(root, {
     range,
-    place,
+    options,
     definitions,
     toggled,
-    look: {},
+    format: {},
     depth: 0,
   });
   if (last && text.length > MAX_CHARACTERS) {
     content.children.push(node('notice', {content: TOO_LONG}));
   }
-  return keyed(content);
+  return assignKeys(content);
 }

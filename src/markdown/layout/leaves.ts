@@ -1,19 +1,22 @@
-import {type Element, childrenIn} from '../parse/element';
+import {type SourceElement, childrenIn} from '../parse/element';
 import {textOf} from '../parse/inline';
-import {type ImageSource, type Node, node} from './nodes';
-import type {Scope} from './scope';
+import {type ImageSource, type LayoutNode, node} from './nodes';
+import type {LayoutScope} from './scope';
 
 const TAB = '    ';
 
-function descendant(element: Element, tag: string): Element | undefined {
+function descendant(
+  element: SourceElement,
+  tag: string,
+): SourceElement | undefined {
   if (element.tag === tag) return element;
   return element.children.map(child => descendant(child, tag)).find(Boolean);
 }
 
 /** The image of an `img` or a `picture`. */
 export function imageOf(
-  element: Element,
-  {look}: Scope,
+  element: SourceElement,
+  {format}: LayoutScope,
 ): ImageSource | undefined {
   const {
     src,
@@ -29,11 +32,11 @@ export function imageOf(
   );
   const address = src?.trim() || light || dark;
   return address
-    ? {src: address, light, dark, alt, width, height, href: look.href}
+    ? {src: address, light, dark, alt, width, height, href: format.href}
     : undefined;
 }
 
-function textIn(element: Element, scope: Scope): string {
+function textIn(element: SourceElement, scope: LayoutScope): string {
   return element.start === element.end
     ? textOf(element, scope.definitions)
     : childrenIn(element, scope.range)
@@ -41,10 +44,13 @@ function textIn(element: Element, scope: Scope): string {
         .join('');
 }
 
-const widths = new WeakMap<Element, number>();
+const widths = new WeakMap<SourceElement, number>();
 
-/** The longest line of the whole block, so that its parts scroll as one. */
-function columnsOf(pre: Element, scope: Scope): number {
+/**
+ * The longest line of the whole block, so that its parts in different cells are
+ * equally wide.
+ */
+function columnsOf(pre: SourceElement, scope: LayoutScope): number {
   if (pre.start === pre.end) return 0;
   const columns =
     widths.get(pre) ??
@@ -56,7 +62,7 @@ function columnsOf(pre: Element, scope: Scope): number {
   return columns;
 }
 
-export function codeOf(pre: Element, scope: Scope): Node {
+export function codeOf(pre: SourceElement, scope: LayoutScope): LayoutNode {
   const continued = pre.start < scope.range.from;
   const text = textIn(pre, scope).replace(/\n$/, '').replace(/\t/g, TAB);
   return node('code', {

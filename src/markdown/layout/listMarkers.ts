@@ -1,10 +1,10 @@
-import type {Element} from '../parse/element';
+import type {SourceElement} from '../parse/element';
 
 const BULLETS = ['•', '◦', '▪\uFE0E'];
 
-const numbers = new WeakMap<Element, Map<Element, number>>();
+const numbers = new WeakMap<SourceElement, Map<SourceElement, number>>();
 
-function numberOf(item: Element, list: Element): number {
+function numberOf(item: SourceElement, list: SourceElement): number {
   let known = numbers.get(list);
   if (!known) {
     const start = Number.parseInt(list.attributes.start ?? '1', 10) || 0;
@@ -16,8 +16,8 @@ function numberOf(item: Element, list: Element): number {
 }
 
 export function markerOf(
-  item: Element,
-  list: Element,
+  item: SourceElement,
+  list: SourceElement,
   depth: number,
 ): {marker: string; checked?: boolean} {
   const task = item.attributes[' task'];

@@ -2,8 +2,8 @@ import type {Fold} from '../folds';
 
 type Align = 'left' | 'center' | 'right';
 
-/** How text looks. Elements hand it down to all that they hold. */
-export type Look = {
+/** Text formatting. An element's children inherit it. */
+export type TextFormat = {
   bold?: boolean;
   italic?: boolean;
   strike?: boolean;
@@ -29,12 +29,12 @@ export type ImageSource = {
 };
 
 type Fields = {
-  text: {content: string; look: Look};
+  text: {content: string; format: TextFormat};
   image: {image: ImageSource};
-  paragraph: {look: Look};
+  paragraph: {format: TextFormat};
   /** A line that holds images: a wrapping row, since a View cannot sit in a Text. */
-  flow: {look: Look};
-  /** Blocks one under another. `spaced` puts a gap above the first too. */
+  flow: {format: TextFormat};
+  /** A column of blocks. `spaced` also puts a gap above the first. */
   stack: {spaced: boolean; tight: boolean};
   quote: {alert?: string; depth: number};
   item: {marker: string; checked?: boolean; depth: number};
@@ -48,8 +48,11 @@ type Fields = {
   };
   table: {id: string};
   row: {header: boolean};
-  /** With a `look`, it holds text directly: a view less in each of many cells. */
-  cell: {width: number; look?: Look};
+  /**
+   * With a `format`, the cell holds its text directly, which saves a view for
+   * each cell.
+   */
+  cell: {width: number; format?: TextFormat};
   rule: object;
   notice: {content: string};
 };
@@ -57,21 +60,23 @@ type Fields = {
 export type NodeType = keyof Fields;
 
 /** A node in the shape that react-native-markdown-display's renderer walks. */
-export type Node<Type extends NodeType = NodeType> = {
+export type LayoutNode<Type extends NodeType = NodeType> = {
   [T in Type]: Fields[T] & {
     type: T;
     key: string;
-    children: Node[];
+    children: LayoutNode[];
     /** It began in an earlier cell. */
     continued?: boolean;
   };
 }[Type];
 
-/** Keys nodes by place, so that opening a fold remounts nothing around it. */
-export function keyed(root: Node): Node {
+/**
+ * Keys nodes by index, so that opening a `details` remounts nothing around it.
+ */
+export function assignKeys(root: LayoutNode): LayoutNode {
   root.children.forEach((child, index) => {
     child.key = `${index}`;
-    keyed(child);
+    assignKeys(child);
   });
   return root;
 }
@@ -79,7 +84,7 @@ export function keyed(root: Node): Node {
 export function node<Type extends NodeType>(
   type: Type,
   fields: Fields[Type] & {continued?: boolean},
-  children: Node[] = [],
-): Node<Type> {
-  return {type, key: '', children, ...fields} as Node<Type>;
+  children: LayoutNode[] = [],
+): LayoutNode<Type> {
+  return {type, key: '', children, ...fields} as LayoutNode<Type>;
 }

@@ -1,16 +1,19 @@
 import emojiByCode from 'markdown-it-emoji/lib/data/full.mjs';
 
 import {withoutTrailingPunctuation} from '../parse/inlineRules';
-import type {Place} from './scope';
+import type {LayoutOptions} from './scope';
 
-/** `length` is how much of the source it stands for, if not all of `text`. */
-type Phrase = {text: string; href?: string; length?: number};
+/**
+ * `length` is the length of the source text, where it differs from that of
+ * `text`.
+ */
+type TextSegment = {text: string; href?: string; length?: number};
 
-type Rule = {
+type AutolinkRule = {
   pattern: string;
   /** GitHub links references in conversations, and not in files. */
   commentsOnly?: boolean;
-  read: (text: string, place: Place) => Phrase | undefined;
+  read: (text: string, options: LayoutOptions) => TextSegment | undefined;
 };
 
 const LOGIN = '[a-z\\d][\\w-]{0,38}';
@@ -18,7 +21,7 @@ const REPOSITORY = `${LOGIN}/[\\w.-]{1,100}`;
 const SHORT_HASH = 7;
 const HASH = '[\\da-f]{7,40}(?![\\w-])';
 
-const RULES: Rule[] = [
+const RULES: AutolinkRule[] = [
   {
     pattern: 'www\\.[\\w-]+[^\\s<]*',
     read(match) {
@@ -67,7 +70,7 @@ const RULES: Rule[] = [
   },
 ];
 
-// Each starts at the edge of a word, and not in the middle of a path or an id.
+// A match starts at a word boundary, never in the middle of a path or an id.
 const LINKABLE = new RegExp(
   `(^|[^\\w/@&-])(?:${RULES.map(rule => `(${rule.pattern})`).join('|')})`,
   'gi',
@@ -85,10 +88,10 @@ const THREAD_PATH =
   /^([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+)\/?(#(?:issuecomment-|discussion_r)\d+)?$/;
 
 /** In a comment, a pasted link to an issue reads as its reference, as on GitHub. */
-export function linkText(
+export function linkLabel(
   text: string,
   href: string,
-  {mode, webUrl, repository}: Place,
+  {mode, webUrl, repository}: LayoutOptions,
 ): string {
   if (text !== href) return withEmoji(text);
   const thread =
@@ -102,15 +105,18 @@ export function linkText(
 }
 
 /** Splits plain text at its mentions, references, hashes and bare addresses. */
-export function phrases(text: string, place: Place): Phrase[] {
+export function splitAtLinks(
+  text: string,
+  options: LayoutOptions,
+): TextSegment[] {
   if (!MAY_LINK.test(text)) return [{text}];
-  const result: Phrase[] = [];
+  const result: TextSegment[] = [];
   let done = 0;
   for (const match of text.matchAll(LINKABLE)) {
     const index = RULES.findIndex((_, group) => match[group + 2]);
     const rule = RULES[index]!;
-    if (rule.commentsOnly && place.mode !== 'comment') continue;
-    const link = rule.read(match[index + 2]!, place);
+    if (rule.commentsOnly && options.mode !== 'comment') continue;
+    const link = rule.read(match[index + 2]!, options);
     if (!link) continue;
     const start = match.index + match[1]!.length;
     result.push({text: text.slice(done, start)}, link);

@@ -1,21 +1,21 @@
 import type {Fold} from '../folds';
 import type {MarkdownOptions} from '../options';
-import type {Range} from '../parse/element';
+import type {SourceRange} from '../parse/element';
 import type {Definitions} from '../parse/markdownIt';
-import type {Look} from './nodes';
+import type {TextFormat} from './nodes';
 
-export type Place = Pick<
+export type LayoutOptions = Pick<
   MarkdownOptions,
   'mode' | 'webUrl' | 'repository' | 'pageUrl'
 >;
 
 /** What laying out one cell needs to know, at one depth of the tree. */
-export type Scope = {
-  range: Range;
-  place: Place;
+export type LayoutScope = {
+  range: SourceRange;
+  options: LayoutOptions;
   definitions: Definitions;
   toggled: Fold[];
-  look: Look;
-  /** How many quotes and lists lie around. */
+  format: TextFormat;
+  /** The number of enclosing quotes and lists. */
   depth: number;
 };

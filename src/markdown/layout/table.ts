@@ -3,27 +3,30 @@ import {clamp, sum} from 'es-toolkit';
 import {CELL_CHARACTERS, MAX_COLUMNS, TOO_WIDE} from '../limits';
 import {
   CELL_TAGS,
-  type Element,
-  type Range,
   SECTION_TAGS,
+  type SourceElement,
+  type SourceRange,
   childrenIn,
 } from '../parse/element';
-import {inside} from './look';
-import {type Node, node} from './nodes';
-import type {Scope} from './scope';
+import {childScope} from './childScope';
+import {type LayoutNode, node} from './nodes';
+import type {LayoutScope} from './scope';
 
 const CHARACTER_WIDTH = 8.2;
 /** Padding, and room for a short word of wide letters. */
 const CELL_PADDING = 34;
 const IMAGE_WIDTH = 130;
-const [NARROWEST, WIDEST] = [44, 260];
+const [MIN_COLUMN_WIDTH, MAX_COLUMN_WIDTH] = [44, 260];
 const MAX_SPAN = 50;
-/** More source than this fills the widest column anyway. */
-const SAMPLE = 400;
+/**
+ * Only this many characters are measured, since they already fill the widest
+ * column.
+ */
+const SAMPLE_LENGTH = 400;
 
-type Slot = {column: number; span: number; cell?: Element};
+type Slot = {column: number; span: number; cell?: SourceElement};
 
-function partsIn(table: Element, range: Range): Element[] {
+function partsIn(table: SourceElement, range: SourceRange): SourceElement[] {
   return childrenIn(table, range).flatMap(child =>
     SECTION_TAGS.has(child.tag) ? partsIn(child, range) : [child],
   );
@@ -32,11 +35,11 @@ function partsIn(table: Element, range: Range): Element[] {
 const spanOf = (value?: string): number =>
   clamp(Number(value) || 1, 1, MAX_SPAN);
 
-const cellsOf = (row: Element): Element[] =>
+const cellsOf = (row: SourceElement): SourceElement[] =>
   row.children.filter(({tag}) => CELL_TAGS.has(tag));
 
 /** Places each row's cells, leaving blanks under those that span rows. */
-function grid(rows: Element[]): Slot[][] {
+function grid(rows: SourceElement[]): Slot[][] {
   const coveredUntil: number[] = [];
   return rows.map((row, index) => {
     const slots: Slot[] = [];
@@ -56,12 +59,17 @@ function grid(rows: Element[]): Slot[][] {
 }
 
 /** A guess from the source, since no cell can be measured before it is drawn. */
-function contentWidth({tag, text, attributes, children}: Element): number {
+function contentWidth({
+  tag,
+  text,
+  attributes,
+  children,
+}: SourceElement): number {
   if (tag === 'img') return Number(attributes.width) || IMAGE_WIDTH;
-  if (tag === 'pre' || tag === 'table') return WIDEST;
+  if (tag === 'pre' || tag === 'table') return MAX_COLUMN_WIDTH;
   const images = text.match(/!\[|<img/g)?.length ?? 0;
   const shown = text
-    .slice(0, SAMPLE)
+    .slice(0, SAMPLE_LENGTH)
     .replace(/!\[[^\]]*\]|\]\([^\s)]*\)?|<[^<>]*>?|[*`[]/g, '')
     .trim();
   // Capitals, East Asian scripts and emoji run wider.
@@ -74,8 +82,11 @@ function contentWidth({tag, text, attributes, children}: Element): number {
   );
 }
 
-/** From the opening rows alone, so that every cell of a long table agrees. */
-function columnWidths(table: Element): number[] {
+/**
+ * Measured from the first rows only, so that all parts of a long table get the
+ * same widths.
+ */
+function columnWidths(table: SourceElement): number[] {
   const opening = partsIn(table, {
     from: table.start,
     to: table.start + CELL_CHARACTERS,
@@ -86,53 +97,60 @@ function columnWidths(table: Element): number[] {
   ).flat()) {
     const width = cell ? contentWidth(cell) / span + CELL_PADDING : 0;
     for (let at = column; at < column + span; at++) {
-      widths[at] = clamp(Math.ceil(width), widths[at] ?? NARROWEST, WIDEST);
+      widths[at] = clamp(
+        Math.ceil(width),
+        widths[at] ?? MIN_COLUMN_WIDTH,
+        MAX_COLUMN_WIDTH,
+      );
     }
   }
   return widths;
 }
 
-function cellOf(width: number, content?: Node): Node {
+function cellOf(width: number, content?: LayoutNode): LayoutNode {
   const [only, ...more] = content?.children ?? [];
   return only?.type === 'paragraph' && more.length === 0
-    ? node('cell', {width, look: only.look}, only.children)
+    ? node('cell', {width, format: only.format}, only.children)
     : node('cell', {width}, content && [content]);
 }
 
-/** The rows of a table that lie in the cell, after anything else that it holds. */
+/**
+ * The table's rows that fall in this list cell, preceded by any content outside
+ * its rows.
+ */
 export function tableOf(
-  table: Element,
-  scope: Scope,
-  contentOf: (element: Element, scope: Scope) => Node,
-): Node[] {
+  table: SourceElement,
+  scope: LayoutScope,
+  contentOf: (element: SourceElement, scope: LayoutScope) => LayoutNode,
+): LayoutNode[] {
   const widths = columnWidths(table);
   const parts = partsIn(table, scope.range);
   const rows = parts.filter(({tag}) => tag === 'tr');
-  const plain = {...scope, look: {...scope.look, align: undefined}};
+  const plain = {...scope, format: {...scope.format, align: undefined}};
   const drawn = grid(rows).map((slots, index) => {
     const last = slots.at(-1);
     const end = last ? last.column + last.span : 0;
     if (end < widths.length)
       slots.push({column: end, span: widths.length - end});
-    const row = inside(rows[index]!, plain);
+    const row = childScope(rows[index]!, plain);
     return node(
       'row',
       {header: slots.every(({cell}) => cell?.tag !== 'td')},
       slots.map(({column, span, cell}) =>
         cellOf(
           sum(widths.slice(column, column + span)) || IMAGE_WIDTH,
-          cell && contentOf(cell, inside(cell, row)),
+          cell && contentOf(cell, childScope(cell, row)),
         ),
       ),
     );
   });
-  const strays = parts.flatMap(part =>
+  const nonCellElements = parts.flatMap(part =>
     part.tag === 'tr'
       ? part.children.filter(({tag}) => !CELL_TAGS.has(tag))
       : [part],
   );
   const above = contentOf(
-    {...table, start: scope.range.from, children: strays},
+    {...table, start: scope.range.from, children: nonCellElements},
     scope,
   );
   const continued = table.start < scope.range.from;

@@ -3,18 +3,21 @@ import {
   type Attributes,
   BLOCK_TAGS,
   CELL_TAGS,
-  type Element,
   SECTION_TAGS,
+  type SourceElement,
   tagSet,
 } from './element';
 
 const VOID_TAGS = tagSet('br hr img input source wbr col meta link area base');
 
 const TABLE_TAGS = new Set([...SECTION_TAGS, 'tr', ...CELL_TAGS]);
-/** Drawn in one cell, however long they are. */
-const WHOLE_TAGS = tagSet('tr summary');
+/** Elements that are never split between cells. */
+const UNSPLITTABLE_TAGS = tagSet('tr summary');
 
-/** The open elements that a tag ends, and the ones that shield them. */
+/**
+ * For each tag: the open elements that it closes, and the ancestors at which
+ * the search for them stops.
+ */
 const IMPLIED_ENDS = new Map(
   (
     [
@@ -24,20 +27,22 @@ const IMPLIED_ENDS = new Map(
       ['tr', 'tr', 'table'],
       ['thead tbody tfoot', 'thead tbody tfoot', 'table'],
     ] as const
-  ).flatMap(([tags, ends, shields]) =>
-    tags.split(' ').map(tag => [tag, [tagSet(ends), tagSet(shields)]] as const),
+  ).flatMap(([tags, ends, boundaries]) =>
+    tags
+      .split(' ')
+      .map(tag => [tag, [tagSet(ends), tagSet(boundaries)]] as const),
   ),
 );
 
 /** Builds a tree from tags that need not balance, much as a browser does. */
 export class TreeBuilder {
-  readonly root: Element;
+  readonly root: SourceElement;
   /** The source position given to new elements, which decides their cell. */
   position: number;
-  private readonly stack: Element[];
+  private readonly stack: SourceElement[];
   private count = 0;
-  private offered = 0;
-  private wholeDepth = 0;
+  private pendingCut = 0;
+  private unsplittableDepth = 0;
   private hasContent = false;
   private warned = false;
 
@@ -52,11 +57,11 @@ export class TreeBuilder {
 
   /** Lets the next element start a new cell. */
   allowCut(position: number): void {
-    this.offered = position;
+    this.pendingCut = position;
   }
 
   /** Allows a cut inside running text, once that has grown too long for one cell. */
-  allowLateCut(position: number): void {
+  allowCutInLongText(position: number): void {
     if (position - this.position > LONG_TEXT) this.allowCut(position);
   }
 
@@ -75,9 +80,9 @@ export class TreeBuilder {
     if (VOID_TAGS.has(tag)) this.leaf(tag, '', attributes);
     else if (this.stack.length > MAX_ELEMENT_DEPTH) this.warnOfDepth();
     else {
-      this.takeCut();
+      this.applyPendingCut();
       this.stack.push(this.append(tag, attributes, ''));
-      if (WHOLE_TAGS.has(tag)) this.wholeDepth++;
+      if (UNSPLITTABLE_TAGS.has(tag)) this.unsplittableDepth++;
     }
   }
 
@@ -89,9 +94,9 @@ export class TreeBuilder {
     }
   }
 
-  leaf(tag: string, text: string, attributes: Attributes = {}): Element {
+  leaf(tag: string, text: string, attributes: Attributes = {}): SourceElement {
     if (tag !== '#text' || /\S/.test(text)) {
-      this.takeCut();
+      this.applyPendingCut();
       this.hasContent = true;
     }
     return this.append(tag, attributes, text);
@@ -102,26 +107,33 @@ export class TreeBuilder {
     this.warned = true;
   }
 
-  finish(): Element {
+  finish(): SourceElement {
     this.closeTo(1);
     this.root.end = this.position;
     return this.root;
   }
 
-  /** Takes the cut on offer, unless it would strand a bullet or split a row. */
-  private takeCut(): void {
-    if (this.hasContent && !this.wholeDepth && this.offered > this.position) {
-      this.position = this.offered;
+  /**
+   * Starts a new cell at the allowed position, unless that would leave a bullet
+   * without its text or split a table row.
+   */
+  private applyPendingCut(): void {
+    if (
+      this.hasContent &&
+      !this.unsplittableDepth &&
+      this.pendingCut > this.position
+    ) {
+      this.position = this.pendingCut;
       this.hasContent = false;
     }
-    this.offered = 0;
+    this.pendingCut = 0;
   }
 
-  private closeNearest(tags: Set<string>, shields: Set<string>): void {
+  private closeNearest(tags: Set<string>, boundaries: Set<string>): void {
     for (let depth = this.stack.length - 1; depth > 0; depth--) {
       const open = this.stack[depth]!.tag;
       if (tags.has(open)) return this.closeTo(depth);
-      if (shields.has(open)) return;
+      if (boundaries.has(open)) return;
     }
   }
 
@@ -129,17 +141,25 @@ export class TreeBuilder {
     while (this.stack.length > depth) {
       const element = this.stack.pop()!;
       element.end = element.children.at(-1)?.end ?? element.start;
-      if (WHOLE_TAGS.has(element.tag)) this.wholeDepth--;
+      if (UNSPLITTABLE_TAGS.has(element.tag)) this.unsplittableDepth--;
     }
   }
 
-  private append(tag: string, attributes: Attributes, text: string): Element {
+  private append(
+    tag: string,
+    attributes: Attributes,
+    text: string,
+  ): SourceElement {
     const element = this.create(tag, attributes, text);
     this.stack[this.stack.length - 1]!.children.push(element);
     return element;
   }
 
-  private create(tag: string, attributes: Attributes, text: string): Element {
+  private create(
+    tag: string,
+    attributes: Attributes,
+    text: string,
+  ): SourceElement {
     const id = `${this.scope}${this.count++}`;
     const start = this.position;
     return {id, tag, attributes, text, children: [], start, end: start};

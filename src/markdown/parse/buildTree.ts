@@ -1,11 +1,11 @@
 import type {Token} from 'markdown-it';
 
 import {TreeBuilder} from './TreeBuilder';
-import type {Attributes, Element} from './element';
+import type {Attributes, SourceElement} from './element';
 import {addHtml, addText} from './html';
-import {addInline, addWayBack} from './inline';
+import {addFootnoteBacklink, addInline} from './inline';
 import {type Definitions, inlineTokens} from './markdownIt';
-import {pieces} from './pieces';
+import {splitLongText} from './splitLongText';
 
 const ALERT = /^\[!(note|tip|important|warning|caution)\][ \t]*(?:\n|$)/i;
 const TASK = /^\[([ x])\](?:\s+|$)/i;
@@ -70,7 +70,7 @@ export function buildTree(
   text: string,
   tokens: Token[],
   definitions: Definitions,
-): Element {
+): SourceElement {
   const tree = new TreeBuilder();
   const starts = lineStarts(text);
   let at = 0;
@@ -86,7 +86,7 @@ export function buildTree(
     if (math) return addCode(math.trim(), 'math');
     if (children?.length) return addInline(tree, children);
     let position = at;
-    for (const piece of pieces(content, 'prose')) {
+    for (const piece of splitLongText(content, 'prose')) {
       if (position > at) tree.allowCut(position);
       position += piece.length;
       if (inParagraph && BLOCK_TAG.test(piece)) {
@@ -110,7 +110,7 @@ export function buildTree(
     else if (type === 'html_block')
       addHtml(tree, content.replace(SCRIPT_OR_STYLE, ''), at);
     else if (type === 'hr') tree.open('hr');
-    else if (type === 'footnote_anchor') addWayBack(tree, token.meta);
+    else if (type === 'footnote_anchor') addFootnoteBacklink(tree, token.meta);
     else if (type === 'too_deep') tree.warnOfDepth();
   });
   return tree.finish();

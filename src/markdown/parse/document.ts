@@ -2,51 +2,56 @@ import {lru} from 'tiny-lru';
 
 import {CELL_CHARACTERS, MAX_CHARACTERS} from '../limits';
 import {buildTree} from './buildTree';
-import type {Element} from './element';
+import type {SourceElement} from './element';
 import {type Definitions, blockTokens} from './markdownIt';
 
-export type Document = {
-  root: Element;
+export type ParsedDocument = {
+  root: SourceElement;
   definitions: Definitions;
   /** How many characters of the text it covers. */
   length: number;
 };
 
-const FIRST_READ = 6000;
+const FIRST_PARSE_LENGTH = 6000;
 const GROWTH = 4;
 const DEFINITION = /^ {0,3}\[[^\]\n]+\]:\s*.+/gm;
 const FOOTNOTE = /\[\^[^\]\s]{1,100}\]:/;
 
-const recent = lru<Document>(8);
+const recent = lru<ParsedDocument>(8);
 
-function parseOpening(text: string, wanted: number): Document {
+function parsePrefix(text: string, wanted: number): ParsedDocument {
   const limit = Math.min(text.length, MAX_CHARACTERS);
   // Footnotes move to the end, so a text that has some is read whole.
   const length = wanted * 2 > limit || FOOTNOTE.test(text) ? limit : wanted;
   const lineEnd = length < limit ? text.lastIndexOf('\n', length) : -1;
-  const opening = text.slice(0, lineEnd > length / 2 ? lineEnd : length);
+  const prefix = text.slice(0, lineEnd > length / 2 ? lineEnd : length);
   const definitions: Definitions = {};
-  const tokens = blockTokens(opening, definitions);
-  // Badges at the top often have their addresses at the foot.
-  const rest = text.slice(opening.length, limit);
+  const tokens = blockTokens(prefix, definitions);
+  // Link definitions, such as those of a README's badges, often come after the
+  // parsed part.
+  const rest = text.slice(prefix.length, limit);
   const later = rest.includes(']:') && rest.match(DEFINITION);
   if (later) blockTokens(later.join('\n\n'), definitions);
-  return {root: buildTree(opening, tokens, definitions), definitions, length};
+  return {root: buildTree(prefix, tokens, definitions), definitions, length};
 }
 
-/** Parses only as much of a text as settles every block that starts before `to`. */
-export function documentUpTo(text: string, to: number): Document {
+/**
+ * Parses only as much of the text as completes every block that starts before
+ * `to`.
+ */
+export function documentUpTo(text: string, to: number): ParsedDocument {
   const limit = Math.min(text.length, MAX_CHARACTERS);
   let document =
-    recent.get(text) ?? parseOpening(text, Math.max(FIRST_READ, 2 * to));
-  // A block is settled once another starts after it; the margin settles column widths.
+    recent.get(text) ?? parsePrefix(text, Math.max(FIRST_PARSE_LENGTH, 2 * to));
+  // A block is complete once another starts after it. The extra cell covers the
+  // rows that decide a table's column widths.
   while (document.length < limit && document.root.end < to + CELL_CHARACTERS) {
-    document = parseOpening(text, document.length * GROWTH);
+    document = parsePrefix(text, document.length * GROWTH);
   }
   if (to < limit || limit > CELL_CHARACTERS) recent.set(text, document);
   return document;
 }
 
-export function wholeDocument(text: string): Document {
+export function wholeDocument(text: string): ParsedDocument {
   return documentUpTo(text, text.length);
 }

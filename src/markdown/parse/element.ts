@@ -4,19 +4,19 @@ export type Attributes = Record<string, string | undefined>;
  * A node of the one tree that Markdown and HTML share. Leaves are `#text`,
  * `#softbreak`, and `#inline`: Markdown that stays unparsed until it is drawn.
  */
-export type Element = {
+export type SourceElement = {
   id: string;
   tag: string;
   attributes: Attributes;
   text: string;
-  children: Element[];
+  children: SourceElement[];
   /** Where its first and its last leaf start in the source. */
   start: number;
   end: number;
 };
 
-/** A stretch of the source. */
-export type Range = {from: number; to: number};
+/** A range of character positions in the source. */
+export type SourceRange = {from: number; to: number};
 
 export function tagSet(names: string): Set<string> {
   return new Set(names.split(' '));
@@ -31,7 +31,10 @@ export const SECTION_TAGS = tagSet('table thead tbody tfoot');
 export const CELL_TAGS = tagSet('td th');
 
 /** The children that have a leaf in the range. */
-export function childrenIn({children}: Element, {from, to}: Range): Element[] {
+export function childrenIn(
+  {children}: SourceElement,
+  {from, to}: SourceRange,
+): SourceElement[] {
   let low = 0;
   for (let high = children.length; low < high;) {
     const middle = (low + high) >> 1;

@@ -1,8 +1,11 @@
-import {type Document, wholeDocument} from './document';
-import type {Element} from './element';
+import {type ParsedDocument, wholeDocument} from './document';
+import type {SourceElement} from './element';
 import {expandInline, textOf} from './inline';
 
-function* elementsOf(element: Element, document: Document): Generator<Element> {
+function* elementsOf(
+  element: SourceElement,
+  document: ParsedDocument,
+): Generator<SourceElement> {
   yield element;
   const {children} =
     element.tag === '#inline' && /<\w/.test(element.text)

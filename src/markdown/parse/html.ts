@@ -3,7 +3,7 @@ import {Tokenizer} from 'htmlparser2';
 
 import type {TreeBuilder} from './TreeBuilder';
 import {type Attributes, BLOCK_TAGS} from './element';
-import {pieces} from './pieces';
+import {splitLongText} from './splitLongText';
 
 /** GFM shows these tags as text, since each would swallow what follows it. */
 const FILTERED_TAG =
@@ -11,7 +11,7 @@ const FILTERED_TAG =
 
 /** Adds text, in pieces that may go to different cells if it is long. */
 export function addText(tree: TreeBuilder, text: string, at: number): void {
-  const parts = pieces(text, tree.isInside('pre') ? 'code' : 'prose');
+  const parts = splitLongText(text, tree.isInside('pre') ? 'code' : 'prose');
   let position = at;
   for (const part of parts) {
     if (parts.length > 1) tree.allowCut(position);
@@ -48,7 +48,7 @@ export function addHtml(tree: TreeBuilder, source: string, at: number): void {
         tag = nameAt(start, end);
         attributes = {};
         if (BLOCK_TAGS.has(tag)) tree.allowCut(at + start - 1);
-        else tree.allowLateCut(at + start - 1);
+        else tree.allowCutInLongText(at + start - 1);
       },
       onattribname: (start, end) => (name = nameAt(start, end)),
       onattribdata: (start, end) => (value += html.slice(start, end)),

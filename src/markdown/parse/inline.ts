@@ -1,7 +1,7 @@
 import type {Token} from 'markdown-it';
 
 import {TreeBuilder} from './TreeBuilder';
-import type {Element} from './element';
+import type {SourceElement} from './element';
 import {addHtml} from './html';
 import {type Definitions, inlineTokens} from './markdownIt';
 
@@ -17,7 +17,7 @@ function addWrapped(
   tree: TreeBuilder,
   tag: string,
   text: string,
-  attributes?: Element['attributes'],
+  attributes?: SourceElement['attributes'],
 ): void {
   tree.open(tag, attributes);
   tree.leaf('#text', text);
@@ -25,7 +25,10 @@ function addWrapped(
 }
 
 /** Adds a footnote's link back to one of its uses. */
-export function addWayBack(tree: TreeBuilder, {id, subId}: FootnoteUse): void {
+export function addFootnoteBacklink(
+  tree: TreeBuilder,
+  {id, subId}: FootnoteUse,
+): void {
   tree.leaf('#text', ' ');
   addWrapped(tree, 'a', subId ? `↩${subId + 1}` : '↩', {
     href: `#fnref-${id + 1}-${subId}`,
@@ -64,14 +67,20 @@ export function addInline(tree: TreeBuilder, tokens: Token[]): void {
 }
 
 /** Parses an `#inline` leaf. */
-export function expandInline(leaf: Element, definitions: Definitions): Element {
+export function expandInline(
+  leaf: SourceElement,
+  definitions: Definitions,
+): SourceElement {
   const tree = new TreeBuilder(`${leaf.id}.`, leaf.start);
   addInline(tree, inlineTokens(leaf.text, definitions));
   return tree.finish();
 }
 
 /** All the text under an element, as a reader would copy it. */
-export function textOf(element: Element, definitions: Definitions): string {
+export function textOf(
+  element: SourceElement,
+  definitions: Definitions,
+): string {
   if (element.tag === 'br') return '\n';
   if (element.tag === '#inline') {
     return textOf(expandInline(element, definitions), definitions);

@@ -8,7 +8,7 @@ import footnotes from 'markdown-it-footnote';
 
 import {MAX_NESTING} from '../limits';
 import {githubInline} from './inlineRules';
-import {pieces} from './pieces';
+import {splitLongText} from './splitLongText';
 
 /** What the block pass learns for the inline pass: link targets and footnotes. */
 export type Definitions = {footnotes?: unknown};
@@ -31,16 +31,17 @@ const parser = once(() => {
     return paragraph(state, from, to, false);
   });
 
-  // Inline text waits until it is drawn, but footnotes are numbered in order of use.
+  // Inline text is normally parsed when drawn. Footnotes are numbered in order
+  // of use, so text that has them is parsed now.
   md.core.ruler.at('inline', ({tokens, env}) => {
     if (!env.footnotes) return;
     for (const token of tokens) {
       if (token.type !== 'inline' || !token.content.includes('[^')) continue;
-      const parts = pieces(token.content, 'prose');
+      const parts = splitLongText(token.content, 'prose');
       const parsed = parts
         .filter(part => part.includes('[^'))
         .map(part => inlineTokens(part, env));
-      // A long paragraph is read here for the numbering alone.
+      // A long paragraph is parsed here only to number its footnotes.
       if (parts.length === 1) token.children = parsed[0]!;
     }
   });

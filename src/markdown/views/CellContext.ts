@@ -3,15 +3,15 @@ import {createContext, useContext} from 'react';
 import type {Cell} from '../cells';
 import type {MarkdownOptions} from '../options';
 
-export type CellTools = {
+export type CellContextValue = {
   cell: Pick<Cell, 'id' | 'text'>;
   options: MarkdownOptions;
   /** Opens an address as it was written: relative, absolute or an anchor. */
-  follow: (href: string) => void;
+  openHref: (href: string) => void;
 };
 
-export const CellContext = createContext<CellTools | null>(null);
+export const CellContext = createContext<CellContextValue | null>(null);
 
-export function useCell(): CellTools {
+export function useCell(): CellContextValue {
   return useContext(CellContext)!;
 }

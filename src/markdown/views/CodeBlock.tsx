@@ -10,11 +10,11 @@ import {themedStyles} from 'src/theme/useColors';
 
 import {ColoredCode} from '../code/ColoredCode';
 import {languageOf} from '../code/colorLines';
-import type {Node} from '../layout/nodes';
+import type {LayoutNode} from '../layout/nodes';
 import {wholeCode} from '../parse/find';
 import {useCell} from './CellContext';
-import {Notice} from './Notice';
-import {Sideways} from './Sideways';
+import {SyncedScrollView} from './SyncedScrollView';
+import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
 
 /** Longer lines wrap: phones cannot draw text of any width. */
 const WRAP_COLUMN = 240;
@@ -54,7 +54,7 @@ function CopyButton({id}: {id: string}): ReactElement {
   return <IconButton {...COPY_STATES[state]} size={17} onPress={copy} />;
 }
 
-export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
+export function CodeBlock({node}: {node: LayoutNode<'code'>}): ReactElement {
   const {id, content, label = '', columns, continued, last} = node;
   const styles = useStyles();
   const {isSelectable = true} = useCell().options;
@@ -72,7 +72,7 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
               : 'Suggested change: remove these lines'}
           </Text>
         )}
-        <Sideways id={id}>
+        <SyncedScrollView id={id}>
           <View style={styles.lines}>
             <ColoredCode
               selectable={isSelectable}
@@ -84,7 +84,7 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
               }}
             />
           </View>
-        </Sideways>
+        </SyncedScrollView>
         {!continued && (
           <View style={styles.copy}>
             <View style={[ground, styles.copyGround]} />
@@ -92,7 +92,7 @@ export function CodeBlock({node}: {node: Node<'code'>}): ReactElement {
           </View>
         )}
       </View>
-      {!!drawing && last && <Notice text={drawing} />}
+      {!!drawing && last && <ViewOnGitHubNotice text={drawing} />}
     </View>
   );
 }

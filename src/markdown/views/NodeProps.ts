@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 
-import type {Node, NodeType} from '../layout/nodes';
+import type {LayoutNode, NodeType} from '../layout/nodes';
 
 export type NodeProps<Type extends NodeType> = {
-  node: Node<Type>;
+  node: LayoutNode<Type>;
   children: ReactNode[];
 };

@@ -4,17 +4,17 @@ import {PixelRatio, View} from 'react-native';
 import {themedStyles} from 'src/theme/useColors';
 
 import type {NodeProps} from './NodeProps';
-import {Sideways} from './Sideways';
+import {SyncedScrollView} from './SyncedScrollView';
 import {Paragraph} from './text';
 
 export function Table({node, children}: NodeProps<'table'>): ReactElement {
   const styles = useStyles();
   return (
-    <Sideways id={node.id}>
+    <SyncedScrollView id={node.id}>
       <View role="table" style={[styles.table, !node.continued && styles.top]}>
         {children}
       </View>
-    </Sideways>
+    </SyncedScrollView>
   );
 }
 
@@ -28,15 +28,15 @@ export function Row({node, children}: NodeProps<'row'>): ReactElement {
 }
 
 export function TableCell({
-  node: {width, look},
+  node: {width, format},
   children,
 }: NodeProps<'cell'>): ReactElement {
   const style = [
     useStyles().cell,
     {width: width * PixelRatio.getFontScale(), flexGrow: width},
   ];
-  return look ? (
-    <Paragraph role="cell" look={look} style={style}>
+  return format ? (
+    <Paragraph role="cell" format={format} style={style}>
       {children}
     </Paragraph>
   ) : (

@@ -9,12 +9,12 @@ import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {toggleFold} from '../folds';
-import type {Node} from '../layout/nodes';
+import type {LayoutNode} from '../layout/nodes';
 import {useCell} from './CellContext';
 import type {NodeProps} from './NodeProps';
 
 /** Deeper levels are indented less, to leave room for their text. */
-const ROOMY_DEPTH = 5;
+const FULL_INDENT_DEPTH = 5;
 
 const ALERTS: Record<
   string,
@@ -35,7 +35,7 @@ export function Quote({node, children}: NodeProps<'quote'>): ReactElement {
     <View
       style={[
         styles.quote,
-        node.depth >= ROOMY_DEPTH && styles.deepQuote,
+        node.depth >= FULL_INDENT_DEPTH && styles.deepQuote,
         alert && {borderColor: colors[alert.color]},
       ]}>
       {alert && !node.continued && (
@@ -61,7 +61,7 @@ export function Item({node, children}: NodeProps<'item'>): ReactElement {
         aria-hidden={continued}
         style={[
           styles.marker,
-          depth >= ROOMY_DEPTH && styles.deepMarker,
+          depth >= FULL_INDENT_DEPTH && styles.deepMarker,
           continued && styles.unseen,
         ]}>
         {marker !== '' && (
@@ -90,7 +90,7 @@ export function Item({node, children}: NodeProps<'item'>): ReactElement {
   );
 }
 
-function spokenText(node: Node): string {
+function spokenText(node: LayoutNode): string {
   if (node.type === 'text') return node.content;
   return node.type === 'image'
     ? node.image.alt

@@ -5,10 +5,10 @@ import {AstRenderer, type RenderRules} from 'react-native-markdown-display';
 import {useColors} from 'src/theme/useColors';
 
 import {MarkdownImage} from '../images/MarkdownImage';
-import type {Node, NodeType} from '../layout/nodes';
+import type {LayoutNode, NodeType} from '../layout/nodes';
 import {CodeBlock} from './CodeBlock';
-import {Notice} from './Notice';
 import {Row, Table, TableCell} from './Table';
+import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
 import {Details, Item, Quote} from './containers';
 import {Paragraph, Span, isPlain} from './text';
 
@@ -25,24 +25,27 @@ function Rule(): ReactElement {
 }
 
 const rules: {
-  [Type in NodeType]: (node: Node<Type>, children: ReactNode[]) => ReactNode;
+  [Type in NodeType]: (
+    node: LayoutNode<Type>,
+    children: ReactNode[],
+  ) => ReactNode;
 } = {
-  text: ({key, look, content}) =>
-    isPlain(look) ? (
+  text: ({key, format, content}) =>
+    isPlain(format) ? (
       content
     ) : (
-      <Span key={key} look={look}>
+      <Span key={key} format={format}>
         {content}
       </Span>
     ),
   image: ({key, image}) => <MarkdownImage key={key} image={image} />,
-  paragraph: ({key, look}, children) => (
-    <Paragraph key={key} look={look}>
+  paragraph: ({key, format}, children) => (
+    <Paragraph key={key} format={format}>
       {children}
     </Paragraph>
   ),
-  flow: ({key, look}, children) => (
-    <View key={key} style={[styles.flow, look.align && styles[look.align]]}>
+  flow: ({key, format}, children) => (
+    <View key={key} style={[styles.flow, format.align && styles[format.align]]}>
       {children}
     </View>
   ),
@@ -88,12 +91,12 @@ const rules: {
     </TableCell>
   ),
   rule: ({key}) => <Rule key={key} />,
-  notice: ({key, content}) => <Notice key={key} text={content} />,
+  notice: ({key, content}) => <ViewOnGitHubNotice key={key} text={content} />,
 };
 
 const renderer = new AstRenderer(rules as unknown as RenderRules, {});
 
-export function draw(node: Node): ReactNode {
+export function renderLayout(node: LayoutNode): ReactNode {
   return renderer.renderNode(node, []);
 }
 

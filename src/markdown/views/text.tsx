@@ -11,43 +11,43 @@ import {Text} from 'src/components/labels/Text';
 import {monospace} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
-import type {Look} from '../layout/nodes';
+import type {TextFormat} from '../layout/nodes';
 import {useCell} from './CellContext';
 
-type Props = {look: Look; children: ReactNode};
+type Props = {format: TextFormat; children: ReactNode};
 
-/** Most text has no look of its own, and needs no view. */
-export function isPlain(look: Look): boolean {
+/** Most text has no formatting, and needs no view of its own. */
+export function isPlain(format: TextFormat): boolean {
   return !(
-    look.bold ||
-    look.italic ||
-    look.strike ||
-    look.underline ||
-    look.code ||
-    look.script ||
-    look.href
+    format.bold ||
+    format.italic ||
+    format.strike ||
+    format.underline ||
+    format.code ||
+    format.script ||
+    format.href
   );
 }
 
-export function Span({look, children}: Props): ReactElement {
+export function Span({format, children}: Props): ReactElement {
   const styles = useStyles();
-  const {follow} = useCell();
-  const {href} = look;
+  const {openHref} = useCell();
+  const {href} = format;
   return (
     <NativeText
       role={href ? 'link' : undefined}
-      onPress={href ? () => follow(href) : undefined}
+      onPress={href ? () => openHref(href) : undefined}
       style={[
-        look.bold && styles.bold,
-        look.italic && styles.italic,
-        look.code && styles.code,
-        look.code && !look.heading && styles.codeSize,
-        look.key && styles.key,
-        look.script && styles.script,
-        look.script === 'sup' && (href ? styles.footnote : styles.raised),
-        (look.underline || !!href) && styles.underline,
+        format.bold && styles.bold,
+        format.italic && styles.italic,
+        format.code && styles.code,
+        format.code && !format.heading && styles.codeSize,
+        format.key && styles.key,
+        format.script && styles.script,
+        format.script === 'sup' && (href ? styles.footnote : styles.raised),
+        (format.underline || !!href) && styles.underline,
         !!href && styles.link,
-        look.strike && styles.strike,
+        format.strike && styles.strike,
       ]}>
       {children}
     </NativeText>
@@ -55,12 +55,12 @@ export function Span({look, children}: Props): ReactElement {
 }
 
 export function Paragraph({
-  look,
+  format,
   children,
   role,
   style,
 }: Props & Pick<TextProps, 'role' | 'style'>): ReactElement {
-  const {heading, align, muted} = look;
+  const {heading, align, muted} = format;
   const {isSelectable = true} = useCell().options;
   return (
     <Text
@@ -91,7 +91,7 @@ const sizes = StyleSheet.create({
 });
 const HEADINGS = [sizes.h1, sizes.h2, sizes.h3, sizes.h4];
 
-// Only a browser can lift part of a line.
+// Only a browser can draw superscript and subscript.
 const RAISED: TextStyle =
   Platform.OS === 'web' ? {verticalAlign: 'top', lineHeight: 14} : {};
 

@@ -1,5 +1,5 @@
-import {lineRunEnd} from '../cells';
-import {CELL_CHARACTERS, LONG_TEXT} from '../limits';
+import {cellLimitEnd} from 'src/markdown/cells';
+import {CELL_CHARACTERS, LONG_TEXT} from 'src/markdown/limits';
 
 const MARKUP_PAIRS = [
   ['<', '>'],
@@ -16,7 +16,10 @@ function endsInsideMarkup(text: string): boolean {
   );
 }
 
-/** The end of a piece that has no line or word to end on. */
+/**
+ * Where to split text that has no line break or space, avoiding a surrogate
+ * pair.
+ */
 function forcedEnd(text: string, from: number): number {
   const end = from + LONG_TEXT;
   return /[\uDC00-\uDFFF]/.test(text.charAt(end)) ? end + 1 : end;
@@ -33,19 +36,22 @@ function proseEnd(text: string, from: number): number {
       if (!endsInsideMarkup(ahead.slice(0, end))) return from + end;
       fallback ??= from + end;
     }
-    // A log's stray backtick is no reason to cut inside one of its lines.
+    // Logs have unpaired backticks, so prefer a line end even if it seems to be
+    // inside markup.
     if (fallback) return fallback;
   }
   return forcedEnd(text, from);
 }
 
 function codeEnd(text: string, from: number): number {
-  const end = text.indexOf('\n', lineRunEnd(text, from) - 1) + 1;
+  const end = text.indexOf('\n', cellLimitEnd(text, from) - 1) + 1;
   return end > 0 && end - from <= LONG_TEXT ? end : forcedEnd(text, from);
 }
 
-/** Cuts long text into pieces of about a cell, which join up to it again. */
-export function pieces(text: string, kind: 'prose' | 'code'): string[] {
+/**
+ * Splits long text into pieces of about one cell. Joined, they are the text.
+ */
+export function splitLongText(text: string, kind: 'prose' | 'code'): string[] {
   if (text.length <= LONG_TEXT) return [text];
   const endOf = kind === 'code' ? codeEnd : proseEnd;
   const result: string[] = [];

@@ -7,8 +7,8 @@ import {TOUCH_TARGET} from 'src/theme/metrics';
 
 import {useCell} from './CellContext';
 
-/** Names what the app cannot draw, and leads to the page that can. */
-export function Notice({text}: {text: string}): ReactElement {
+/** Names content that the app cannot draw, and links to it on GitHub. */
+export function ViewOnGitHubNotice({text}: {text: string}): ReactElement {
   const {options} = useCell();
   return (
     <Touchable

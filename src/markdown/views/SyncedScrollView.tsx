@@ -6,45 +6,48 @@ import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 
 import {useCell} from './CellContext';
 
-type Track = {
+type ScrollGroup = {
   x: number;
   leader?: ScrollView | null;
   movedAt: number;
   views: Set<ScrollView>;
 };
 
-/** For this long after one part moves, the others' scroll events are its echoes. */
+/**
+ * For this long after the user scrolls one view, scroll events from the other
+ * views are ignored.
+ */
 const ECHO_MS = 150;
 
-const tracks = lru<Track>(100);
+const scrollGroups = lru<ScrollGroup>(100);
 
-function trackFor(key: string): Track {
-  const track = tracks.get(key) ?? {x: 0, movedAt: 0, views: new Set()};
-  tracks.set(key, track);
-  return track;
+function scrollGroupFor(key: string): ScrollGroup {
+  const group = scrollGroups.get(key) ?? {x: 0, movedAt: 0, views: new Set()};
+  scrollGroups.set(key, group);
+  return group;
 }
 
 type Props = {id: string; children: ReactNode};
 
 /** Scrolls sideways, in step with the parts of the same block in other cells. */
-export function Sideways({id, children}: Props): ReactElement {
+export function SyncedScrollView({id, children}: Props): ReactElement {
   const key = `${useCell().cell.id}:${id}`;
   const ref = useRef<ScrollView>(null);
   useEffect(() => {
     const view = ref.current!;
-    const {views} = trackFor(key);
+    const {views} = scrollGroupFor(key);
     views.add(view);
     return () => void views.delete(view);
   }, [key]);
 
-  function lead(x: number): void {
-    const track = trackFor(key);
+  function syncScroll(x: number): void {
+    const group = scrollGroupFor(key);
     const echo =
-      track.leader !== ref.current &&
-      performance.now() - track.movedAt < ECHO_MS;
-    if (echo || x === track.x) return;
-    Object.assign(track, {x, leader: ref.current, movedAt: performance.now()});
-    for (const view of track.views) {
+      group.leader !== ref.current &&
+      performance.now() - group.movedAt < ECHO_MS;
+    if (echo || x === group.x) return;
+    Object.assign(group, {x, leader: ref.current, movedAt: performance.now()});
+    for (const view of group.views) {
       if (view !== ref.current) view.scrollTo({x, animated: false});
     }
   }
@@ -58,9 +61,9 @@ export function Sideways({id, children}: Props): ReactElement {
       bounces={false}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
-      onScroll={event => lead(event.nativeEvent.contentOffset.x)}
+      onScroll={event => syncScroll(event.nativeEvent.contentOffset.x)}
       onContentSizeChange={() =>
-        ref.current?.scrollTo({x: trackFor(key).x, animated: false})
+        ref.current?.scrollTo({x: scrollGroupFor(key).x, animated: false})
       }
       style={styles.view}
       contentContainerStyle={styles.content}>
