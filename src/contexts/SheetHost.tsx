@@ -8,8 +8,11 @@ import {
 } from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {Confirmation, type Question} from 'src/components/layout/Confirmation';
-import {CrashGuard} from 'src/components/layout/CrashGuard';
+import {AppErrorBoundary} from 'src/components/layout/AppErrorBoundary';
+import {
+  type ConfirmOptions,
+  Confirmation,
+} from 'src/components/layout/Confirmation';
 import {Sheet, type SheetContent} from 'src/components/layout/Sheet';
 import {inertIf} from 'src/components/layout/inertIf';
 
@@ -21,7 +24,7 @@ type SheetControls = {
    * has the stores and `useNavigation`, but not the screen's props or context.
    */
   open(content: SheetContent): void;
-  confirm(question: Question & {title: string}): void;
+  confirm(options: ConfirmOptions & {title: string}): void;
   close(): void;
 };
 
@@ -47,13 +50,13 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
     return {
       open,
       close,
-      confirm({title, onConfirm, ...question}) {
+      confirm({title, onConfirm, ...options}) {
         function accept(): void {
           close();
           onConfirm();
         }
         const body = (
-          <Confirmation {...question} onConfirm={accept} onCancel={close} />
+          <Confirmation {...options} onConfirm={accept} onCancel={close} />
         );
         open({title, body});
       },
@@ -75,7 +78,7 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
           key={shown.id}
           title={shown.title}
           isTall={shown.isTall}
-          body={<CrashGuard>{shown.body}</CrashGuard>}
+          body={<AppErrorBoundary>{shown.body}</AppErrorBoundary>}
           onClose={sheets.close}
         />
       )}

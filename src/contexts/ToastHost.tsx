@@ -22,21 +22,23 @@ export function useToast(): (message: string) => void {
   return useContext(ToastContext);
 }
 
-const CoverContext = createContext<(isCovered: boolean) => void>(() => {});
+const ToastPositionContext = createContext<(isCovered: boolean) => void>(
+  () => {},
+);
 
-/** Moves toasts to the top while a sheet takes the foot of the screen. */
+/** Moves toasts to the top while a sheet covers the bottom of the screen. */
 export function useToastsAtTop(isAtTop: boolean): void {
-  const setIsAtTop = useContext(CoverContext);
+  const setIsAtTop = useContext(ToastPositionContext);
   useEffect(() => setIsAtTop(isAtTop), [setIsAtTop, isAtTop]);
 }
 
 type Props = {
   children: ReactNode;
-  /** A toast that lasts as long as its own state says, such as "Undo". */
-  standing?: ReactNode;
+  /** A toast that decides for itself when to show and hide, such as "Undo". */
+  persistentToast?: ReactNode;
 };
 
-export function ToastHost({children, standing}: Props): ReactElement {
+export function ToastHost({children, persistentToast}: Props): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   const [isAtTop, setIsAtTop] = useState(false);
   const [toast, setToast] = useState<{message: string} | null>(null);
@@ -49,14 +51,14 @@ export function ToastHost({children, standing}: Props): ReactElement {
 
   return (
     <ToastContext value={show}>
-      <CoverContext value={setIsAtTop}>{children}</CoverContext>
+      <ToastPositionContext value={setIsAtTop}>{children}</ToastPositionContext>
       <View
         style={[
           styles.area,
           isAtTop ? {top: top + 8} : {bottom: bottom + TAB_BAR_HEIGHT + GUTTER},
         ]}>
         {toast && <Toast message={toast.message} />}
-        {standing}
+        {persistentToast}
       </View>
     </ToastContext>
   );

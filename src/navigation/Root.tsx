@@ -5,7 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
-import {CrashGuard} from 'src/components/layout/CrashGuard';
+import {AppErrorBoundary} from 'src/components/layout/AppErrorBoundary';
 import {watchForeground} from 'src/device/foreground';
 import {watchNetwork} from 'src/device/network';
 import {deviceChanged} from 'src/redux/device/deviceSlice';
@@ -41,9 +41,9 @@ export function Root({runtime}: {runtime: Runtime}): ReactElement {
               {/* Held sideways, a phone has its notch at one side. */}
               <SafeAreaView edges={['left', 'right']} style={{flex: 1}}>
                 <SafeAreaProvider>
-                  <CrashGuard>
+                  <AppErrorBoundary>
                     <RootNavigator />
-                  </CrashGuard>
+                  </AppErrorBoundary>
                 </SafeAreaProvider>
               </SafeAreaView>
             </Provider>

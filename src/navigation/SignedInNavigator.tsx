@@ -9,7 +9,7 @@ import {lazyScreen} from './lazyScreen';
 import {NoticeScreen} from './screens/inbox/NoticeScreen';
 import {QueueToast} from './screens/inbox/components/QueueToast';
 import {SignInScreen} from './screens/signIn/SignInScreen';
-import {Stack, guardScreen, stackOptions} from './stack';
+import {Stack, renderScreenLayout, stackOptions} from './stack';
 
 const Composer = lazyScreen('ComposerScreen');
 const FileDiff = lazyScreen('FileDiffScreen');
@@ -18,19 +18,31 @@ const Thread = lazyScreen('ThreadScreen');
 const Repository = lazyScreen('RepositoryScreen');
 const Code = lazyScreen('CodeScreen');
 
-const BARE = {headerShown: false};
+const NO_HEADER = {headerShown: false};
 
 export function SignedInNavigator(): ReactElement {
   return (
-    <ToastHost standing={<QueueToast />}>
+    <ToastHost persistentToast={<QueueToast />}>
       <SignInWarning />
       <SheetHost>
         <Stack.Navigator
           screenOptions={stackOptions}
-          screenLayout={guardScreen}>
-          <Stack.Screen name="Tabs" component={TabNavigator} options={BARE} />
-          <Stack.Screen name="SignIn" component={SignInScreen} options={BARE} />
-          <Stack.Screen name="Composer" component={Composer} options={BARE} />
+          screenLayout={renderScreenLayout}>
+          <Stack.Screen
+            name="Tabs"
+            component={TabNavigator}
+            options={NO_HEADER}
+          />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={NO_HEADER}
+          />
+          <Stack.Screen
+            name="Composer"
+            component={Composer}
+            options={NO_HEADER}
+          />
           <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="FileDiff" component={FileDiff} />
           <Stack.Screen name="Thread" component={Thread} />

@@ -4,7 +4,7 @@ import {SheetHost} from 'src/contexts/SheetHost';
 import {ToastHost} from 'src/contexts/ToastHost';
 
 import {SignInScreen} from './screens/signIn/SignInScreen';
-import {Stack, guardScreen, stackOptions} from './stack';
+import {Stack, renderScreenLayout, stackOptions} from './stack';
 
 export function SignedOutNavigator(): ReactElement {
   return (
@@ -12,7 +12,7 @@ export function SignedOutNavigator(): ReactElement {
       <SheetHost>
         <Stack.Navigator
           screenOptions={{...stackOptions, headerShown: false}}
-          screenLayout={guardScreen}>
+          screenLayout={renderScreenLayout}>
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Navigator>
       </SheetHost>

@@ -7,7 +7,7 @@ import {BookmarksScreen} from './screens/bookmarks/BookmarksScreen';
 import {InboxScreen} from './screens/inbox/InboxScreen';
 import {SearchScreen} from './screens/search/SearchScreen';
 import {SettingsScreen} from './screens/settings/SettingsScreen';
-import {guardScreen} from './stack';
+import {renderScreenLayout} from './stack';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -16,7 +16,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       // In a browser, a detached FlashList mounts every row.
       detachInactiveScreens={false}
-      screenLayout={guardScreen}
+      screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}
       tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Inbox" component={InboxScreen} />

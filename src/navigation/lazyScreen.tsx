@@ -5,12 +5,16 @@ type Screens = typeof import('./lazyScreens');
 let screens: Screens | undefined;
 let loading: Promise<Screens> | undefined;
 
-/** Called once the inbox shows, so that a tap then waits for nothing. */
+/**
+ * Called once the inbox shows, so that the first tap does not wait for the
+ * import.
+ */
 export function loadLazyScreens(): Promise<Screens> {
   loading ??= import('./lazyScreens').then(
     loaded => (screens = loaded),
     (error: unknown) => {
-      // Long enough for the screen to show the failure; a retry starts afresh.
+      // Keep the rejection until the screen has shown it; a later retry imports
+      // again.
       setTimeout(() => (loading = undefined), 500);
       throw error;
     },

@@ -10,10 +10,10 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {Text} from 'src/components/labels/Text';
-import {CrashGuard} from 'src/components/layout/CrashGuard';
+import {AppErrorBoundary} from 'src/components/layout/AppErrorBoundary';
 import {inertIf} from 'src/components/layout/inertIf';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 
 import type {Routes} from './routes';
 
@@ -26,7 +26,8 @@ export function BackButton(): ReactElement {
   );
 }
 
-// Cut in the middle, since a number or an extension ends most titles.
+// The ellipsis is in the middle, since most titles end in a number or an
+// extension.
 function Title({children}: {children: string}): ReactElement {
   return (
     <Text
@@ -34,7 +35,7 @@ function Title({children}: {children: string}): ReactElement {
       variant="large"
       numberOfLines={1}
       ellipsizeMode="middle"
-      maxFontSizeMultiplier={BAR_TEXT_SCALE}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       style={styles.title}>
       {children}
     </Text>
@@ -49,7 +50,7 @@ export const stackOptions: StackNavigationOptions = {
     </InertWhenCovered>
   ),
   headerTitle: ({children}) => <Title>{children}</Title>,
-  // A long title gives way to the buttons, and not they to it.
+  // A long title shrinks, and the buttons keep their size.
   headerTitleContainerStyle: {flexShrink: 1, marginHorizontal: 4},
   headerLeftContainerStyle: {minWidth: TOUCH_TARGET},
   headerRightContainerStyle: {minWidth: TOUCH_TARGET},
@@ -66,16 +67,16 @@ function InertWhenCovered(props: ViewProps): ReactElement {
   return <View {...props} {...inertIf(!isFocused)} />;
 }
 
-export function guardScreen({
+export function renderScreenLayout({
   children,
 }: {
   children: ReactElement;
 }): ReactElement {
   return (
     <InertWhenCovered style={styles.screen}>
-      <CrashGuard>
+      <AppErrorBoundary>
         <Suspense fallback={<Spinner />}>{children}</Suspense>
-      </CrashGuard>
+      </AppErrorBoundary>
     </InertWhenCovered>
   );
 }

@@ -20,11 +20,13 @@ export const textStyles = {
 
 export type TextVariant = keyof typeof textStyles;
 
-/** How far the words of a fixed bar grow, so that content keeps its room. */
-export const BAR_TEXT_SCALE = 1.4;
+/**
+ * The largest font scale in a fixed bar, so that the content keeps its room.
+ */
+export const BAR_MAX_FONT_SCALE = 1.4;
 
 /** Large styles grow less than body text, as in the phones' own apps. */
-export const MOST_SCALE: Partial<Record<TextVariant, number>> = {
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.5,
   heading: 1.75,
 };

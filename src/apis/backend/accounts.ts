@@ -4,7 +4,10 @@ import {type Credentials, refreshReply} from 'src/domain/backendContract';
 
 import {callBackend} from './client';
 
-/** Null when the refresh token is dead, or the backend has no such record. */
+/**
+ * Null when the refresh token is no longer valid, or the backend has no such
+ * record.
+ */
 export async function refreshCredentials(
   accountId: string,
   refreshToken: string,

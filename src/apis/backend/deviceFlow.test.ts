@@ -4,8 +4,8 @@ import {startBackend, startGitHub} from 'test/phone';
 import {awaitApproval, requestCode} from './deviceFlow';
 
 const POLL = '/login/oauth/access_token';
-const wait = (code, onContact = (_: boolean) => {}) =>
-  awaitApproval(code, new AbortController().signal, onContact);
+const wait = (code, onPolled = (_: boolean) => {}) =>
+  awaitApproval(code, new AbortController().signal, onPolled);
 
 test('outlasts polls that fail, and says when contact is lost', async () => {
   const {github} = await startBackend();
@@ -17,8 +17,8 @@ test('outlasts polls that fail, and says when contact is lost', async () => {
   github.faults.once(POLL, 502);
 
   const contacts: boolean[] = [];
-  const grant = await wait(code, isReached => {
-    contacts.push(isReached);
+  const grant = await wait(code, isBackendReachable => {
+    contacts.push(isBackendReachable);
     config.backendUrl = backendUrl;
   });
   expect(contacts).toEqual([false, false, true, true]);

@@ -11,7 +11,7 @@ import {RequestError, toFailure} from 'src/domain/failure';
 
 import {callBackend} from './client';
 
-const ENDINGS = {
+const FAILURE_MESSAGES = {
   expired: 'The code expired before it was entered.',
   denied: 'Access was denied on GitHub.',
 };
@@ -27,7 +27,7 @@ export function requestCode(): Promise<DeviceReply> {
 export async function awaitApproval(
   code: DeviceReply,
   signal: AbortSignal,
-  onContact: (isReached: boolean) => void,
+  onPolled: (isBackendReachable: boolean) => void,
 ): Promise<Grant> {
   const {signInId} = code;
   const expiresAt = Date.now() + code.expiresIn * 1000;
@@ -51,13 +51,16 @@ export async function awaitApproval(
       const profile = {userId, login, avatarUrl};
       return {host, profile, credentials: reply.credentials, recordId: id};
     }
-    if (reply && reply.status !== 'pending') throw ended(reply.status);
-    if (Date.now() >= expiresAt) throw ended('expired');
+    if (reply && reply.status !== 'pending') throw signInError(reply.status);
+    if (Date.now() >= expiresAt) throw signInError('expired');
     interval = reply?.interval ?? interval;
-    onContact(reply !== null);
+    onPolled(reply !== null);
   }
 }
 
-function ended(ending: keyof typeof ENDINGS): RequestError {
-  return new RequestError({kind: 'rejected', message: ENDINGS[ending]});
+function signInError(reason: keyof typeof FAILURE_MESSAGES): RequestError {
+  return new RequestError({
+    kind: 'rejected',
+    message: FAILURE_MESSAGES[reason],
+  });
 }

@@ -3,12 +3,12 @@ import {ActivityIndicator, type StyleProp, type ViewStyle} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
 
-const INK = {
+const LABEL_COLORS = {
   filled: 'onButton',
   outline: 'ink',
   danger: 'onState',
@@ -18,7 +18,7 @@ const INK = {
 type Props = {
   label: string;
   onPress: () => void;
-  kind?: keyof typeof INK;
+  kind?: keyof typeof LABEL_COLORS;
   compact?: boolean;
   disabled?: boolean;
   busy?: boolean;
@@ -42,11 +42,13 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       style={[styles.button, styles[kind], compact && styles.compact, style]}>
-      {busy && <ActivityIndicator aria-hidden color={colors[INK[kind]]} />}
+      {busy && (
+        <ActivityIndicator aria-hidden color={colors[LABEL_COLORS[kind]]} />
+      )}
       <Text
         variant="label"
-        maxFontSizeMultiplier={compact ? BAR_TEXT_SCALE : undefined}
-        color={INK[kind]}
+        maxFontSizeMultiplier={compact ? BAR_MAX_FONT_SCALE : undefined}
+        color={LABEL_COLORS[kind]}
         style={styles.text}>
         {label}
       </Text>

@@ -12,7 +12,10 @@ import {themedStyles} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
 
-/** Eight full targets fit across this; a narrower phone gets two rows of four. */
+/**
+ * Eight 44-point targets fit in this width; a narrower phone gets two rows of
+ * four.
+ */
 const ONE_ROW_WIDTH = 360;
 
 type Props = {

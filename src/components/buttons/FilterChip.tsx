@@ -5,7 +5,7 @@ import {Text} from 'src/components/labels/Text';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
-import {toggled} from './toggled';
+import {toggleStateProps} from './toggleStateProps';
 
 type Props = {label: string; isOn: boolean; onPress: () => void};
 
@@ -16,7 +16,7 @@ export function FilterChip({label, isOn, onPress}: Props): ReactElement {
       label={label}
       onPress={onPress}
       style={styles.target}
-      {...toggled(isOn)}>
+      {...toggleStateProps(isOn)}>
       <View style={[styles.chip, isOn && styles.on]}>
         <Text variant="label" color={isOn ? 'onButton' : 'ink'}>
           {label}

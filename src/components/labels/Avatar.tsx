@@ -13,7 +13,7 @@ type Props = {
   square?: boolean;
 };
 
-/** The initial shows until the picture arrives, which offline is never. */
+/** Shows the name's first letter until the picture loads, and when offline. */
 export function Avatar({name, url, size, square}: Props): ReactElement {
   const styles = useStyles();
   const shape = {

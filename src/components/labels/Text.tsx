@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps} from 'react-native';
 
 import type {ColorName} from 'src/theme/colors';
-import {MOST_SCALE, type TextVariant, textStyles} from 'src/theme/type';
+import {MAX_FONT_SCALES, type TextVariant, textStyles} from 'src/theme/type';
 import {useColors} from 'src/theme/useColors';
 
 type Props = TextProps & {variant?: TextVariant; color?: ColorName};
@@ -16,7 +16,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={MOST_SCALE[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[textStyles[variant], {color: colors[color]}, style]}
       {...rest}
     />

@@ -5,7 +5,7 @@ import {Button} from 'src/components/buttons/Button';
 import {Text} from 'src/components/labels/Text';
 import {GUTTER} from 'src/theme/metrics';
 
-export type Question = {
+export type ConfirmOptions = {
   message: string;
   confirmLabel: string;
   isDestructive?: boolean;
@@ -18,7 +18,7 @@ export function Confirmation({
   isDestructive,
   onConfirm,
   onCancel,
-}: Question & {onCancel: () => void}): ReactElement {
+}: ConfirmOptions & {onCancel: () => void}): ReactElement {
   return (
     <View style={styles.body}>
       <Text variant="small" color="secondary">

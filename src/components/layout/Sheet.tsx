@@ -35,7 +35,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-// The library's own background and handle claim to be sliders.
+// The library's own background and handle have the accessibility role of a
+// slider.
 function Background({style}: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, useStyles().background]} />;
 }

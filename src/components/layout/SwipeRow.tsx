@@ -18,7 +18,10 @@ type Props = Omit<
   itemKey: string;
   /** What the swipe uncovers. */
   swipeHint: {label: string; icon: IconName};
-  /** The one given when the drag began is called, so it acts on what was seen. */
+  /**
+   * The handler from when the drag began is the one called, so it acts on the
+   * row that the user saw.
+   */
   onSwipe: () => void;
   onPress: () => void;
   onLongPress?: () => void;

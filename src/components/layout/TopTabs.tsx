@@ -5,7 +5,7 @@ import {TabView} from 'react-native-tab-view';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {inertIf} from './inertIf';
@@ -47,7 +47,7 @@ export function TopTabs<Key extends string>({
             style={[styles.tab, key === active && styles.active]}>
             <Text
               variant="large"
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               color={key === active ? 'ink' : 'secondary'}>
               {title}
             </Text>
@@ -59,7 +59,8 @@ export function TopTabs<Key extends string>({
   return (
     <TabView
       lazy
-      // Code and tables scroll sideways, and would fight a swipe.
+      // Code and tables scroll sideways, which conflicts with swiping between
+      // tabs.
       swipeEnabled={false}
       animationEnabled={false}
       navigationState={{index, routes: tabs}}

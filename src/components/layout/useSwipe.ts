@@ -11,12 +11,14 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {hapticTick} from 'src/device/haptics';
 
 const SLOP = 12;
-const FAR_ENOUGH = 84;
-/** A flick counts for where it would be this many seconds later. */
-const FOLLOW_THROUGH = 0.06;
-const GLIDE = {duration: 130};
+const MIN_SWIPE_DISTANCE = 84;
+/**
+ * A swipe's distance is projected this many seconds ahead at its release speed.
+ */
+const PROJECTION_SECONDS = 0.06;
+const SLIDE_ANIMATION = {duration: 130};
 
-type Swipe = {
+type SwipeController = {
   gesture: PanGesture;
   /** Unlike `isDragged`, this is true from the very moment a drag starts. */
   isSwiping: () => boolean;
@@ -28,35 +30,36 @@ type Swipe = {
 function createSwipe(
   offset: SharedValue<number>,
   showDragged: (isDragged: boolean) => void,
-): Swipe {
+): SwipeController {
   const {width} = Dimensions.get('window');
   let action = (): void => {};
-  let grabbed: (() => void) | null = null;
+  let actionAtDragStart: (() => void) | null = null;
   let committed: (() => void) | null = null;
 
-  function grab(): void {
-    grabbed = action;
+  function startDrag(): void {
+    actionAtDragStart = action;
     showDragged(true);
   }
 
   function reset(): void {
-    if (!grabbed) return;
-    grabbed = null;
+    if (!actionAtDragStart) return;
+    actionAtDragStart = null;
     offset.set(0);
     showDragged(false);
   }
 
   function commit(): void {
     hapticTick();
-    committed = grabbed;
+    committed = actionAtDragStart;
   }
 
   function finish(): void {
     const swiped = committed;
     committed = null;
     swiped?.();
-    // By then the row has gone. If it has not, it must not stay off screen.
-    setTimeout(() => grabbed === swiped && reset(), 600);
+    // The action normally removes the row. If it has not by then, bring the row
+    // back.
+    setTimeout(() => actionAtDragStart === swiped && reset(), 600);
   }
 
   const gesture = Gesture.Pan()
@@ -64,7 +67,7 @@ function createSwipe(
     .failOffsetY([-2 * SLOP, 2 * SLOP])
     .onStart(() => {
       'worklet';
-      scheduleOnRN(grab);
+      scheduleOnRN(startDrag);
     })
     .onUpdate(({translationX}) => {
       'worklet';
@@ -72,29 +75,37 @@ function createSwipe(
     })
     .onEnd(({translationX, velocityX}, isReleased) => {
       'worklet';
-      const way = Math.sign(translationX);
-      const reach = (translationX + velocityX * FOLLOW_THROUGH) * way;
-      const isSwiped = isReleased && reach > FAR_ENOUGH;
+      const direction = Math.sign(translationX);
+      const distance =
+        (translationX + velocityX * PROJECTION_SECONDS) * direction;
+      const isSwiped = isReleased && distance > MIN_SWIPE_DISTANCE;
       if (isSwiped) scheduleOnRN(commit);
       offset.set(
-        withTiming(isSwiped ? way * width : 0, GLIDE, isAtRest => {
-          'worklet';
-          // A swipe counts even if its cell is recycled in mid-glide.
-          if (isSwiped) scheduleOnRN(finish);
-          else if (isAtRest) scheduleOnRN(reset);
-        }),
+        withTiming(
+          isSwiped ? direction * width : 0,
+          SLIDE_ANIMATION,
+          isFinished => {
+            'worklet';
+            // A swipe counts even if its cell is recycled in mid-glide.
+            if (isSwiped) scheduleOnRN(finish);
+            else if (isFinished) scheduleOnRN(reset);
+          },
+        ),
       );
     });
 
   return {
     gesture,
     reset,
-    isSwiping: () => !!grabbed,
+    isSwiping: () => !!actionAtDragStart,
     setAction: next => (action = next),
   };
 }
 
-export function useSwipe(onSwipe: () => void): Omit<Swipe, 'setAction'> & {
+export function useSwipe(onSwipe: () => void): Omit<
+  SwipeController,
+  'setAction'
+> & {
   offset: SharedValue<number>;
   isDragged: boolean;
 } {

@@ -14,8 +14,8 @@ import {themedStyles} from 'src/theme/useColors';
 import {AccountRemoval} from './AccountRemoval';
 
 function describe({host, isSignedOut, warning}: Account): string {
-  const place = host.isDemo ? 'Demo account' : host.webUrl.split('/')[2];
-  return [place, isSignedOut ? 'Signed out' : warning]
+  const hostName = host.isDemo ? 'Demo account' : host.webUrl.split('/')[2];
+  return [hostName, isSignedOut ? 'Signed out' : warning]
     .filter(Boolean)
     .join(' · ');
 }

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Spinner} from 'src/components/indicators/Spinner';
-import {UNANCHORED} from 'src/components/layout/unanchored';
+import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import type {Page} from 'src/domain/page';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 
@@ -17,7 +17,7 @@ import {
 
 /** What a query hook returns, for an array or for pages of items. */
 type ListQuery<Item> = QueryStatus & {
-  // Not `data`, which keeps the previous argument's answer while loading.
+  // Not `data`, which keeps the previous argument's result while loading.
   currentData?: readonly Item[] | {pages: Page<Item>[]};
   originalArgs?: unknown;
   isFetching: boolean;
@@ -29,13 +29,15 @@ type ListQuery<Item> = QueryStatus & {
 type Props<Item> = Omit<FlashListProps<Item>, 'data' | 'keyExtractor'> & {
   query: ListQuery<Item>;
   keyExtractor: (item: Item) => string;
-  /** Shown when the answer holds nothing. */
+  /** Shown when the list has loaded and is empty. */
   empty: ReactElement;
   /** Filters, sorts or adds to the loaded items. */
   arrange?: (items: Item[]) => Item[];
 };
 
-/** A list from the host, with all the states that such a list can be in. */
+/**
+ * A list backed by a query, with its loading, empty, offline and error states.
+ */
 export function QueryList<Item>({
   query,
   keyExtractor,
@@ -44,16 +46,15 @@ export function QueryList<Item>({
   testID,
   ...rest
 }: Props<Item>): ReactElement {
-  const {currentData: answer, isFetchNextPageError: hasPageFailed} = query;
+  const {currentData: data, isFetchNextPageError: hasPageFailed} = query;
   const items = useMemo(() => {
-    if (!answer) return [];
-    const all =
-      'pages' in answer ? answer.pages.flatMap(page => page.items) : answer;
+    if (!data) return [];
+    const all = 'pages' in data ? data.pages.flatMap(page => page.items) : data;
     // An item that moved while paging comes on two pages.
-    const once = new Map(all.map(item => [keyExtractor(item), item]));
-    const loaded = [...once.values()];
+    const byKey = new Map(all.map(item => [keyExtractor(item), item]));
+    const loaded = [...byKey.values()];
     return arrange?.(loaded) ?? loaded;
-  }, [answer, arrange, keyExtractor]);
+  }, [data, arrange, keyExtractor]);
 
   const {bottom} = useSafeAreaInsets();
   const {control} = usePullToRefresh(query.refetch);
@@ -67,16 +68,16 @@ export function QueryList<Item>({
   ) : (
     query.hasNextPage && <Spinner />
   );
-  const placeholder = answer ? empty : <QueryState query={query} />;
+  const placeholder = data ? empty : <QueryState query={query} />;
   return (
     <View testID={testID} style={styles.list}>
-      {answer && !hasPageFailed && <StaleBanner query={query} />}
+      {data && !hasPageFailed && <StaleBanner query={query} />}
       <FlashList
-        // Another argument's answer starts at the top.
+        // New query arguments remount the list, which scrolls it to the top.
         key={JSON.stringify(query.originalArgs)}
         data={items}
         keyExtractor={keyExtractor}
-        maintainVisibleContentPosition={UNANCHORED}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom: bottom}}
         onEndReached={hasPageFailed ? undefined : loadMore}

@@ -18,7 +18,7 @@ const OFFLINE: Failure = {
   message: 'You are offline. This will load when you reconnect.',
 };
 
-/** Stands in for an answer that is not there: loading, offline or failed. */
+/** Shown in place of a query's data while it is loading, offline or failed. */
 export function QueryState({
   query,
   children,
@@ -36,7 +36,7 @@ export function QueryState({
   );
 }
 
-/** Goes above an answer that could not be brought up to date. */
+/** Shown above data that could not be refreshed. */
 export function StaleBanner({
   query,
 }: {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
-import {toggled} from 'src/components/buttons/toggled';
+import {toggleStateProps} from 'src/components/buttons/toggleStateProps';
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {useSheetHost} from 'src/contexts/SheetHost';
@@ -62,7 +62,7 @@ export function ReactionBar(props: CommentProps): ReactElement | null {
           <Touchable
             key={type}
             label={label}
-            {...toggled(isOwn)}
+            {...toggleStateProps(isOwn)}
             style={styles.target}
             onPress={() => void toggle(type)}
             onLongPress={offerAll}>

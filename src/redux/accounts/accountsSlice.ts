@@ -6,7 +6,7 @@ type AccountsState = {
   list: Account[];
   activeId: string | null;
   /** An account just signed in, whose warning has yet to be shown. */
-  unwarnedId?: string;
+  pendingWarningId?: string;
 };
 
 const initialState: AccountsState = {list: [], activeId: null};
@@ -20,10 +20,10 @@ export const accountsSlice = createSlice({
       if (known) Object.assign(known, payload, {addedAt: known.addedAt});
       else state.list.push(payload);
       state.activeId = payload.id;
-      state.unwarnedId = payload.id;
+      state.pendingWarningId = payload.id;
     },
     warningShown(state) {
-      delete state.unwarnedId;
+      delete state.pendingWarningId;
     },
     accountSignedOut(state, {payload}: PayloadAction<string>) {
       const account = state.list.find(({id}) => id === payload);

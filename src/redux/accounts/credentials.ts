@@ -6,7 +6,7 @@ import type {Account} from 'src/domain/account';
 import type {Credentials} from 'src/domain/backendContract';
 import {FAILURES, RequestError} from 'src/domain/failure';
 
-export type CredentialKeeper = {
+export type CredentialStore = {
   token(): Promise<string>;
   renew(refused: string): Promise<boolean>;
   /** Signs out, unless the refused token has been replaced since. */
@@ -21,11 +21,11 @@ function parseCredentials(stored: string | null): Credentials | null {
   return typeof parsed?.token === 'string' ? parsed : null;
 }
 
-/** Holds one account's tokens, and refreshes them one time at once. */
-export function keepCredentials(
+/** Holds one account's tokens. Concurrent renewals share one request. */
+export function createCredentialStore(
   getAccount: () => Account,
   onSignedOut: () => void,
-): CredentialKeeper {
+): CredentialStore {
   const {tokenRef} = getAccount();
   let current: Credentials | null = null;
   let renewal: Promise<boolean> | null = null;

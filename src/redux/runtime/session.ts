@@ -6,8 +6,8 @@ import {
   selectAccounts,
 } from 'src/redux/accounts/accountsSlice';
 import {
-  type CredentialKeeper,
-  keepCredentials,
+  type CredentialStore,
+  createCredentialStore,
 } from 'src/redux/accounts/credentials';
 import {rateLimitHit, reachChanged} from 'src/redux/connection/connectionSlice';
 import {type InboxSync, createInboxSync} from 'src/redux/inbox/inboxSync';
@@ -23,10 +23,10 @@ import {
 import type {AppStore} from 'src/redux/store/appStore';
 import type {Services} from 'src/redux/store/services';
 
-/** One account at work: its store, its client and its storage. */
+/** A signed-in account's store, HTTP client and storage. */
 export type Session = Services & {
   store: AccountStore;
-  credentials: CredentialKeeper;
+  credentials: CredentialStore;
   persistence: Persistence;
   inbox: InboxSync;
   /** Stops all its work. What it stored stays. */
@@ -37,7 +37,7 @@ export function openSession(app: AppStore, opened: Account): Session {
   const {id, host} = opened;
   const account = (): Account =>
     selectAccounts(app.getState()).find(other => other.id === id) ?? opened;
-  const credentials = keepCredentials(account, () =>
+  const credentials = createCredentialStore(account, () =>
     app.dispatch(accountSignedOut(id)),
   );
   const github = createGitHubClient(host, {

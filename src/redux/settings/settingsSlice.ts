@@ -2,13 +2,13 @@ import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
 import type {ReactionType} from 'src/domain/reaction';
 
-type Settings = {
+type UserSettings = {
   defaultReaction: ReactionType;
   badgeEnabled: boolean;
   hasAskedForBadge: boolean;
 };
 
-const initialState: Settings = {
+const initialState: UserSettings = {
   defaultReaction: '+1',
   badgeEnabled: true,
   hasAskedForBadge: false,
@@ -18,7 +18,7 @@ export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    settingsChanged(state, {payload}: PayloadAction<Partial<Settings>>) {
+    settingsChanged(state, {payload}: PayloadAction<Partial<UserSettings>>) {
       Object.assign(state, payload);
     },
   },

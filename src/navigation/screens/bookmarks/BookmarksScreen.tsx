@@ -4,7 +4,7 @@ import {type ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {EmptyState} from 'src/components/indicators/EmptyState';
-import {UNANCHORED} from 'src/components/layout/unanchored';
+import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {TabHeader} from 'src/navigation/components/TabHeader';
 import {followRenames} from 'src/redux/bookmarks/followRenames';
@@ -33,7 +33,7 @@ export function BookmarksScreen(): ReactElement {
         data={bookmarks}
         keyExtractor={({nodeId}) => nodeId}
         renderItem={({item}) => <BookmarkRow bookmark={item} />}
-        maintainVisibleContentPosition={UNANCHORED}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         contentContainerStyle={{paddingBottom: useTabBarInset()}}
         ListEmptyComponent={
           <EmptyState

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text} from 'src/components/labels/Text';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import {BackButton} from 'src/navigation/stack';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 const TITLES: Record<ComposerTarget['kind'], string> = {
@@ -26,13 +26,13 @@ export function ComposerHeader({target, children}: Props): ReactElement {
         <Text
           role="heading"
           variant="strong"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           numberOfLines={1}>
           {TITLES[target.kind]}
         </Text>
         <Text
           variant="caption"
-          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           color="secondary"
           numberOfLines={1}
           ellipsizeMode="head">

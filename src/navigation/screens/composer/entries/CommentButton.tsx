@@ -7,7 +7,7 @@ import {Text} from 'src/components/labels/Text';
 import {commentOn} from 'src/domain/composer/allowedTargets';
 import type {ThreadHeader} from 'src/domain/thread/types';
 import {useComposerLink} from 'src/navigation/screens/composer/hooks/useComposerLink';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
@@ -24,7 +24,7 @@ export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
             <Icon name="create-outline" size={18} color="accentInk" />
           )}
           <Text
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             color={hasDraft ? 'accentInk' : 'secondary'}
             style={styles.text}>
             {label}
@@ -34,7 +34,7 @@ export function CommentButton({thread}: {thread: ThreadHeader}): ReactElement {
         <View style={styles.content}>
           <Icon name="lock-closed-outline" size={18} color="secondary" />
           <Text
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             color="secondary"
             style={styles.text}>
             {thread.isArchived

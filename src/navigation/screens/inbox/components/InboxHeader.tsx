@@ -6,7 +6,7 @@ import {Text} from 'src/components/labels/Text';
 import {TabHeader} from 'src/navigation/components/TabHeader';
 import {selectListed, selectUnreadCount} from 'src/redux/inbox/selectors';
 import {useAccountSelector} from 'src/redux/store/hooks';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useMarkAll} from '../hooks/useMarkAll';
@@ -20,7 +20,7 @@ function UnreadCount(): ReactElement | null {
     <View style={[styles.pill, !count && styles.quiet]}>
       <Text
         testID="unread-count"
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         variant="label"
         color={count ? 'onAccent' : 'secondary'}
         style={styles.count}>

@@ -12,7 +12,7 @@ import {
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
-import {UNANCHORED} from 'src/components/layout/unanchored';
+import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
@@ -99,7 +99,7 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
         keyExtractor={keyOf}
         getItemType={typeOf}
         // Rows are held still by pinning their order, not by moving the scroll.
-        maintainVisibleContentPosition={UNANCHORED}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onScroll={onScroll}
         // Room for the last row to scroll clear of the toast.
         contentContainerStyle={{

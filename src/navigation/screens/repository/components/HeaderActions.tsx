@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
-import {toggled} from 'src/components/buttons/toggled';
+import {toggleStateProps} from 'src/components/buttons/toggleStateProps';
 import type {Repository} from 'src/domain/repository/types';
 import {useBookmark} from 'src/hooks/useBookmark';
 import {useIsOnline} from 'src/redux/store/hooks';
@@ -38,7 +38,7 @@ export function HeaderActions({
         icon={isBookmarked ? 'bookmark' : 'bookmark-outline'}
         color={isBookmarked ? 'accent' : 'ink'}
         onPress={toggle}
-        {...toggled(isBookmarked)}
+        {...toggleStateProps(isBookmarked)}
       />
     </View>
   );

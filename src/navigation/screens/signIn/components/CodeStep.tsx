@@ -15,9 +15,17 @@ import {themedStyles} from 'src/theme/useColors';
 
 import {Note, SignInPage} from './SignInPage';
 
-type Props = {code: DeviceReply; isReached: boolean; onCancel: () => void};
+type Props = {
+  code: DeviceReply;
+  isBackendReachable: boolean;
+  onCancel: () => void;
+};
 
-export function CodeStep({code, isReached, onCancel}: Props): ReactElement {
+export function CodeStep({
+  code,
+  isBackendReachable,
+  onCancel,
+}: Props): ReactElement {
   const styles = useStyles();
   const toast = useToast();
   const [isCopied, setCopied] = useState(false);
@@ -57,7 +65,9 @@ export function CodeStep({code, isReached, onCancel}: Props): ReactElement {
         />
       </View>
       <Note role="status">
-        {isReached ? 'Waiting for approval…' : 'Connection lost. Still trying…'}
+        {isBackendReachable
+          ? 'Waiting for approval…'
+          : 'Connection lost. Still trying…'}
       </Note>
       {isDemo && (
         <Note>This is the demo: the code approves itself in a moment.</Note>

@@ -8,16 +8,16 @@ import {openOutside} from 'src/device/browser';
 import {config} from 'src/device/config';
 import {toFailure} from 'src/domain/failure';
 import {newTokenUrl} from 'src/domain/token';
+import {useCompleteSignIn} from 'src/navigation/screens/signIn/hooks/useCompleteSignIn';
 import {tokenGrant} from 'src/redux/accounts/tokenGrant';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-import {useEnter} from '../hooks/useEnter';
 import {SignInPage} from './SignInPage';
 
 export function TokenStep({onCancel}: {onCancel: () => void}): ReactElement {
   const styles = useStyles();
-  const enter = useEnter();
+  const completeSignIn = useCompleteSignIn();
   const [pasted, setPasted] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [isBusy, setBusy] = useState(false);
@@ -34,7 +34,7 @@ export function TokenStep({onCancel}: {onCancel: () => void}): ReactElement {
     setError(null);
     try {
       const grant = await tokenGrant(config.host, pasted);
-      if (isShown.current) await enter(grant);
+      if (isShown.current) await completeSignIn(grant);
     } catch (thrown) {
       setError(toFailure(thrown).message);
     }

@@ -5,12 +5,12 @@ import Svg, {Circle, G, Path, Rect} from 'react-native-svg';
 import type {ColorName} from 'src/theme/colors';
 import {useColors} from 'src/theme/useColors';
 
-type RowProps = {place: string; state: ColorName; length: number};
+type RowProps = {transform: string; state: ColorName; length: number};
 
-function Row({place, state, length}: RowProps): ReactElement {
+function Row({transform, state, length}: RowProps): ReactElement {
   const colors = useColors();
   return (
-    <G transform={place}>
+    <G transform={transform}>
       <Rect
         width={220}
         height={56}
@@ -51,7 +51,7 @@ export function WelcomePicture(): ReactElement {
         height="100%"
         style={StyleSheet.absoluteFill}>
         <Circle cx={160} cy={140} r={132} fill={colors.pastel} />
-        <Row place="translate(54 42)" state="open" length={128} />
+        <Row transform="translate(54 42)" state="open" length={128} />
         <Rect
           x={120}
           y={112}
@@ -68,14 +68,14 @@ export function WelcomePicture(): ReactElement {
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <Row place="translate(14 112)" state="merged" length={146} />
-        <Row place="translate(54 182)" state="open" length={100} />
+        <Row transform="translate(14 112)" state="merged" length={146} />
+        <Row transform="translate(54 182)" state="open" length={100} />
       </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // It gives up room before the buttons do.
+  // On a small screen, the picture shrinks so that the buttons keep their size.
   frame: {flexGrow: 1, minHeight: 120, maxHeight: 320},
 });

@@ -4,37 +4,37 @@ import {awaitApproval, requestCode} from 'src/apis/backend/deviceFlow';
 import type {DeviceReply} from 'src/domain/backendContract';
 import {isUnanswered, toFailure} from 'src/domain/failure';
 
-import {useEnter} from './useEnter';
+import {useCompleteSignIn} from './useCompleteSignIn';
 
 const NO_ANSWER =
   'The sign-in server did not answer. Check your connection and try again, or use a token.';
 
-type Progress =
+type SignInProgress =
   | {step: 'idle'; error?: string}
   | {step: 'starting'}
-  | {step: 'waiting'; code: DeviceReply; isReached: boolean};
+  | {step: 'waiting'; code: DeviceReply; isBackendReachable: boolean};
 
-type DeviceFlow = {progress: Progress; start(): void; cancel(): void};
+type DeviceFlow = {progress: SignInProgress; start(): void; cancel(): void};
 
 /** One device sign-in at a time. Leaving the screen ends it. */
 export function useDeviceFlow(): DeviceFlow {
-  const enter = useEnter();
-  const [progress, setProgress] = useState<Progress>({step: 'idle'});
+  const completeSignIn = useCompleteSignIn();
+  const [progress, setProgress] = useState<SignInProgress>({step: 'idle'});
   const running = useRef<AbortController>(null);
   useEffect(() => () => running.current?.abort(), []);
 
   async function run({signal}: AbortController): Promise<void> {
-    function show(next: Progress): void {
+    function show(next: SignInProgress): void {
       if (!signal.aborted) setProgress(next);
     }
     show({step: 'starting'});
     try {
       const code = await requestCode();
-      const wait = (isReached: boolean): void =>
-        show({step: 'waiting', code, isReached});
+      const wait = (isBackendReachable: boolean): void =>
+        show({step: 'waiting', code, isBackendReachable});
       wait(true);
       const grant = await awaitApproval(code, signal, wait);
-      if (!signal.aborted) await enter(grant);
+      if (!signal.aborted) await completeSignIn(grant);
     } catch (thrown) {
       const failure = toFailure(thrown);
       const error = isUnanswered(failure) ? NO_ANSWER : failure.message;

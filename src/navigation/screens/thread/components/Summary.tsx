@@ -9,7 +9,7 @@ import {useSheetHost} from 'src/contexts/SheetHost';
 import type {Thread} from 'src/domain/thread/types';
 import {ThreadDetails} from 'src/navigation/conversation/ThreadDetails';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
-import {BAR_TEXT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {ChecksSheet} from './ChecksSheet';
@@ -45,7 +45,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
       <Text
         role="heading"
         variant="heading"
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         numberOfLines={2}>
         {title}
       </Text>
@@ -54,7 +54,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
           <Octicon name={state.icon} size={13} color="onState" />
           <Text
             testID="thread-state"
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             variant="small"
             color="onState">
             {state.name}
@@ -68,7 +68,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
             variant="small"
             color="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
             style={styles.shrink}>
             {about.join(' · ')}
           </Text>
@@ -82,7 +82,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
             <Octicon name={checks.icon} size={14} color={checks.color} />
             <Text
               variant="small"
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               color={checks.color}>
               {checks.name}
             </Text>

@@ -5,14 +5,15 @@ import type {Grant} from 'src/domain/account';
 import {useRuntime} from 'src/redux/store/hooks';
 
 /** Returns the last step of a sign-in: store the account, show its inbox. */
-export function useEnter(): (grant: Grant) => Promise<void> {
+export function useCompleteSignIn(): (grant: Grant) => Promise<void> {
   const runtime = useRuntime();
   const navigation = useNavigation();
   return useCallback(
     async grant => {
       const before = runtime.activeSession();
       await runtime.signIn(grant);
-      // Any other account brings a navigator of its own.
+      // Switching to another account remounts the navigator, which opens the
+      // inbox.
       if (runtime.activeSession() !== before) return;
       navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Inbox'}));
     },
