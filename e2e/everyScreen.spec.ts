@@ -4,7 +4,7 @@ import type {Page} from '@playwright/test';
 import {expect, test} from './support';
 import {scaleText} from './support/largeText';
 import {layoutFaults} from './support/layoutFaults';
-import {TOUR, walk} from './support/tour';
+import {TOUR, runTourSection} from './support/tour';
 
 async function axeFaults(page: Page): Promise<string[]> {
   const {violations} = await new AxeBuilder({page})
@@ -28,13 +28,13 @@ for (const {name, colorScheme, size, text} of PASSES) {
   test.describe(name, () => {
     test.use({colorScheme, viewport: {width: size[0], height: size[1]}});
 
-    for (const leg of TOUR) {
-      test(`${leg}: no serious axe finding, nothing cut off`, async ({
+    for (const section of TOUR) {
+      test(`${section}: no serious axe finding, nothing cut off`, async ({
         page,
       }) => {
         test.slow();
         if (text > 1) await scaleText(page, text);
-        await walk(page, leg, async screen => {
+        await runTourSection(page, section, async screen => {
           const faults = [
             ...(await page.evaluate(layoutFaults)),
             ...(await axeFaults(page)),

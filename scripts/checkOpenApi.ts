@@ -18,7 +18,7 @@ type Description = {
 function toJsonSchema(_key: string, value: unknown): unknown {
   if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
   const {nullable, oneOf, example, examples, ...schema} = value as Json;
-  // GitHub's alternatives overlap, so that a true reply can fit several.
+  // GitHub's `oneOf` alternatives overlap, so a valid reply can match several.
   if (oneOf) schema.anyOf = oneOf;
   return nullable === true ? {anyOf: [schema, {type: 'null'}]} : schema;
 }
@@ -56,7 +56,7 @@ async function check(file: string): Promise<boolean> {
   const {host, world, close} = await startStandIn({demo: true});
   const headers = {Authorization: `Bearer ${world.addToken('demo')}`};
   const calls = sampleCalls(world);
-  let agreed = 0;
+  let validCount = 0;
   for (const {route, values, body} of calls) {
     const [method, path] = route
       .replace(/\{(\w+)\}/g, (_all, name: string) => String(values[name]))
@@ -66,13 +66,13 @@ async function check(file: string): Promise<boolean> {
     const problem = problemIn(route, reply.status, await reply.text());
     if (problem)
       console.error(`${method} ${path} (${reply.status}): ${problem}`);
-    else agreed++;
+    else validCount++;
   }
   await close();
   console.log(
-    `${agreed} of ${calls.length} replies agree with the description.`,
+    `${validCount} of ${calls.length} replies agree with the description.`,
   );
-  return agreed === calls.length;
+  return validCount === calls.length;
 }
 
 const [file] = process.argv.slice(2);
@@ -80,4 +80,4 @@ if (!file) {
   console.error('Usage: npm run check:openapi -- PATH_TO/api.github.com.json');
   process.exit(2);
 }
-void check(file).then(isAgreed => (process.exitCode = isAgreed ? 0 : 1));
+void check(file).then(isValid => (process.exitCode = isValid ? 0 : 1));

@@ -18,9 +18,11 @@ const PATHS = [
   'nope',
 ];
 
-/** Calls on the demo, in order, that bring out each kind of REST reply. */
+/**
+ * Calls to make on the demo, in order, that produce each kind of REST reply.
+ */
 export function sampleCalls(world: World): SampleCall[] {
-  // So that the mark-all answers 202.
+  // A low limit makes "mark all" answer 202.
   world.inbox.sweepLimit = 20;
   const pull = world.topic('harbor/engine', 482) as Pull;
   const release = world.inboxOf('demo').find(({title}) => title === 'v3.0.0');

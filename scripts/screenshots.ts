@@ -6,10 +6,10 @@ import {join} from 'node:path';
 import {startServer} from 'server/index';
 
 import {launchOptions} from '../e2e/support/chromium';
-import {type Leg, walk} from '../e2e/support/tour';
+import {type TourSection, runTourSection} from '../e2e/support/tour';
 
-/** For each walk, the files to write, by the name of the screen. */
-const WALKS: [Leg, 'light' | 'dark', Record<string, string>][] = [
+/** For each tour section and theme, the file name for each screen. */
+const SCREENSHOTS: [TourSection, 'light' | 'dark', Record<string, string>][] = [
   ['the inbox', 'light', {inbox: 'inbox', sweep: 'sweep'}],
   ['a pull request', 'light', {thread: 'thread', diff: 'diff'}],
   ['the inbox', 'dark', {inbox: 'inbox-dark'}],
@@ -18,8 +18,8 @@ const WALKS: [Leg, 'light' | 'dark', Record<string, string>][] = [
 /** Writes the README's pictures from the tour of the demo account. */
 async function main(): Promise<void> {
   const browser = await chromium.launch(launchOptions);
-  for (const [leg, colorScheme, files] of WALKS) {
-    // A walk clears the inbox, so each gets a fresh demo.
+  for (const [section, colorScheme, files] of SCREENSHOTS) {
+    // A tour section clears the inbox, so each gets a fresh demo.
     const dataDir = mkdtempSync(join(tmpdir(), 'notifications-shots-'));
     const server = await startServer({PORT: '0', DATA_DIR: dataDir});
     const page = await browser.newPage({
@@ -28,7 +28,7 @@ async function main(): Promise<void> {
       hasTouch: true,
       colorScheme,
     });
-    await walk(page, leg, async screen => {
+    await runTourSection(page, section, async screen => {
       const file = files[screen];
       if (file) await page.screenshot({path: `docs/screenshots/${file}.png`});
     });

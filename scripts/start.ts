@@ -12,7 +12,10 @@ import {hasExpoLogin, runExpo} from './expo';
 const IPHONE_HINT =
   'Expo Go on an iPhone needs `npx expo login` first, and a network.';
 
-/** Returns the port if it is free; 0 finds any. The dev server binds them all. */
+/**
+ * Returns the port if it is free on all interfaces, as the dev server needs.
+ * Port 0 picks any.
+ */
 async function freePort(port: number): Promise<number> {
   const probe = await listen(() => {}, port, '0.0.0.0');
   await probe.close();

@@ -4,11 +4,11 @@ import {HTTPException} from 'hono/http-exception';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 
-import type {Provider} from './auth/provider';
+import type {OAuthProvider} from './auth/provider';
 import {authRoutes} from './auth/routes';
 import {mountDemo} from './demo';
 import type {Settings} from './settings';
-import {protectPages} from './web/headers';
+import {securityHeaders} from './web/headers';
 import {webRoutes} from './web/routes';
 
 /** The backend, the demo if there is no OAuth app, and the web app if built. */
@@ -19,9 +19,9 @@ export function createApp(
 ): Hono {
   const {host, clientId} = settings.app;
   const app = new Hono();
-  app.use(protectPages(host));
+  app.use(securityHeaders(host));
 
-  const providerFor: (c: Context) => Provider = clientId
+  const providerFor: (c: Context) => OAuthProvider = clientId
     ? () => ({issuer: host.webUrl, host, clientId, send: fetch})
     : mountDemo(app, settings.trustProxy);
   app.route('/', authRoutes(db, providerFor, settings.trustProxy));

@@ -1,7 +1,10 @@
 import {getConnInfo} from '@hono/node-server/conninfo';
 import type {Context} from 'hono';
 
-/** Who is asking, and the address as they typed it, seen past a proxy. */
+/**
+ * The client's IP address and the URL it requested, from the proxy's headers if
+ * they are trusted.
+ */
 export function callerOf(
   c: Context,
   trustProxy: boolean,

@@ -1,24 +1,25 @@
-import {Install} from './testing/install';
-import {startRig} from './testing/rig';
+import {startTestBackend} from 'server/testing/testBackend';
 
-let rig;
+import {Install} from './testing/install';
+
+let backend;
 
 beforeEach(async () => {
-  rig = await startRig({GITHUB_CLIENT_ID: ' '});
+  backend = await startTestBackend({GITHUB_CLIENT_ID: ' '});
 });
-afterEach(() => rig.close());
+afterEach(() => backend.close());
 
 test('with no OAuth app, sign-in opens a demo whose token outlives a restart', async () => {
-  const {account, credentials} = await new Install(rig.url).signIn();
+  const {account, credentials} = await new Install(backend.url).signIn();
   expect(account.host).toEqual({
-    apiUrl: `${rig.url}/demo/api`,
-    webUrl: `${rig.url}/demo`,
-    statusUrl: `${rig.url}/demo/status.json`,
+    apiUrl: `${backend.url}/demo/api`,
+    webUrl: `${backend.url}/demo`,
+    statusUrl: `${backend.url}/demo/status.json`,
     isDemo: true,
   });
-  expect(rig.github.requests.all).toEqual([]);
+  expect(backend.github.requests.all).toEqual([]);
 
-  await rig.restart();
+  await backend.restart();
   const inbox = await fetch(`${account.host.apiUrl}/notifications`, {
     headers: {Authorization: `Bearer ${credentials.token}`},
   });
@@ -27,7 +28,7 @@ test('with no OAuth app, sign-in opens a demo whose token outlives a restart', a
 });
 
 test('the demo takes a write that has no body and no length', async () => {
-  const {account, credentials} = await new Install(rig.url).signIn();
+  const {account, credentials} = await new Install(backend.url).signIn();
   const inbox = `${account.host.apiUrl}/notifications`;
   const headers = {Authorization: `Bearer ${credentials.token}`};
   const [first, second] = await (await fetch(inbox, {headers})).json();
@@ -38,8 +39,8 @@ test('the demo takes a write that has no body and no length', async () => {
 });
 
 test('the demo is at the address that the caller used', async () => {
-  await rig.restart({TRUST_PROXY: 'true'});
-  const byName = rig.url.replace('127.0.0.1', 'localhost');
+  await backend.restart({TRUST_PROXY: 'true'});
+  const byName = backend.url.replace('127.0.0.1', 'localhost');
   const proxied = new Install(byName, undefined, {
     'X-Forwarded-Proto': 'https',
   });
@@ -50,6 +51,6 @@ test('the demo is at the address that the caller used', async () => {
 });
 
 test('with an OAuth app, there is no demo', async () => {
-  await rig.restart({GITHUB_CLIENT_ID: 'real'});
-  expect((await fetch(`${rig.url}/demo/status.json`)).status).toBe(404);
+  await backend.restart({GITHUB_CLIENT_ID: 'real'});
+  expect((await fetch(`${backend.url}/demo/status.json`)).status).toBe(404);
 });

@@ -1,8 +1,9 @@
 import {join} from 'node:path';
 
+import {startTestBackend} from 'server/testing/testBackend';
+
 import {startServer} from './index';
 import {readSettings} from './settings';
-import {startRig} from './testing/rig';
 
 test('listens on loopback and uses github.com unless told otherwise', () => {
   expect(readSettings({HOST: '', PORT: ' 9000\r'})).toMatchObject({
@@ -26,13 +27,13 @@ test.each([
 });
 
 test('says which setting to change when it cannot start', async () => {
-  const rig = await startRig();
-  const {port} = new URL(rig.url);
+  const backend = await startTestBackend();
+  const {port} = new URL(backend.url);
   await expect(
-    startServer({PORT: port, DATA_DIR: rig.dataDir}),
+    startServer({PORT: port, DATA_DIR: backend.dataDir}),
   ).rejects.toThrow(`Port ${port} is in use`);
   await expect(
-    startServer({PORT: '0', DATA_DIR: join(rig.dataDir, 'accounts.db')}),
+    startServer({PORT: '0', DATA_DIR: join(backend.dataDir, 'accounts.db')}),
   ).rejects.toThrow('Check DATA_DIR');
-  await rig.close();
+  await backend.close();
 });

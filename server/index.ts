@@ -2,18 +2,18 @@ import {getRequestListener} from '@hono/node-server';
 import {join} from 'node:path';
 
 import {createApp} from './app';
-import {type Listener, listen} from './listen';
+import {type RunningServer, listen} from './listen';
 import {type Environment, readSettings} from './settings';
 import {openDatabase} from './store/database';
 
-// The same place from this folder and from the bundle in dist/.
+// This path works both from server/ and from the bundle in dist/.
 const WEB_ROOT = join(__dirname, '../dist/web');
 
 /** Starts the server. A bad setting rejects with a message that names it. */
 export async function startServer(
   env: Environment,
   webRoot: string = WEB_ROOT,
-): Promise<Listener> {
+): Promise<RunningServer> {
   const settings = readSettings(env);
   const db = await openDatabase(settings.dataDir);
   try {

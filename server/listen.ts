@@ -2,16 +2,23 @@ import {once} from 'node:events';
 import {type RequestListener, createServer} from 'node:http';
 import {type AddressInfo, isIPv6} from 'node:net';
 
-export type Listener = {url: string; port: number; close: () => Promise<void>};
+export type RunningServer = {
+  url: string;
+  port: number;
+  close: () => Promise<void>;
+};
 
 const DRAIN_MS = 12_000;
 
-/** Listens, or says which setting to change. Closing lets calls finish. */
+/**
+ * Starts listening, or throws an error that names the setting to change.
+ * `close` lets requests finish.
+ */
 export async function listen(
   handler: RequestListener,
   port: number,
   hostname: string,
-): Promise<Listener> {
+): Promise<RunningServer> {
   const server = createServer(handler);
   try {
     await once(server.listen(port, hostname), 'listening');
@@ -26,16 +33,16 @@ export async function listen(
   }
 
   const bound = (server.address() as AddressInfo).port;
-  let underWay = 0;
-  // A browser's spare connections would otherwise hold the server open.
-  const hangUpIfDone = (): void => {
-    if (!server.listening && underWay === 0) server.closeAllConnections();
+  let activeRequests = 0;
+  // A browser's idle connections would otherwise keep the server open.
+  const closeConnectionsIfIdle = (): void => {
+    if (!server.listening && activeRequests === 0) server.closeAllConnections();
   };
   server.on('request', (_request, response) => {
-    underWay += 1;
+    activeRequests += 1;
     response.on('close', () => {
-      underWay -= 1;
-      hangUpIfDone();
+      activeRequests -= 1;
+      closeConnectionsIfIdle();
     });
   });
 
@@ -45,7 +52,7 @@ export async function listen(
     async close() {
       const closed = new Promise(resolve => server.close(resolve));
       const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
-      hangUpIfDone();
+      closeConnectionsIfIdle();
       await closed;
       clearTimeout(deadline);
     },

@@ -39,7 +39,9 @@ const schema = z.object({
   BACKEND_URL: address,
 });
 
-/** The process's variables, with those of a `.env` file beneath them. */
+/**
+ * The process's variables, with a `.env` file supplying those that are not set.
+ */
 export function loadEnvironment(): Environment {
   if (existsSync('.env')) process.loadEnvFile();
   return process.env;

@@ -25,12 +25,18 @@ export async function startGitHub(options = {}): Promise<StandIn> {
 
 /** The real backend with a stand-in behind it, as the app's own settings. */
 export async function startBackend() {
-  const rig = await requireOutside('server/testing/rig').startRig();
+  const backend = await requireOutside(
+    'server/testing/testBackend',
+  ).startTestBackend();
   const before = {...config};
-  cleanUps.push(rig.close, () => Object.assign(config, before));
-  const {host} = rig.github;
-  Object.assign(config, {host, backendUrl: rig.url, clientId: 'test-client'});
-  return {...rig, github: rig.github as StandIn};
+  cleanUps.push(backend.close, () => Object.assign(config, before));
+  const {host} = backend.github;
+  Object.assign(config, {
+    host,
+    backendUrl: backend.url,
+    clientId: 'test-client',
+  });
+  return {...backend, github: backend.github as StandIn};
 }
 
 /** Starts the app's stores from whatever is stored, with no screens. */

@@ -1,6 +1,6 @@
 /** Runs in the page. Names whatever is cut off, squeezed or too small to tap. */
 export function layoutFaults(): string[] {
-  const SLACK = 1.5;
+  const TOLERANCE = 1.5;
   const faults = new Set<string>();
   const shown = (selector: string): HTMLElement[] =>
     [...document.querySelectorAll<HTMLElement>(selector)].filter(
@@ -27,7 +27,7 @@ export function layoutFaults(): string[] {
         overflow === 'hidden' || box === document.body || box.role === 'button';
       const edge = box.getBoundingClientRect();
       const isOut =
-        own[from] < edge[from] - SLACK || own[to] > edge[to] + SLACK;
+        own[from] < edge[from] - TOLERANCE || own[to] > edge[to] + TOLERANCE;
       if (isEdge && isOut) return true;
     }
     return false;
@@ -49,8 +49,8 @@ export function layoutFaults(): string[] {
   }
   for (const text of texts) {
     const {textOverflow, fontSize} = getComputedStyle(text);
-    if (text.scrollWidth <= text.clientWidth + SLACK) continue;
-    // An ellipsis is a choice, as long as enough is left to read.
+    if (text.scrollWidth <= text.clientWidth + TOLERANCE) continue;
+    // An ellipsis is fine, as long as enough text is left to read.
     if (textOverflow !== 'ellipsis') report('Overflows', text);
     else if (text.clientWidth < 4 * parseFloat(fontSize)) {
       report('Squeezed', text);

@@ -1,10 +1,10 @@
 import type {Locator} from '@playwright/test';
 
 type Direction = 'left' | 'right';
-/** `share` is how much of the width it covers; a small one is half-hearted. */
+/** `share` is the fraction of the element's width that the swipe covers. */
 type Swipe = (
   target: Locator,
-  way?: Direction,
+  direction?: Direction,
   share?: number,
 ) => Promise<void>;
 type Point = {x: number; y: number};
@@ -15,13 +15,13 @@ const FRAME_MS = 16;
 /** Points across the element's middle, covering `share` of its width. */
 async function pathAcross(
   target: Locator,
-  way: Direction = 'left',
+  direction: Direction = 'left',
   share = 0.7,
 ): Promise<Point[]> {
   // Waits until the element is on screen, at rest and not covered.
   await target.hover({trial: true});
   const box = (await target.boundingBox())!;
-  const [start, sign] = way === 'right' ? [0.15, 1] : [0.85, -1];
+  const [start, sign] = direction === 'right' ? [0.15, 1] : [0.85, -1];
   return Array.from({length: STEPS + 1}, (_, step) => ({
     x: box.x + box.width * (start + (sign * share * step) / STEPS),
     y: box.y + box.height / 2,
@@ -29,9 +29,9 @@ async function pathAcross(
 }
 
 /** Swipes with real touch events. */
-export const swipeByTouch: Swipe = async (target, way, share) => {
+export const swipeByTouch: Swipe = async (target, direction, share) => {
   const page = target.page();
-  const path = await pathAcross(target, way, share);
+  const path = await pathAcross(target, direction, share);
   const session = await page.context().newCDPSession(page);
   for (const [step, point] of path.entries()) {
     await session.send('Input.dispatchTouchEvent', {
@@ -48,9 +48,9 @@ export const swipeByTouch: Swipe = async (target, way, share) => {
 };
 
 /** The same swipe, dragged with the mouse. */
-export const swipeByMouse: Swipe = async (target, way, share) => {
+export const swipeByMouse: Swipe = async (target, direction, share) => {
   const page = target.page();
-  const path = await pathAcross(target, way, share);
+  const path = await pathAcross(target, direction, share);
   for (const [step, {x, y}] of path.entries()) {
     await page.mouse.move(x, y);
     if (step === 0) await page.mouse.down();

@@ -15,7 +15,7 @@ type Fixtures = {
   github: Awaited<ReturnType<typeof startStandIn>>;
   /** The production server, pointed at `github`. */
   server: Awaited<ReturnType<typeof startServer>>;
-  watchdog: void;
+  pageErrorCheck: void;
 };
 
 export const test = base.extend<Fixtures>({
@@ -47,7 +47,7 @@ export const test = base.extend<Fixtures>({
   baseURL: ({server}, use) => use(server.url),
 
   // Fails any test whose page throws, breaks the CSP or calls a third host.
-  watchdog: [
+  pageErrorCheck: [
     async ({context, server, github, allowedOrigins}, use) => {
       const problems: string[] = [];
       const known = [server.url, github.host.apiUrl, ...allowedOrigins].map(

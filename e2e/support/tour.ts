@@ -2,11 +2,11 @@ import {type Locator, type Page, expect} from '@playwright/test';
 
 import {swipeByTouch} from './swipe';
 
-/** Called at each screen or sheet, once it has come to rest. */
+/** Called at each screen or sheet, once it has stopped changing. */
 export type Visit = (name: string) => Promise<void>;
 
 /** Resolves when nothing has loaded, moved or changed for a few frames. */
-async function atRest(page: Page): Promise<void> {
+async function waitUntilStable(page: Page): Promise<void> {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(`(async () => {
     await document.fonts.ready;
@@ -21,19 +21,21 @@ async function atRest(page: Page): Promise<void> {
   })()`);
 }
 
-function guide(page: Page, visit: Visit) {
+function createHelpers(page: Page, visit: Visit) {
   const control = (name: string | RegExp, role = 'button'): Locator =>
     page.getByRole(role as 'button', {name, exact: true}).last();
   const tap = (name: string | RegExp, role?: string) =>
     control(name, role).click();
-  /** Waits for `sign`, the proof that this is the right screen. */
-  async function stop(name: string, sign: Locator | string | RegExp) {
+  /**
+   * Waits for `marker`, which only this screen shows, then visits the screen.
+   */
+  async function stop(name: string, marker: Locator | string | RegExp) {
     const shown =
-      typeof sign === 'string' || sign instanceof RegExp
-        ? page.getByText(sign).filter({visible: true}).last()
-        : sign;
+      typeof marker === 'string' || marker instanceof RegExp
+        ? page.getByText(marker).filter({visible: true}).last()
+        : marker;
     await expect(shown).toBeVisible();
-    await atRest(page);
+    await waitUntilStable(page);
     await visit(name);
   }
   /** Lists draw only what is near, so this scrolls until `target` exists. */
@@ -54,10 +56,10 @@ function guide(page: Page, visit: Visit) {
   }
   return {page, control, tap, stop, scrollTo, enter, open};
 }
-type Guide = ReturnType<typeof guide>;
+type TourHelpers = ReturnType<typeof createHelpers>;
 
-const LEGS = {
-  async 'signing in and settings'({page, control, tap, stop}: Guide) {
+const SECTIONS = {
+  async 'signing in and settings'({page, control, tap, stop}: TourHelpers) {
     await stop('welcome', control('Sign in'));
     await tap('Use a token');
     await tap('Continue');
@@ -81,7 +83,7 @@ const LEGS = {
     await stop('add-account', 'Add another account.');
   },
 
-  async 'a second tab'({page, control, stop}: Guide) {
+  async 'a second tab'({page, control, stop}: TourHelpers) {
     await expect(control('Sign in')).toBeVisible();
     const url = page.url();
     await page.goto('about:blank');
@@ -93,7 +95,7 @@ const LEGS = {
     await stop('other-tab', 'The app is open in another tab');
   },
 
-  async 'the inbox'({page, control, tap, stop, enter}: Guide) {
+  async 'the inbox'({page, control, tap, stop, enter}: TourHelpers) {
     await enter();
     await stop('inbox', 'Ready for another look');
     await control(/^Retry uploads/).click({delay: 700});
@@ -113,7 +115,7 @@ const LEGS = {
     await stop('inbox-zero', 'Inbox zero');
   },
 
-  async 'a pull request'({page, control, tap, stop, enter, open}: Guide) {
+  async 'a pull request'({page, control, tap, stop, enter, open}: TourHelpers) {
     await enter();
     await open(/^Retry uploads/);
     await stop('thread', /^\d+ new$/);
@@ -131,7 +133,14 @@ const LEGS = {
     await stop('reply', control('Send'));
   },
 
-  async 'managing and merging'({page, control, tap, stop, enter, open}: Guide) {
+  async 'managing and merging'({
+    page,
+    control,
+    tap,
+    stop,
+    enter,
+    open,
+  }: TourHelpers) {
     await enter();
     await open(/^Treat an empty config/);
     await tap('Actions');
@@ -153,7 +162,14 @@ const LEGS = {
     await stop('conflicts', page.getByRole('alert'));
   },
 
-  async 'an issue and a reply'({page, control, tap, stop, enter, open}: Guide) {
+  async 'an issue and a reply'({
+    page,
+    control,
+    tap,
+    stop,
+    enter,
+    open,
+  }: TourHelpers) {
     await enter();
     await open(/^Crash when the config/);
     await stop('issue', page.getByTestId('timeline'));
@@ -173,8 +189,8 @@ const LEGS = {
     await stop('delete-comment', control('Delete comment'));
   },
 
-  async 'long, locked and other threads'(guide: Guide) {
-    const {page, control, tap, stop, enter, open, scrollTo} = guide;
+  async 'long, locked and other threads'(helpers: TourHelpers) {
+    const {page, control, tap, stop, enter, open, scrollTo} = helpers;
     await enter();
     await open(/^Resume uploads/);
     await stop('long-thread', page.getByTestId('timeline'));
@@ -189,7 +205,7 @@ const LEGS = {
     await stop('locked', 'This conversation is locked');
   },
 
-  async 'search and bookmarks'({page, control, tap, stop, enter}: Guide) {
+  async 'search and bookmarks'({page, control, tap, stop, enter}: TourHelpers) {
     await enter();
     await tap('Bookmarks', 'tab');
     await stop('no-bookmarks', 'Tap the bookmark icon');
@@ -210,7 +226,7 @@ const LEGS = {
     await stop('bookmarks', control(/^Remove tidepool/));
   },
 
-  async 'a repository'({page, control, tap, stop, enter, open}: Guide) {
+  async 'a repository'({page, control, tap, stop, enter, open}: TourHelpers) {
     await enter();
     await open(/^harbor\/engine, /);
     await stop('readme', page.getByTestId('readme'));
@@ -234,11 +250,15 @@ const LEGS = {
   },
 };
 
-export type Leg = keyof typeof LEGS;
-export const TOUR = Object.keys(LEGS) as Leg[];
+export type TourSection = keyof typeof SECTIONS;
+export const TOUR = Object.keys(SECTIONS) as TourSection[];
 
-/** Walks one leg of the tour of the demo account, from a fresh install. */
-export async function walk(page: Page, leg: Leg, visit: Visit): Promise<void> {
+/** Runs one section of the tour of the demo account, from a fresh install. */
+export async function runTourSection(
+  page: Page,
+  section: TourSection,
+  visit: Visit,
+): Promise<void> {
   await page.goto('/');
-  await LEGS[leg](guide(page, visit));
+  await SECTIONS[section](createHelpers(page, visit));
 }

@@ -1,17 +1,17 @@
 import {Install} from 'server/testing/install';
-import {startRig} from 'server/testing/rig';
+import {startTestBackend} from 'server/testing/testBackend';
 
 const TOKEN_PATH = '/login/oauth/access_token';
-let rig, app, device;
+let backend, app, device;
 
 beforeEach(async () => {
-  rig = await startRig();
-  app = new Install(rig.url);
-  device = rig.github.world.device;
+  backend = await startTestBackend();
+  app = new Install(backend.url);
+  device = backend.github.world.device;
 });
 afterEach(() => {
   jest.restoreAllMocks();
-  return rig.close();
+  return backend.close();
 });
 
 function skipSeconds(seconds) {
@@ -24,7 +24,7 @@ test('is pending twice, then gives a working token and its account', async () =>
   const {signInId, ...shown} = await app.begin();
   expect(shown).toMatchObject({
     userCode: 'WDJB-MJHT',
-    verificationUrl: `${rig.github.host.webUrl}/login/device`,
+    verificationUrl: `${backend.github.host.webUrl}/login/device`,
     expiresIn: 900,
     isDemo: false,
   });
@@ -32,8 +32,8 @@ test('is pending twice, then gives a working token and its account', async () =>
   expect((await app.poll(signInId)).status).toBe('pending');
 
   const {credentials, account} = await app.poll(signInId);
-  expect(account).toMatchObject({login: 'ana', host: rig.github.host});
-  expect(rig.github.world.tokens.get(credentials.token).scopes).toEqual([
+  expect(account).toMatchObject({login: 'ana', host: backend.github.host});
+  expect(backend.github.world.tokens.get(credentials.token).scopes).toEqual([
     'notifications',
     'read:org',
     'repo',
@@ -62,7 +62,10 @@ test.each([
     status: 502,
     body: {message: expect.stringContaining(words)},
   };
-  rig.github.faults.once('/login/device/code', {status: 400, body: {error}});
+  backend.github.faults.once('/login/device/code', {
+    status: 400,
+    body: {error},
+  });
   expect(await app.call('POST', '/auth/device')).toMatchObject(explained);
 
   device.replies = [error];
@@ -76,14 +79,14 @@ test('keeps to the interval and to slow_down, across a restart', async () => {
   Object.assign(device, {interval: 5, replies: ['slow_down']});
   const {signInId} = await app.begin();
   expect(await app.poll(signInId)).toEqual({status: 'pending', interval: 5});
-  expect(rig.github.requests.find(TOKEN_PATH)).toHaveLength(0);
+  expect(backend.github.requests.find(TOKEN_PATH)).toHaveLength(0);
 
   skipSeconds(5);
   expect(await app.poll(signInId)).toEqual({status: 'pending', interval: 10});
-  await rig.restart();
+  await backend.restart();
   skipSeconds(5);
   expect(await app.poll(signInId)).toEqual({status: 'pending', interval: 10});
-  expect(rig.github.requests.find(TOKEN_PATH)).toHaveLength(1);
+  expect(backend.github.requests.find(TOKEN_PATH)).toHaveLength(1);
 
   skipSeconds(5);
   expect((await app.poll(signInId)).status).toBe('granted');
@@ -93,7 +96,7 @@ test('expires after 15 minutes without asking GitHub', async () => {
   const {signInId} = await app.begin();
   skipSeconds(900);
   expect(await app.poll(signInId)).toEqual({status: 'expired'});
-  expect(rig.github.requests.find(TOKEN_PATH)).toHaveLength(0);
+  expect(backend.github.requests.find(TOKEN_PATH)).toHaveLength(0);
 });
 
 test('repeats a grant whose reply was lost, or says expired after a restart', async () => {
@@ -106,7 +109,7 @@ test('repeats a grant whose reply was lost, or says expired after a restart', as
   expect(first.status).toBe('granted');
   expect([second, await app.poll(signInId)]).toEqual([first, first]);
 
-  await rig.restart();
+  await backend.restart();
   expect(await app.poll(signInId)).toEqual({status: 'expired'});
 });
 
@@ -119,7 +122,7 @@ test.each([
 ])('goes on after %s fails with %s', async (path, fault) => {
   device.replies = [];
   const {signInId} = await app.begin();
-  rig.github.faults.once(path, fault);
+  backend.github.faults.once(path, fault);
   expect(await app.call('POST', '/auth/poll', {signInId})).toMatchObject({
     status: 502,
     body: {message: expect.stringContaining('Try again')},
@@ -139,13 +142,13 @@ describe('refresh', () => {
   beforeEach(async () => {
     device.tokenSeconds = 8 * 3600;
     ({account, credentials} = await app.signIn());
-    rig.github.requests.clear();
+    backend.github.requests.clear();
   });
 
   test('gives a new pair, and the same again if the reply was lost', async () => {
     const {body} = await refresh();
     expect(body.credentials.refreshToken).not.toBe(credentials.refreshToken);
-    expect(rig.github.world.tokens.has(body.credentials.token)).toBe(true);
+    expect(backend.github.world.tokens.has(body.credentials.token)).toBe(true);
     expect((await refresh()).body).toEqual(body);
   });
 
@@ -153,16 +156,18 @@ describe('refresh', () => {
     expect((await refresh({refreshToken: 'ghr_dead'})).body).toEqual({
       status: 'denied',
     });
-    rig.github.faults.once(TOKEN_PATH, 500);
+    backend.github.faults.once(TOKEN_PATH, 500);
     expect((await refresh()).status).toBe(502);
     expect((await refresh()).body.status).toBe('granted');
   });
 
   test('sends nothing for another install, or to another host', async () => {
     const denied = {status: 'denied'};
-    expect((await refresh({}, new Install(rig.url))).body).toEqual(denied);
-    await rig.restart({GITHUB_WEB_URL: `${rig.github.host.webUrl}/other`});
+    expect((await refresh({}, new Install(backend.url))).body).toEqual(denied);
+    await backend.restart({
+      GITHUB_WEB_URL: `${backend.github.host.webUrl}/other`,
+    });
     expect((await refresh()).body).toEqual(denied);
-    expect(rig.github.requests.all).toEqual([]);
+    expect(backend.github.requests.all).toEqual([]);
   });
 });

@@ -7,18 +7,19 @@ import type {
   RefreshReply,
 } from 'src/domain/backendContract';
 
-import {exchange, refusal, requestCode} from './oauth';
-import type {Provider} from './provider';
+import {exchange, oauthError, requestCode} from './oauth';
+import type {OAuthProvider} from './provider';
 
 /** A poll's result, before we know whose token it is. */
-export type Progress = Exclude<PollReply, {status: 'granted'}> | RefreshReply;
+export type PollResult = Exclude<PollReply, {status: 'granted'}> | RefreshReply;
 
 const SLOW_DOWN_SECONDS = 5;
-// A poll this early is held until it is due; an earlier one is turned back.
+// A poll up to this early waits until it is due; an earlier one gets "pending"
+// at once.
 const HOLD_MS = 1000;
 
 export async function beginSignIn(
-  provider: Provider,
+  provider: OAuthProvider,
   signIns: SignIns,
 ): Promise<DeviceReply> {
   const code = await requestCode(provider);
@@ -39,10 +40,10 @@ export async function beginSignIn(
 
 /** Asks GitHub no more often than it allows, however often the app asks. */
 export async function pollSignIn(
-  provider: Provider,
+  provider: OAuthProvider,
   signIns: SignIns,
   deviceCode: string,
-): Promise<Progress> {
+): Promise<PollResult> {
   const signIn = await signIns.find(deviceCode);
   if (!signIn) return {status: 'expired'};
 
@@ -50,7 +51,7 @@ export async function pollSignIn(
   if (wait > HOLD_MS) return {status: 'pending', interval: signIn.interval};
   if (wait > 0) await sleep(wait);
 
-  const pending = async (interval: number): Promise<Progress> => {
+  const pending = async (interval: number): Promise<PollResult> => {
     await signIns.save(deviceCode, {...signIn, interval, polledAt: Date.now()});
     return {status: 'pending', interval};
   };
@@ -69,16 +70,17 @@ export async function pollSignIn(
       return {status: 'denied'};
     case 'expired_token':
     case 'token_expired':
-    // Also what a spent code gets: the way on is a new code in each case.
+    // GitHub also sends this for a code already used. In each case the user
+    // needs a new code.
     case 'incorrect_device_code':
       return {status: 'expired'};
     default:
-      throw refusal(reply.error);
+      throw oauthError(reply.error);
   }
 }
 
 export async function refreshTokens(
-  provider: Provider,
+  provider: OAuthProvider,
   refreshToken: string,
 ): Promise<RefreshReply> {
   const reply = await exchange(provider, {
@@ -87,5 +89,5 @@ export async function refreshTokens(
   });
   if ('token' in reply) return {status: 'granted', credentials: reply};
   if (reply.error === 'bad_refresh_token') return {status: 'denied'};
-  throw refusal(reply.error);
+  throw oauthError(reply.error);
 }

@@ -5,13 +5,16 @@ import {HTTPException} from 'hono/http-exception';
 import {RateLimiterMemory, type RateLimiterRes} from 'rate-limiter-flexible';
 import type * as z from 'zod/mini';
 
-import {fingerprint} from 'server/store/fingerprint';
+import {hashSecret} from 'server/store/hashSecret';
 
 export type InstallEnv = {Variables: {install: string}};
 
 const BODY_BYTES = 4096;
 
-/** Names the caller by the hash of its secret, which is all that we keep. */
+/**
+ * Identifies the caller by the hash of its install secret. The secret is never
+ * stored.
+ */
 export const identifyInstall = createMiddleware<InstallEnv>(async (c, next) => {
   const header = c.req.header('Authorization') ?? '';
   const secret = /^Bearer +(\S{32,512})$/i.exec(header)?.[1];
@@ -20,7 +23,7 @@ export const identifyInstall = createMiddleware<InstallEnv>(async (c, next) => {
       message: "Send the install's secret (32 to 512 characters) as a Bearer.",
     });
   }
-  c.set('install', fingerprint(secret));
+  c.set('install', hashSecret(secret));
   c.header('Cache-Control', 'no-store');
   await next();
 });
@@ -45,7 +48,7 @@ export async function readBody<Body>(
 }
 
 /** Returns a check that throws a 429 once a key has used up its sign-ins. */
-export function signInAllowance(
+export function createSignInLimiter(
   points: number,
   minutes: number,
 ): (c: Context, key: string) => Promise<unknown> {

@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import type {Credentials} from 'src/domain/backendContract';
 import {SCOPES} from 'src/domain/config';
 
-import {type Provider, ask} from './provider';
+import {type OAuthProvider, callProvider} from './provider';
 
 // GitHub reports an OAuth failure in the body, mostly with status 200.
 const failure = z.object({error: z.string(), interval: z.optional(z.number())});
@@ -36,19 +36,19 @@ const EXPLANATIONS = new Map([
 ]);
 
 /** The error for an OAuth code that the user can do nothing about. */
-export function refusal(code: string): HTTPException {
+export function oauthError(code: string): HTTPException {
   const cause = EXPLANATIONS.get(code) ?? `GitHub refused sign-in (${code}).`;
   return new HTTPException(502, {message: `${cause} Use a token instead.`});
 }
 
 function post<Reply>(
-  provider: Provider,
+  provider: OAuthProvider,
   path: string,
   fields: Record<string, string>,
   schema: z.ZodMiniType<Reply>,
 ): Promise<Reply | z.infer<typeof failure>> {
   const body = new URLSearchParams({client_id: provider.clientId, ...fields});
-  return ask(
+  return callProvider(
     provider,
     `${provider.host.webUrl}/login/${path}`,
     {method: 'POST', body},
@@ -57,17 +57,17 @@ function post<Reply>(
 }
 
 export async function requestCode(
-  provider: Provider,
+  provider: OAuthProvider,
 ): Promise<z.infer<typeof deviceCode>> {
   const fields = {scope: SCOPES.join(' ')};
   const reply = await post(provider, 'device/code', fields, deviceCode);
-  if ('error' in reply) throw refusal(reply.error);
+  if ('error' in reply) throw oauthError(reply.error);
   return reply;
 }
 
 /** Trades a device code or a refresh token for credentials. */
 export async function exchange(
-  provider: Provider,
+  provider: OAuthProvider,
   grant: Record<string, string>,
 ): Promise<Credentials | z.infer<typeof failure>> {
   const reply = await post(provider, 'oauth/access_token', grant, tokens);
@@ -76,9 +76,14 @@ export async function exchange(
 }
 
 export function readUser(
-  provider: Provider,
+  provider: OAuthProvider,
   token: string,
 ): Promise<z.infer<typeof user>> {
   const headers = {Authorization: `Bearer ${token}`};
-  return ask(provider, `${provider.host.apiUrl}/user`, {headers}, user);
+  return callProvider(
+    provider,
+    `${provider.host.apiUrl}/user`,
+    {headers},
+    user,
+  );
 }

@@ -3,21 +3,25 @@ import * as z from 'zod/mini';
 
 import type {Host} from 'src/domain/config';
 
-/** Who signs users in: GitHub, or the demo that speaks its protocol. */
-export type Provider = {
-  /** Names the provider in stored records, whatever address it was asked at. */
+/** The OAuth server: GitHub, or the demo, which has the same protocol. */
+export type OAuthProvider = {
+  /**
+   * Identifies the provider in stored records. It does not vary with the
+   * request's address.
+   */
   issuer: string;
   host: Host;
   clientId: string;
   send: (request: Request) => Response | Promise<Response>;
 };
 
-// Under the app's 15 seconds, so that our message is the one that it shows.
+// Shorter than the app's 15 s timeout, so that the app shows this server's
+// message.
 const TIMEOUT_MS = 10_000;
 
 /** Calls the provider; any failure becomes a 502 whose text suits a user. */
-export async function ask<Reply>(
-  provider: Provider,
+export async function callProvider<Reply>(
+  provider: OAuthProvider,
   url: string,
   init: {method?: string; body?: URLSearchParams; headers?: object},
   schema: z.ZodMiniType<Reply>,

@@ -3,18 +3,18 @@ import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 import {Install} from 'server/testing/install';
-import {startRig} from 'server/testing/rig';
+import {startTestBackend} from 'server/testing/testBackend';
 
-let rig, app;
+let backend, app;
 
 beforeEach(async () => {
-  rig = await startRig();
-  app = new Install(rig.url);
+  backend = await startTestBackend();
+  app = new Install(backend.url);
 });
-afterEach(() => rig.close());
+afterEach(() => backend.close());
 
 test('keeps one record for each user of an install, until it is removed', async () => {
-  rig.github.world.device.logins = ['ana', 'bo', 'ana'];
+  backend.github.world.device.logins = ['ana', 'bo', 'ana'];
   const ana = (await app.signIn()).account;
   const bo = (await app.signIn()).account;
   await app.signIn();
@@ -25,8 +25,8 @@ test('keeps one record for each user of an install, until it is removed', async 
 });
 
 test("an install cannot poll, list or remove another's", async () => {
-  rig.github.world.device.replies = [];
-  const other = new Install(rig.url);
+  backend.github.world.device.replies = [];
+  const other = new Install(backend.url);
   const {signInId} = await app.begin();
   expect(await other.poll(signInId)).toEqual({status: 'expired'});
   const {account} = await app.poll(signInId);
@@ -40,7 +40,7 @@ test("an install cannot poll, list or remove another's", async () => {
 
 test('no token, device code or secret reaches the disk or the log', async () => {
   const logs = ['log', 'warn', 'error'].map(name => jest.spyOn(console, name));
-  Object.assign(rig.github.world.device, {tokenSeconds: 60, replies: []});
+  Object.assign(backend.github.world.device, {tokenSeconds: 60, replies: []});
   const {signInId} = await app.begin();
   const {account, credentials} = await app.poll(signInId);
   const {body} = await app.call('POST', '/auth/refresh', {
@@ -48,8 +48,8 @@ test('no token, device code or secret reaches the disk or the log', async () => 
     refreshToken: credentials.refreshToken,
   });
 
-  const disk = readdirSync(rig.dataDir)
-    .map(name => readFileSync(join(rig.dataDir, name), 'latin1'))
+  const disk = readdirSync(backend.dataDir)
+    .map(name => readFileSync(join(backend.dataDir, name), 'latin1'))
     .join();
   expect(disk).toContain(account.id);
   const tokens = [credentials, body.credentials].flatMap(Object.values);
@@ -66,8 +66,8 @@ test.each([
   ['GET', '/accounts'],
   ['DELETE', '/accounts/1'],
 ])('%s %s needs a secret too long to guess', async (method, path) => {
-  expect((await fetch(rig.url + path, {method})).status).toBe(401);
-  const weak = new Install(rig.url, 'short');
+  expect((await fetch(backend.url + path, {method})).status).toBe(401);
+  const weak = new Install(backend.url, 'short');
   expect((await weak.call(method, path)).status).toBe(401);
 });
 
@@ -89,7 +89,7 @@ test('limits the sign-ins that one install starts', async () => {
   const refused = await app.call('POST', '/auth/device');
   expect(refused.status).toBe(429);
   expect(Number(refused.headers.get('Retry-After'))).toBeGreaterThan(0);
-  expect((await new Install(rig.url).begin()).userCode).toBe('WDJB-MJHT');
+  expect((await new Install(backend.url).begin()).userCode).toBe('WDJB-MJHT');
 });
 
 test.each([
@@ -98,10 +98,10 @@ test.each([
 ])(
   'limits an address; with TRUST_PROXY=%s, another forwarded one gets %i',
   async (TRUST_PROXY, status) => {
-    await rig.restart({TRUST_PROXY});
+    await backend.restart({TRUST_PROXY});
     const startFrom = async address => {
       const headers = {'X-Forwarded-For': address};
-      const install = new Install(rig.url, undefined, headers);
+      const install = new Install(backend.url, undefined, headers);
       return (await install.call('POST', '/auth/device')).status;
     };
     for (let count = 0; count < 300; count++) await startFrom('first');
@@ -111,28 +111,30 @@ test.each([
 );
 
 test('200 sign-ins at once, with a restart in the middle, lose and mix nothing', async () => {
-  const installs = Array.from({length: 200}, () => new Install(rig.url));
-  rig.github.world.device.logins = installs.map((_, index) => `user${index}`);
+  const installs = Array.from({length: 200}, () => new Install(backend.url));
+  backend.github.world.device.logins = installs.map(
+    (_, index) => `user${index}`,
+  );
   let granted = 0;
   let grantedAtRestart, restart;
 
   // As the app does, ask again when the server could not be reached.
-  const patiently = call =>
+  const withRetries = call =>
     call().catch(async error => {
       if (error.message !== 'fetch failed') throw error;
       await sleep(20);
-      return patiently(call);
+      return withRetries(call);
     });
   const replies = await Promise.all(
     installs.map(async (install, index) => {
-      const {signInId} = await patiently(() => install.begin());
+      const {signInId} = await withRetries(() => install.begin());
       let reply;
       do {
         await sleep(index * 3);
-        reply = await patiently(() => install.poll(signInId));
+        reply = await withRetries(() => install.poll(signInId));
       } while (reply.status === 'pending');
       if (++granted === 40) {
-        restart = rig.restart().then(() => (grantedAtRestart = granted));
+        restart = backend.restart().then(() => (grantedAtRestart = granted));
       }
       return reply;
     }),
@@ -143,7 +145,7 @@ test('200 sign-ins at once, with a restart in the middle, lose and mix nothing',
   expect(new Set(replies.map(reply => reply.account.login)).size).toBe(200);
   for (const [index, {account, credentials}] of replies.entries()) {
     expect(await installs[index].accounts()).toEqual([account]);
-    const owner = rig.github.world.tokens.get(credentials.token).user;
+    const owner = backend.github.world.tokens.get(credentials.token).user;
     expect(owner.login).toBe(account.login);
   }
 });

@@ -1,6 +1,7 @@
 import type {Client} from '@libsql/client';
 import {type Context, Hono} from 'hono';
 
+import {GrantCache} from 'server/auth/grantCache';
 import {callerOf} from 'server/caller';
 import {Accounts} from 'server/store/accounts';
 import {SignIns, dropExpiredSignIns} from 'server/store/signIns';
@@ -12,41 +13,40 @@ import {
 } from 'src/domain/backendContract';
 
 import {
-  type Progress,
+  type PollResult,
   beginSignIn,
   pollSignIn,
   refreshTokens,
 } from './deviceFlow';
-import {Grants} from './grants';
 import {
   type InstallEnv,
+  createSignInLimiter,
   identifyInstall,
   limitBody,
   readBody,
-  signInAllowance,
 } from './guards';
 import {readUser} from './oauth';
-import type {Provider} from './provider';
+import type {OAuthProvider} from './provider';
 
 /** The five calls of `backendContract`. */
 export function authRoutes(
   db: Client,
-  providerFor: (c: Context) => Provider,
+  providerFor: (c: Context) => OAuthProvider,
   trustProxy: boolean,
 ): Hono<InstallEnv> {
   const app = new Hono<InstallEnv>();
-  const polls = new Grants<Progress>();
-  const refreshes = new Grants<RefreshReply>();
-  const allowInstall = signInAllowance(10, 10);
-  // Roomy, since an office or a mobile network shares one address.
-  const allowAddress = signInAllowance(300, 60);
+  const polls = new GrantCache<PollResult>();
+  const refreshes = new GrantCache<RefreshReply>();
+  const limitByInstall = createSignInLimiter(10, 10);
+  // A high limit, since an office or a mobile network shares one address.
+  const limitByAddress = createSignInLimiter(300, 60);
 
   app.use('/auth/*', identifyInstall, limitBody);
   app.use('/accounts/*', identifyInstall);
 
   app.post('/auth/device', async c => {
-    await allowInstall(c, c.var.install);
-    await allowAddress(c, callerOf(c, trustProxy).address);
+    await limitByInstall(c, c.var.install);
+    await limitByAddress(c, callerOf(c, trustProxy).address);
     await dropExpiredSignIns(db);
     const signIns = new SignIns(db, c.var.install);
     return c.json(await beginSignIn(providerFor(c), signIns));

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {Install} from 'server/testing/install';
-import {startRig} from 'server/testing/rig';
+import {startTestBackend} from 'server/testing/testBackend';
 
 import {openDatabase} from './database';
 
@@ -23,8 +23,8 @@ afterEach(() => rmSync(folder, {recursive: true}));
 
 test('opens the data of version 1', async () => {
   await write(readFileSync(join(__dirname, 'version1.sql'), 'utf8'));
-  const rig = await startRig({DATA_DIR: folder});
-  const app = new Install(rig.url, 'the-secret-of-the-version-1-sample');
+  const backend = await startTestBackend({DATA_DIR: folder});
+  const app = new Install(backend.url, 'the-secret-of-the-version-1-sample');
 
   expect(await app.accounts()).toEqual([
     {
@@ -45,7 +45,7 @@ test('opens the data of version 1', async () => {
     status: 'pending',
     interval: 10,
   });
-  await rig.close();
+  await backend.close();
 });
 
 test('refuses the data of a newer version', async () => {

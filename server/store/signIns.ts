@@ -1,6 +1,6 @@
 import type {Client} from '@libsql/client';
 
-import {fingerprint} from './fingerprint';
+import {hashSecret} from 'server/store/hashSecret';
 
 /** `interval` is in seconds, the others in epoch milliseconds. */
 type SignIn = {interval: number; polledAt: number; expiresAt: number};
@@ -21,7 +21,7 @@ export class SignIns {
        VALUES (?, ?, ?, ?, ?)`,
       [
         this.install,
-        fingerprint(deviceCode),
+        hashSecret(deviceCode),
         signIn.interval,
         signIn.polledAt,
         Math.round(signIn.expiresAt),
@@ -33,7 +33,7 @@ export class SignIns {
   async find(deviceCode: string): Promise<SignIn | undefined> {
     const {rows} = await this.db.execute(
       'SELECT * FROM sign_ins WHERE install = ? AND code = ? AND expires_at > ?',
-      [this.install, fingerprint(deviceCode), Date.now()],
+      [this.install, hashSecret(deviceCode), Date.now()],
     );
     return rows.map(row => ({
       interval: Number(row.interval),

@@ -11,7 +11,10 @@ import {
 
 type Reply = {status: number; headers: Headers; body: unknown};
 
-/** One copy of the app as the backend sees it. Replies must fit the contract. */
+/**
+ * A test client that acts as one install of the app. It checks replies against
+ * the contract.
+ */
 export class Install {
   constructor(
     private readonly url: string,

@@ -7,7 +7,7 @@ const SELF = "'self'";
 const NONE = "'none'";
 
 /** Lets a page run only our scripts, and call only us and the code host. */
-export function protectPages(host: Host): MiddlewareHandler {
+export function securityHeaders(host: Host): MiddlewareHandler {
   const origins = (...urls: string[]): string[] => [
     ...new Set(urls.map(url => new URL(url).origin)),
   ];

@@ -3,11 +3,11 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {gzipSync} from 'node:zlib';
 
-import {startRig} from 'server/testing/rig';
+import {startTestBackend} from 'server/testing/testBackend';
 
 const ODD_ID = "a</script>$'b";
-let rig, root;
-const get = (path, headers = {}) => fetch(rig.url + path, {headers});
+let backend, root;
+const get = (path, headers = {}) => fetch(backend.url + path, {headers});
 
 beforeAll(async () => {
   root = mkdtempSync(join(tmpdir(), 'notifications-web-'));
@@ -16,10 +16,10 @@ beforeAll(async () => {
   writeFileSync(join(root, 'player.wasm'), 'wasm');
   writeFileSync(join(root, '_expo/static/app-1.js'), 'run()');
   writeFileSync(join(root, '_expo/static/app-1.js.gz'), gzipSync('run()'));
-  rig = await startRig({GITHUB_CLIENT_ID: ODD_ID}, root);
+  backend = await startTestBackend({GITHUB_CLIENT_ID: ODD_ID}, root);
 });
 afterAll(async () => {
-  await rig.close();
+  await backend.close();
   rmSync(root, {recursive: true});
 });
 
@@ -31,7 +31,7 @@ test.each(['/', '/index.html', '/repo/harbor/engine.js'])(
       await reply.text(),
     );
     expect(JSON.parse(json)).toMatchObject({
-      host: rig.github.host,
+      host: backend.github.host,
       clientId: ODD_ID,
     });
     expect(reply.headers.get('Cache-Control')).toBe('no-cache');
@@ -44,7 +44,7 @@ test('the page may run only our scripts and call only its hosts', async () => {
     expect.arrayContaining([
       "default-src 'none'",
       "script-src 'self' 'wasm-unsafe-eval'",
-      `connect-src 'self' ${rig.github.host.webUrl}`,
+      `connect-src 'self' ${backend.github.host.webUrl}`,
       "frame-ancestors 'none'",
     ]),
   );

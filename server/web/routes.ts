@@ -26,10 +26,10 @@ export function webRoutes(root: string, config: AppConfig): Hono {
   app.get('*', async (c, next) => {
     const isHashed = HASHED.test(c.req.path);
     await (isHashed ? next() : revalidate(c, next));
-    const isLasting = isHashed && c.res.ok;
+    const isImmutable = isHashed && c.res.ok;
     c.header(
       'Cache-Control',
-      isLasting ? 'public, max-age=31536000, immutable' : 'no-cache',
+      isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache',
     );
   });
   app.on('GET', ['/', '/index.html'], sendPage);

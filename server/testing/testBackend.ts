@@ -6,8 +6,8 @@ import {startServer} from 'server/index';
 import type {Environment} from 'server/settings';
 import {type RunningStandIn, startStandIn} from 'standin/index';
 
-/** A server on a fresh folder, with a stand-in in GitHub's place. */
-export type Rig = {
+/** A server with an empty data folder, which uses the stand-in as GitHub. */
+export type TestBackend = {
   github: RunningStandIn;
   dataDir: string;
   url: string;
@@ -16,10 +16,10 @@ export type Rig = {
   close: () => Promise<void>;
 };
 
-export async function startRig(
+export async function startTestBackend(
   settings: Environment = {},
   webRoot?: string,
-): Promise<Rig> {
+): Promise<TestBackend> {
   const github = await startStandIn();
   github.world.device.interval = 0;
   const dataDir = mkdtempSync(join(tmpdir(), 'notifications-test-'));

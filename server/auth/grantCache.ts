@@ -5,16 +5,16 @@ const KEEP_MS = 5 * 60_000;
  * lets an app whose reply was lost ask again, and calls that overlap share one
  * request to GitHub.
  */
-export class Grants<Outcome extends {status: string}> {
-  private readonly held = new Map<string, Promise<Outcome>>();
+export class GrantCache<Outcome extends {status: string}> {
+  private readonly outcomes = new Map<string, Promise<Outcome>>();
 
   obtain(key: string, request: () => Promise<Outcome>): Promise<Outcome> {
-    const known = this.held.get(key);
+    const known = this.outcomes.get(key);
     if (known) return known;
 
     const outcome = request();
-    const forget = (): boolean => this.held.delete(key);
-    this.held.set(key, outcome);
+    const forget = (): boolean => this.outcomes.delete(key);
+    this.outcomes.set(key, outcome);
     outcome.then(({status}) => {
       if (status === 'granted') setTimeout(forget, KEEP_MS).unref();
       else forget();
