@@ -6,7 +6,7 @@ jest.mock('expo', () => ({isRunningInExpoGo: () => mockIsExpoGo}));
 function threadBytes(isExpoGo) {
   mockIsExpoGo = isExpoGo;
   jest.resetModules();
-  const {BUDGET} = jest.requireActual('src/redux/thread/copyIndex');
+  const {BUDGET} = jest.requireActual('../redux/thread/threadCacheIndex');
   return BUDGET.opened + BUDGET.ahead;
 }
 
