@@ -24,7 +24,8 @@ function useHasResolved(promise: Promise<void>): boolean {
 export function RootNavigator(): ReactElement {
   const runtime = useRuntime();
   const session = useAppSelector(() => runtime.activeSession());
-  const isLoaded = useHasResolved(
+  const isAppLoaded = useHasResolved(runtime.loaded);
+  const isSessionLoaded = useHasResolved(
     session?.persistence.loaded ?? runtime.loaded,
   );
   const {page, ink, border, accent} = useColors();
@@ -36,7 +37,7 @@ export function RootNavigator(): ReactElement {
     };
   }, [page, ink, border, accent]);
 
-  if (!isLoaded) return <StorageReadFailure />;
+  if (!isAppLoaded || !isSessionLoaded) return <StorageReadFailure />;
   // The key drops one account's screens when another takes over.
   return (
     <NavigationContainer

@@ -1,78 +1,72 @@
-import {setTimeout as sleep} from 'node:timers/promises';
+import {swipe, unreadIds} from 'test/inbox';
+import {simulate, simulateInbox} from 'test/simulation';
 
-import {
-  loadedInbox,
-  setDevice,
-  settle,
-  swipe,
-  unreadIds,
-  until,
-  withQuickTiming,
-} from 'test/inbox';
+const MINUTE = 60_000;
 
-withQuickTiming({settle: 10});
-
-const threadReads = requests =>
+const threadReads = ({requests}) =>
   requests.find({
     path: '/graphql',
     where: call => call.operation !== 'RowDetails',
   });
-const seed = count => world => {
-  for (let i = 0; i < count; i++) world.notify('ana');
-};
+
+/** `ana` with this many unread issues, in an app that is not on screen yet. */
+async function launchInBackground(count: number) {
+  const sim = await simulate();
+  for (let i = 0; i < count; i++) sim.world.notify('ana');
+  await sim.launch({isForeground: false});
+  await sim.signIn('ana');
+  await sim.wait(sim.session.inbox.checkOnce());
+  return sim;
+}
 
 test('fetches the first 50 threads once, more as those clear, and marks none', async () => {
-  const {runtime, world, session, requests} = await loadedInbox(0, seed(55));
-  setDevice(runtime, {isForeground: true});
-  await until(() => threadReads(requests).length === 50);
-  await session.inbox.checkOnce();
-  await sleep(100);
-  expect(threadReads(requests)).toHaveLength(50);
-  expect(world.unreadIds('ana')).toHaveLength(55);
+  const sim = await launchInBackground(55);
+  sim.setDevice({isForeground: true});
+  await sim.advance(5 * MINUTE);
+  expect(threadReads(sim)).toHaveLength(50);
+  expect(sim.world.unreadIds('ana')).toHaveLength(55);
 
-  unreadIds(session)
+  unreadIds(sim.session)
     .slice(0, 2)
-    .forEach(id => swipe(session, id));
-  await settle(session);
-  await until(() => threadReads(requests).length === 52);
-  expect(
-    new Set(threadReads(requests).map(call => call.variables.number)).size,
-  ).toBe(52);
+    .forEach(id => swipe(sim.session, id));
+  await sim.advance(5 * MINUTE);
+  const numbers = threadReads(sim).map(call => call.variables.number);
+  expect(numbers).toHaveLength(52);
+  expect(new Set(numbers).size).toBe(52);
 });
 
 test("waits while the user's own call is in flight", async () => {
-  const {runtime, session, faults, requests} = await loadedInbox(0, seed(2));
-  const held = faults.hold('/user');
-  void session.github.send({path: '/user'});
-  setDevice(runtime, {isForeground: true});
-  await sleep(300);
-  expect(threadReads(requests)).toEqual([]);
+  const sim = await launchInBackground(2);
+  const held = sim.faults.hold('/user');
+  void sim.session.github.send({path: '/user'});
+  sim.setDevice({isForeground: true});
+  await sim.advance(10_000);
+  expect(threadReads(sim)).toEqual([]);
   held.release();
-  await until(() => threadReads(requests).length === 2);
+  await sim.advance(10_000);
+  expect(threadReads(sim)).toHaveLength(2);
 });
 
 test('stops when the hourly budget is low', async () => {
-  const {runtime, world, session, requests} = await loadedInbox(0, seed(5));
-  world.budget('ana', 'graphql').remaining = 900;
-  setDevice(runtime, {isForeground: true});
-  await until(() => Object.keys(session.store.getState().details.byId).length);
-  await sleep(200);
-  expect(threadReads(requests)).toEqual([]);
+  const sim = await launchInBackground(5);
+  sim.world.budget('ana', 'graphql').remaining = 900;
+  sim.setDevice({isForeground: true});
+  await sim.advance(5 * MINUTE);
+  expect(sim.requests.find({operation: 'RowDetails'})).not.toEqual([]);
+  expect(threadReads(sim)).toEqual([]);
 });
 
 test('an hour with 300 unread and 30 arrivals spends under a tenth of either limit', async () => {
-  const {runtime, world, session, requests} = await loadedInbox(0);
-  world.populate('ana', 300);
-  setDevice(runtime, {isForeground: true});
-  await until(() => threadReads(requests).length >= 50);
-  for (let minute = 0; minute < 60; minute++) {
-    world.clock.advance(60);
-    const before = threadReads(requests).length;
-    if (minute % 2) world.notify('ana');
-    await session.inbox.checkOnce();
-    if (minute % 2) await until(() => threadReads(requests).length > before);
+  const sim = await simulateInbox(0);
+  sim.world.populate('ana', 300);
+  for (let arrival = 0; arrival < 30; arrival++) {
+    const before = threadReads(sim).length;
+    sim.world.notify('ana');
+    await sim.advance(2 * MINUTE);
+    expect(threadReads(sim).length).toBeGreaterThan(before);
   }
-  expect(unreadIds(session)).toHaveLength(330);
-  expect(requests.find({method: 'GET'}).length).toBeLessThan(500);
-  expect(requests.points({path: '/graphql'})).toBeLessThan(500);
+  expect(threadReads(sim).length).toBeGreaterThanOrEqual(50);
+  expect(unreadIds(sim.session)).toHaveLength(330);
+  expect(sim.requests.find({method: 'GET'}).length).toBeLessThan(500);
+  expect(sim.requests.points({path: '/graphql'})).toBeLessThan(500);
 });

@@ -1,6 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import MarkdownIt from 'markdown-it';
-import {setTimeout as sleep} from 'node:timers/promises';
 import {AppState} from 'react-native';
 
 import {deviceChanged} from 'src/redux/device/deviceSlice';
@@ -177,7 +176,7 @@ test('typing in a long draft redraws nothing else and parses no Markdown', async
   // The inbox behind first finishes with the row that was opened.
   await act(() => session.inbox.checkOnce());
   await screen.findByText('Inbox zero', {includeHiddenElements: true});
-  await act(() => sleep(100));
+  await act(() => session.persistence.flush());
 
   // A component that is drawn again gives its children new props.
   const isOutside = node =>
