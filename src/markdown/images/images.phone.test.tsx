@@ -22,7 +22,7 @@ const requested = () =>
 const tell = (event, value) =>
   act(async () => screen.UNSAFE_getByType(Image).props[event](value));
 
-async function renderLayout(body, options) {
+async function draw(body, options) {
   const drawn = drawMarkdown(body, options);
   await act(async () => {});
   return drawn;
@@ -48,7 +48,7 @@ test.each([
 });
 
 test('loads signed and proxied addresses', async () => {
-  await renderLayout(`![](${ATTACHMENT}) ![](${FOREIGN})`, {resolveImage});
+  await draw(`![](${ATTACHMENT}) ![](${FOREIGN})`, {resolveImage});
   expect(requested()).toEqual([SIGNED, PROXIED]);
 });
 
@@ -57,7 +57,7 @@ test.each([
   ['a failed look-up', () => Promise.reject(new Error('offline'))],
   ['an answer on another site', async () => 'https://example.org/b.png'],
 ])("with %s, another site's image waits for a tap", async (_, resolve) => {
-  await renderLayout(`![chart](${FOREIGN})`, {resolveImage: resolve});
+  await draw(`![chart](${FOREIGN})`, {resolveImage: resolve});
   expect(requested()).toEqual([]);
   fireEvent.press(screen.getByLabelText('chart. Tap to load from example.com'));
   expect(requested()).toEqual([FOREIGN]);
@@ -65,7 +65,7 @@ test.each([
 
 test("a README's image is its raw file, then a signed one, then a link", async () => {
   const raw = 'https://github.com/harbor/engine/raw/main/docs/a.png';
-  const {onLink} = await renderLayout('![a](docs/a.png)', {
+  const {onLink} = await draw('![a](docs/a.png)', {
     mode: 'readme',
     file: {ref: 'main', path: 'README.md'},
     resolveImage: async () => SIGNED,
@@ -80,9 +80,9 @@ test("a README's image is its raw file, then a signed one, then a link", async (
 
 test('keeps its proportions, also when drawn again, and opens full screen', async () => {
   const body = '<img alt="shot" width="300" height="300" src="/wide.png">';
-  await renderLayout(body);
+  await draw(body);
   await tell('onLoad', {source: {width: 800, height: 200}});
-  await renderLayout(body);
+  await draw(body);
   expect(screen.UNSAFE_getByType(Image).props.style).toContainEqual({
     aspectRatio: 4,
   });
@@ -111,7 +111,7 @@ test('is measured unscaled, and its viewer rotates and bounds a huge one', async
 });
 
 test('a badge flows with its words and follows its link', async () => {
-  const {onLink} = await renderLayout(
+  const {onLink} = await draw(
     '# **Built [![ci](/ci.svg)](https://ci.example.com) daily**',
   );
   expect(visibleText()).toBe('Built daily');
@@ -120,7 +120,7 @@ test('a badge flows with its words and follows its link', async () => {
 });
 
 test("picks the colour scheme's picture", async () => {
-  await renderLayout(
+  await draw(
     '<picture><source media="(prefers-color-scheme: dark)" srcset="/d.png"><source media="(prefers-color-scheme: light)" srcset="/l.png 1x, /l2.png 2x"><img src="/i.png"></picture> ![](/x.png#gh-dark-mode-only)',
   );
   expect(requested()).toEqual(['https://github.com/l.png']);
