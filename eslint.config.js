@@ -15,7 +15,13 @@ const layers = [
   'domain',
 ];
 const screens = 'src/navigation/screens';
-const tests = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
+const tests = [
+  '**/*.test.{ts,tsx}',
+  'test/**',
+  'e2e/**',
+  'bench/**',
+  'phone/**',
+];
 
 module.exports = defineConfig([
   {ignores: ['dist', '.expo', 'android', 'ios', '**/*.generated.ts']},

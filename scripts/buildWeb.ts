@@ -1,9 +1,8 @@
 import {build} from 'esbuild';
 import {execSync} from 'node:child_process';
 import {once} from 'node:events';
-import {readdirSync, rmSync, statSync} from 'node:fs';
+import {rmSync} from 'node:fs';
 import {readFile, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {brotliCompress, constants, gzip} from 'node:zlib';
 
@@ -11,28 +10,12 @@ import {runCommand} from 'server/command';
 
 import {dependencies} from '../package.json';
 import {runExpo} from './expo';
+import {filesIn, isStale} from './staleness';
 
 const WEB = 'dist/web';
 // Written last, so its time is that of the last whole build.
 const SERVER = 'dist/server.cjs';
 const FOLDERS = ['src', 'server', 'standin', 'scripts', 'assets', 'public'];
-const NOT_SOURCE = /\.(test|generated)\.|\.wasm$/;
-
-function filesIn(folder: string): string[] {
-  return readdirSync(folder, {recursive: true, encoding: 'utf8'}).map(name =>
-    join(folder, name),
-  );
-}
-
-function isStale(): boolean {
-  const changedAt = (path: string): number =>
-    statSync(path, {throwIfNoEntry: false})?.mtimeMs ?? 0;
-  const builtAt = changedAt(SERVER);
-  return [
-    ...readdirSync('.').filter(name => /^[^.].*\.(tsx?|js|json)$/.test(name)),
-    ...FOLDERS.flatMap(filesIn),
-  ].some(path => !NOT_SOURCE.test(path) && changedAt(path) > builtAt);
-}
 
 /** Compresses once here, so that the server only picks a file. */
 async function compress(path: string): Promise<void> {
@@ -47,7 +30,7 @@ async function compress(path: string): Promise<void> {
 }
 
 runCommand(async () => {
-  if (process.argv.includes('--if-stale') && !isStale()) return;
+  if (process.argv.includes('--if-stale') && !isStale(SERVER, FOLDERS)) return;
 
   // Progress goes to stderr: `npm pack` runs this and prints its result.
   const stdio = [0, 2, 2];
