@@ -1,11 +1,11 @@
-import {openThread} from 'src/redux/thread/loading';
-import {selectThread} from 'src/redux/thread/threadApi';
+import {githubApi} from 'src/redux/api/githubApi';
+import {openThread, selectThread} from 'src/redux/thread/threadApi';
 
 import {until} from './inbox';
 import {launch, signIn, startGitHub} from './phone';
 
-export const PULL = {repo: 'o/r', number: 7};
-export const ISSUE = {repo: 'o/r', number: 8};
+export const PULL = {type: 'PullRequest', repo: 'o/r', number: 7} as const;
+export const ISSUE = {type: 'Issue', repo: 'o/r', number: 8} as const;
 
 /** A pull request and an issue by `bo`, with comments by `ana`. */
 export function seedThreads(world, repoSeed = {}, seed = {}) {
@@ -38,13 +38,11 @@ export async function openedThreads(repoSeed = {}, seed = {}) {
   const runtime = await launch();
   const session = await signIn(runtime, github);
   const {dispatch, getState} = session.store;
-  const shown = (ref = PULL): any => selectThread(getState(), ref);
+  const shown = (ref: any = PULL): any => selectThread(getState(), ref);
   const settled = () =>
-    until(() =>
-      Object.values<any>(getState().threads).every(
-        open => open.thread && !open.load,
-      ),
-    );
+    until(() => !dispatch(githubApi.util.getRunningQueriesThunk()).length);
+  /** Runs a mutation, and resolves to its failure or to null. */
+  const write = async mutation => (await dispatch(mutation)).error ?? null;
   dispatch(openThread(PULL, {}));
   dispatch(openThread(ISSUE, {}));
   await settled();
@@ -57,6 +55,7 @@ export async function openedThreads(repoSeed = {}, seed = {}) {
     dispatch,
     getState,
     shown,
+    write,
     settled,
   };
 }

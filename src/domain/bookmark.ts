@@ -1,3 +1,6 @@
+import type {IssueOrPullRef} from './subject';
+import {SUBJECT_TYPES} from './subjectTypes';
+
 /** A repository, issue or pull request, as last seen. */
 export type Bookmarkable = {
   /** GitHub's id for it, which outlasts a rename. */
@@ -19,4 +22,24 @@ export function isSameTarget(a: Bookmarkable, b: Bookmarkable): boolean {
       a.number === b.number &&
       a.repo.toLowerCase() === b.repo.toLowerCase())
   );
+}
+
+export function toBookmarkable({
+  type,
+  repo,
+  number,
+  id,
+  title,
+}: IssueOrPullRef & {id: string; title: string}): Bookmarkable {
+  return {nodeId: id, kind: SUBJECT_TYPES[type].shortName, repo, number, title};
+}
+
+/** Null for a repository. */
+export function bookmarkedSubject({
+  kind,
+  repo,
+  number,
+}: Bookmarkable): IssueOrPullRef | null {
+  const type = kind === SUBJECT_TYPES.Issue.shortName ? 'Issue' : 'PullRequest';
+  return number === null ? null : {type, repo, number};
 }

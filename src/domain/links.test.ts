@@ -1,18 +1,24 @@
 import {linkTarget} from './links';
 
-const thread = {kind: 'thread', repo: 'harbor/engine', number: 12};
+const thread = {
+  kind: 'thread',
+  type: 'Issue',
+  repo: 'harbor/engine',
+  number: 12,
+};
+const pull = {...thread, type: 'PullRequest'};
 
 test.each([
   ['https://github.com/harbor/engine/issues/12', thread],
-  ['HTTP://WWW.GitHub.com/harbor/engine/pull/12/?w=1', thread],
+  ['HTTP://WWW.GitHub.com/harbor/engine/pull/12/?w=1', pull],
   [
     'https://github.com/harbor/engine/issues/12#issuecomment-9',
     {...thread, anchor: 'issuecomment-9'},
   ],
-  ['https://github.com/harbor/engine/pull/12/files', {...thread, tab: 'files'}],
+  ['https://github.com/harbor/engine/pull/12/files', {...pull, tab: 'files'}],
   [
     'https://github.com/harbor/engine/pull/12/files#r5',
-    {...thread, anchor: 'r5'},
+    {...pull, anchor: 'r5'},
   ],
   [
     'https://github.com/harbor/engine.js.git',
@@ -31,6 +37,8 @@ test.each([
     {kind: 'code', repo: 'a/b', ref: 'main', path: ''},
   ],
   ['https://github.com/harbor', null],
+  ['https://github.com/harbor/engine/issues/new', null],
+  ['https://github.com/harbor/engine/milestone/12', null],
   ['https://github.com/orgs/harbor', null],
   ['https://github.com/harbor/engine/actions', null],
   ['https://github.com.example.org/harbor/engine', null],

@@ -1,7 +1,8 @@
 import {attempt} from 'es-toolkit';
 
 import type {CodeLocation} from './repository/contents';
-import type {SubjectRef} from './subject';
+import {type SubjectRef, parseSubject} from './subject';
+import {SUBJECT_TYPES, describeType} from './subjectTypes';
 
 export type LinkTarget =
   | {kind: 'repository'; repo: string}
@@ -17,8 +18,8 @@ const RESERVED = new Set(
   trending user-attachments users`.split(/\s+/),
 );
 
-const PLACE =
-  /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(?:issues|pull)\/(\d{1,9})(\/(?:files|changes))?)?\/?$/i;
+const REPOSITORY_OR_SUBJECT =
+  /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(\w+)\/(\w+)(\/(?:files|changes))?)?\/?$/i;
 const CODE =
   /^(\/[^/]+\/[^/]+)\/(?:blob|tree|raw)\/(?:refs\/(?:heads|tags)\/)?([^/]+)\/?(.*?)\/?$/;
 
@@ -40,13 +41,19 @@ export function linkTarget(url: string, webUrl: string): LinkTarget | null {
 
   const [path = ''] = address.slice(host.length).split('?');
   const [, top = path, ref, file = ''] = CODE.exec(path) ?? [];
-  const [, owner = '', name, number, files] = PLACE.exec(top) ?? [];
+  const [, owner = '', name, section, id = '', files] =
+    REPOSITORY_OR_SUBJECT.exec(top) ?? [];
   if (!name || /^\.+$/.test(name) || RESERVED.has(owner.toLowerCase()))
     return null;
   const repo = `${owner}/${name}`;
   if (ref) return codeTarget({repo, ref, path: file}, anchor);
-  if (!number) return {kind: 'repository', repo};
+  if (!section) return {kind: 'repository', repo};
+  const type = Object.keys(SUBJECT_TYPES).find(
+    one => describeType(one).itemPath === section.toLowerCase(),
+  );
+  const subject = type && parseSubject(type, repo, id);
+  if (!subject) return null;
   // A link to a review comment reads best in the conversation.
   const tab = files && !/^r\d/.test(anchor ?? '') ? 'files' : undefined;
-  return {kind: 'thread', repo, number: Number(number), anchor, tab};
+  return {kind: 'thread', ...subject, anchor, tab};
 }

@@ -1,5 +1,21 @@
-/** An issue or pull request. `repo` is "owner/name". */
-export type SubjectRef = {repo: string; number: number};
+import {pick} from 'es-toolkit/object';
+
+import {type Address, type SUBJECT_TYPES, describeType} from './subjectTypes';
+
+type Types = typeof SUBJECT_TYPES;
+
+/**
+ * A subject that opens in the app: a union with one member for each type that
+ * has an address. `repo` is "owner/name".
+ */
+export type SubjectRef = {
+  [Type in keyof Types]: Types[Type] extends {address: Address<infer Fields>}
+    ? {type: Type; repo: string} & Fields
+    : never;
+}[keyof Types];
+
+export type PullRef = Extract<SubjectRef, {type: 'PullRequest'}>;
+export type IssueOrPullRef = Extract<SubjectRef, {type: 'Issue'}> | PullRef;
 
 export type SubjectState =
   | 'open'
@@ -21,4 +37,41 @@ export function isFinished(state: SubjectState): boolean {
 export function splitRepo(repo: string): {owner: string; name: string} {
   const [owner = '', name = ''] = repo.split('/');
   return {owner, name};
+}
+
+function addressOf(type: string): Address<SubjectRef> | undefined {
+  return describeType(type).address as Address<SubjectRef> | undefined;
+}
+
+/** Null for a type that has no address, or an id that is not valid for it. */
+export function parseSubject(
+  type: string,
+  repo: string,
+  id: string,
+): SubjectRef | null {
+  const fields = addressOf(type)?.parse(id);
+  return fields && repo ? ({...fields, type, repo} as SubjectRef) : null;
+}
+
+/** Only the fields that identify a subject, such as those of a whole thread. */
+export function refOf(subject: SubjectRef): SubjectRef {
+  const {fields} = addressOf(subject.type)!;
+  return pick(subject, ['type', 'repo', ...fields]) as SubjectRef;
+}
+
+/** Such as "owner/name#12". Drafts and offline threads are stored under it. */
+export function subjectKey(subject: SubjectRef): string {
+  // GitHub ignores case in names.
+  return subject.repo.toLowerCase() + addressOf(subject.type)!.key(subject);
+}
+
+/** Such as "#12". */
+export function subjectLabel(subject: SubjectRef): string {
+  return addressOf(subject.type)!.label(subject);
+}
+
+export function isIssueOrPull<Ref extends SubjectRef>(
+  subject: Ref,
+): subject is Ref & IssueOrPullRef {
+  return subject.type === 'Issue' || subject.type === 'PullRequest';
 }

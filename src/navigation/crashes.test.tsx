@@ -41,7 +41,7 @@ test('a crash in a tab leaves the other tabs, and Retry draws it again', async (
 
 test('a crash in a thread leaves the way back to the inbox', async () => {
   await openBroken(timeline, 'TimelineList');
-  goTo('Thread', {repo, number: 900});
+  goTo('Thread', {type: 'Issue', repo, number: 900});
   await shown(CRASHED);
   await tap('Back');
   await shown('Still here');
@@ -49,7 +49,7 @@ test('a crash in a thread leaves the way back to the inbox', async () => {
 
 test('a crash in a sheet leaves the screen under it', async () => {
   const {mend} = await openBroken(checks, 'ChecksSheet');
-  goTo('Thread', {repo, number: 900});
+  goTo('Thread', {type: 'Issue', repo, number: 900});
   await tap(/^Checks/);
   await shown(CRASHED);
   const under = screen.getByText('Opening post', {includeHiddenElements: true});

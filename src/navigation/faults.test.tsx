@@ -44,7 +44,7 @@ function seed(world) {
 const inThread =
   (number, ...labels) =>
   async () => {
-    goTo('Thread', {repo, number});
+    goTo('Thread', {type: 'Issue', repo, number});
     for (const label of labels) await tap(label);
   };
 const inRepository = (tab?) => async () => {

@@ -5,7 +5,7 @@ import type {ComposerTarget} from 'src/domain/composer/target';
 import type {FileChange} from 'src/domain/files/fileChange';
 import type {Notification} from 'src/domain/inbox/notification';
 import type {CodeLocation} from 'src/domain/repository/contents';
-import type {SubjectRef} from 'src/domain/subject';
+import type {PullRef, SubjectRef} from 'src/domain/subject';
 
 export type TabRoutes = {
   Inbox: undefined;
@@ -25,7 +25,7 @@ export type Routes = {
   SignIn: undefined;
   Composer: ComposerTarget;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** What "Next" shows for a row that is not an issue or pull request. */
+  /** What "Next" shows for a row that has no thread screen. */
   Notice: {row: Notification};
   Thread: SubjectRef & {
     origin?: ThreadOrigin;
@@ -33,7 +33,7 @@ export type Routes = {
     anchor?: string;
     tab?: 'conversation' | 'files';
   };
-  FileDiff: SubjectRef & {file: FileChange};
+  FileDiff: PullRef & {file: FileChange};
 
   Repository: {repo: string};
   /** `size` is from the folder's listing, and spares a request for a large file. */

@@ -1,7 +1,7 @@
 import {FAILURES, RequestError} from 'src/domain/failure';
 import type {FileChange} from 'src/domain/files/fileChange';
 import type {Page} from 'src/domain/page';
-import type {SubjectRef} from 'src/domain/subject';
+import type {PullRef} from 'src/domain/subject';
 
 import {apiPath} from './apiPath';
 import type {GitHubClient} from './client';
@@ -34,7 +34,7 @@ function toFileChange(entry: Entry): FileChange[] {
 
 export async function fetchPullFiles(
   github: GitHubClient,
-  {repo, number}: SubjectRef,
+  {repo, number}: PullRef,
   page: string | null,
 ): Promise<Page<FileChange>> {
   const reply = await github.send<Entry[]>({

@@ -1,12 +1,12 @@
 import type {CheckState, SubjectState} from 'src/domain/subject';
+import {describeType} from 'src/domain/subjectTypes';
 import type {ColorName} from 'src/theme/colors';
 
 import type {OcticonName} from './Icon';
 
 export type Look = {name: string; icon: OcticonName; color: ColorName};
 
-const STATES: Record<SubjectState, Look> = {
-  open: {name: 'Open', icon: 'issue-opened', color: 'open'},
+const STATES: Record<Exclude<SubjectState, 'open'>, Look> = {
   draft: {name: 'Draft', icon: 'git-pull-request-draft', color: 'secondary'},
   merged: {name: 'Merged', icon: 'git-merge', color: 'merged'},
   completed: {name: 'Closed', icon: 'issue-closed', color: 'merged'},
@@ -14,10 +14,11 @@ const STATES: Record<SubjectState, Look> = {
   closed: {name: 'Closed', icon: 'git-pull-request-closed', color: 'danger'},
 };
 
-const OPEN_PULL: Look = {...STATES.open, icon: 'git-pull-request'};
-
-export function stateLook(state: SubjectState, isPullRequest: boolean): Look {
-  return state === 'open' && isPullRequest ? OPEN_PULL : STATES[state];
+/** An open subject has the icon of its type. */
+export function stateLook(state: SubjectState, type: string): Look {
+  return state === 'open'
+    ? {name: 'Open', icon: describeType(type).icon, color: 'open'}
+    : STATES[state];
 }
 
 export const CHECK_LOOKS: Record<CheckState, Look> = {

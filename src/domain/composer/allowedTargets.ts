@@ -1,4 +1,5 @@
 import {isWriter} from 'src/domain/manage/rights';
+import {isIssueOrPull, refOf} from 'src/domain/subject';
 import type {
   Comment,
   ReviewThread,
@@ -14,9 +15,9 @@ export function commentOn(
   thread: ThreadHeader,
   quote?: string,
 ): ComposerTarget | null {
-  const {repo, number, id, isArchived, locked} = thread;
+  const {id, isArchived, locked} = thread;
   if (isArchived || (locked && !isWriter(thread))) return null;
-  return {kind: 'comment', repo, number, subjectId: id, quote};
+  return {...refOf(thread), kind: 'comment', subjectId: id, quote};
 }
 
 export function replyTo(
@@ -26,9 +27,11 @@ export function replyTo(
 ): ComposerTarget | null {
   const firstCommentId = comments[0]?.fullDatabaseId;
   if (!viewerCanReply || !firstCommentId || !commentOn(thread)) return null;
-  const {repo, number} = thread;
+  if (thread.type !== 'PullRequest') return null;
+  const {type, repo, number} = thread;
   return {
     kind: 'reply',
+    type,
     repo,
     number,
     reviewThreadId: id,
@@ -50,12 +53,12 @@ export function quoteOf(
 }
 
 export function editOf(
-  {repo, number, pull, isArchived}: ThreadHeader,
+  thread: ThreadHeader,
   comment: Comment,
 ): ComposerTarget | null {
   const {kind, id, body, viewerDidAuthor, viewerCanUpdate} = comment;
-  if (isArchived || !viewerDidAuthor || !viewerCanUpdate) return null;
-  const opening = pull ? 'pull' : 'issue';
+  if (thread.isArchived || !viewerDidAuthor || !viewerCanUpdate) return null;
+  const opening = isIssueOrPull(thread) ? thread.type : null;
   const post = kind === 'opening' ? opening : kind;
-  return {kind: 'edit', repo, number, post, id, body};
+  return post && {...refOf(thread), kind: 'edit', post, id, body};
 }

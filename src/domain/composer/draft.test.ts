@@ -1,7 +1,7 @@
 import {validateDraft, withQuote} from './draft';
 import {draftKey} from './target';
 
-const ref = {repo: 'o/n', number: 1};
+const ref = {type: 'Issue', repo: 'o/n', number: 1} as const;
 const comment = {...ref, kind: 'comment', subjectId: 'I'} as const;
 const issue = {kind: 'issue', repo: 'o/n'} as const;
 const edit = {
@@ -28,7 +28,7 @@ test.each([
   ['a title of 257', issue, 'a'.repeat(257), '', false],
   ['an edit that changes nothing', edit, '', 'a\nb', false],
   ['an emptied comment', edit, '', '', false],
-  ['an emptied opening post', {...edit, post: 'issue'} as const, '', '', true],
+  ['an emptied opening post', {...edit, post: 'Issue'} as const, '', '', true],
 ])('whether %s can be sent', (_, target, title, body, canSend) => {
   expect(validateDraft(target, {title, body}).canSend).toBe(canSend);
 });

@@ -80,8 +80,7 @@ export function validateDraft(
       ? `A title can have ${MAX_TITLE} characters. This one has ${titleLength}.`
       : null;
   // Only a comment needs a body: an issue or a pull request has its title.
-  const isOpening =
-    target.kind === 'edit' && ['issue', 'pull'].includes(target.post);
+  const isOpening = target.kind === 'edit' && target.post === target.type;
   const isFilled = target.kind === 'issue' ? !!title : isOpening || !!body;
   const isChanged =
     target.kind !== 'edit' ||

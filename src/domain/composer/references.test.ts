@@ -2,7 +2,7 @@ import {matchReferences, numbersFor, termAt, withReference} from './references';
 
 const atEnd = (text: string) => ({text, start: text.length, end: text.length});
 const issue = (number: number, title = '') =>
-  ({number, title, state: 'open', isPull: false}) as const;
+  ({number, title, state: 'open', type: 'Issue'}) as const;
 const numbers = found => found.map(({number}) => number);
 
 test.each([

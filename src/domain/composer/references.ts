@@ -1,6 +1,6 @@
 import {range, uniqBy} from 'es-toolkit';
 
-import type {SubjectState} from 'src/domain/subject';
+import type {IssueOrPullRef, SubjectState} from 'src/domain/subject';
 
 import {type Editing, replaced} from './shortcuts';
 
@@ -9,7 +9,7 @@ export type Reference = {
   number: number;
   title: string;
   state: SubjectState;
-  isPull: boolean;
+  type: IssueOrPullRef['type'];
 };
 
 const MAX_MATCHES = 10;

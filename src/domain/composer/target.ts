@@ -1,7 +1,12 @@
-import type {SubjectRef} from 'src/domain/subject';
+import {
+  type IssueOrPullRef,
+  type PullRef,
+  type SubjectRef,
+  subjectKey,
+} from 'src/domain/subject';
 
-/** What can be edited. An opening post is its `issue` or `pull`. */
-type PostKind = 'issue' | 'pull' | 'comment' | 'review' | 'reviewComment';
+/** What can be edited. An opening post goes by its subject's type. */
+type PostKind = IssueOrPullRef['type'] | 'comment' | 'review' | 'reviewComment';
 
 export type EditTarget = SubjectRef & {
   kind: 'edit';
@@ -13,7 +18,7 @@ export type EditTarget = SubjectRef & {
 export type NewPostTarget =
   | {kind: 'issue'; repo: string}
   | (SubjectRef & {kind: 'comment'; subjectId: string; quote?: string})
-  | (SubjectRef & {
+  | (PullRef & {
       kind: 'reply';
       reviewThreadId: string;
       /** The REST id of the review thread's first comment. */
@@ -25,13 +30,12 @@ export type NewPostTarget =
 export type ComposerTarget = NewPostTarget | EditTarget;
 
 export function draftKey(target: ComposerTarget): string {
-  // GitHub ignores case in names.
-  const repo = target.repo.toLowerCase();
   switch (target.kind) {
     case 'issue':
-      return `new:${repo}`;
+      // GitHub ignores case in names.
+      return `new:${target.repo.toLowerCase()}`;
     case 'comment':
-      return `${repo}#${target.number}`;
+      return subjectKey(target);
     case 'reply':
       return `reply:${target.reviewThreadId}`;
     case 'edit':

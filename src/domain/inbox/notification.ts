@@ -1,4 +1,11 @@
-import type {CheckState, SubjectRef, SubjectState} from 'src/domain/subject';
+import {
+  type CheckState,
+  type IssueOrPullRef,
+  type SubjectRef,
+  type SubjectState,
+  isIssueOrPull,
+  parseSubject,
+} from 'src/domain/subject';
 
 /** An unread thread as the host listed it. Times are the host's, in ms. */
 export type Notification = {
@@ -37,11 +44,15 @@ export type DetailsById = Record<string, RowDetails | undefined>;
 /** The most rows that are fetched, and the most that are stored. */
 export const INBOX_LIMITS = {listed: 10_000, stored: 5000};
 
-/** The issue or pull request that a row is about, if the app can show it. */
+/** What a row is about, if the app can show it. */
 export function subjectOf(row: Notification): SubjectRef | null {
-  const number = Number(row.subjectId);
-  const isThread = row.type === 'Issue' || row.type === 'PullRequest';
-  return isThread && row.repo && number > 0 ? {repo: row.repo, number} : null;
+  return parseSubject(row.type, row.repo, row.subjectId ?? '');
+}
+
+/** Only these rows have details to look up. */
+export function issueOrPullOf(row: Notification): IssueOrPullRef | null {
+  const subject = subjectOf(row);
+  return subject && isIssueOrPull(subject) ? subject : null;
 }
 
 /** A row's details, unless it has had activity since they were fetched. */

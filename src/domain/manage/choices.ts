@@ -1,5 +1,6 @@
 import {differenceBy} from 'es-toolkit';
 
+import {pullOf} from 'src/domain/thread/pull';
 import type {Assignee, ThreadHeader} from 'src/domain/thread/types';
 
 export type PickerKind = 'labels' | 'assignees' | 'reviewers' | 'milestone';
@@ -31,7 +32,7 @@ function personChoice({login, ...rest}: Assignee): Choice {
 }
 
 export function chosenIn(thread: ThreadHeader, kind: PickerKind): Choice[] {
-  const {labels, assignees, pull, milestone} = thread;
+  const {labels, assignees, milestone} = thread;
   switch (kind) {
     case 'labels':
       return labels;
@@ -40,7 +41,7 @@ export function chosenIn(thread: ThreadHeader, kind: PickerKind): Choice[] {
     case 'reviewers':
       // Choosing someone who has already reviewed asks them again.
       return (
-        (pull?.reviewers ?? [])
+        (pullOf(thread)?.reviewers ?? [])
           .filter(({isRequested}) => isRequested)
           // A team cannot be withdrawn without its slug.
           .filter(({isTeam, login}) => !isTeam || login.includes('/'))

@@ -1,4 +1,4 @@
-import {isFinished} from 'src/domain/subject';
+import {isFinished, isIssueOrPull} from 'src/domain/subject';
 import type {Comment, ThreadHeader} from 'src/domain/thread/types';
 
 const WRITERS = ['WRITE', 'MAINTAIN', 'ADMIN'];
@@ -21,16 +21,18 @@ const RULES = {
   assignees: thread => thread.viewerCanAssign,
   // GitHub has no `viewerCan` field for these two. They need the triage role.
   milestone: canTriage,
-  reviewers: thread => !!thread.pull && canTriage(thread),
+  reviewers: thread => thread.type === 'PullRequest' && canTriage(thread),
   merge: thread =>
-    !!thread.pull && isWriter(thread) && !isFinished(thread.state),
+    thread.type === 'PullRequest' &&
+    isWriter(thread) &&
+    !isFinished(thread.state),
 } satisfies Record<string, (thread: ThreadHeader) => boolean>;
 
 type ThreadAction = keyof typeof RULES;
 export type StateAction = 'close' | 'reopen' | 'lock' | 'unlock';
 
 export function canDo(thread: ThreadHeader, action: ThreadAction): boolean {
-  return !thread.isArchived && RULES[action](thread);
+  return isIssueOrPull(thread) && !thread.isArchived && RULES[action](thread);
 }
 
 /** Neither an opening post nor a review's summary can be deleted alone. */

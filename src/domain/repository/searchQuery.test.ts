@@ -4,7 +4,7 @@ import {searchQuery} from './searchQuery';
 
 const SCOPE = 'repo:a/b is:issue is:open ';
 const terms = (text: string) =>
-  searchQuery({repo: 'a/b', kind: 'issue', state: 'open', text}).slice(
+  searchQuery({repo: 'a/b', type: 'Issue', state: 'open', text}).slice(
     SCOPE.length,
   );
 

@@ -1,3 +1,5 @@
+import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
+
 import type {SubjectFilter} from './types';
 
 /** Qualifiers that can only narrow a search. Any other is taken as words. */
@@ -27,12 +29,16 @@ function safeTerm(match: RegExpMatchArray): string {
 }
 
 /** GitHub's query for a filter. No typed text can take it past the repository. */
-export function searchQuery({repo, kind, state, text}: SubjectFilter): string {
+export function searchQuery({repo, type, state, text}: SubjectFilter): string {
   const typed = text
     // Phone keyboards curl quotes, and a backslash could escape ours.
     .replace(/[“”„]/g, '"')
     .replace(/[\s\\]+/g, ' ');
   const terms = [...typed.matchAll(TERM)].map(safeTerm).filter(Boolean);
-  const scope = [`repo:${repo}`, `is:${kind}`, `is:${state}`];
+  const scope = [
+    `repo:${repo}`,
+    `is:${SUBJECT_TYPES[type].shortName}`,
+    `is:${state}`,
+  ];
   return [...scope, ...terms].join(' ');
 }

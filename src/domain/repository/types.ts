@@ -1,4 +1,4 @@
-import type {SubjectState} from 'src/domain/subject';
+import type {IssueOrPullRef, SubjectState} from 'src/domain/subject';
 
 export type Repository = {
   id: string;
@@ -12,11 +12,9 @@ export type Repository = {
   hasIssues: boolean;
 };
 
-export type SubjectKind = 'issue' | 'pr';
-
 export type SubjectFilter = {
   repo: string;
-  kind: SubjectKind;
+  type: IssueOrPullRef['type'];
   state: 'open' | 'closed';
   /** What the user typed; blank lists everything. */
   text: string;

@@ -1,16 +1,18 @@
 import {type TimelinePage, isComment, itemsOf, withPage} from './timeline';
 import type {
   Comment,
+  CommonHeader,
   Missing,
+  PullDetails,
   Thread,
-  ThreadHeader,
   TimelineItem,
 } from './types';
 
 /** Making an edit twice is the same as making it once. */
 export type ThreadEdit =
   | {type: 'noteMissing'; missing: Missing}
-  | {type: 'patchHeader'; patch: Partial<ThreadHeader>}
+  | {type: 'patchHeader'; patch: Partial<CommonHeader>}
+  | {type: 'setChecks'; checks: PullDetails['checks']}
   | {type: 'patchComment'; id: string; patch: Partial<Comment>}
   | {type: 'removeComment'; id: string}
   | {type: 'addComment'; comment: Comment}
@@ -60,6 +62,10 @@ export function applyEdit(thread: Thread, edit: ThreadEdit): Thread {
   switch (edit.type) {
     case 'patchHeader':
       return {...thread, ...edit.patch};
+    case 'setChecks':
+      return thread.type === 'PullRequest'
+        ? {...thread, pull: {...thread.pull, checks: edit.checks}}
+        : thread;
     case 'patchComment':
       return replaceComment(thread, edit.id, old => [{...old, ...edit.patch}]);
     case 'removeComment':

@@ -1,5 +1,11 @@
 import type {ReactionType} from 'src/domain/reaction';
-import type {Actor, CheckState, SubjectState} from 'src/domain/subject';
+import type {
+  Actor,
+  CheckState,
+  PullRef,
+  SubjectRef,
+  SubjectState,
+} from 'src/domain/subject';
 
 import type {EventType} from './events';
 
@@ -112,11 +118,9 @@ export type PullDetails = {
   checks: {state: CheckState; total: number} | null;
 };
 
-export type ThreadHeader = {
+/** The header fields that every type of subject has. */
+export type CommonHeader = {
   id: string;
-  /** The repository's current name, which may not be the one asked for. */
-  repo: string;
-  number: number;
   url: string;
   title: string;
   state: SubjectState;
@@ -124,8 +128,6 @@ export type ThreadHeader = {
   labels: Label[];
   assignees: Assignee[];
   milestone: Milestone | null;
-  /** Null for an issue. */
-  pull: PullDetails | null;
   locked: boolean;
   isArchived: boolean;
   /** GitHub's `RepositoryPermission`, such as "WRITE". */
@@ -135,6 +137,13 @@ export type ThreadHeader = {
   viewerCanLabel: boolean;
   viewerCanAssign: boolean;
 };
+
+/**
+ * The type and the repository's name are GitHub's current ones. They may differ
+ * from those asked for: a link to issue 7 can lead to pull request 7.
+ */
+export type ThreadHeader = CommonHeader &
+  (Exclude<SubjectRef, PullRef> | (PullRef & {pull: PullDetails}));
 
 /** Why a response was partial. A retry can help only with `failed`. */
 export type Missing = 'failed' | 'withheld';
@@ -147,3 +156,5 @@ export type Thread = ThreadHeader & {
   currentAsOf: number;
   missing?: Missing;
 };
+
+export type PullThread = Extract<Thread, PullRef>;

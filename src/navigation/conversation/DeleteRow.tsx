@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
+import {toFailure} from 'src/domain/failure';
 import {canDelete} from 'src/domain/manage/rights';
 import {deleteComment} from 'src/redux/manage/writesApi';
 import {useAccountDispatch, useIsOnline} from 'src/redux/store/hooks';
@@ -21,8 +22,14 @@ export function DeleteRow({
 
   async function remove(): Promise<void> {
     toast('Deleting the comment…');
-    const failure = await dispatch(deleteComment(subject, comment));
-    toast(failure ? `Could not delete. ${failure.message}` : 'Comment deleted');
+    const {error} = await dispatch(
+      deleteComment.initiate({subject, comment}, {track: false}),
+    );
+    toast(
+      error
+        ? `Could not delete. ${toFailure(error).message}`
+        : 'Comment deleted',
+    );
   }
   return (
     <MenuRow

@@ -3,6 +3,7 @@ import {View, useWindowDimensions} from 'react-native';
 
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
+import {pullOf} from 'src/domain/thread/pull';
 import type {Label, Reviewer, Thread} from 'src/domain/thread/types';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -45,7 +46,8 @@ type Props = {
 export function ThreadDetails({thread, isFull}: Props): ReactElement {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
-  const {pull, labels, assignees, milestone} = thread;
+  const {labels, assignees, milestone} = thread;
+  const pull = pullOf(thread);
   const details: Record<string, string | ReactNode[] | null | undefined> = {
     Title: isFull ? thread.title : null,
     Author: isFull ? thread.opening.author.login : null,

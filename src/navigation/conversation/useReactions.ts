@@ -1,4 +1,5 @@
 import {useToast} from 'src/contexts/ToastHost';
+import {toFailure} from 'src/domain/failure';
 import {withPendingReactions} from 'src/domain/manage/reactions';
 import type {ReactionType} from 'src/domain/reaction';
 import type {SubjectRef} from 'src/domain/subject';
@@ -18,8 +19,10 @@ export function useReactions({subject, comment}: CommentProps): Reactions & {
     state => state.pendingReactions[comment.id],
   );
   async function toggle(type: ReactionType): Promise<void> {
-    const failure = await dispatch(toggleReaction(subject, comment.id, type));
-    if (failure) toast(`Could not react. ${failure.message}`);
+    const {error} = await dispatch(
+      toggleReaction.initiate({subject, id: comment.id, type}, {track: false}),
+    );
+    if (error) toast(`Could not react. ${toFailure(error).message}`);
   }
   return {...withPendingReactions(comment, pendingReactions), toggle};
 }

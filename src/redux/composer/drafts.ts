@@ -1,3 +1,4 @@
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {omit} from 'es-toolkit';
 
 import {
@@ -8,7 +9,6 @@ import {
   maxDraftSize,
 } from 'src/domain/composer/draft';
 import {type ComposerTarget, draftKey} from 'src/domain/composer/target';
-import type {Session} from 'src/redux/runtime/session';
 import type {AccountState} from 'src/redux/store/accountStore';
 
 import {draftCleared, draftSaved} from './draftsSlice';
@@ -29,15 +29,13 @@ export function selectMaxDraftSize(
   );
 }
 
+/** The action that saves a draft, or clears it if nothing has been changed. */
 export function storeDraft(
-  {store}: Session,
   target: ComposerTarget,
   writing: Writing,
-): void {
+): UnknownAction {
   const key = draftKey(target);
-  store.dispatch(
-    isSameWriting(writing, initialWriting(target))
-      ? draftCleared({key})
-      : draftSaved({key, writing}),
-  );
+  return isSameWriting(writing, initialWriting(target))
+    ? draftCleared({key})
+    : draftSaved({key, writing});
 }

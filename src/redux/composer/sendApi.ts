@@ -14,43 +14,26 @@ import {
   type NewPostTarget,
   draftKey,
 } from 'src/domain/composer/target';
-import {
-  type Failure,
-  RequestError,
-  mayHaveLanded,
-  toFailure,
-} from 'src/domain/failure';
-import type {Session} from 'src/redux/runtime/session';
+import {RequestError, mayHaveLanded, toFailure} from 'src/domain/failure';
+import type {ThreadEdit} from 'src/domain/thread/edits';
+import {fromThunk, githubApi, tagsAfterWrite} from 'src/redux/api/githubApi';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 import {editThread} from 'src/redux/thread/editing';
-import {refreshThread} from 'src/redux/thread/loading';
 
 import {selectDraft, storeDraft} from './drafts';
 import {draftCleared, unconfirmedSendChanged} from './draftsSlice';
 
-export type Outcome = Posted & {failure?: Failure};
+type SendRequest = {target: ComposerTarget; writing: Writing};
 
-const underWay = new Map<string, Promise<Outcome>>();
-
-function sendKey(session: Session, target: ComposerTarget): string {
-  return `${session.account().id} ${draftKey(target)}`;
-}
-
-function show(
-  {store}: Session,
-  target: NewPostTarget,
-  {comment}: Posted,
-): void {
-  if (target.kind === 'issue') return;
-  const ref = {repo: target.repo, number: target.number};
-  if (!comment) void store.dispatch(refreshThread(ref));
-  else if (target.kind === 'comment')
-    store.dispatch(editThread(ref, {type: 'addComment', comment}));
-  else {
-    const {reviewThreadId} = target;
-    store.dispatch(
-      editThread(ref, {type: 'addReply', reviewThreadId, comment}),
-    );
-  }
+function addToThread(target: NewPostTarget, {comment}: Posted): AccountThunk {
+  return dispatch => {
+    if (target.kind === 'issue' || !comment) return;
+    const edit: ThreadEdit =
+      target.kind === 'comment'
+        ? {type: 'addComment', comment}
+        : {type: 'addReply', reviewThreadId: target.reviewThreadId, comment};
+    dispatch(editThread(target, edit, {willRefetch: true}));
+  };
 }
 
 function postedWithOtherText({issueNumber}: Posted): RequestError {
@@ -65,85 +48,89 @@ function postedWithOtherText({issueNumber}: Posted): RequestError {
  * GitHub cannot be told that a post is a repeat. So the newest post is noted
  * before a send, and a retry first looks among those that came after it.
  */
-async function postOnce(
-  session: Session,
+function postOnce(
   target: NewPostTarget,
   writing: Writing,
-): Promise<Posted> {
-  const {store, github, persistence} = session;
-  const key = draftKey(target);
-  const location = {target, author: session.account().login};
-  const unconfirmedSend = selectDraft(store.getState(), target)?.unconfirmed;
-  if (unconfirmedSend) {
-    const since = await fetchOwnPostsSince(github, location, unconfirmedSend);
-    const same = since.find(one => isSameWriting(one, writing));
-    if (same) return same;
-    if (since[0]) {
-      store.dispatch(unconfirmedSendChanged({key}));
-      show(session, target, since[0]);
-      throw postedWithOtherText(since[0]);
+): AccountThunk<Promise<Posted>> {
+  return async (dispatch, getState, {github, account, flushStorage}) => {
+    const key = draftKey(target);
+    const location = {target, author: account().login};
+    const unconfirmedSend = selectDraft(getState(), target)?.unconfirmed;
+    if (unconfirmedSend) {
+      const since = await fetchOwnPostsSince(github, location, unconfirmedSend);
+      const same = since.find(one => isSameWriting(one, writing));
+      if (same) return same;
+      if (since[0]) {
+        dispatch(unconfirmedSendChanged({key}));
+        dispatch(addToThread(target, since[0]));
+        throw postedWithOtherText(since[0]);
+      }
+    } else {
+      const baseline = await fetchBaseline(github, location);
+      dispatch(unconfirmedSendChanged({key, baseline}));
+      await flushStorage();
     }
-  } else {
-    const baseline = await fetchBaseline(github, location);
-    store.dispatch(unconfirmedSendChanged({key, baseline}));
-    await persistence.flush();
-  }
-  try {
-    return await post(github, target, writing);
-  } catch (error) {
-    // A refusal says nothing of an earlier try, which may still arrive.
-    if (!unconfirmedSend && !mayHaveLanded(toFailure(error)))
-      store.dispatch(unconfirmedSendChanged({key}));
-    throw error;
-  }
+    try {
+      return await post(github, target, writing);
+    } catch (error) {
+      // A refusal says nothing of an earlier try, which may still arrive.
+      if (!unconfirmedSend && !mayHaveLanded(toFailure(error)))
+        dispatch(unconfirmedSendChanged({key}));
+      throw error;
+    }
+  };
 }
 
-async function deliver(
-  session: Session,
-  target: ComposerTarget,
-  writing: Writing,
-): Promise<Posted> {
-  if (target.kind === 'edit') {
-    const {repo, number, id} = target;
-    const patch = await saveEdit(session.github, target, writing.body);
-    session.store.dispatch(
-      editThread({repo, number}, {type: 'patchComment', id, patch}),
-    );
-    return {};
-  }
-  const posted = await postOnce(session, target, writing);
-  show(session, target, posted);
-  return posted;
+/** The draft is cleared only once GitHub has the text. */
+function deliver({
+  target,
+  writing,
+}: SendRequest): AccountThunk<Promise<Posted>> {
+  return async (dispatch, _getState, {github}) => {
+    dispatch(storeDraft(target, writing));
+    const normalized = normalizeWriting(writing);
+    let posted: Posted = {};
+    if (target.kind === 'edit') {
+      const patch = await saveEdit(github, target, normalized.body);
+      const edit: ThreadEdit = {type: 'patchComment', id: target.id, patch};
+      dispatch(editThread(target, edit, {willRefetch: true}));
+    } else {
+      posted = await dispatch(postOnce(target, normalized));
+      dispatch(addToThread(target, posted));
+    }
+    dispatch(draftCleared({key: draftKey(target)}));
+    return posted;
+  };
 }
+
+const sendApi = githubApi.injectEndpoints({
+  endpoints: build => ({
+    send: build.mutation<Posted, SendRequest>({
+      query: fromThunk(deliver),
+      invalidatesTags: tagsAfterWrite,
+    }),
+  }),
+});
+
+/** Takes the draft's key as its `fixedCacheKey`. */
+export const {useSendMutation} = sendApi;
+
+export type Sending = Promise<{data?: Posted; error?: unknown}>;
 
 /** A send outlives its screen, and a screen that opens meanwhile joins it. */
-export function sendUnderWay(
-  session: Session,
+export function runningSend(
   target: ComposerTarget,
-): Promise<Outcome> | undefined {
-  return underWay.get(sendKey(session, target));
+): AccountThunk<Sending | undefined> {
+  return sendApi.util.getRunningMutationThunk('send', draftKey(target));
 }
 
-/** Never rejects. The draft is cleared only once the host has the text. */
+/** Starts a send, or joins the one that is under way for the same draft. */
 export function sendDraft(
-  session: Session,
   target: ComposerTarget,
   writing: Writing,
-): Promise<Outcome> {
-  const key = sendKey(session, target);
-  async function send(): Promise<Outcome> {
-    storeDraft(session, target, writing);
-    try {
-      const posted = await deliver(session, target, normalizeWriting(writing));
-      session.store.dispatch(draftCleared({key: draftKey(target)}));
-      return posted;
-    } catch (error) {
-      return {failure: toFailure(error)};
-    } finally {
-      underWay.delete(key);
-    }
-  }
-  const sending = underWay.get(key) ?? send();
-  underWay.set(key, sending);
-  return sending;
+): AccountThunk<Sending> {
+  const options = {fixedCacheKey: draftKey(target)};
+  return dispatch =>
+    dispatch(runningSend(target)) ??
+    dispatch(sendApi.endpoints.send.initiate({target, writing}, options));
 }

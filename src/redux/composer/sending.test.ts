@@ -25,7 +25,7 @@ async function setUp(repoOptions = {}, author = 'ana') {
   });
   const thread = pull.reviewThreads[0]!;
   const first = thread.comments[0]!;
-  const ref = {repo: 'o/n', number: pull.number};
+  const ref = {type: 'PullRequest', repo: 'o/n', number: pull.number};
   const edit = (post, record, operation) => ({
     target: {...ref, kind: 'edit', post, id: record.id, body: 'Before'},
     write: {operation},
@@ -35,6 +35,7 @@ async function setUp(repoOptions = {}, author = 'ana') {
     comment: {
       target: {
         ...ref,
+        type: 'Issue',
         number: issue.number,
         kind: 'comment',
         subjectId: issue.id,
@@ -58,8 +59,8 @@ async function setUp(repoOptions = {}, author = 'ana') {
       read: () =>
         bodies([...repo.topics.values()].filter(topic => topic !== pull)),
     },
-    'issue edit': edit('issue', issue, 'EditIssue'),
-    'pull edit': edit('pull', pull, 'EditPull'),
+    'issue edit': edit('Issue', issue, 'EditIssue'),
+    'pull edit': edit('PullRequest', pull, 'EditPull'),
     'comment edit': edit('comment', comment, 'EditComment'),
     'review edit': edit('review', review, 'EditReview'),
     'review comment edit': edit('reviewComment', first, 'EditReviewComment'),
@@ -75,8 +76,12 @@ async function setUp(repoOptions = {}, author = 'ana') {
 function writingFor(target, body = WRITING.body) {
   return {title: target.kind === 'issue' ? WRITING.title : '', body};
 }
-const send = (session, target, body?) =>
-  sendDraft(session, target, writingFor(target, body));
+async function send(session, target, body?) {
+  const {data, error} = await session.store.dispatch(
+    sendDraft(target, writingFor(target, body)),
+  );
+  return {...data, failure: error};
+}
 const draftOf = (session, target) =>
   selectDraft(session.store.getState(), target);
 
@@ -198,8 +203,23 @@ test('a reply is not hidden in a pending review', async () => {
 test("one account's draft is not another's", async () => {
   const {github, runtime, session, writes} = await setUp();
   const {target} = writes.comment!;
-  storeDraft(session, target, writingFor(target));
+  session.store.dispatch(storeDraft(target, writingFor(target)));
   expect(draftOf(await signIn(runtime, github, 'bo'), target)).toBeUndefined();
   const back = await signIn(await restart(runtime), github, 'ana');
   expect(draftOf(back, target)?.body).toBe(WRITING.body);
+});
+
+test('a send under way is joined after switching accounts and back', async () => {
+  const {github, runtime, session, writes} = await setUp();
+  const {target, write, read} = writes.comment!;
+  const {reached, release} = github.faults.hold(write);
+  const first = send(session, target);
+  await reached;
+  await signIn(runtime, github, 'bo');
+  const second = send(await signIn(runtime, github, 'ana'), target);
+  release();
+  expect(await second).toEqual(await first);
+  expect((await first).failure).toBeUndefined();
+  expect(github.requests.find({operation: 'CommentHistory'})).toHaveLength(1);
+  expect(read()).toHaveLength(2);
 });

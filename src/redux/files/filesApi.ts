@@ -1,12 +1,12 @@
 import {fetchPullFiles} from 'src/apis/github/pullFiles';
 import type {FileChange} from 'src/domain/files/fileChange';
 import type {Page} from 'src/domain/page';
-import type {SubjectRef} from 'src/domain/subject';
+import type {PullRef} from 'src/domain/subject';
 import {githubApi} from 'src/redux/api/githubApi';
 import {infiniteQueryOptions} from 'src/redux/api/paging';
 
 /** `headOid` makes a new push a new list. */
-type Pull = SubjectRef & {headOid: string};
+type Pull = PullRef & {headOid: string};
 
 export const {usePullFilesInfiniteQuery} = githubApi.injectEndpoints({
   endpoints: build => ({

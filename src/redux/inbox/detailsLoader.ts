@@ -7,7 +7,7 @@ import {toFailure} from 'src/domain/failure';
 import {
   type Notification,
   currentDetails,
-  subjectOf,
+  issueOrPullOf,
 } from 'src/domain/inbox/notification';
 import type {AccountStore} from 'src/redux/store/accountStore';
 
@@ -71,7 +71,7 @@ export function createDetailsLoader(
       const wanted = selectUnread(state).filter(row => {
         const known = currentDetails(row, state.details.byId);
         const isDue = !known || (isThorough && known.checks === 'pending');
-        return isDue && !asked.has(row) && subjectOf(row);
+        return isDue && !asked.has(row) && issueOrPullOf(row);
       });
       enqueue(wanted, BATCH);
     },

@@ -8,16 +8,21 @@ import {toggleReaction} from './reactionsApi';
 import {changeState, deleteComment, mergePull, saveChoices} from './writesApi';
 
 const deleting = kind => t =>
-  deleteComment(
-    PULL,
-    commentsOf(t.shown()).find(one => one.kind === kind)!,
-  );
+  deleteComment.initiate({
+    subject: PULL,
+    comment: commentsOf(t.shown()).find(one => one.kind === kind)!,
+  });
 const emptying =
-  (kind, ref = PULL) =>
+  (kind, ref: any = PULL) =>
   t =>
-    saveChoices(ref, kind, {added: [], removed: chosenIn(t.shown(ref), kind)});
+    saveChoices.initiate({
+      subject: ref,
+      kind,
+      change: {added: [], removed: chosenIn(t.shown(ref), kind)},
+    });
 const merging = t =>
-  mergePull(PULL, {
+  mergePull.initiate({
+    subject: PULL,
     method: 'squash',
     title: '',
     headOid: t.shown().pull.headOid,
@@ -28,7 +33,8 @@ const CLOSED = {state: 'CLOSED'};
 const EACH_WRITE: [string, (t) => any, object, (t) => unknown][] = [
   [
     'react',
-    t => toggleReaction(PULL, t.comment.id, 'eyes'),
+    t =>
+      toggleReaction.initiate({subject: PULL, id: t.comment.id, type: 'eyes'}),
     {},
     t => t.comment.reactions.length === 2,
   ],
@@ -46,32 +52,37 @@ const EACH_WRITE: [string, (t) => any, object, (t) => unknown][] = [
   ],
   [
     'close an issue',
-    () => changeState(ISSUE, 'close'),
+    () => changeState.initiate({subject: ISSUE, action: 'close'}),
     {},
     t => t.issue.state === 'CLOSED',
   ],
   [
     'reopen an issue',
-    () => changeState(ISSUE, 'reopen'),
+    () => changeState.initiate({subject: ISSUE, action: 'reopen'}),
     CLOSED,
     t => t.issue.state === 'OPEN',
   ],
   [
     'close a pull request',
-    () => changeState(PULL, 'close'),
+    () => changeState.initiate({subject: PULL, action: 'close'}),
     {},
     t => t.pull.state === 'CLOSED',
   ],
   [
     'reopen a pull request',
-    () => changeState(PULL, 'reopen'),
+    () => changeState.initiate({subject: PULL, action: 'reopen'}),
     CLOSED,
     t => t.pull.state === 'OPEN',
   ],
-  ['lock', () => changeState(PULL, 'lock'), {}, t => t.pull.locked],
+  [
+    'lock',
+    () => changeState.initiate({subject: PULL, action: 'lock'}),
+    {},
+    t => t.pull.locked,
+  ],
   [
     'unlock',
-    () => changeState(PULL, 'unlock'),
+    () => changeState.initiate({subject: PULL, action: 'unlock'}),
     {locked: true},
     t => !t.pull.locked,
   ],
@@ -101,20 +112,20 @@ describe.each(EACH_WRITE)('%s', (_name, write, seed, isMade) => {
       {permission: 'READ'},
       {...seed, locked: true},
     );
-    expect(await t.dispatch(write(t))).toMatchObject({kind: 'forbidden'});
+    expect(await t.write(write(t))).toMatchObject({kind: 'forbidden'});
     expect(t.requests.find(WRITES)).toEqual([]);
   });
 
   it('is not sent offline, and is made once back online', async () => {
     const t = await openedThreads({}, seed);
     setDevice(t.runtime, {isOnline: false});
-    expect(await t.dispatch(write(t))).toMatchObject({
+    expect(await t.write(write(t))).toMatchObject({
       message: 'You are offline.',
     });
     expect(t.requests.find(WRITES)).toEqual([]);
 
     setDevice(t.runtime, {isOnline: true});
-    expect(await t.dispatch(write(t))).toBeNull();
+    expect(await t.write(write(t))).toBeNull();
     expect(isMade(t)).toBe(true);
   });
 
@@ -131,7 +142,7 @@ describe.each(EACH_WRITE)('%s', (_name, write, seed, isMade) => {
     for (const [fault, message] of cases) {
       t.requests.clear();
       t.faults.once(WRITES, fault);
-      expect(await t.dispatch(write(t))).toMatchObject({message});
+      expect(await t.write(write(t))).toMatchObject({message});
       await t.settled();
       expect(t.requests.find(WRITES)).toHaveLength(1);
       expect([t.shown(), t.shown(ISSUE)]).toEqual(before);
@@ -144,7 +155,7 @@ describe.each(EACH_WRITE)('%s', (_name, write, seed, isMade) => {
     const t = await openedThreads({}, seed);
     const before = [t.shown(), t.shown(ISSUE)];
     t.faults.once(WRITES, 'apply-then-drop');
-    expect(await t.dispatch(write(t))).toBeNull();
+    expect(await t.write(write(t))).toBeNull();
     expect(isMade(t)).toBe(true);
     expect([t.shown(), t.shown(ISSUE)]).not.toEqual(before);
     expect(t.requests.find(WRITES)).toHaveLength(1);
@@ -155,14 +166,14 @@ it('says that the outcome is unknown when the check fails too', async () => {
   const t = await openedThreads();
   t.faults.once(WRITES, 'apply-then-drop');
   t.faults.on({operation: 'Thread'}, 'drop');
-  const {message} = await t.dispatch(merging(t));
+  const {message} = await t.write(merging(t));
   expect(message).toMatch(/Refresh to see whether it went through/);
 });
 
 it('gives the host’s message for a merge that meets 405 or 409', async () => {
   const t = await openedThreads();
   t.pull.mergeStateStatus = 'BEHIND';
-  expect(await t.dispatch(merging(t))).toMatchObject({
+  expect(await t.write(merging(t))).toMatchObject({
     status: 405,
     message: 'Head branch is out of date',
   });
@@ -170,7 +181,7 @@ it('gives the host’s message for a merge that meets 405 or 409', async () => {
 
   t.pull.mergeStateStatus = 'CLEAN';
   t.world.push(t.pull, 'One more');
-  expect(await t.dispatch(merging(t))).toMatchObject({
+  expect(await t.write(merging(t))).toMatchObject({
     status: 409,
     message: 'Head branch was modified. Review and try the merge again.',
   });

@@ -1,5 +1,5 @@
 import {withPendingReactions} from 'src/domain/manage/reactions';
-import {refreshThread} from 'src/redux/thread/loading';
+import {refreshThread} from 'src/redux/thread/threadApi';
 import {PULL, WRITES, openedThreads} from 'test/manage';
 
 import {selectComment, toggleReaction} from './reactionsApi';
@@ -9,7 +9,7 @@ async function start() {
   const {id} = t.comment;
   return {
     ...t,
-    tap: type => t.dispatch(toggleReaction(PULL, id, type)),
+    tap: type => t.write(toggleReaction.initiate({subject: PULL, id, type})),
     counts: () =>
       withPendingReactions(
         selectComment(t.getState(), PULL, id)!,

@@ -1,5 +1,5 @@
 import {sendReaction} from 'src/apis/github/manage/changes';
-import type {Failure} from 'src/domain/failure';
+import {RequestError} from 'src/domain/failure';
 import {
   unsentReactions,
   withPendingReactions,
@@ -8,12 +8,13 @@ import type {ReactionType} from 'src/domain/reaction';
 import type {SubjectRef} from 'src/domain/subject';
 import {commentsOf} from 'src/domain/thread/timeline';
 import type {Comment, Reactions, Thread} from 'src/domain/thread/types';
-import type {AccountState} from 'src/redux/store/accountStore';
+import {fromThunk, githubApi, tagsAfterWrite} from 'src/redux/api/githubApi';
+import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 import {editThread} from 'src/redux/thread/editing';
 import {selectThread} from 'src/redux/thread/threadApi';
 
 import {pendingReactionsSlice} from './pendingReactionsSlice';
-import {type Write, afterFailure, refusal} from './threadMutation';
+import {NOT_ALLOWED, OFFLINE, throwUnlessApplied} from './threadMutation';
 
 const {reactionToggled, reactionFailed, reactionsSettled} =
   pendingReactionsSlice.actions;
@@ -30,54 +31,83 @@ export function selectComment(
   return commentIn(selectThread(state, ref), id);
 }
 
-/** Sends one call at a time, so that the user's last tap wins on GitHub. */
-function sendPendingReactions(ref: SubjectRef, comment: Comment): Write {
+/**
+ * Sends one call at a time, so that the user's last tap wins on GitHub. Throws
+ * the first failure, once the other pending reactions have been sent.
+ */
+function sendPendingReactions(
+  subject: SubjectRef,
+  comment: Comment,
+): AccountThunk<Promise<void>> {
   const {id} = comment;
   return async (dispatch, getState, {github}) => {
     let confirmed: Reactions = comment;
-    let failure: Failure | null = null;
+    let firstError: unknown;
+
+    async function send(type: ReactionType, isOn: boolean): Promise<void> {
+      try {
+        const reply = await sendReaction(github, {id, type, isOn});
+        // The reply's counts may lag behind the write that it confirms.
+        confirmed = withPendingReactions(reply ?? confirmed, {[type]: isOn});
+        dispatch(
+          editThread(subject, {type: 'patchComment', id, patch: confirmed}),
+        );
+      } catch (error) {
+        const isApplied = (thread: Thread): boolean =>
+          commentIn(thread, id)?.viewerReactions.includes(type) === isOn;
+        await dispatch(throwUnlessApplied(subject, error, isApplied));
+        confirmed = withPendingReactions(confirmed, {[type]: isOn});
+      }
+    }
+
     for (;;) {
       const [type] = unsentReactions(
         confirmed,
         getState().pendingReactions[id] ?? {},
       );
       if (!type) break;
-      const isOn = !confirmed.viewerReactions.includes(type);
       try {
-        const reply = await sendReaction(github, {id, type, isOn});
-        // The reply's counts may lag behind the write that it confirms.
-        confirmed = withPendingReactions(reply ?? confirmed, {[type]: isOn});
-        dispatch(editThread(ref, {type: 'patchComment', id, patch: confirmed}));
+        await send(type, !confirmed.viewerReactions.includes(type));
       } catch (error) {
-        const isMade = (thread: Thread): boolean =>
-          commentIn(thread, id)?.viewerReactions.includes(type) === isOn;
-        const failed = await dispatch(afterFailure(ref, error, isMade));
-        if (failed) dispatch(reactionFailed({id, type}));
-        else confirmed = withPendingReactions(confirmed, {[type]: isOn});
-        failure ??= failed;
+        dispatch(reactionFailed({id, type}));
+        firstError ??= error;
       }
     }
     dispatch(reactionsSettled(id));
-    return failure;
+    if (firstError) throw firstError;
+  };
+}
+
+type ReactionWrite = {subject: SubjectRef; id: string; type: ReactionType};
+
+function toggle({
+  subject,
+  id,
+  type,
+}: ReactionWrite): AccountThunk<Promise<null>> {
+  return async (dispatch, getState, {app}) => {
+    const comment = selectComment(getState(), subject, id);
+    if (!comment?.viewerCanReact) throw new RequestError(NOT_ALLOWED);
+    if (!app.getState().device.isOnline) throw new RequestError(OFFLINE);
+    const pending = getState().pendingReactions[id];
+    const isOn = !withPendingReactions(
+      comment,
+      pending,
+    ).viewerReactions.includes(type);
+    dispatch(reactionToggled({id, type, isOn}));
+    if (!pending) await dispatch(sendPendingReactions(subject, comment));
+    return null;
   };
 }
 
 /** Shows at once. Of a run of taps, the first reports any failure. */
-export function toggleReaction(
-  ref: SubjectRef,
-  id: string,
-  type: ReactionType,
-): Write {
-  return async (dispatch, getState) => {
-    const comment = selectComment(getState(), ref, id);
-    const refused = dispatch(refusal(!!comment?.viewerCanReact));
-    if (refused || !comment) return refused;
-    const underWay = getState().pendingReactions[id];
-    const isOn = !withPendingReactions(
-      comment,
-      underWay,
-    ).viewerReactions.includes(type);
-    dispatch(reactionToggled({id, type, isOn}));
-    return underWay ? null : dispatch(sendPendingReactions(ref, comment));
-  };
-}
+export const {toggleReaction} = githubApi.injectEndpoints({
+  endpoints: build => ({
+    toggleReaction: build.mutation<null, ReactionWrite>({
+      query: fromThunk(toggle),
+      // GitHub's reply has the new counts, so a success needs no refetch.
+      invalidatesTags: (result, failure) =>
+        failure ? tagsAfterWrite(result, failure) : [],
+    }),
+  }),
+}).endpoints;

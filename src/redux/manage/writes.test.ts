@@ -47,7 +47,7 @@ it('offers an issue no reviewers and no merge', async () => {
 it('lets even an admin delete only their own comments and review comments', async () => {
   const t = await openedThreads({permission: 'ADMIN'}, {author: 'ana'});
   t.world.addComment(t.pull, {author: 'bo', body: 'Theirs'});
-  await t.dispatch(changeState(PULL, 'lock'));
+  await t.write(changeState.initiate({subject: PULL, action: 'lock'}));
   await t.settled();
   const comments = commentsOf(t.shown());
   expect(comments.map(({body}) => body)).toContain('Theirs');
@@ -86,7 +86,7 @@ it.each([
   async (method, title, sent) => {
     const t = await openedThreads();
     const headOid = t.pull.headRefOid;
-    await t.dispatch(mergePull(PULL, {method, title, headOid}));
+    await t.write(mergePull.initiate({subject: PULL, method, title, headOid}));
     expect(t.shown().state).toBe('merged');
     expect(offered(t.shown())).toBe(
       'lock labels assignees milestone reviewers',
@@ -101,7 +101,7 @@ it.each([
 
 it('reopens a draft as a draft', async () => {
   const t = await openedThreads({}, {state: 'CLOSED', isDraft: true});
-  await t.dispatch(changeState(PULL, 'reopen'));
+  await t.write(changeState.initiate({subject: PULL, action: 'reopen'}));
   await t.settled();
   expect(t.shown().state).toBe('draft');
 });
@@ -113,7 +113,13 @@ it('names an assignee whom the host left out, and shows what it holds', async ()
   const added = items.filter(({name}) => name === 'ana' || name === 'cy');
   t.repo.permissions.cy = 'READ';
   expect(
-    await t.dispatch(saveChoices(PULL, 'assignees', {added, removed: []})),
+    await t.write(
+      saveChoices.initiate({
+        subject: PULL,
+        kind: 'assignees',
+        change: {added, removed: []},
+      }),
+    ),
   ).toMatchObject({
     message: 'GitHub ignored the change to cy.',
   });
@@ -129,14 +135,20 @@ it('withdraws the review requests of a team and a bot', async () => {
     t.world.addTeam('o/core'),
     t.world.addUser('lint[bot]'),
   );
-  await t.dispatch(changeState(PULL, 'lock'));
+  await t.write(changeState.initiate({subject: PULL, action: 'lock'}));
   await t.settled();
   const removed = chosenIn(t.shown(), 'reviewers').filter(
     ({name}) => name !== 'cy',
   );
   expect(removed).toHaveLength(2);
   expect(
-    await t.dispatch(saveChoices(PULL, 'reviewers', {added: [], removed})),
+    await t.write(
+      saveChoices.initiate({
+        subject: PULL,
+        kind: 'reviewers',
+        change: {added: [], removed},
+      }),
+    ),
   ).toBeNull();
   expect(t.pull.reviewers).toMatchObject([{login: 'cy'}]);
 });

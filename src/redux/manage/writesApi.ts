@@ -10,11 +10,18 @@ import {
 } from 'src/domain/manage/choices';
 import type {MergeRequest} from 'src/domain/manage/merging';
 import {type StateAction, canDelete, canDo} from 'src/domain/manage/rights';
-import {type SubjectRef, isFinished} from 'src/domain/subject';
+import {type PullRef, type SubjectRef, isFinished} from 'src/domain/subject';
 import {commentsOf} from 'src/domain/thread/timeline';
 import type {Comment, Thread} from 'src/domain/thread/types';
+import {githubApi} from 'src/redux/api/githubApi';
 
-import {type Write, changeThread, reread} from './threadMutation';
+import {threadMutation} from './threadMutation';
+
+type ChoicesWrite = {
+  subject: SubjectRef;
+  kind: PickerKind;
+  change: ChoiceChange;
+};
 
 const IS_APPLIED: Record<StateAction, (thread: Thread) => boolean> = {
   close: ({state}) => isFinished(state),
@@ -23,66 +30,64 @@ const IS_APPLIED: Record<StateAction, (thread: Thread) => boolean> = {
   unlock: ({locked}) => !locked,
 };
 
-export function changeState(ref: SubjectRef, action: StateAction): Write {
-  return changeThread(ref, {
-    isAllowed: thread => canDo(thread, action),
-    send: async (github, thread) => ({
-      type: 'patchHeader',
-      patch: await sendStateAction(github, thread, action),
+function unapplied(thread: Thread, {kind, change}: ChoicesWrite): Choice[] {
+  return unappliedChoices(change, chosenIn(thread, kind));
+}
+
+export const {changeState, deleteComment, mergePull, saveChoices} =
+  githubApi.injectEndpoints({
+    endpoints: build => ({
+      changeState: build.mutation(
+        threadMutation<{subject: SubjectRef; action: StateAction}>({
+          isAllowed: (thread, {action}) => canDo(thread, action),
+          send: async (github, thread, {action}) => ({
+            type: 'patchHeader',
+            patch: await sendStateAction(github, thread, action),
+          }),
+          isApplied: (thread, {action}) => IS_APPLIED[action](thread),
+        }),
+      ),
+
+      deleteComment: build.mutation(
+        threadMutation<{subject: SubjectRef; comment: Comment}>({
+          isAllowed: (_thread, {comment}) => canDelete(comment),
+          async send(github, _thread, {comment}) {
+            await sendDeletion(github, comment);
+            return {type: 'removeComment', id: comment.id};
+          },
+          isApplied: (thread, {comment}) =>
+            !commentsOf(thread).some(({id}) => id === comment.id),
+        }),
+      ),
+
+      mergePull: build.mutation(
+        threadMutation<{subject: PullRef} & MergeRequest>({
+          isAllowed: thread => canDo(thread, 'merge'),
+          async send(github, {repo}, {subject, ...request}) {
+            await sendMerge(github, {...subject, repo}, request);
+            return {type: 'patchHeader', patch: {state: 'merged'}};
+          },
+          isApplied: ({state}) => state === 'merged',
+        }),
+      ),
+
+      saveChoices: build.mutation(
+        threadMutation<ChoicesWrite>({
+          isAllowed: (thread, {kind}) => canDo(thread, kind),
+          send: (github, thread, {kind, change}) =>
+            sendChoices(github, thread, kind, change),
+          isApplied: (thread, write) => !unapplied(thread, write).length,
+          // GitHub silently leaves out someone who cannot be assigned.
+          verify(thread, write) {
+            const names = unapplied(thread, write)
+              // A team's request may at once be handed on to its members.
+              .filter(({isTeam}) => !isTeam)
+              .map(({name}) => name)
+              .join(', ');
+            const message = `GitHub ignored the change to ${names}.`;
+            return names ? {kind: 'rejected', message} : null;
+          },
+        }),
+      ),
     }),
-    isMade: IS_APPLIED[action],
-  });
-}
-
-export function deleteComment(ref: SubjectRef, comment: Comment): Write {
-  return changeThread(ref, {
-    isAllowed: () => canDelete(comment),
-    async send(github) {
-      await sendDeletion(github, comment);
-      return {type: 'removeComment', id: comment.id};
-    },
-    isMade: thread => !commentsOf(thread).some(({id}) => id === comment.id),
-  });
-}
-
-export function mergePull(ref: SubjectRef, request: MergeRequest): Write {
-  return changeThread(ref, {
-    isAllowed: thread => canDo(thread, 'merge'),
-    async send(github, thread) {
-      await sendMerge(github, thread, request);
-      return {type: 'patchHeader', patch: {state: 'merged'}};
-    },
-    isMade: ({state}) => state === 'merged',
-  });
-}
-
-export function saveChoices(
-  ref: SubjectRef,
-  kind: PickerKind,
-  change: ChoiceChange,
-): Write {
-  const undoneIn = (thread: Thread): Choice[] =>
-    unappliedChoices(change, chosenIn(thread, kind));
-  return async dispatch => {
-    let undone: Choice[] = [];
-    const failure = await dispatch(
-      changeThread(ref, {
-        isAllowed: thread => canDo(thread, kind),
-        async send(github, thread) {
-          await sendChoices(github, thread, kind, change);
-          // GitHub leaves out, without a word, someone who cannot be assigned.
-          const held = await dispatch(reread(ref));
-          // A team's request may at once be handed on to its members.
-          if (held) undone = undoneIn(held).filter(({isTeam}) => !isTeam);
-        },
-        isMade: thread => !undoneIn(thread).length,
-      }),
-    );
-    if (!undone.length) return failure;
-    const names = undone.map(({name}) => name).join(', ');
-    return {
-      kind: 'rejected',
-      message: `GitHub ignored the change to ${names}.`,
-    };
-  };
-}
+  }).endpoints;

@@ -41,6 +41,7 @@ export const {
         ({queryArg, pageParam}) =>
         github =>
           fetchSubjects(github, queryArg, pageParam),
+      providesTags: ['SubjectList'],
       // A cached list of closed items would lack one that was just closed.
       keepUnusedDataFor: 0,
     }),

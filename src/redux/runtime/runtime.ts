@@ -59,13 +59,21 @@ export function createRuntime(): Runtime {
   }
   const stopRetries = retryStorageFailures(app, flush);
 
+  /** Waits for writes, since a reset would forget that they are under way. */
+  async function clearQueries({store}: Session): Promise<void> {
+    await Promise.all(
+      store.dispatch(githubApi.util.getRunningMutationsThunk()),
+    );
+    if (shown?.store !== store) store.dispatch(githubApi.util.resetApiState());
+  }
+
   let shown: Session | null = null;
   let device = app.getState().device;
   app.subscribe(() => {
     const [left, before] = [shown, device];
     shown = activeSession();
     device = app.getState().device;
-    if (left !== shown) left?.store.dispatch(githubApi.util.resetApiState());
+    if (left && left !== shown) void clearQueries(left);
     if (device.isOnline && !before.isOnline) {
       shown?.store.dispatch(githubApi.internalActions.onOnline());
     }

@@ -58,7 +58,13 @@ export function openSession(app: AppStore, opened: Account): Session {
     id,
     createStorageListener(id, () => app),
   );
-  const services: Services = {account, github, app, storage};
+  const services: Services = {
+    account,
+    github,
+    app,
+    storage,
+    flushStorage: () => persistence.flush(),
+  };
   const store = createAccountStore(services);
   const persistence = startPersistence(store, storage);
   const inbox = createInboxSync(store, services);

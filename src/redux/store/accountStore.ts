@@ -17,7 +17,6 @@ import {viewSlice} from 'src/redux/inbox/viewSlice';
 import {pendingReactionsSlice} from 'src/redux/manage/pendingReactionsSlice';
 import {persisted} from 'src/redux/persistence/persistence';
 import {searchesSlice} from 'src/redux/search/searchesSlice';
-import {threadSlice} from 'src/redux/thread/threadApi';
 
 import type {Services} from './services';
 
@@ -36,7 +35,6 @@ export function createAccountStore(services: Services) {
     searches: persisted(storage, 'searches', searchesSlice.reducer),
     inboxView: viewSlice.reducer,
     connection: persisted(storage, 'connection', connectionSlice.reducer),
-    threads: threadSlice.reducer,
     pendingReactions: pendingReactionsSlice.reducer,
     github: githubApi.reducer,
   };

@@ -10,4 +10,6 @@ export type Services = {
   github: GitHubClient;
   storage: Storage;
   app: AppStore;
+  /** Resolves once every change to the store so far has been written. */
+  flushStorage(): Promise<void>;
 };

@@ -1,10 +1,11 @@
-import {fetchThread} from 'src/apis/github/thread/fetchIssueOrPull';
-import type {SubjectRef} from 'src/domain/subject';
+import {fetchThread} from 'src/apis/github/thread/fetchThread';
+import {type SubjectRef, subjectKey} from 'src/domain/subject';
 import {includesLanding, isCurrent} from 'src/domain/thread/landing';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
-import {threadKey} from './threadApi';
+import {selectThread} from './threadApi';
 import {getThreadCache} from './threadCache';
+import {updateInboxRow} from './updateInboxRow';
 
 const MAX_REMEMBERED = 500;
 
@@ -16,8 +17,8 @@ export function prefetchThread(
   ref: SubjectRef,
   {updatedAt, lastReadAt}: {updatedAt: number; lastReadAt: number | null},
 ): AccountThunk<Promise<void>> {
-  return async (_dispatch, getState, {github, storage}) => {
-    const key = threadKey(ref);
+  return async (dispatch, getState, {github, storage}) => {
+    const key = subjectKey(ref);
     const landing = {updatedAt, lastReadAt};
     const threadCache = getThreadCache(storage.cache);
     // Fetch each version once: one that was too large or evicted would be again.
@@ -36,8 +37,11 @@ export function prefetchThread(
       const isOvertaken =
         stored &&
         isCurrent(stored, landing) &&
-        (getState().threads[key] || stored.currentAsOf !== copy?.currentAsOf);
-      return isOvertaken ? null : thread;
+        (selectThread(getState(), ref) ||
+          stored.currentAsOf !== copy?.currentAsOf);
+      if (isOvertaken) return null;
+      dispatch(updateInboxRow(thread));
+      return thread;
     });
   };
 }

@@ -5,13 +5,13 @@ import {describeRun} from 'src/domain/thread/events';
 import {threadRows} from 'src/domain/thread/rows';
 import {launch, signIn, startGitHub} from 'test/phone';
 
-import {editThread, loadGap} from './editing';
-import {openThread, refreshThread} from './loading';
+import {editThread} from './editing';
+import {loadGap} from './gapApi';
 import {prefetchThread} from './prefetchThread';
-import {selectThread} from './threadApi';
+import {openThread, refreshThread, selectThread} from './threadApi';
 import {BUDGET, insertAndEvict} from './threadCacheIndex';
 
-const ref = {repo: 'o/n', number: 1};
+const ref = {type: 'PullRequest', repo: 'o/n', number: 1} as const;
 const THREAD = {operation: 'Thread'};
 
 async function start(comments = 0) {
@@ -43,7 +43,7 @@ test('one request of 2 points opens a thread, which leaves memory with its scree
   const close = await open();
   expect(requests.find(THREAD).map(({points}) => points)).toEqual([2]);
   close();
-  expect(store.getState().threads).toEqual({});
+  await waitFor(() => expect(store.getState().github.queries).toEqual({}));
 });
 
 test('a query that GitHub gave up is asked once more, smaller', async () => {
@@ -69,8 +69,8 @@ test('every review thread and reply is fetched', async () => {
 test('a refresh keeps both loaded ends of the gap, and an edit made meanwhile', async () => {
   const {open, store, thread, faults, world, pull} = await start(300);
   await open();
-  await store.dispatch(loadGap(ref, 'oldest'));
-  await store.dispatch(loadGap(ref, 'newest'));
+  await store.dispatch(loadGap.initiate({subject: ref, end: 'oldest'}));
+  await store.dispatch(loadGap.initiate({subject: ref, end: 'newest'}));
   const {head, gap, tail} = thread().timeline;
   world.addComment(pull, {body: 'later'});
   const {reached, release} = faults.hold(THREAD);
@@ -122,7 +122,7 @@ test('a prefetched thread is fetched once, and opens with no answer from the hos
   await store.dispatch(prefetchThread(ref, landing));
   await store.dispatch(prefetchThread(ref, landing));
   expect(requests.find(THREAD)).toHaveLength(1);
-  expect(store.getState().threads).toEqual({});
+  expect(store.getState().github.queries).toEqual({});
   faults.on(THREAD, 'hang');
   await open(landing);
   expect(thread().currentAsOf).toBe(2e12);

@@ -1,93 +1,200 @@
-import {type PayloadAction, createSlice, original} from '@reduxjs/toolkit';
-
-import type {Failure} from 'src/domain/failure';
-import type {SubjectRef} from 'src/domain/subject';
+import {fetchThread} from 'src/apis/github/thread/fetchThread';
+import {type SubjectRef, refOf, subjectKey} from 'src/domain/subject';
 import {type ThreadEdit, applyEdit} from 'src/domain/thread/edits';
+import {
+  type Landing,
+  includesLanding,
+  isCurrent,
+} from 'src/domain/thread/landing';
 import type {Thread} from 'src/domain/thread/types';
+import {fromThunk, githubApi} from 'src/redux/api/githubApi';
+import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
-type OpenThread = {
-  /** How many screens show it. With none, it leaves memory. */
-  screens: number;
-  thread: Thread | null;
-  /** The load under way, and the edits that its reply may not know of. */
-  load: {id: string; edits: ThreadEdit[]} | null;
-  failure: Failure | null;
+import {getThreadCache} from './threadCache';
+import {updateInboxRow} from './updateInboxRow';
+
+type ThreadRequest = {subject: SubjectRef; landing?: Landing};
+
+/** The cached value of a thread that a screen shows. */
+type ThreadEntry = {
+  thread: Thread;
+  /** Edits since the latest load began. Its response may predate them. */
+  edits: ThreadEdit[];
+  /** Writes that the next load may not show yet, since GitHub's reads can lag. */
+  recentWrites: ThreadEdit[];
   /** The comment that the user added last. */
-  addedId: string | null;
+  addedId?: string;
 };
 
-type State = Record<string, OpenThread | undefined>;
-type For<Rest = object> = PayloadAction<{key: string} & Rest>;
+/** How long to wait for GitHub before showing an outdated offline copy. */
+const OUTDATED_COPY_DELAY_MS = 1500;
 
-/** GitHub ignores case in names. */
-export function threadKey({repo, number}: SubjectRef): string {
-  return `${repo.toLowerCase()}#${number}`;
-}
-
-export const threadSlice = createSlice({
-  name: 'threads',
-  initialState: {} as State,
-  reducers: {
-    screenOpened(state, {payload: {key}}: For) {
-      const open = (state[key] ??= {
-        screens: 0,
-        thread: null,
-        load: null,
-        failure: null,
-        addedId: null,
-      });
-      open.screens++;
-    },
-    screenClosed(state, {payload: {key}}: For) {
-      const open = state[key];
-      if (open && --open.screens === 0) delete state[key];
-    },
-    loadBegan(state, {payload: {key, id}}: For<{id: string}>) {
-      const open = state[key];
-      if (!open) return;
-      open.load = {id, edits: []};
-      open.failure = null;
-    },
-    /** Something to read until the load ends: a stored copy, or a first page. */
-    previewed(state, {payload: {key, thread}}: For<{thread: Thread}>) {
-      const open = state[key];
-      if (open) open.thread ??= thread;
-    },
-    loadEnded(
-      state,
-      {payload}: For<{id: string} & ({thread: Thread} | {failure: Failure})>,
-    ) {
-      const open = state[payload.key];
-      if (open?.load?.id !== payload.id) return;
-      const {edits} = original(open.load)!;
-      open.load = null;
-      if ('failure' in payload) open.failure = payload.failure;
-      else open.thread = edits.reduce(applyEdit, payload.thread);
-    },
-    edited(state, {payload: {key, edit}}: For<{edit: ThreadEdit}>) {
-      const open = state[key];
-      if (!open) return;
-      open.load?.edits.push(edit);
-      if (open.thread) open.thread = applyEdit(original(open.thread)!, edit);
-      if ('comment' in edit) open.addedId = edit.comment.id;
-    },
-  },
+const threadApi = githubApi.injectEndpoints({
+  endpoints: build => ({
+    thread: build.query<ThreadEntry, ThreadRequest>({
+      query: fromThunk(loadThread),
+      serializeQueryArgs: ({queryArgs}) => subjectKey(queryArgs.subject),
+      providesTags: ['Thread'],
+      // Threads are large, and the offline cache has them.
+      keepUnusedDataFor: 0,
+    }),
+  }),
 });
 
-/** A thread of a renamed repository is open under the name that led to it. */
-export function openKey({threads}: {threads: State}, ref: SubjectRef): string {
-  const key = threadKey(ref);
-  if (threads[key]) return key;
-  const renamed = Object.entries(threads).find(
-    ([, open]) => open?.thread && threadKey(open.thread) === key,
-  );
-  return renamed?.[0] ?? key;
+const endpoint = threadApi.endpoints.thread;
+
+/** Reads the state of a thread that `openThread` has subscribed to. */
+export const useThreadState = endpoint.useQueryState;
+
+/** A thread of a renamed repository is cached under the name that led to it. */
+function findQuery(
+  state: AccountState,
+  subject: SubjectRef,
+): ReturnType<ReturnType<typeof endpoint.select>> | undefined {
+  const key = subjectKey(subject);
+  const exact = endpoint.select({subject})(state);
+  if (!exact.isUninitialized) return exact;
+  return threadApi.util
+    .selectCachedArgsForQuery(state, 'thread')
+    .map(request => endpoint.select(request)(state))
+    .find(({data}) => data && subjectKey(data.thread) === key);
 }
 
 /** Null unless a screen shows the thread. */
 export function selectThread(
-  state: {threads: State},
-  ref: SubjectRef,
+  state: AccountState,
+  subject: SubjectRef,
 ): Thread | null {
-  return state.threads[openKey(state, ref)]?.thread ?? null;
+  return findQuery(state, subject)?.data?.thread ?? null;
+}
+
+/** The key under which a thread was opened, and so is stored for offline use. */
+export function selectCacheKey(
+  state: AccountState,
+  subject: SubjectRef,
+): string {
+  return subjectKey(
+    findQuery(state, subject)?.originalArgs?.subject ?? subject,
+  );
+}
+
+/** Replaces an open thread's cached value, and leaves its request as it is. */
+export function updateThreadEntry(
+  subject: SubjectRef,
+  update: (entry: ThreadEntry | undefined) => ThreadEntry | undefined,
+): AccountThunk {
+  return (dispatch, getState) => {
+    const {originalArgs: arg, data} = findQuery(getState(), subject) ?? {};
+    const value = arg && update(data);
+    if (!value || value === data) return;
+    // Not `updateQueryData`, which clones the thread and so redraws every row.
+    dispatch(
+      threadApi.util.upsertQueryEntries(
+        [{endpointName: 'thread', arg, value}],
+        {keepRequestState: true},
+      ),
+    );
+  };
+}
+
+/** Fetches a thread. Until it arrives, the offline copy or first page shows. */
+function loadThread(
+  {subject, landing = {}}: ThreadRequest,
+  signal: AbortSignal,
+): AccountThunk<Promise<ThreadEntry>> {
+  return async (dispatch, getState, {github, storage, app}) => {
+    const key = subjectKey(subject);
+    const cache = getThreadCache(storage.cache);
+    function preview(thread: Thread | null): void {
+      if (!thread || signal.aborted) return;
+      const initial = {thread, edits: [], recentWrites: []};
+      dispatch(updateThreadEntry(subject, entry => entry ?? initial));
+    }
+
+    dispatch(
+      updateThreadEntry(
+        subject,
+        entry =>
+          entry && {...entry, edits: entry.recentWrites, recentWrites: []},
+      ),
+    );
+    const shown = selectThread(getState(), subject);
+    const copy = shown ? null : await cache.read(key);
+    if (copy) {
+      const isUsable =
+        isCurrent(copy, landing) && includesLanding(copy, landing);
+      if (isUsable || !app.getState().device.isOnline) preview(copy);
+      // Marks it as recently used.
+      void cache.update(key, 'opened', stored => stored);
+    }
+
+    const known = shown ?? copy;
+    // A thread that opens lower down must wait for the page with that item.
+    const opensAtTop = !known && !landing.lastReadAt && !landing.anchor;
+    const timer = setTimeout(() => preview(copy), OUTDATED_COPY_DELAY_MS);
+    try {
+      const fetched = await fetchThread(github, subject, {
+        ...landing,
+        updatedAt: Math.max(landing.updatedAt ?? 0, known?.currentAsOf ?? 0),
+        known: known?.timeline,
+        onFirstPage: opensAtTop ? preview : undefined,
+      });
+      const {
+        edits = [],
+        recentWrites = [],
+        addedId,
+      } = findQuery(getState(), subject)?.data ?? {};
+      const thread = edits.reduce(applyEdit, fetched);
+      if (!signal.aborted) {
+        void cache.update(key, 'opened', () => thread);
+        dispatch(updateInboxRow(thread));
+      }
+      return {thread, edits: [], recentWrites, addedId};
+    } catch (error) {
+      preview(copy);
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
+  };
+}
+
+/**
+ * Fetches an open thread with a new request, after any that is under way.
+ * Resolves to null if that fails.
+ */
+export function refreshThread(
+  subject: SubjectRef,
+  landing?: Landing,
+): AccountThunk<Promise<Thread | null>> {
+  return async (dispatch, getState) => {
+    const opened = findQuery(getState(), subject)?.originalArgs;
+    if (!opened) return null;
+    await dispatch(threadApi.util.getRunningQueryThunk('thread', opened));
+    if (!findQuery(getState(), subject)) return null;
+    const {data, isError} = await dispatch(
+      endpoint.initiate(
+        {...opened, landing: landing ?? opened.landing},
+        {subscribe: false, forceRefetch: true},
+      ),
+    );
+    return isError ? null : (data?.thread ?? null);
+  };
+}
+
+/** Loads a thread, and subscribes to it until the returned function is called. */
+export function openThread(
+  ref: SubjectRef,
+  landing: Landing,
+): AccountThunk<() => void> {
+  return (dispatch, getState) => {
+    const request = {subject: refOf(ref), landing};
+    const {isLoading} = endpoint.select(request)(getState());
+    const {unsubscribe} = dispatch(
+      endpoint.initiate(request, {forceRefetch: true}),
+    );
+    // The request under way is another screen's, and may lack this landing.
+    if (isLoading) void dispatch(refreshThread(ref, landing));
+    return unsubscribe;
+  };
 }

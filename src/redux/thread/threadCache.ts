@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 
 import type {KeyValueStore} from 'src/device/storage';
-import type {Thread} from 'src/domain/thread/types';
+import type {PullDetails, Thread} from 'src/domain/thread/types';
 import {STORED_COPY, STORED_INDEX} from 'src/redux/persistence/storedEntries';
 
 import {
@@ -11,8 +11,8 @@ import {
   insertAndEvict,
 } from './threadCacheIndex';
 
-/** Raise it when `Thread` changes shape: older entries are then ignored. */
-const VERSION = 1;
+/** Raise it, with a step in `migrate`, when `Thread` changes shape. */
+const VERSION = 2;
 const INDEX = 'threads';
 
 type Stored = {version: number; key: string; thread: Thread};
@@ -26,6 +26,18 @@ export type ThreadCache = {
   /** The notification time for which each thread was last prefetched. */
   prefetchedVersions: Map<string, number>;
 };
+
+/** Null for an entry from a newer version of the app. */
+function migrate({version, thread}: Stored): Thread | null {
+  if (version === 1) {
+    // It had no `type`, and an issue had a null `pull`.
+    const {pull, ...rest} = thread as Thread & {pull: PullDetails | null};
+    return (
+      pull ? {...rest, type: 'PullRequest', pull} : {...rest, type: 'Issue'}
+    ) as Thread;
+  }
+  return version === VERSION ? thread : null;
+}
 
 function createThreadCache(cache: KeyValueStore): ThreadCache {
   const mutex = new PQueue({concurrency: 1});
@@ -44,9 +56,7 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
     const entry = index.find(one => one.key === key);
     const stored =
       entry && (await cache.read<Stored>(nameOf(entry.slot), STORED_COPY));
-    return stored?.version === VERSION && stored.key === key
-      ? stored.thread
-      : null;
+    return stored?.key === key ? migrate(stored) : null;
   }
 
   async function update(key: string, to: Pool, change: Change): Promise<void> {

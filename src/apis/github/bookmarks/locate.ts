@@ -1,4 +1,4 @@
-import type {Bookmarkable} from 'src/domain/bookmark';
+import {type Bookmarkable, toBookmarkable} from 'src/domain/bookmark';
 
 import type {GitHubClient} from '../client';
 import {query} from '../graphql';
@@ -26,14 +26,11 @@ export async function locate(
         return {nodeId, kind: 'repo', repo, number: null, title: repo};
       }
       case 'Issue':
-      case 'PullRequest':
-        return {
-          nodeId,
-          kind: node.__typename === 'Issue' ? 'issue' : 'pr',
-          repo: node.repository.nameWithOwner,
-          number: node.number,
-          title: node.title,
-        };
+      case 'PullRequest': {
+        const {__typename: type, repository, number, title} = node;
+        const repo = repository.nameWithOwner;
+        return toBookmarkable({type, repo, number, id: nodeId, title});
+      }
       default:
         return [];
     }

@@ -12,8 +12,8 @@ import {
 } from '../operations.generated';
 
 const DOCUMENTS = {
-  issue: EditIssueDocument,
-  pull: EditPullDocument,
+  Issue: EditIssueDocument,
+  PullRequest: EditPullDocument,
   comment: EditCommentDocument,
   review: EditReviewDocument,
   reviewComment: EditReviewCommentDocument,

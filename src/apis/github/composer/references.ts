@@ -25,7 +25,7 @@ function toReferences(nodes: (object | null)[]): Reference[] {
       number: node.number,
       title: node.title,
       state: toSubjectState(node),
-      isPull: node.__typename === 'PullRequest',
+      type: node.__typename,
     }));
 }
 

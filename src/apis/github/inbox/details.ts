@@ -8,7 +8,7 @@ import {
 import {
   type DetailsById,
   type Notification,
-  subjectOf,
+  issueOrPullOf,
 } from 'src/domain/inbox/notification';
 import {splitRepo} from 'src/domain/subject';
 
@@ -26,7 +26,7 @@ export async function fetchRowDetails(
   const declarations: string[] = [];
   const lookups = rows.map((row, i) => {
     const {owner, name} = splitRepo(row.repo);
-    const number = subjectOf(row)?.number ?? 0;
+    const number = issueOrPullOf(row)?.number ?? 0;
     Object.assign(variables, {
       [`o${i}`]: owner,
       [`r${i}`]: name,

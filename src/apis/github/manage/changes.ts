@@ -1,6 +1,11 @@
 import type {StateAction} from 'src/domain/manage/rights';
 import type {ReactionType} from 'src/domain/reaction';
-import type {Comment, Reactions, ThreadHeader} from 'src/domain/thread/types';
+import type {
+  Comment,
+  CommonHeader,
+  Reactions,
+  ThreadHeader,
+} from 'src/domain/thread/types';
 
 import type {GitHubClient} from '../client';
 import {mutate} from '../graphql';
@@ -41,18 +46,19 @@ export async function sendDeletion(
 /** Gives what has changed in the header. */
 export async function sendStateAction(
   github: GitHubClient,
-  {id, pull}: ThreadHeader,
+  {id, type}: ThreadHeader,
   action: StateAction,
-): Promise<Partial<ThreadHeader>> {
+): Promise<Partial<CommonHeader>> {
+  const isPull = type === 'PullRequest';
   if (action === 'lock') await mutate(github, LockDocument, {id});
   if (action === 'unlock') await mutate(github, UnlockDocument, {id});
   if (action === 'close') {
-    if (pull) await mutate(github, ClosePullDocument, {id});
+    if (isPull) await mutate(github, ClosePullDocument, {id});
     else await mutate(github, CloseIssueDocument, {id});
-    return {state: pull ? 'closed' : 'completed'};
+    return {state: isPull ? 'closed' : 'completed'};
   }
   if (action !== 'reopen') return {locked: action === 'lock'};
-  if (!pull) {
+  if (!isPull) {
     await mutate(github, ReopenIssueDocument, {id});
     return {state: 'open'};
   }

@@ -3,7 +3,7 @@ import type {
   MergeRequest,
   Mergeability,
 } from 'src/domain/manage/merging';
-import {type SubjectRef, splitRepo} from 'src/domain/subject';
+import {type PullRef, splitRepo} from 'src/domain/subject';
 
 import {apiPath} from '../apiPath';
 import type {GitHubClient} from '../client';
@@ -14,7 +14,7 @@ const METHODS: MergeMethod[] = ['merge', 'squash', 'rebase'];
 
 export async function fetchMergeability(
   github: GitHubClient,
-  {repo, number}: SubjectRef,
+  {repo, number}: PullRef,
 ): Promise<Mergeability> {
   const variables = {...splitRepo(repo), number};
   const {data, required} = await query(github, MergeabilityDocument, variables);
@@ -44,7 +44,7 @@ export async function fetchMergeability(
 
 export async function sendMerge(
   github: GitHubClient,
-  {repo, number}: SubjectRef,
+  {repo, number}: PullRef,
   {method, title, headOid}: MergeRequest,
 ): Promise<void> {
   const line = method === 'rebase' ? '' : title.replace(/\s+/g, ' ').trim();

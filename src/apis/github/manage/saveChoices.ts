@@ -1,5 +1,6 @@
 import {partition} from 'es-toolkit';
 
+import {FAILURES, RequestError} from 'src/domain/failure';
 import type {Choice, ChoiceChange, PickerKind} from 'src/domain/manage/choices';
 import {splitRepo} from 'src/domain/subject';
 import type {ThreadHeader} from 'src/domain/thread/types';
@@ -31,7 +32,10 @@ type IdList = {id: string; ids: string[]};
 // GraphQL can withdraw a request only by replacing the whole set.
 const reviewRequests =
   (method: 'POST' | 'DELETE'): Sender =>
-  (github, {repo, number}, choices) => {
+  (github, thread, choices) => {
+    if (thread.type !== 'PullRequest')
+      throw new RequestError(FAILURES.notFound);
+    const {repo, number} = thread;
     const [teams, users] = partition(choices, ({isTeam}) => !!isTeam);
     return github.send({
       method,
@@ -63,7 +67,8 @@ export async function sendChoices(
 ): Promise<void> {
   if (kind === 'milestone') {
     const input = {id: thread.id, milestoneId: added[0]?.id ?? null};
-    if (thread.pull) await mutate(github, SetPullMilestoneDocument, input);
+    if (thread.type === 'PullRequest')
+      await mutate(github, SetPullMilestoneDocument, input);
     else await mutate(github, SetIssueMilestoneDocument, input);
     return;
   }

@@ -41,7 +41,7 @@ async function fetchConnection(
   // Not a search, which lags behind new items and stops at 1,000.
   const where = {...splitRepo(filter.repo), after};
   const isOpen = filter.state === 'open';
-  const {data, required} = await (filter.kind === 'issue'
+  const {data, required} = await (filter.type === 'Issue'
     ? query(github, RepositoryIssuesDocument, {
         ...where,
         states: [isOpen ? 'OPEN' : 'CLOSED'],

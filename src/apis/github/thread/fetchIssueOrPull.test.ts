@@ -6,7 +6,7 @@ import {chosenIn} from 'src/domain/manage/choices';
 import {UNFETCHED_GAP} from 'src/domain/thread/timeline';
 import {startGitHub} from 'test/phone';
 
-import {fetchThread} from './fetchIssueOrPull';
+import {fetchIssueOrPull} from './fetchIssueOrPull';
 import {withSmallerRetry} from './paging';
 import {toTimelinePage} from './timeline';
 
@@ -18,7 +18,11 @@ test('a token without read:org reads a pull request and lists people', async () 
   });
   const token = world.addToken('ana', {scopes: ['repo']});
   const github = createGitHubClient(host, {token: async () => token});
-  const thread = await fetchThread(github, {repo: 'o/n', number: 1}, {});
+  const thread = await fetchIssueOrPull(
+    github,
+    {type: 'Issue', repo: 'o/n', number: 1},
+    {},
+  );
   expect(thread.pull.reviewers.map(({login}) => login)).toEqual([
     'a team',
     'mira',

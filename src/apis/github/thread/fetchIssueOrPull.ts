@@ -1,6 +1,6 @@
 import type {GitHubClient} from 'src/apis/github/client';
 import {ThreadDocument} from 'src/apis/github/operations.generated';
-import {type SubjectRef, splitRepo} from 'src/domain/subject';
+import {type IssueOrPullRef, splitRepo} from 'src/domain/subject';
 import {worstMissing} from 'src/domain/thread/edits';
 import {type Landing, includesLanding} from 'src/domain/thread/landing';
 import {
@@ -22,7 +22,7 @@ import {fetchTimelinePage, toTimelinePage} from './timeline';
 const FIRST_PAGE = 40;
 const MAX_PAGES = 30;
 
-type FetchThreadOptions = Landing & {
+export type FetchThreadOptions = Landing & {
   /** The timeline on screen. The result includes at least as much of it. */
   known?: Timeline;
   isBackground?: boolean;
@@ -61,9 +61,9 @@ async function extendTimeline(
 }
 
 /** The header, every review thread, and the timeline as far as it is wanted. */
-export async function fetchThread(
+export async function fetchIssueOrPull(
   github: GitHubClient,
-  {repo, number}: SubjectRef,
+  {repo, number}: IssueOrPullRef,
   wanted: FetchThreadOptions,
 ): Promise<Thread> {
   let missing: Missing | undefined;

@@ -75,6 +75,9 @@ function toPullDetails(pull: PullFields): PullDetails {
 
 export function toHeader(node: HeaderFieldsFragment): ThreadHeader {
   return {
+    ...(node.__typename === 'PullRequest'
+      ? {type: node.__typename, pull: toPullDetails(node)}
+      : {type: node.__typename}),
     id: node.id,
     repo: node.repository.nameWithOwner,
     number: node.number,
@@ -88,7 +91,6 @@ export function toHeader(node: HeaderFieldsFragment): ThreadHeader {
       id: user.id,
     })),
     milestone: node.milestone,
-    pull: node.__typename === 'PullRequest' ? toPullDetails(node) : null,
     locked: node.locked,
     isArchived: node.repository.isArchived,
     viewerPermission: node.repository.viewerPermission,

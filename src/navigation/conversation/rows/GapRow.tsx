@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
@@ -6,8 +6,10 @@ import {Text} from 'src/components/labels/Text';
 import {toFailure} from 'src/domain/failure';
 import type {GapEnd} from 'src/domain/thread/timeline';
 import {counted} from 'src/domain/wording';
+import {loadGap} from 'src/redux/thread/gapApi';
 import {themedStyles} from 'src/theme/useColors';
 
+import {useRowContext} from './RowContext';
 import {MARGIN} from './bubble';
 
 const ENDS: [GapEnd, string][] = [
@@ -15,24 +17,18 @@ const ENDS: [GapEnd, string][] = [
   ['newest', 'Show newest'],
 ];
 
-type Props = {count: number; onLoad(end: GapEnd): Promise<void>};
+type Props = {count: number; onBeforeFill(end: GapEnd): void};
 
-export function GapRow({count, onLoad}: Props): ReactElement {
+export function GapRow({count, onBeforeFill}: Props): ReactElement {
   const styles = useStyles();
-  const [busy, setBusy] = useState<GapEnd | null>(null);
-  const [problem, setProblem] = useState('');
-
-  function load(end: GapEnd): void {
-    setBusy(end);
-    setProblem('');
-    void onLoad(end)
-      .catch((error: unknown) => setProblem(toFailure(error).message))
-      .finally(() => setBusy(null));
-  }
+  const {subject} = useRowContext();
+  const [load, {isLoading, error, originalArgs}] = loadGap.useMutation();
   return (
     <View style={styles.gap}>
-      <Text variant="small" color={problem ? 'danger' : 'secondary'}>
-        {problem || `${counted(count, 'more item')} here`}
+      <Text variant="small" color={error ? 'danger' : 'secondary'}>
+        {error
+          ? toFailure(error).message
+          : `${counted(count, 'more item')} here`}
       </Text>
       <View style={styles.ends}>
         {ENDS.map(([end, label]) => (
@@ -41,9 +37,9 @@ export function GapRow({count, onLoad}: Props): ReactElement {
             compact
             kind="link"
             label={label}
-            busy={busy === end}
-            disabled={!!busy}
-            onPress={() => load(end)}
+            busy={isLoading && originalArgs?.end === end}
+            disabled={isLoading}
+            onPress={() => void load({subject, end, onBeforeFill})}
           />
         ))}
       </View>

@@ -29,7 +29,8 @@ export function FileDiffScreen({
   navigation,
   route,
 }: ScreenProps<'FileDiff'>): ReactElement {
-  const {repo, number, file} = route.params;
+  const {type, repo, number, file} = route.params;
+  const subject = useMemo(() => ({type, repo, number}), [type, repo, number]);
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   const list = useRef<FlashListRef<Item>>(null);
@@ -38,9 +39,7 @@ export function FileDiffScreen({
     [navigation, file],
   );
 
-  const thread = useAccountSelector(state =>
-    selectThread(state, {repo, number}),
-  );
+  const thread = useAccountSelector(state => selectThread(state, subject));
   const reviewThreads = thread?.reviewThreads;
   const {layout, setOpen} = useLayout(null, undefined);
   const lines = useMemo(
@@ -73,8 +72,8 @@ export function FileDiffScreen({
       );
       void list.current?.scrollToIndex({index: index ?? -1});
     }
-    return {subject: {repo, number}, repo, setOpen, jumpTo};
-  }, [repo, number, setOpen]);
+    return {subject, repo, setOpen, jumpTo};
+  }, [subject, repo, setOpen]);
 
   return (
     <RowContext value={rowContext}>

@@ -15,12 +15,12 @@ import {HeaderActions} from './components/HeaderActions';
 import {ReadmeTab} from './components/ReadmeTab';
 import {SubjectsTab} from './components/SubjectsTab';
 
-type Tab = 'readme' | 'issue' | 'pr' | 'code';
+type Tab = 'readme' | 'Issue' | 'PullRequest' | 'code';
 
 const TABS: {key: Tab; title: string}[] = [
   {key: 'readme', title: 'README'},
-  {key: 'issue', title: 'Issues'},
-  {key: 'pr', title: 'Pull requests'},
+  {key: 'Issue', title: 'Issues'},
+  {key: 'PullRequest', title: 'Pull requests'},
   {key: 'code', title: 'Code'},
 ];
 
@@ -38,14 +38,14 @@ function tabContent(tab: Tab, repository: Repository): ReactElement {
       <ContentsView place={{repo, ref: DEFAULT_REF, path: ''}} />
     );
   }
-  return tab === 'issue' && !hasIssues ? (
+  return tab === 'Issue' && !hasIssues ? (
     <EmptyState
       picture="ban-outline"
       title="Issues are turned off"
       subtitle="The README may say where to report problems."
     />
   ) : (
-    <SubjectsTab repo={repo} kind={tab} />
+    <SubjectsTab repo={repo} type={tab} />
   );
 }
 

@@ -5,6 +5,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {TopTabs} from 'src/components/layout/TopTabs';
+import {subjectKey, subjectLabel} from 'src/domain/subject';
 import type {ScreenProps} from 'src/navigation/routes';
 import {useColors} from 'src/theme/useColors';
 
@@ -17,21 +18,22 @@ import {TimelineList} from './components/TimelineList';
 import {useThread} from './hooks/useThread';
 
 function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
-  const {origin, anchor, number} = route.params;
+  const {origin, anchor} = route.params;
   const colors = useColors();
   const [tab, setTab] = useState(route.params.tab ?? 'conversation');
   const open = useThread(route.params);
   const {subject, thread, failure, refresh} = open;
-  const repo = thread?.repo ?? subject.repo;
+  const named = thread ?? subject;
+  const title = `${named.repo} ${subjectLabel(named)}`;
   const isShown = !!thread;
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: `${repo} #${number}`,
+      title,
       headerRight: () => isShown && <ActionsButton subject={subject} />,
     });
-  }, [navigation, repo, number, subject, isShown]);
+  }, [navigation, title, subject, isShown]);
 
-  const bar = <BottomBar subject={subject} thread={thread} origin={origin} />;
+  const bar = <BottomBar thread={thread} origin={origin} />;
   if (!thread) {
     return (
       <View style={styles.fill}>
@@ -66,7 +68,7 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
     <View style={styles.fill}>
       <Summary thread={thread} />
       <ThreadBanner {...open} />
-      {thread.pull ? (
+      {thread.type === 'PullRequest' ? (
         <TopTabs
           tabs={[
             {key: 'conversation', title: 'Conversation'},
@@ -86,9 +88,10 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
 }
 
 export function ThreadScreen(props: ScreenProps<'Thread'>): ReactElement {
-  const {repo, number, anchor, tab} = props.route.params;
+  const {params} = props.route;
+  const key = [subjectKey(params), params.anchor, params.tab].join();
   // A link may give this same screen new parameters.
-  return <OneThread key={[repo, number, anchor, tab].join()} {...props} />;
+  return <OneThread key={key} {...props} />;
 }
 
 const styles = StyleSheet.create({fill: {flex: 1}});

@@ -69,7 +69,7 @@ test('a pull request is read from the inbox, marked, and Next leads on', async (
 test('a link opens at its comment, though that is not in the first page', async () => {
   const {topic} = await openWithComments(90);
   const anchor = `issuecomment-${topic.timeline[29].databaseId}`;
-  goTo('Thread', {repo, number: 1, anchor});
+  goTo('Thread', {type: 'Issue', repo, number: 1, anchor});
   await followScroll('Comment 30');
   expect(screen.queryByText('Comment 90')).toBeNull();
 });

@@ -3,34 +3,32 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
-import {Octicon, type OcticonName} from 'src/components/labels/Icon';
+import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {SwipeRow} from 'src/components/layout/SwipeRow';
-import type {Bookmark} from 'src/domain/bookmark';
+import {type Bookmark, bookmarkedSubject} from 'src/domain/bookmark';
+import {subjectLabel} from 'src/domain/subject';
+import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
 import {bookmarkRemoved} from 'src/redux/bookmarks/bookmarksSlice';
 import {useAccountDispatch} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-const KINDS: Record<Bookmark['kind'], {name: string; icon: OcticonName}> = {
-  repo: {name: 'Repository', icon: 'repo'},
-  issue: {name: 'Issue', icon: 'issue-opened'},
-  pr: {name: 'Pull request', icon: 'git-pull-request'},
-};
-
+const REPOSITORY = {name: 'Repository', icon: 'repo'} as const;
 const HINT = {label: 'Remove', icon: 'trash-outline'} as const;
 
 export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
   const styles = useStyles();
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
-  const {nodeId, kind, repo, number, title} = bookmark;
-  const {name, icon} = KINDS[kind];
-  const detail = number === null ? name : `${name} · ${repo}#${number}`;
+  const {nodeId, repo, title} = bookmark;
+  const subject = bookmarkedSubject(bookmark);
+  const {name, icon} = subject ? SUBJECT_TYPES[subject.type] : REPOSITORY;
+  const detail = subject ? `${name} · ${repo}${subjectLabel(subject)}` : name;
 
   function open(): void {
-    if (number === null) navigation.navigate('Repository', {repo});
-    else navigation.navigate('Thread', {repo, number});
+    if (subject) navigation.navigate('Thread', subject);
+    else navigation.navigate('Repository', {repo});
   }
 
   const remove = (): void => void dispatch(bookmarkRemoved(bookmark));

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import type {ComposerTarget} from 'src/domain/composer/target';
+import {subjectLabel} from 'src/domain/subject';
 import {BackButton} from 'src/navigation/stack';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
@@ -37,7 +38,7 @@ export function ComposerHeader({target, children}: Props): ReactElement {
           numberOfLines={1}
           ellipsizeMode="head">
           {target.repo}
-          {target.kind !== 'issue' && ` #${target.number}`}
+          {target.kind !== 'issue' && ` ${subjectLabel(target)}`}
         </Text>
       </View>
       {children}

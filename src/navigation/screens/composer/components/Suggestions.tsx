@@ -55,8 +55,8 @@ export function Suggestions({
       testID="suggestions"
       keyboardShouldPersistTaps="always"
       style={styles.list}>
-      {matches.map(({number, title, state, isPull}) => {
-        const {name, icon, color} = stateLook(state, isPull);
+      {matches.map(({number, title, state, type}) => {
+        const {name, icon, color} = stateLook(state, type);
         return (
           <Touchable
             key={number}

@@ -38,7 +38,7 @@ export function useDraft(target: ComposerTarget): DraftEditor {
   const save = useMemo(
     () =>
       debounce(
-        (next: Writing) => storeDraft(session, target, next),
+        (next: Writing) => session.store.dispatch(storeDraft(target, next)),
         SAVE_AFTER_MS,
       ),
     [session, target],
@@ -52,7 +52,7 @@ export function useDraft(target: ComposerTarget): DraftEditor {
   const [isOverflowing, setIsOverflowing] = useState(false);
 
   useEffect(() => {
-    if (quoted) storeDraft(session, target, quoted);
+    if (quoted) session.store.dispatch(storeDraft(target, quoted));
   }, [session, target, quoted]);
 
   useFocusEffect(

@@ -3,10 +3,14 @@ import {useEffect, useState} from 'react';
 
 import {useToast} from 'src/contexts/ToastHost';
 import type {Writing} from 'src/domain/composer/draft';
-import type {ComposerTarget} from 'src/domain/composer/target';
-import type {Failure} from 'src/domain/failure';
-import {sendDraft, sendUnderWay} from 'src/redux/composer/sendApi';
-import {useSession} from 'src/redux/store/hooks';
+import {type ComposerTarget, draftKey} from 'src/domain/composer/target';
+import {type Failure, toFailure} from 'src/domain/failure';
+import {
+  runningSend,
+  sendDraft,
+  useSendMutation,
+} from 'src/redux/composer/sendApi';
+import {useAccountDispatch} from 'src/redux/store/hooks';
 
 type Sender = {
   isSending: boolean;
@@ -14,27 +18,29 @@ type Sender = {
   send(writing: Writing): void;
 };
 
+/** Success leaves the composer. If the user left first, a toast gives the result. */
 export function useSend(target: ComposerTarget): Sender {
-  const session = useSession();
+  const dispatch = useAccountDispatch();
   const navigation = useNavigation();
   const toast = useToast();
-  const [sending, setSending] = useState(() => sendUnderWay(session, target));
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const [, {error}] = useSendMutation({fixedCacheKey: draftKey(target)});
+  // The send that this screen started or joined. Earlier results are not its own.
+  const [sending, setSending] = useState(() => dispatch(runningSend(target)));
 
   useEffect(() => {
     let hasLeft = false;
-    void sending?.then(({failure: refusal, issueNumber: number}) => {
+    void sending?.then(({data, error: refusal}) => {
       if (hasLeft || !navigation.isFocused()) {
-        toast(refusal ? `Kept as a draft. ${refusal.message}` : 'Sent');
+        toast(data ? 'Sent' : `Kept as a draft. ${toFailure(refusal).message}`);
         setSending(undefined);
-      } else if (refusal) {
-        setFailure(refusal);
-        setSending(undefined);
-      } else if (number) {
-        navigation.dispatch(
-          StackActions.replace('Thread', {repo: target.repo, number}),
-        );
-      } else navigation.goBack();
+      } else if (data?.issueNumber) {
+        const issue = {
+          type: 'Issue',
+          repo: target.repo,
+          number: data.issueNumber,
+        };
+        navigation.dispatch(StackActions.replace('Thread', issue));
+      } else if (data) navigation.goBack();
     });
     return () => {
       hasLeft = true;
@@ -42,11 +48,8 @@ export function useSend(target: ComposerTarget): Sender {
   }, [sending, navigation, toast, target]);
 
   return {
-    isSending: !!sending,
-    failure,
-    send(writing) {
-      setFailure(null);
-      setSending(sendDraft(session, target, writing));
-    },
+    isSending: !!sending && !error,
+    failure: sending && error ? toFailure(error) : null,
+    send: writing => setSending(dispatch(sendDraft(target, writing))),
   };
 }

@@ -11,7 +11,7 @@ import {
   subjectOf,
 } from 'src/domain/inbox/notification';
 import {isForMe, plainName} from 'src/domain/inbox/vocabulary';
-import {splitRepo} from 'src/domain/subject';
+import {splitRepo, subjectLabel} from 'src/domain/subject';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
 import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
@@ -42,7 +42,7 @@ export const InboxRow = memo(function InboxRow({
   const checks = details?.checks && CHECK_LOOKS[details.checks];
   const {name} = splitRepo(row.repo);
   const place = subject
-    ? `${name}#${subject.number}`
+    ? name + subjectLabel(subject)
     : [name, look.name].filter(Boolean).join(' · ');
   const reason = plainName(row.reason);
   const age = row.updatedAt ? shortAge(row.updatedAt, now) : '';

@@ -5,17 +5,17 @@ import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {stateLook} from 'src/components/labels/stateLook';
-import type {ListedSubject, SubjectKind} from 'src/domain/repository/types';
+import type {ListedSubject, SubjectFilter} from 'src/domain/repository/types';
 import {counted, shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
 
-type Props = {subject: ListedSubject; repo: string; kind: SubjectKind};
+type Props = {subject: ListedSubject} & Pick<SubjectFilter, 'repo' | 'type'>;
 
-export function SubjectRow({subject, repo, kind}: Props): ReactElement {
+export function SubjectRow({subject, repo, type}: Props): ReactElement {
   const {number, title, state, author, comments, updatedAt} = subject;
   const navigation = useNavigation();
   const now = useNow();
-  const {name, icon, color} = stateLook(state, kind === 'pr');
+  const {name, icon, color} = stateLook(state, type);
   const detail = [
     `#${number}`,
     author,
@@ -35,7 +35,7 @@ export function SubjectRow({subject, repo, kind}: Props): ReactElement {
         </Text>
       }
       onPress={() =>
-        navigation.dispatch(StackActions.push('Thread', {repo, number}))
+        navigation.dispatch(StackActions.push('Thread', {type, repo, number}))
       }
     />
   );

@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {FilterChip} from 'src/components/buttons/FilterChip';
@@ -7,6 +6,7 @@ import {EmptyState} from 'src/components/indicators/EmptyState';
 import {SearchField} from 'src/components/inputs/SearchField';
 import type {ListedSubject, SubjectFilter} from 'src/domain/repository/types';
 import {searchProblem, tidySearch} from 'src/domain/search';
+import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
 import {useDebounced} from 'src/hooks/useDebounced';
 import {QueryList} from 'src/navigation/components/QueryList';
 import {useSubjectsInfiniteQuery} from 'src/redux/repository/repositoryApi';
@@ -14,37 +14,31 @@ import {GUTTER} from 'src/theme/metrics';
 
 import {SubjectRow} from './SubjectRow';
 
-const NOUNS = {issue: 'issues', pr: 'pull requests'};
 const TYPING_PAUSE_MS = 300;
 
+const pluralOf = (type: SubjectFilter['type']): string =>
+  `${SUBJECT_TYPES[type].name.toLowerCase()}s`;
 const keyOf = ({number}: ListedSubject): string => String(number);
 
 function Subjects({filter}: {filter: SubjectFilter}): ReactElement {
-  const {repo, kind, state, text} = filter;
-  const navigation = useNavigation();
+  const {repo, type, state, text} = filter;
   const query = useSubjectsInfiniteQuery(filter);
-  const {refetch} = query;
-  // The screen above may have closed, merged or filed one.
-  useEffect(
-    () => navigation.addListener('focus', () => void refetch()),
-    [navigation, refetch],
-  );
 
   const other = state === 'open' ? 'closed' : 'open';
   return (
     <QueryList
-      testID={`${kind}-list`}
+      testID={`${SUBJECT_TYPES[type].shortName}-list`}
       query={query}
       keyExtractor={keyOf}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       renderItem={({item}) => (
-        <SubjectRow subject={item} repo={repo} kind={kind} />
+        <SubjectRow subject={item} repo={repo} type={type} />
       )}
       empty={
         <EmptyState
           picture={text ? 'search-outline' : 'file-tray-outline'}
-          title={`No ${state} ${NOUNS[kind]}${text && ' match'}`}
+          title={`No ${state} ${pluralOf(type)}${text && ' match'}`}
           subtitle={`Try ${text && 'other words, or '}the ${other} ones.`}
         />
       }
@@ -54,8 +48,8 @@ function Subjects({filter}: {filter: SubjectFilter}): ReactElement {
 
 export function SubjectsTab({
   repo,
-  kind,
-}: Pick<SubjectFilter, 'repo' | 'kind'>): ReactElement {
+  type,
+}: Pick<SubjectFilter, 'repo' | 'type'>): ReactElement {
   const [state, setState] = useState<SubjectFilter['state']>('open');
   const [typed, setTyped] = useState('');
   const text = useDebounced(tidySearch(typed), TYPING_PAUSE_MS);
@@ -64,7 +58,7 @@ export function SubjectsTab({
     <>
       <View style={styles.controls}>
         <SearchField
-          label={`Search ${NOUNS[kind]}`}
+          label={`Search ${pluralOf(type)}`}
           value={typed}
           onChangeText={setTyped}
           error={problem}
@@ -82,7 +76,7 @@ export function SubjectsTab({
           />
         </View>
       </View>
-      {!problem && <Subjects filter={{repo, kind, state, text}} />}
+      {!problem && <Subjects filter={{repo, type, state, text}} />}
     </>
   );
 }

@@ -4,7 +4,7 @@ import {IconButton} from 'src/components/buttons/IconButton';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {openOutside} from 'src/device/browser';
-import type {SubjectRef} from 'src/domain/subject';
+import {type SubjectRef, isIssueOrPull} from 'src/domain/subject';
 import {useShare} from 'src/hooks/useShare';
 import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadApi';
@@ -26,7 +26,7 @@ function ActionsSheet({subject}: Props): ReactElement | null {
   return (
     <>
       <ManageRows thread={thread} />
-      <BookmarkRow thread={thread} />
+      {isIssueOrPull(thread) && <BookmarkRow thread={thread} />}
       <MenuRow
         label="Share"
         icon="share-outline"

@@ -3,20 +3,19 @@ import type {ReactElement} from 'react';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
+import {toBookmarkable} from 'src/domain/bookmark';
+import type {IssueOrPullRef} from 'src/domain/subject';
 import type {ThreadHeader} from 'src/domain/thread/types';
 import {useBookmark} from 'src/hooks/useBookmark';
 
-export function BookmarkRow({thread}: {thread: ThreadHeader}): ReactElement {
-  const {id: nodeId, repo, number, title, pull} = thread;
+export function BookmarkRow({
+  thread,
+}: {
+  thread: ThreadHeader & IssueOrPullRef;
+}): ReactElement {
   const sheets = useSheetHost();
   const toast = useToast();
-  const {isBookmarked, toggle} = useBookmark({
-    nodeId,
-    kind: pull ? 'pr' : 'issue',
-    repo,
-    number,
-    title,
-  });
+  const {isBookmarked, toggle} = useBookmark(toBookmarkable(thread));
   return (
     <MenuRow
       label={isBookmarked ? 'Remove bookmark' : 'Bookmark'}

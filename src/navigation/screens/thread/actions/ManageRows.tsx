@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
@@ -7,6 +7,8 @@ import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import {type PickerKind, chosenIn} from 'src/domain/manage/choices';
 import {type StateAction, canDo} from 'src/domain/manage/rights';
+import {refOf} from 'src/domain/subject';
+import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
 import type {Thread} from 'src/domain/thread/types';
 import {changeState} from 'src/redux/manage/writesApi';
 import {useIsOnline} from 'src/redux/store/hooks';
@@ -16,7 +18,7 @@ import {MergeSheet} from './MergeSheet';
 import {PickerSheet} from './PickerSheet';
 import {SheetNote} from './SheetNote';
 import {PICKERS} from './pickerLook';
-import {useWrite} from './useSheetMutation';
+import {useSheetMutation} from './useSheetMutation';
 
 const STATE_ACTIONS: Record<
   StateAction,
@@ -30,12 +32,12 @@ const STATE_ACTIONS: Record<
 
 /** The rows of the Actions sheet that write, each only with the right to. */
 export function ManageRows({thread}: {thread: Thread}): ReactElement {
-  const {pull} = thread;
   const sheets = useSheetHost();
   const toast = useToast();
   const {accent} = useColors();
-  const {run, isBusy, error} = useWrite();
-  const [last, setLast] = useState<StateAction | null>(null);
+  const {run, isBusy, error, lastArg} = useSheetMutation(
+    changeState.useMutation(),
+  );
   const disabled = !useIsOnline() || isBusy;
   const kinds = (Object.keys(PICKERS) as PickerKind[]).filter(kind =>
     canDo(thread, kind),
@@ -46,17 +48,16 @@ export function ManageRows({thread}: {thread: Thread}): ReactElement {
 
   function nounFor(action: StateAction): string {
     if (action === 'lock' || action === 'unlock') return 'conversation';
-    return pull ? 'pull request' : 'issue';
+    return SUBJECT_TYPES[thread.type].name.toLowerCase();
   }
-  async function flip(action: StateAction): Promise<void> {
-    setLast(action);
-    if (await run(changeState(thread, action)))
+  async function apply(action: StateAction): Promise<void> {
+    if (await run({subject: refOf(thread), action}))
       toast(STATE_ACTIONS[action].done);
   }
   return (
     <>
       <SheetNote error={error} />
-      {pull && canDo(thread, 'merge') && (
+      {thread.type === 'PullRequest' && canDo(thread, 'merge') && (
         <MenuRow
           label="Merge"
           icon="git-merge-outline"
@@ -64,7 +65,7 @@ export function ManageRows({thread}: {thread: Thread}): ReactElement {
           onPress={() =>
             sheets.open({
               title: 'Merge pull request',
-              body: <MergeSheet thread={thread} pull={pull} />,
+              body: <MergeSheet thread={thread} />,
             })
           }
         />
@@ -91,10 +92,12 @@ export function ManageRows({thread}: {thread: Thread}): ReactElement {
           icon={STATE_ACTIONS[action].icon}
           trailing={
             isBusy &&
-            last === action && <ActivityIndicator aria-hidden color={accent} />
+            lastArg?.action === action && (
+              <ActivityIndicator aria-hidden color={accent} />
+            )
           }
           disabled={disabled}
-          onPress={() => void flip(action)}
+          onPress={() => void apply(action)}
         />
       ))}
     </>

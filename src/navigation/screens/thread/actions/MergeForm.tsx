@@ -7,14 +7,14 @@ import {Field} from 'src/components/inputs/Field';
 import {SheetInput} from 'src/components/inputs/SheetInput';
 import {Text} from 'src/components/labels/Text';
 import type {MergeMethod, Mergeability} from 'src/domain/manage/merging';
-import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
+import type {PullThread} from 'src/domain/thread/types';
 import {mergePull} from 'src/redux/manage/writesApi';
 import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 import {ChoiceMark} from './ChoiceMark';
 import {SheetNote} from './SheetNote';
-import {useWrite} from './useSheetMutation';
+import {useSheetMutation} from './useSheetMutation';
 
 const WORDS: Record<MergeMethod, {label: string; detail: string}> = {
   merge: {label: 'Merge commit', detail: 'Keeps every commit, and adds one'},
@@ -22,12 +22,13 @@ const WORDS: Record<MergeMethod, {label: string; detail: string}> = {
   rebase: {label: 'Rebase', detail: 'Replays each commit on the base branch'},
 };
 
-type Props = {thread: ThreadHeader; pull: PullDetails; options: Mergeability};
+type Props = {thread: PullThread; options: Mergeability};
 
-export function MergeForm({thread, pull, options}: Props): ReactElement {
+export function MergeForm({thread, options}: Props): ReactElement {
+  const {type, repo, number, pull} = thread;
   const {headOid, headRef, baseRef} = pull;
   const isOnline = useIsOnline();
-  const {run, isBusy, error} = useWrite();
+  const {run, isBusy, error} = useSheetMutation(mergePull.useMutation());
   const [method, setMethod] = useState(options.defaultMethod);
   // Until the user types, the title follows the method.
   const [typed, setTyped] = useState<string | null>(null);
@@ -70,7 +71,9 @@ export function MergeForm({thread, pull, options}: Props): ReactElement {
           busy={isBusy}
           disabled={!isOnline}
           style={styles.confirm}
-          onPress={() => void run(mergePull(thread, {method, title, headOid}))}
+          onPress={() =>
+            void run({subject: {type, repo, number}, method, title, headOid})
+          }
         />
       </View>
     </>

@@ -8,23 +8,24 @@ import {Spinner} from 'src/components/indicators/Spinner';
 import {openOutside} from 'src/device/browser';
 import {toFailure} from 'src/domain/failure';
 import {MERGE_BLOCKERS, findMergeBlocker} from 'src/domain/manage/merging';
-import type {PullDetails, ThreadHeader} from 'src/domain/thread/types';
+import type {PullThread} from 'src/domain/thread/types';
 import {useMergeabilityQuery} from 'src/redux/manage/mergeabilityApi';
 import {useAccountDispatch} from 'src/redux/store/hooks';
-import {refreshThread} from 'src/redux/thread/loading';
+import {refreshThread} from 'src/redux/thread/threadApi';
 import {GUTTER} from 'src/theme/metrics';
 
 import {MergeForm} from './MergeForm';
 
 const ASK_AGAIN_MS = 2000;
 
-/** As they were when the sheet opened: a later push must not be merged unseen. */
-type Props = {thread: ThreadHeader; pull: PullDetails};
+/** As it was when the sheet opened: a later push must not be merged unseen. */
+type Props = {thread: PullThread};
 
-export function MergeSheet({thread, pull}: Props): ReactElement {
-  const {repo, number, url} = thread;
+export function MergeSheet({thread}: Props): ReactElement {
+  const {type, repo, number, url, pull} = thread;
   const dispatch = useAccountDispatch();
   const {data, error, isFetching, refetch} = useMergeabilityQuery({
+    type,
     repo,
     number,
   });
@@ -38,14 +39,14 @@ export function MergeSheet({thread, pull}: Props): ReactElement {
     return () => clearTimeout(timer);
   }, [isWaiting, refetch]);
   useEffect(() => {
-    if (isOutdated) void dispatch(refreshThread({repo, number}));
-  }, [isOutdated, dispatch, repo, number]);
+    if (isOutdated) void dispatch(refreshThread({type, repo, number}));
+  }, [isOutdated, dispatch, type, repo, number]);
 
   if (error && !isFetching && blocker !== null) {
     return <FailureState failure={toFailure(error)} onRetry={refetch} />;
   }
   if (!data) return <Spinner />;
-  if (!blocker) return <MergeForm thread={thread} pull={pull} options={data} />;
+  if (!blocker) return <MergeForm thread={thread} options={data} />;
   return (
     <View style={styles.body}>
       <AlertText>{MERGE_BLOCKERS[blocker]}</AlertText>

@@ -16,6 +16,7 @@ import {
   searchTextFor,
   toggled,
 } from 'src/domain/manage/choices';
+import {refOf} from 'src/domain/subject';
 import type {Thread} from 'src/domain/thread/types';
 import {useDebounced} from 'src/hooks/useDebounced';
 import {QueryList} from 'src/navigation/components/QueryList';
@@ -27,7 +28,7 @@ import {GUTTER} from 'src/theme/metrics';
 import {ChoiceRow} from './ChoiceRow';
 import {SheetNote} from './SheetNote';
 import {PICKERS} from './pickerLook';
-import {useWrite} from './useSheetMutation';
+import {useSheetMutation} from './useSheetMutation';
 
 const PAUSE_MS = 300;
 const idOf = ({id}: Choice): string => id;
@@ -38,7 +39,7 @@ type Props = {thread: Thread; kind: PickerKind};
 export function PickerSheet({thread, kind}: Props): ReactElement {
   const {plural, icon} = PICKERS[kind];
   const isOnline = useIsOnline();
-  const {run, isBusy, error} = useWrite();
+  const {run, isBusy, error} = useSheetMutation(saveChoices.useMutation());
   const before = chosenIn(thread, kind);
   const [chosen, setChosen] = useState(before);
   // Listed first, since the host's pages may hold them late or not at all.
@@ -100,7 +101,7 @@ export function PickerSheet({thread, kind}: Props): ReactElement {
         busy={isBusy}
         disabled={!isOnline || !isChanged || !!excess}
         style={styles.save}
-        onPress={() => void run(saveChoices(thread, kind, change))}
+        onPress={() => void run({subject: refOf(thread), kind, change})}
       />
     </>
   );

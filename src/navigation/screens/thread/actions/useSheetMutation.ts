@@ -1,27 +1,34 @@
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
-import type {Write} from 'src/redux/manage/threadMutation';
-import {useAccountDispatch} from 'src/redux/store/hooks';
+import {toFailure} from 'src/domain/failure';
 
-type SheetWrite = {
+/** What RTK Query's `useMutation` returns. */
+type Mutation<Arg> = readonly [
+  trigger: (arg: Arg) => Promise<{error?: unknown}>,
+  state: {isLoading: boolean; error?: unknown; originalArgs?: NoInfer<Arg>},
+];
+
+type SheetMutation<Arg> = {
   /** Resolves to true if the write was made. */
-  run(write: Write): Promise<boolean>;
+  run(arg: Arg): Promise<boolean>;
   isBusy: boolean;
   error: string | null;
+  /** What `run` was last called with. */
+  lastArg?: Arg;
 };
 
 /**
- * Runs a sheet's write, one at a time. Success closes the sheet. A failure
+ * Runs a sheet's mutation, one at a time. Success closes the sheet. A failure
  * keeps it open as it was, or comes as a toast if the user has closed it.
  */
-export function useWrite(): SheetWrite {
-  const dispatch = useAccountDispatch();
+export function useSheetMutation<Arg>([
+  trigger,
+  state,
+]: Mutation<Arg>): SheetMutation<Arg> {
   const sheets = useSheetHost();
   const toast = useToast();
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<string | null>(null);
   // A double tap arrives before the button is drawn as busy.
   const isRunning = useRef(false);
   const isOpen = useRef(false);
@@ -30,17 +37,19 @@ export function useWrite(): SheetWrite {
     return () => void (isOpen.current = false);
   }, []);
 
-  async function run(write: Write): Promise<boolean> {
+  async function run(arg: Arg): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setIsBusy(true);
-    setError(null);
-    const failure = await dispatch(write);
+    const {error} = await trigger(arg);
     isRunning.current = false;
-    setIsBusy(false);
-    if (failure) (isOpen.current ? setError : toast)(failure.message);
-    else if (isOpen.current) sheets.close();
-    return !failure;
+    if (error && !isOpen.current) toast(toFailure(error).message);
+    if (!error && isOpen.current) sheets.close();
+    return !error;
   }
-  return {run, isBusy, error};
+  return {
+    run,
+    isBusy: state.isLoading,
+    error: state.error ? toFailure(state.error).message : null,
+    lastArg: state.originalArgs,
+  };
 }

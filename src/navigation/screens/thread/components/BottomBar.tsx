@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import type {SubjectRef} from 'src/domain/subject';
 import type {Thread} from 'src/domain/thread/types';
 import type {ThreadOrigin} from 'src/navigation/routes';
 import {CommentButton} from 'src/navigation/screens/composer/entries/CommentButton';
@@ -11,7 +10,6 @@ import {NextButton} from 'src/navigation/screens/inbox/components/NextButton';
 const MARGIN = 12;
 
 type Props = {
-  subject: SubjectRef;
   /** Null while it loads, or if it could not. */
   thread: Thread | null;
   origin?: ThreadOrigin;

@@ -9,15 +9,15 @@ import {Octicon} from 'src/components/labels/Icon';
 import {CHECK_LOOKS} from 'src/components/labels/stateLook';
 import {openOutside} from 'src/device/browser';
 import {toFailure} from 'src/domain/failure';
-import {useChecksQuery} from 'src/redux/thread/checksApi';
+import {type ChecksRequest, useChecksQuery} from 'src/redux/thread/checksApi';
 
 const LOOKS = {
   ...CHECK_LOOKS,
   skipped: {icon: 'skip', color: 'secondary'},
 } as const;
 
-export function ChecksSheet({pullId}: {pullId: string}): ReactElement {
-  const {data, error, isFetching, refetch} = useChecksQuery(pullId);
+export function ChecksSheet(request: ChecksRequest): ReactElement {
+  const {data, error, isFetching, refetch} = useChecksQuery(request);
   if (error && !isFetching) {
     return <FailureState failure={toFailure(error)} onRetry={refetch} />;
   }

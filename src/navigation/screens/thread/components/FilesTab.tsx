@@ -5,7 +5,7 @@ import {type ReactElement, useMemo} from 'react';
 import {Banner} from 'src/components/indicators/Banner';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {type FileChange, MAX_FILES} from 'src/domain/files/fileChange';
-import type {Thread} from 'src/domain/thread/types';
+import type {PullThread} from 'src/domain/thread/types';
 import {QueryList} from 'src/navigation/components/QueryList';
 import {usePullFilesInfiniteQuery} from 'src/redux/files/filesApi';
 
@@ -13,14 +13,15 @@ import {FileRow} from './FileRow';
 
 const pathOf = ({path}: FileChange): string => path;
 
-export function FilesTab({thread}: {thread: Thread}): ReactElement {
-  const {repo, number, pull, reviewThreads} = thread;
+export function FilesTab({thread}: {thread: PullThread}): ReactElement {
+  const {type, repo, number, pull, reviewThreads} = thread;
   const navigation = useNavigation();
 
   const query = usePullFilesInfiniteQuery({
+    type,
     repo,
     number,
-    headOid: pull?.headOid ?? '',
+    headOid: pull.headOid,
   });
   const threadCounts = useMemo(
     () =>
@@ -29,7 +30,7 @@ export function FilesTab({thread}: {thread: Thread}): ReactElement {
   );
   return (
     <>
-      {(pull?.changedFiles ?? 0) > MAX_FILES && (
+      {pull.changedFiles > MAX_FILES && (
         <Banner message={`GitHub lists only the first ${MAX_FILES} files.`} />
       )}
       <QueryList
@@ -45,7 +46,7 @@ export function FilesTab({thread}: {thread: Thread}): ReactElement {
             file={file}
             threads={threadCounts.get(`/${file.path}`) ?? 0}
             onPress={() =>
-              navigation.navigate('FileDiff', {repo, number, file})
+              navigation.navigate('FileDiff', {type, repo, number, file})
             }
           />
         )}

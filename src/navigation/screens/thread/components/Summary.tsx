@@ -6,6 +6,8 @@ import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
 import {useSheetHost} from 'src/contexts/SheetHost';
+import {refOf} from 'src/domain/subject';
+import {pullOf} from 'src/domain/thread/pull';
 import type {Thread} from 'src/domain/thread/types';
 import {ThreadDetails} from 'src/navigation/conversation/ThreadDetails';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
@@ -19,8 +21,9 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const sheets = useSheetHost();
-  const {id, title, pull, opening, locked} = thread;
-  const state = stateLook(thread.state, !!pull);
+  const {title, opening, locked} = thread;
+  const pull = pullOf(thread);
+  const state = stateLook(thread.state, thread.type);
   const checks = pull?.checks && CHECK_LOOKS[pull.checks.state];
   const about = [
     opening.author.login,
@@ -37,7 +40,10 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
     sheets.open({title: 'Details', body});
   }
   function showChecks(): void {
-    sheets.open({title: 'Checks', body: <ChecksSheet pullId={id} />});
+    sheets.open({
+      title: 'Checks',
+      body: <ChecksSheet subject={refOf(thread)} pullId={thread.id} />,
+    });
   }
 
   return (

@@ -19,7 +19,7 @@ import type {Cell} from 'src/markdown/cells';
 import {GapRow} from 'src/navigation/conversation/rows/GapRow';
 import {RowContext} from 'src/navigation/conversation/rows/RowContext';
 import {RowView} from 'src/navigation/conversation/rows/RowView';
-import {useGapLoader} from 'src/navigation/screens/thread/hooks/useGapAnchor';
+import {useGapAnchor} from 'src/navigation/screens/thread/hooks/useGapAnchor';
 
 import {useRows} from '../hooks/useRows';
 import {JumpButton} from './JumpButton';
@@ -30,7 +30,7 @@ type Props = {
   lastReadAt: number | null;
   anchor?: string;
   addedId: string | null;
-  onRefresh(): Promise<void>;
+  onRefresh(): Promise<unknown>;
 };
 
 const keyOf = ({key}: Row<Cell>): string => key;
@@ -63,15 +63,15 @@ export function TimelineList(props: Props): ReactElement {
     [subject, repo, setOpen, jumpTo],
   );
 
-  const loadGap = useGapLoader(list, subject, rows);
+  const anchorGap = useGapAnchor(list, rows);
   const renderRow = useCallback(
     ({item}: {item: Row<Cell>}) =>
       item.kind === 'gap' ? (
-        <GapRow count={item.count} onLoad={loadGap} />
+        <GapRow count={item.count} onBeforeFill={anchorGap} />
       ) : (
         <RowView row={item} />
       ),
-    [loadGap],
+    [anchorGap],
   );
 
   const {control} = usePullToRefresh(onRefresh);

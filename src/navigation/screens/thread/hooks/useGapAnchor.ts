@@ -1,12 +1,9 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {type RefObject, useCallback, useLayoutEffect, useRef} from 'react';
 
-import type {SubjectRef} from 'src/domain/subject';
 import type {Row} from 'src/domain/thread/rows';
 import type {GapEnd} from 'src/domain/thread/timeline';
 import type {Cell} from 'src/markdown/cells';
-import {useAccountDispatch} from 'src/redux/store/hooks';
-import {loadGap} from 'src/redux/thread/editing';
 
 type List = FlashListRef<Row<Cell>>;
 
@@ -25,31 +22,26 @@ function neighbour(list: List, end: GapEnd): {key: string; y: number} | null {
 }
 
 /**
- * Loads one end of the gap, holding still the text that it joins. The list by
- * itself holds its top row, which may be on the gap's other side.
+ * Returns a function to call before one end of the gap is filled. It keeps the row
+ * beside that end still; the list would keep its top row, perhaps on the other side.
  */
-export function useGapLoader(
+export function useGapAnchor(
   list: RefObject<List | null>,
-  subject: SubjectRef,
   rows: Row<Cell>[],
-): (end: GapEnd) => Promise<void> {
-  const dispatch = useAccountDispatch();
-  const held = useRef<ReturnType<typeof neighbour>>(null);
+): (end: GapEnd) => void {
+  const anchor = useRef<ReturnType<typeof neighbour>>(null);
   useLayoutEffect(() => {
-    if (!held.current) return;
-    const {key, y} = held.current;
-    held.current = null;
+    if (!anchor.current) return;
+    const {key, y} = anchor.current;
+    anchor.current = null;
     const index = rows.findIndex(row => row.key === key);
     void list.current?.scrollToIndex({index, viewOffset: -y});
   }, [list, rows]);
 
   return useCallback(
-    end =>
-      dispatch(
-        loadGap(subject, end, () => {
-          held.current = list.current && neighbour(list.current, end);
-        }),
-      ),
-    [dispatch, list, subject],
+    end => {
+      anchor.current = list.current && neighbour(list.current, end);
+    },
+    [list],
   );
 }

@@ -1,0 +1,62 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+
+import {withQuickTiming} from 'test/inbox';
+import {goTo, openApp, shown, tap} from 'test/screens';
+
+withQuickTiming({settle: 600_000});
+
+const repo = 'harbor/engine';
+const rowLabel = id =>
+  screen.getByTestId(`inbox-row-${id}`, {includeHiddenElements: true}).props
+    .accessibilityLabel;
+
+test('an issue closed from its repository is closed in that list and in the inbox', async () => {
+  let id;
+  const {session} = await openApp(world => {
+    const topic = world.addIssue(repo, {title: 'Crash'});
+    id = world.notify('ana', {topic}).id;
+  });
+  await waitFor(() => expect(rowLabel(id)).toMatch(/Open issue/));
+  goTo('Repository', {repo});
+  for (const label of ['Issues', 'Crash', 'Actions', 'Close issue'])
+    await tap(label);
+  await waitFor(() => expect(rowLabel(id)).toMatch(/Closed issue/));
+  await tap('Back');
+  await shown('No open issues');
+  await act(() => session.inbox.refresh());
+  expect(rowLabel(id)).toMatch(/Closed issue/);
+});
+
+test('a comment posted while the user types shows after Send, in its place', async () => {
+  let topic;
+  const {github} = await openApp(world => {
+    topic = world.addIssue(repo, {number: 1});
+  });
+  goTo('Thread', {type: 'Issue', repo, number: 1});
+  await tap('Write a comment');
+  fireEvent.changeText(await screen.findByLabelText('Comment'), 'Said by me');
+  github.world.addComment(topic, {author: 'bo', body: 'Said meanwhile'});
+  await tap('Send');
+  await shown('Said meanwhile');
+  const comments = screen.getAllByText(/^Said/);
+  expect(comments).toHaveLength(2);
+  expect(comments[0]).toHaveTextContent('Said meanwhile');
+});
+
+test('the header and the inbox row agree with the checks sheet', async () => {
+  let topic, id;
+  await openApp(world => {
+    const checks = [{name: 'lint', state: 'FAILURE'}];
+    topic = world.addPull(repo, {number: 1, checks});
+    id = world.notify('ana', {topic}).id;
+  });
+  await waitFor(() => expect(rowLabel(id)).toMatch(/Checks fail/));
+  goTo('Thread', {type: 'PullRequest', repo, number: 1});
+  await screen.findByTestId('timeline');
+  topic.checks[0].state = 'SUCCESS';
+  await tap('Checks fail');
+  await shown('lint');
+  await shown('Checks pass');
+  expect(screen.queryByText('Checks fail')).toBeNull();
+  expect(rowLabel(id)).toMatch(/Checks pass/);
+});
