@@ -63,3 +63,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// The preset's version calls Jest, which throws if a store asks for a frame as
+// the last test of a file ends.
+global.requestAnimationFrame = callback =>
+  setTimeout(() => callback(Date.now())) as any;
