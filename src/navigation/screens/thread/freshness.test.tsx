@@ -7,9 +7,10 @@ import {goTo, openApp, shown, tap} from 'test/screens';
 withQuickTiming({settle: 600_000});
 
 const repo = 'harbor/engine';
+/** Also finds what a sheet or another screen covers. */
+const COVERED = {includeHiddenElements: true};
 const rowLabel = id =>
-  screen.getByTestId(`inbox-row-${id}`, {includeHiddenElements: true}).props
-    .accessibilityLabel;
+  screen.getByTestId(`inbox-row-${id}`, COVERED).props.accessibilityLabel;
 
 test('an issue closed from its repository is closed in that list and in the inbox', async () => {
   let id;
@@ -58,7 +59,7 @@ test('the header and the inbox row agree with the checks sheet', async () => {
   topic.checks[0].state = 'SUCCESS';
   await tap('Checks fail');
   await shown(/lint/);
-  await shown('Checks pass');
-  expect(screen.queryByText('Checks fail')).toBeNull();
+  await screen.findByLabelText('Checks pass', COVERED);
+  expect(screen.queryByText('Checks fail', COVERED)).toBeNull();
   expect(rowLabel(id)).toMatch(/Checks pass/);
 });
