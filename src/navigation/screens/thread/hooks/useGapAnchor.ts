@@ -26,7 +26,7 @@ function neighbour(list: List, end: GapEnd): {key: string; y: number} | null {
  * beside that end still; the list would keep its top row, perhaps on the other side.
  */
 export function useGapAnchor(
-  list: RefObject<List | null>,
+  listRef: RefObject<List | null>,
   rows: Row<Cell>[],
 ): (end: GapEnd) => void {
   const anchor = useRef<ReturnType<typeof neighbour>>(null);
@@ -35,13 +35,13 @@ export function useGapAnchor(
     const {key, y} = anchor.current;
     anchor.current = null;
     const index = rows.findIndex(row => row.key === key);
-    void list.current?.scrollToIndex({index, viewOffset: -y});
-  }, [list, rows]);
+    void listRef.current?.scrollToIndex({index, viewOffset: -y});
+  }, [listRef, rows]);
 
   return useCallback(
     end => {
-      anchor.current = list.current && neighbour(list.current, end);
+      anchor.current = listRef.current && neighbour(listRef.current, end);
     },
-    [list],
+    [listRef],
   );
 }
