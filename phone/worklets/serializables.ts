@@ -13,7 +13,7 @@ const builders = new WeakMap<Ref, Build>();
 export const unpack = (ref: Ref | undefined, engine: Engine): Untyped =>
   ref && builders.get(ref)!(engine);
 
-export function attach<T extends Ref>(holder: T, build: Build): T {
+function attach<T extends Ref>(holder: T, build: Build): T {
   builders.set(holder, build);
   return holder;
 }
