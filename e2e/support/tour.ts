@@ -95,6 +95,17 @@ const SECTIONS = {
     await stop('other-tab', 'The app is open in another tab');
   },
 
+  async 'unreadable storage'({page, control, stop}: TourHelpers) {
+    await page.evaluate(() => localStorage.setItem('kept:app:accounts', '{'));
+    await page.reload();
+    await stop('set-aside', 'was set aside: accounts');
+    await page.addInitScript(
+      'Storage.prototype.getItem = () => { throw new Error() }',
+    );
+    await page.reload();
+    await stop('read-failure', control('Retry'));
+  },
+
   async 'the inbox'({page, control, tap, stop, enter}: TourHelpers) {
     await enter();
     await stop('inbox', 'Ready for another look');

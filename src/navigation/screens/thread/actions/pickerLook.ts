@@ -1,9 +1,9 @@
 import type {IconName} from 'src/components/labels/Icon';
 import type {PickerKind} from 'src/domain/manage/choices';
 
-type Look = {title: string; plural: string; icon: IconName};
+type PickerLook = {title: string; plural: string; icon: IconName};
 
-export const PICKERS: Record<PickerKind, Look> = {
+export const PICKERS: Record<PickerKind, PickerLook> = {
   labels: {title: 'Labels', plural: 'labels', icon: 'pricetag-outline'},
   assignees: {title: 'Assignees', plural: 'people', icon: 'person-outline'},
   reviewers: {
