@@ -1,0 +1,44 @@
+import {apiPath} from 'src/apis/github/apiPath';
+
+import {type Point, couldNotTell, settled} from '../findings';
+import {readEach} from '../inbox';
+
+type Repository = {
+  default_branch: string;
+  /** Sent only to those who may push. */
+  allow_merge_commit?: boolean;
+  allow_squash_merge?: boolean;
+  allow_rebase_merge?: boolean;
+};
+type Rule = {parameters?: {allowed_merge_methods?: string[]}};
+
+export const REPOSITORY_POINTS: Point[] = [
+  {
+    claim: "Branch rules can narrow a repository's merge methods",
+    async check({github, repos}) {
+      const narrowed = await readEach(repos, async repo => {
+        const {body} = await github.send<Repository>({
+          path: apiPath`/repos/${repo}`,
+        });
+        const {body: rules} = await github.send<Rule[]>({
+          path: apiPath`/repos/${repo}/rules/branches/${body.default_branch}`,
+        });
+        const allowed = Object.entries({
+          merge: body.allow_merge_commit,
+          squash: body.allow_squash_merge,
+          rebase: body.allow_rebase_merge,
+        }).filter(([, isAllowed]) => isAllowed);
+        return rules.some(({parameters}) =>
+          allowed.some(
+            ([method]) =>
+              parameters?.allowed_merge_methods?.includes(method) === false,
+          ),
+        );
+      });
+      const count = narrowed.filter(Boolean).length;
+      return count
+        ? settled(true, `they do in ${count} of ${repos.length} repositories`)
+        : couldNotTell(`found no such rule in ${repos.length} repositories`);
+    },
+  },
+];

@@ -1,0 +1,102 @@
+import {locate} from 'src/apis/github/bookmarks/locate';
+import {
+  fetchRecentReferences,
+  searchReferences,
+} from 'src/apis/github/composer/references';
+import {fetchRowDetails} from 'src/apis/github/inbox/details';
+import {
+  fetchHasHadAny,
+  fetchSince,
+  fetchUnreadCount,
+} from 'src/apis/github/inbox/notifications';
+import {fetchChoices} from 'src/apis/github/manage/choices';
+import {fetchMergeability} from 'src/apis/github/manage/merge';
+import {fetchPullFiles} from 'src/apis/github/pullFiles';
+import {fetchContents, fetchReadme} from 'src/apis/github/repository/contents';
+import {fetchRepository} from 'src/apis/github/repository/repository';
+import {fetchSubjects} from 'src/apis/github/repository/subjectLists';
+import {searchRepositories} from 'src/apis/github/search/repositories';
+import {fetchChecks} from 'src/apis/github/thread/checks';
+import {fetchIssueOrPull} from 'src/apis/github/thread/fetchIssueOrPull';
+import {issueOrPullOf} from 'src/domain/inbox/notification';
+import type {IssueOrPullRef} from 'src/domain/subject';
+import type {Thread} from 'src/domain/thread/types';
+
+import {type Inbox, readEach} from './inbox';
+
+/** Whether each reply was what the app needs. None if there was nothing to read. */
+type Read = (inbox: Inbox) => Promise<boolean[]>;
+
+const PICKERS = ['labels', 'assignees', 'reviewers', 'milestone'] as const;
+
+const open = ({github}: Inbox, subject: IssueOrPullRef): Promise<Thread> =>
+  fetchIssueOrPull(github, subject, {updatedAt: 0, lastReadAt: null});
+
+const isWhole = (thread: Thread): boolean =>
+  !!thread.id && !!thread.title && thread.missing !== 'failed';
+
+/** The app's own read functions, under the names that the report gives them. */
+export const READS: Record<string, Read> = {
+  async 'Unread count'({github, threads}) {
+    const count = await fetchUnreadCount(github);
+    const hasHadAny = await fetchHasHadAny(github);
+    return [Number.isInteger(count) && hasHadAny === threads.length > 0];
+  },
+  async 'Unread rows'({github}) {
+    const {rows, hostTime, pollSeconds} = await fetchSince(github, 0);
+    return rows.map(row => !!(row.updatedAt && hostTime && pollSeconds));
+  },
+  async 'Row details'({github}) {
+    const rows = (await fetchSince(github, 0)).rows.filter(issueOrPullOf);
+    if (!rows.length) return [];
+    // A row whose subject is deleted or withheld has none.
+    return [Object.keys(await fetchRowDetails(github, rows)).length > 0];
+  },
+  Issues: inbox =>
+    readEach(inbox.issues, async issue => isWhole(await open(inbox, issue))),
+  'Pull requests': inbox =>
+    readEach(inbox.pulls, async pull => isWhole(await open(inbox, pull))),
+  'Checks, files and mergeability': inbox =>
+    readEach(inbox.pulls.slice(0, 3), async subject => {
+      const {github} = inbox;
+      const pull = await open(inbox, subject);
+      if (pull.type !== 'PullRequest') return false;
+      await fetchChecks(github, pull.id);
+      await fetchMergeability(github, pull);
+      const {items} = await fetchPullFiles(github, pull, null);
+      return items.every(file => !!file.path);
+    }),
+  Bookmarks: inbox =>
+    readEach([...inbox.issues, ...inbox.pulls].slice(0, 3), async subject => {
+      const {id} = await open(inbox, subject);
+      return (await locate(inbox.github, [id])).length === 1;
+    }),
+  'Repositories, with READMEs and code': ({github, repos}) =>
+    readEach(repos, async repo => {
+      const {defaultBranch: ref} = await fetchRepository(github, repo);
+      await fetchReadme(github, repo);
+      if (!ref) return true;
+      const root = await fetchContents(github, {repo, ref, path: ''});
+      return root.kind === 'folder';
+    }),
+  'Lists of issues and pull requests': ({github, issues, pulls}) =>
+    readEach([...issues.slice(0, 1), ...pulls.slice(0, 1)], async subject => {
+      const {repo, type} = subject;
+      const list = (state: 'open' | 'closed'): Promise<{items: unknown[]}> =>
+        fetchSubjects(github, {repo, type, state, text: ''}, null);
+      const pages = [await list('open'), await list('closed')];
+      return pages.some(page => page.items.length);
+    }),
+  'Pickers and suggestions': ({github, repos}) =>
+    readEach(repos.slice(0, 1), async repo => {
+      for (const kind of PICKERS) {
+        await fetchChoices(github, {repo, kind, text: ''}, null);
+      }
+      await searchReferences(github, {repo, term: 'test'});
+      return (await fetchRecentReferences(github, repo)).length > 0;
+    }),
+  async 'Repository search'({github}) {
+    const {items} = await searchRepositories(github, 'docs', null);
+    return items.map(item => !!item.id);
+  },
+};
