@@ -8,6 +8,6 @@ module.exports = {
       '!**/*.corpus.test.*',
     ]),
     app('android', ['<rootDir>/src/**/*.phone.test.{ts,tsx}']),
-    server(['<rootDir>/{scripts,server,standin}/**/*.test.ts']),
+    server(['<rootDir>/{live,scripts,server,standin}/**/*.test.ts']),
   ],
 };

@@ -28,7 +28,7 @@ export const NOTIFICATION_POINTS: Point[] = [
         .slice(0, 5);
       const results: boolean[] = [];
       for (const {id, updated_at} of moved) {
-        const since = new Date(Date.parse(updated_at) - 1000).toISOString();
+        const since = new Date(Date.parse(updated_at) - 1000).toISOString().replace('.000', '');
         for (let page = 1; page <= MAX_PAGES; page++) {
           const reply = await listThreads(github, {since, page});
           const isListed = reply.body.some(thread => thread.id === id);

@@ -37,8 +37,8 @@ export const REPOSITORY_POINTS: Point[] = [
       });
       const count = narrowed.filter(Boolean).length;
       return count
-        ? settled(true, `they do in ${count} of ${repos.length} repositories`)
-        : couldNotTell(`found no such rule in ${repos.length} repositories`);
+        ? settled(true, `they do in ${count} of ${narrowed.length} repositories`)
+        : couldNotTell(`found no such rule in ${narrowed.length} repositories`);
     },
   },
 ];

@@ -5,6 +5,7 @@ import {graphql} from '../graphql';
 import {Refusal, restError} from '../refusal';
 import {authenticate} from './authenticate';
 import {notifications} from './notifications';
+import {rateLimit} from './rateLimit';
 import {redirectRenamed, repos} from './repos';
 import {REPO_PATHS} from './request';
 import {profileJson} from './shapes/user';
@@ -19,6 +20,7 @@ export const api = new Hono<Env>()
   .use(authenticate)
   .use(`${BY_NAME}/*`, redirectRenamed)
   .get('/user', c => c.json(profileJson(c.var.call, c.var.call.viewer)))
+  .get('/rate_limit', rateLimit)
   .post('/graphql', graphql)
   .route('/', notifications)
   .route(BY_NAME, repos)
