@@ -10,7 +10,7 @@ export type Finding = {
 };
 
 /** Something that the app assumes of GitHub, and that no source confirms. */
-export type Point = {claim: string; check(inbox: Inbox): Promise<Finding>};
+export type Assumption = {claim: string; check(inbox: Inbox): Promise<Finding>};
 
 export const couldNotTell = (reason: string): Finding => ({
   verdict: 'could not tell',

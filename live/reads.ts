@@ -25,7 +25,7 @@ import type {Thread} from 'src/domain/thread/types';
 import {type Inbox, readEach} from './inbox';
 
 /** Whether each reply was what the app needs. None if there was nothing to read. */
-type Read = (inbox: Inbox) => Promise<boolean[]>;
+type AppRead = (inbox: Inbox) => Promise<boolean[]>;
 
 const PICKERS = ['labels', 'assignees', 'reviewers', 'milestone'] as const;
 
@@ -36,7 +36,7 @@ const isWhole = (thread: Thread): boolean =>
   !!thread.id && !!thread.title && thread.missing !== 'failed';
 
 /** The app's own read functions, under the names that the report gives them. */
-export const READS: Record<string, Read> = {
+export const READS: Record<string, AppRead> = {
   async 'Unread count'({github, threads}) {
     const count = await fetchUnreadCount(github);
     const hasHadAny = await fetchHasHadAny(github);

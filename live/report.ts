@@ -2,23 +2,23 @@ import {createGitHubClient} from 'src/apis/github/client';
 import {fetchTokenOwner} from 'src/apis/github/tokenOwner';
 import type {Host} from 'src/domain/config';
 
+import {NOTIFICATION_ASSUMPTIONS} from './assumptions/notifications';
+import {REPOSITORY_ASSUMPTIONS} from './assumptions/repositories';
+import {REVIEW_ASSUMPTIONS} from './assumptions/reviews';
+import {SEARCH_ASSUMPTIONS} from './assumptions/search';
+import {STATUS_ASSUMPTIONS} from './assumptions/status';
+import {SUBJECT_ASSUMPTIONS} from './assumptions/subjects';
 import {couldNotTell, describeError} from './findings';
 import {type Inbox, sampleInbox} from './inbox';
-import {NOTIFICATION_POINTS} from './points/notifications';
-import {REPOSITORY_POINTS} from './points/repositories';
-import {REVIEW_POINTS} from './points/reviews';
-import {SEARCH_POINTS} from './points/search';
-import {STATUS_POINTS} from './points/status';
-import {SUBJECT_POINTS} from './points/subjects';
 import {READS} from './reads';
 
-const POINTS = [
-  ...NOTIFICATION_POINTS,
-  ...SUBJECT_POINTS,
-  ...REVIEW_POINTS,
-  ...REPOSITORY_POINTS,
-  ...SEARCH_POINTS,
-  ...STATUS_POINTS,
+const ASSUMPTIONS = [
+  ...NOTIFICATION_ASSUMPTIONS,
+  ...SUBJECT_ASSUMPTIONS,
+  ...REVIEW_ASSUMPTIONS,
+  ...REPOSITORY_ASSUMPTIONS,
+  ...SEARCH_ASSUMPTIONS,
+  ...STATUS_ASSUMPTIONS,
 ];
 
 function print(outcome: string, subject: string, reason: string): void {
@@ -53,7 +53,7 @@ export async function report(host: Host, token: string): Promise<boolean> {
   const isOk = await reportReads(inbox);
 
   console.log('\nWhat the app assumes');
-  for (const {claim, check} of POINTS) {
+  for (const {claim, check} of ASSUMPTIONS) {
     const {verdict, reason} = await check(inbox).catch(error =>
       couldNotTell(`a read failed: ${describeError(error)}`),
     );

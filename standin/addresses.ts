@@ -1,4 +1,4 @@
-import type {Site} from './call';
+import type {HostContext} from './call';
 import type {AnyPost, Repo} from './world/types';
 
 const ANCHORS = {
@@ -7,16 +7,16 @@ const ANCHORS = {
   PullRequestReviewComment: 'discussion_r',
 };
 
-export const avatarUrl = ({webUrl}: Site, login: string): string =>
+export const avatarUrl = ({webUrl}: HostContext, login: string): string =>
   `${webUrl}/avatars/${encodeURIComponent(login)}?v=4`;
 
-export const repoUrl = ({webUrl}: Site, repo: Repo): string =>
+export const repoUrl = ({webUrl}: HostContext, repo: Repo): string =>
   `${webUrl}/${repo.nameWithOwner}`;
 
-export const repoApiUrl = ({apiUrl}: Site, repo: Repo): string =>
+export const repoApiUrl = ({apiUrl}: HostContext, repo: Repo): string =>
   `${apiUrl}/repos/${repo.nameWithOwner}`;
 
-export function postUrl(site: Site, post: AnyPost): string {
+export function postUrl(site: HostContext, post: AnyPost): string {
   if ('topic' in post) {
     const anchor = ANCHORS[post.__typename] + post.databaseId;
     return `${postUrl(site, post.topic)}#${anchor}`;
@@ -28,10 +28,10 @@ export function postUrl(site: Site, post: AnyPost): string {
 export const encodePath = (path: string): string =>
   path.split('/').map(encodeURIComponent).join('/');
 
-/** Seeded text cannot know the address by which a caller will come. */
-export const withAddresses = ({webUrl}: Site, text: string): string =>
+/** Replaces `{{web}}` in seeded text, since the address is known only per request. */
+export const withAddresses = ({webUrl}: HostContext, text: string): string =>
   text.replaceAll('{{web}}', webUrl);
 
-/** A query that opens a private picture for five minutes. */
-export const signature = ({world}: Site): string =>
+/** A query string that gives access to a private picture for five minutes. */
+export const signature = ({world}: HostContext): string =>
   `jwt=${world.clock.ms() + 300_000}`;

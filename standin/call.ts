@@ -6,16 +6,16 @@ import type {World} from './world';
 import type {Actor, Token} from './world/types';
 
 /** The stand-in's addresses, as the caller reached it. */
-export type Site = {world: World; apiUrl: string; webUrl: string};
+export type HostContext = {world: World; apiUrl: string; webUrl: string};
 
 /** One signed-in API call. */
-export type Call = Site & {token: Token; viewer: Actor};
+export type ApiCall = HostContext & {token: Token; viewer: Actor};
 
 export type Env = {
   Bindings: HttpBindings | Transport;
   Variables: {
-    site: Site;
-    call: Call;
+    site: HostContext;
+    call: ApiCall;
     logged: LoggedRequest;
     resourceLimit?: number;
   };

@@ -14,7 +14,7 @@ import {preflight} from './rest/headers';
 import {web} from './web';
 import {type World, createWorld} from './world';
 
-type Options = {
+type StandInOptions = {
   /** Seeds the demo accounts; otherwise the world is empty. */
   demo?: boolean;
   /** Where `app` is mounted, such as `/demo`. */
@@ -33,7 +33,10 @@ export type RunningStandIn = StandIn & {
   close: () => Promise<void>;
 };
 
-export function createStandIn({demo, basePath = ''}: Options = {}): StandIn {
+export function createStandIn({
+  demo,
+  basePath = '',
+}: StandInOptions = {}): StandIn {
   const world = createWorld();
   const faults = new Faults();
   const requests = new RequestLog();
@@ -56,7 +59,7 @@ export function createStandIn({demo, basePath = ''}: Options = {}): StandIn {
 export async function startStandIn({
   port = 0,
   ...options
-}: Options & {port?: number} = {}): Promise<RunningStandIn> {
+}: StandInOptions & {port?: number} = {}): Promise<RunningStandIn> {
   const {basePath = '', demo = false} = options;
   const standIn = createStandIn(options);
   const server = createAdaptorServer({

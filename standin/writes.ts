@@ -1,6 +1,6 @@
-import type {Call} from './call';
-import {Refusal} from './refusal';
-import {canJoin, demand, demandRole, hasRole} from './rights';
+import {ApiError} from './apiError';
+import type {ApiCall} from './call';
+import {canComment, hasRole, requireAllowed, requireRole} from './permissions';
 import {isReview} from './world/post';
 import type {
   Actor,
@@ -13,7 +13,7 @@ import type {
 
 // The rules that REST and GraphQL share.
 
-const MERGE_OBSTACLES: Record<string, string> = {
+const MERGE_ERRORS: Record<string, string> = {
   DIRTY: 'Pull Request is not mergeable',
   BLOCKED:
     'At least 1 approving review is required by reviewers with write access.',
@@ -30,53 +30,59 @@ export function checkText(
   text: string,
   {mayBeBlank = false} = {},
 ): string {
-  const most = field === 'Body' ? 65_536 : 256;
+  const maxLength = field === 'Body' ? 65_536 : 256;
   if (!mayBeBlank && !text.trim()) {
-    throw new Refusal(422, `${field} can't be blank`);
+    throw new ApiError(422, `${field} can't be blank`);
   }
-  if ([...text].length > most) {
-    throw new Refusal(
+  if ([...text].length > maxLength) {
+    throw new ApiError(
       422,
-      `${field} is too long (maximum is ${most} characters)`,
+      `${field} is too long (maximum is ${maxLength} characters)`,
     );
   }
   return text;
 }
 
-/** The viewer's words, checked, as the seed of a post in `topic`. */
-export function postIn(
-  call: Call,
+/** Checks that the viewer may post `body` in `topic`, and returns the post's seed. */
+export function checkedPost(
+  call: ApiCall,
   topic: Topic,
   body: string,
 ): {author: Actor; body: string} {
-  demandRole(call, topic.repository, 'READ');
-  if (!canJoin(call, topic)) {
-    throw new Refusal(403, 'Unable to create comment because issue is locked.');
+  requireRole(call, topic.repository, 'READ');
+  if (!canComment(call, topic)) {
+    throw new ApiError(
+      403,
+      'Unable to create comment because issue is locked.',
+    );
   }
   return {author: call.viewer, body: checkText('Body', body)};
 }
 
-export const pendingReview = ({viewer}: Call, pull: Pull): Review | undefined =>
+export const pendingReview = (
+  {viewer}: ApiCall,
+  pull: Pull,
+): Review | undefined =>
   pull.timeline
     .filter(isReview)
     .find(review => review.state === 'PENDING' && review.author === viewer);
 
 export function changeReviewers(
-  call: Call,
+  call: ApiCall,
   pull: Pull,
   reviewers: (Actor | Team)[],
 ): void {
   const {repository} = pull;
-  demandRole(call, repository, 'TRIAGE');
+  requireRole(call, repository, 'TRIAGE');
   for (const one of reviewers.filter(one => !pull.reviewers.includes(one))) {
     if (one === pull.author) {
-      throw new Refusal(
+      throw new ApiError(
         422,
         'Review cannot be requested from pull request author.',
       );
     }
     if (one.__typename === 'User' && !hasRole(one, repository, 'TRIAGE')) {
-      throw new Refusal(
+      throw new ApiError(
         422,
         `Reviews may only be requested from collaborators. One or more of the users or teams you specified is not a collaborator of the ${repository.nameWithOwner} repository.`,
       );
@@ -90,13 +96,13 @@ export const mergeHeadline = (pull: Pull, method: MergeMethod): string =>
     ? `Merge pull request #${pull.number} from ${pull.repository.owner.login}/${pull.headRefName}`
     : `${pull.title} (#${pull.number})`;
 
-function mergeObstacle(
-  call: Call,
+function mergeError(
+  call: ApiCall,
   pull: Pull,
   method: MergeMethod,
 ): string | undefined {
   const {state, mergeStateStatus, repository} = pull;
-  if (state !== 'OPEN') return MERGE_OBSTACLES.DIRTY;
+  if (state !== 'OPEN') return MERGE_ERRORS.DIRTY;
   if (pull.isDraft) return 'Pull Request is still a draft';
   if (pull.isMergeQueueEnabled || pull.stack) {
     return 'Changes must be made through the merge queue';
@@ -106,12 +112,12 @@ function mergeObstacle(
   }
   const mayOverride =
     mergeStateStatus !== 'DIRTY' && hasRole(call.viewer, repository, 'ADMIN');
-  return mayOverride ? undefined : MERGE_OBSTACLES[mergeStateStatus];
+  return mayOverride ? undefined : MERGE_ERRORS[mergeStateStatus];
 }
 
 /** Merges, and gives the new commit's hash. */
 export function mergePull(
-  call: Call,
+  call: ApiCall,
   pull: Pull,
   {
     method = 'MERGE',
@@ -119,17 +125,17 @@ export function mergePull(
     head,
   }: {method?: MergeMethod; title?: string; head?: string},
 ): string {
-  demandRole(call, pull.repository, 'WRITE');
-  demand(
+  requireRole(call, pull.repository, 'WRITE');
+  requireAllowed(
     call,
     pull.repository,
     call.token.scopes.includes('workflow') ||
       !pull.files.some(file => file.filename.startsWith('.github/workflows/')),
   );
-  const obstacle = mergeObstacle(call, pull, method);
-  if (obstacle) throw new Refusal(405, obstacle);
+  const error = mergeError(call, pull, method);
+  if (error) throw new ApiError(405, error);
   if (head && head !== pull.headRefOid) {
-    throw new Refusal(
+    throw new ApiError(
       409,
       'Head branch was modified. Review and try the merge again.',
     );

@@ -5,13 +5,13 @@ const store = setItem.getMockImplementation()!;
 afterEach(() => void setItem.mockImplementation(store));
 
 /** Makes the device refuse a write that takes it past so many characters. */
-export function limitTo(room: number) {
+export function limitStorageTo(maxLength: number) {
   setItem.mockImplementation(async (key, value) => {
     const all = {
       ...(AsyncStorage as any).__INTERNAL_MOCK_STORAGE__,
       [key]: value,
     };
-    if (Object.values(all).join('').length > room) throw new Error('Full');
+    if (Object.values(all).join('').length > maxLength) throw new Error('Full');
     return store(key, value);
   });
 }

@@ -3,7 +3,7 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {MarkdownCell} from 'src/markdown/MarkdownCell';
 import {markdownCells} from 'src/markdown/cells';
 
-export const place = {
+export const BASE_OPTIONS = {
   mode: 'comment',
   webUrl: 'https://github.com',
   repository: 'harbor/engine',
@@ -14,7 +14,7 @@ let texts = 0;
 
 /** Draws every cell of a body. */
 export function drawMarkdown(body, overrides = {}) {
-  const options = {...place, onLink: jest.fn(), ...overrides};
+  const options = {...BASE_OPTIONS, onLink: jest.fn(), ...overrides};
   const cells = markdownCells(`text${texts++}`, body);
   render(
     <>
@@ -26,7 +26,7 @@ export function drawMarkdown(body, overrides = {}) {
   return {cells, ...options};
 }
 
-export function openEveryFold() {
+export function expandAllDetails() {
   for (;;) {
     const [closed] = screen
       .queryAllByRole('button', {expanded: false})

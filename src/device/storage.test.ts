@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import {limitTo} from 'test/fullStorage';
+import {limitStorageTo} from 'test/fullStorage';
 
 import {openStorage} from './storage';
 
@@ -22,7 +22,7 @@ test('on a full device, every cache makes way for user data', async () => {
   const [ana, bo] = [open('ana'), open('bo')];
   await bo.userData.write('draft', text(10));
   await bo.cache.write('inbox', text(800));
-  limitTo(1000);
+  limitStorageTo(1000);
   await ana.userData.write('draft', text(300));
   expect(ana.onSaveResult.mock.calls).toEqual([[true]]);
   expect(await ana.userData.read('draft', asIs)).toEqual(text(300));
@@ -34,7 +34,7 @@ test('a write that cannot fit says so: user data stays, a cached entry goes', as
   const {userData, cache, onSaveResult} = open('ana');
   await userData.write('draft', text(10));
   await cache.write('inbox', text(10));
-  limitTo(100);
+  limitStorageTo(100);
   expect(await cache.write('inbox', text(200))).toBe(false);
   expect(await cache.read('inbox')).toBeUndefined();
   await userData.write('draft', text(200));
@@ -45,7 +45,7 @@ test('a write that cannot fit says so: user data stays, a cached entry goes', as
 test('a write that had to make room does not undo a newer one', async () => {
   const {userData, cache} = open('ana');
   await cache.write('inbox', text(800));
-  limitTo(1000);
+  limitStorageTo(1000);
   const older = userData.write('draft', text(300));
   await Promise.resolve();
   await Promise.all([older, userData.write('draft', text(5))]);
@@ -57,11 +57,11 @@ test('an unreadable entry stays in place while there is no room to set it aside'
   await AsyncStorage.setItem('kept:ana:draft', damaged);
   const {userData, flush} = open('ana');
   expect(await userData.read('draft', asIs)).toBeUndefined();
-  limitTo(150);
+  limitStorageTo(150);
   await userData.write('draft', text(1));
   expect(await AsyncStorage.getItem('kept:ana:draft')).toBe(damaged);
 
-  limitTo(Infinity);
+  limitStorageTo(Infinity);
   await flush();
   expect(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).toEqual([
     ['kept:ana:draft', '{"body":"x"}'],

@@ -6,7 +6,7 @@ import {StyleSheet} from 'react-native';
 import {
   collapse,
   drawMarkdown,
-  openEveryFold,
+  expandAllDetails,
   visibleText,
 } from 'test/markdown';
 
@@ -33,7 +33,7 @@ function browserText(html) {
 
 async function drawOpen(body, options) {
   drawMarkdown(body, options);
-  openEveryFold();
+  expandAllDetails();
   await act(async () => {});
 }
 

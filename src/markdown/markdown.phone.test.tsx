@@ -2,7 +2,12 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 
 import {light} from 'src/theme/colors';
-import {drawMarkdown, openEveryFold, place, visibleText} from 'test/markdown';
+import {
+  BASE_OPTIONS,
+  drawMarkdown,
+  expandAllDetails,
+  visibleText,
+} from 'test/markdown';
 
 import {MarkdownCell} from './MarkdownCell';
 import {MarkdownDocument} from './MarkdownDocument';
@@ -12,7 +17,7 @@ import {MAX_CHARACTERS} from './limits';
 
 const lines = (count, line) =>
   Array.from({length: count}, (_, index) => line(index)).join('\n');
-const options = {...place, onLink: jest.fn()};
+const options = {...BASE_OPTIONS, onLink: jest.fn()};
 
 test.each([
   [
@@ -72,7 +77,7 @@ test.each(['```mermaid\ngraph TD\n```', '$$\nx^2\n$$'])(
   body => {
     const {onLink} = drawMarkdown(body);
     fireEvent.press(screen.getByRole('link', {name: /View on GitHub/}));
-    expect(onLink).toHaveBeenCalledWith(place.pageUrl);
+    expect(onLink).toHaveBeenCalledWith(BASE_OPTIONS.pageUrl);
   },
 );
 
@@ -95,7 +100,7 @@ describe('details', () => {
     );
     render(show('one'));
     expect(visibleText()).toBe('More');
-    openEveryFold();
+    expandAllDetails();
     screen.rerender(show('two'));
     expect(visibleText()).toBe('More');
     screen.rerender(show('one'));
@@ -107,7 +112,7 @@ describe('details', () => {
       'See <details open><summary>A</summary>\n\n<details>\n\nB</details></details>\n\nC',
     );
     expect(visibleText()).toBe('See A Details C');
-    openEveryFold();
+    expandAllDetails();
     expect(visibleText()).toBe('See A Details B C');
   });
 
@@ -120,7 +125,7 @@ describe('details', () => {
     expect(markdownCells('long', long).length).toBeLessThan(4);
     render(<MarkdownDocument id="long" body={long} options={options} />);
     expect(visibleText()).toBe('More After');
-    openEveryFold();
+    expandAllDetails();
     await act(async () => {});
     expect(visibleText()).toContain('entry 30 ');
     expect(visibleText()).not.toContain('entry 500 ');

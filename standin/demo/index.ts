@@ -1,18 +1,18 @@
 import type {World} from '../world';
-import {sha} from '../world/store';
-import {seedCast} from './cast';
-import {tell} from './everyday';
+import {sha} from '../world/state';
+import {seedPeople} from './common';
 import {seedIssues} from './issues';
-import {SWEEPABLE, seedOtherSubjects} from './noise';
 import {OPEN_THREADS} from './openThreads';
 import {seedProjects} from './projects';
 import {seedReview} from './review';
+import {FINISHED_AND_BOT_THREADS, seedOtherSubjects} from './routineThreads';
+import {seedShortThreads} from './shortThreads';
 import {seedWork} from './work';
 
 const LOGINS = ['demo', 'demo-work'];
 
 export function seedDemo(world: World): void {
-  seedCast(world);
+  seedPeople(world);
   world.device.logins = LOGINS;
   for (const login of LOGINS) {
     // The same on every start, so that a restart signs nobody out.
@@ -23,7 +23,10 @@ export function seedDemo(world: World): void {
   seedProjects(world);
   seedReview(world);
   seedIssues(world);
-  tell(world, 'demo', [...OPEN_THREADS, ...SWEEPABLE]);
+  seedShortThreads(world, 'demo', [
+    ...OPEN_THREADS,
+    ...FINISHED_AND_BOT_THREADS,
+  ]);
   seedOtherSubjects(world);
   seedWork(world);
 }

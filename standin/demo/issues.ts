@@ -1,5 +1,5 @@
 import type {World} from '../world';
-import {PEOPLE, deliver} from './cast';
+import {PEOPLE, notifyAbout} from './common';
 import {CRASH_REPORT, RESUME_PROPOSAL} from './texts';
 
 const ENGINE = 'harbor/engine';
@@ -59,10 +59,10 @@ function seedCrash(world: World): void {
     body: '@demo can you reproduce this on 2.3?',
     at: ago('3h'),
   });
-  deliver(world, issue, {reason: 'mention'});
+  notifyAbout(world, issue, {reason: 'mention'});
 }
 
-/** Long enough for a gap, with a few items since it was last read. */
+/** A thread too long to load at once, with a few unread items. */
 function seedLongThread(world: World): void {
   const ago = world.clock.ago.bind(world.clock);
   const issue = world.addIssue(ENGINE, {
@@ -89,11 +89,11 @@ function seedLongThread(world: World): void {
       at: ago(`${(140 - n) * 3 + 4}h`),
     });
   }
-  deliver(world, issue, {reason: 'author', read: '20h'});
+  notifyAbout(world, issue, {reason: 'author', read: '20h'});
 }
 
-/** Threads that the account can read and cannot answer. */
-function seedClosedDoors(world: World): void {
+/** Threads that the account can read but not comment on. */
+function seedReadOnlyThreads(world: World): void {
   const ago = world.clock.ago.bind(world.clock);
   const locked = world.addIssue('tidepool/react-tide-charts', {
     number: 903,
@@ -117,7 +117,7 @@ function seedClosedDoors(world: World): void {
     reason: 'TOO_HEATED',
     at: ago('28h'),
   });
-  deliver(world, locked, {reason: 'comment', read: '7d'});
+  notifyAbout(world, locked, {reason: 'comment', read: '7d'});
 
   const archived = world.addIssue('quarry/legacy-sync', {
     number: 77,
@@ -126,7 +126,7 @@ function seedClosedDoors(world: World): void {
     body: 'Work goes on in {{web}}/harbor/engine. Thank you for six good years.',
     at: ago('4d'),
   });
-  deliver(world, archived);
+  notifyAbout(world, archived);
 }
 
 export function seedIssues(world: World): void {
@@ -146,5 +146,5 @@ export function seedIssues(world: World): void {
   });
   seedCrash(world);
   seedLongThread(world);
-  seedClosedDoors(world);
+  seedReadOnlyThreads(world);
 }

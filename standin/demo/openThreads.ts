@@ -1,8 +1,8 @@
-import {passing} from './cast';
-import {type Story, changing} from './everyday';
+import {passingChecks} from './common';
+import {type ShortThread, oneLineChange} from './shortThreads';
 
-/** The personal account's short threads that are still going on. */
-export const OPEN_THREADS: Story[] = [
+/** The personal account's short threads that are still open. */
+export const OPEN_THREADS: ShortThread[] = [
   {
     ref: 'harbor/engine#480',
     title: 'Treat an empty config file as defaults',
@@ -14,7 +14,7 @@ export const OPEN_THREADS: Story[] = [
     pull: {
       headRefName: 'empty-config',
       reviewers: ['demo'],
-      ...changing(
+      ...oneLineChange(
         'src/config.ts',
         '  return parse(text);',
         '  return parse(text) ?? {};',
@@ -32,7 +32,7 @@ export const OPEN_THREADS: Story[] = [
     pull: {
       headRefName: 'streams',
       mergeStateStatus: 'DIRTY',
-      ...changing(
+      ...oneLineChange(
         'src/upload.ts',
         '    await send(chunk);',
         '    await send(chunk.stream());',
@@ -53,7 +53,7 @@ export const OPEN_THREADS: Story[] = [
       isDraft: true,
       mergeStateStatus: 'BLOCKED',
       checks: [
-        ...passing('build'),
+        ...passingChecks('build'),
         {
           name: 'links',
           state: 'FAILURE',
@@ -67,7 +67,7 @@ export const OPEN_THREADS: Story[] = [
           description: 'Deploy failed',
         },
       ],
-      ...changing(
+      ...oneLineChange(
         'guide/install.md',
         'First, obtain a copy of the software.',
         'Download a release.',
@@ -87,10 +87,10 @@ export const OPEN_THREADS: Story[] = [
       mergeStateStatus: 'BLOCKED',
       reviewers: ['demo'],
       checks: [
-        ...passing('build'),
+        ...passingChecks('build'),
         {name: 'screenshots', state: 'IN_PROGRESS'},
       ],
-      ...changing(
+      ...oneLineChange(
         'theme/code.css',
         '  color-scheme: light;',
         '  color-scheme: light dark;',
@@ -108,7 +108,7 @@ export const OPEN_THREADS: Story[] = [
       headRefName: 'eta',
       unknownReads: 2,
       reviewers: ['demo'],
-      ...changing(
+      ...oneLineChange(
         'src/progress.rs',
         '    print!("{percent}%");',
         '    print!("{percent}%, {eta} left");',

@@ -1,6 +1,6 @@
 import {picture} from '../web/pictures';
 import type {World} from '../world';
-import {project} from './cast';
+import {addProject} from './common';
 import {ENGINE_README, UPLOAD_SOURCE} from './texts';
 
 const readme = (title: string, text: string): Record<string, string> => ({
@@ -9,7 +9,7 @@ const readme = (title: string, text: string): Record<string, string> => ({
 
 function seedEngine(world: World): void {
   const chart = picture('throughput');
-  const repo = project(world, 'harbor/engine', {
+  const repo = addProject(world, 'harbor/engine', {
     description: 'Resumable uploads for slow and unreliable networks',
     language: 'TypeScript',
     stargazerCount: 4820,
@@ -49,7 +49,7 @@ function seedEngine(world: World): void {
 /** The repositories that the personal account follows. */
 export function seedProjects(world: World): void {
   seedEngine(world);
-  project(world, 'lantern/docs', {
+  addProject(world, 'lantern/docs', {
     description: 'A documentation site that builds in a second',
     language: 'Go',
     stargazerCount: 1290,
@@ -61,14 +61,14 @@ export function seedProjects(world: World): void {
         '# Install\n\n1. Download a release.\n2. Run `lantern serve`.\n',
     },
   });
-  project(world, 'harbor/cli', {
+  addProject(world, 'harbor/cli', {
     description: 'Harbor on the command line',
     language: 'Rust',
     stargazerCount: 612,
     permissions: {demo: 'ADMIN'},
     contents: {'src/main.rs': 'fn main() {\n    harbor::run();\n}\n'},
   });
-  project(world, 'tidepool/react-tide-charts', {
+  addProject(world, 'tidepool/react-tide-charts', {
     description: 'Small, accessible charts for React',
     language: 'TypeScript',
     stargazerCount: 12_400,
@@ -77,14 +77,14 @@ export function seedProjects(world: World): void {
       'Small, accessible charts for React.\n\n![A bar chart]({{web}}/images/bars.png)',
     ),
   });
-  project(world, 'tidepool/react-gestures', {
+  addProject(world, 'tidepool/react-gestures', {
     description: 'Swipes and pinches as React hooks',
     language: 'TypeScript',
     stargazerCount: 860,
     hasIssuesEnabled: false,
     contents: readme('Gestures', 'Swipes and pinches as React hooks.'),
   });
-  project(world, 'quarry/legacy-sync', {
+  addProject(world, 'quarry/legacy-sync', {
     description: 'Replaced by Harbor Engine',
     language: 'Python',
     stargazerCount: 233,
@@ -93,5 +93,5 @@ export function seedProjects(world: World): void {
       'README.rst': 'legacy-sync\n===========\n\nNo longer maintained.\n',
     },
   });
-  project(world, 'demo/scratch', {description: 'Nothing here yet'});
+  addProject(world, 'demo/scratch', {description: 'Nothing here yet'});
 }

@@ -1,5 +1,5 @@
 import type {World} from '../world';
-import {deliver, passing} from './cast';
+import {notifyAbout, passingChecks} from './common';
 import {RETRY_PATCH, UPLOAD_PATCH} from './texts';
 
 /** A pull request in the middle of its review, with every kind of thread. */
@@ -15,7 +15,7 @@ export function seedReview(world: World): void {
     milestone: '2.4',
     assignees: ['mira'],
     checks: [
-      ...passing(
+      ...passingChecks(
         'lint',
         'types',
         'test (linux)',
@@ -109,5 +109,5 @@ export function seedReview(world: World): void {
     at: ago('4m'),
     editedAt: ago('3m'),
   });
-  deliver(world, pull, {reason: 'review_requested', read: '90m'});
+  notifyAbout(world, pull, {reason: 'review_requested', read: '90m'});
 }

@@ -1,10 +1,15 @@
 import type {World} from '../world';
-import {project} from './cast';
-import {type Story, changing, tell, upgrade} from './everyday';
+import {addProject} from './common';
+import {
+  type ShortThread,
+  dependencyUpdate,
+  oneLineChange,
+  seedShortThreads,
+} from './shortThreads';
 
 const LOGIN = 'demo-work';
 
-const STORIES: Story[] = [
+const THREADS: ShortThread[] = [
   {
     ref: 'kilnworks/billing#214',
     title: 'Round tax once for each invoice',
@@ -16,7 +21,7 @@ const STORIES: Story[] = [
     pull: {
       headRefName: 'round-once',
       reviewers: [LOGIN, 'kilnworks/payments'],
-      ...changing(
+      ...oneLineChange(
         'invoice.py',
         '    return sum(round(tax(line)) for line in lines)',
         '    return round(sum(tax(line) for line in lines))',
@@ -43,7 +48,7 @@ const STORIES: Story[] = [
     pull: {
       headRefName: 'cents',
       mergeStateStatus: 'BEHIND',
-      ...changing('models.py', '    amount: float', '    cents: int'),
+      ...oneLineChange('models.py', '    amount: float', '    cents: int'),
     },
     reply: ['mira', 'Looks right. It needs an update from main.'],
   },
@@ -69,7 +74,7 @@ const STORIES: Story[] = [
       headRefName: 'lazy-photos',
       isMergeQueueEnabled: true,
       reviewers: [LOGIN],
-      ...changing(
+      ...oneLineChange(
         'src/Photo.tsx',
         '  <img src={src} alt={alt} />',
         '  <img src={src} alt={alt} loading="lazy" />',
@@ -91,17 +96,27 @@ const STORIES: Story[] = [
     author: 'tomas',
     age: '2d',
     body: 'Behind a flag for now.',
-    pull: changing(
+    pull: oneLineChange(
       'src/flags.ts',
       '  giftWrap: false,',
       '  giftWrap: isStaff,',
     ),
     end: 'MERGED',
   },
-  upgrade('kilnworks/billing#213', 'pdf-writer 2.7.0 2.8.0', '5h'),
-  upgrade('kilnworks/billing#208', 'currencies 1.4.1 1.4.2', '30h', 'MERGED'),
-  upgrade('kilnworks/storefront#641', 'router 6.1.0 6.2.0', '4h'),
-  upgrade('kilnworks/storefront#637', 'icons 3.0.0 3.1.0', '20h', 'MERGED'),
+  dependencyUpdate('kilnworks/billing#213', 'pdf-writer 2.7.0 2.8.0', '5h'),
+  dependencyUpdate(
+    'kilnworks/billing#208',
+    'currencies 1.4.1 1.4.2',
+    '30h',
+    'MERGED',
+  ),
+  dependencyUpdate('kilnworks/storefront#641', 'router 6.1.0 6.2.0', '4h'),
+  dependencyUpdate(
+    'kilnworks/storefront#637',
+    'icons 3.0.0 3.1.0',
+    '20h',
+    'MERGED',
+  ),
 ];
 
 /** The second account, whose repositories are private to it. */
@@ -111,7 +126,7 @@ export function seedWork(world: World): void {
     storefront: 'The shop that customers see',
   };
   for (const [name, description] of Object.entries(descriptions)) {
-    project(world, `kilnworks/${name}`, {
+    addProject(world, `kilnworks/${name}`, {
       description,
       isPrivate: true,
       permissions: {[LOGIN]: 'WRITE'},
@@ -119,7 +134,7 @@ export function seedWork(world: World): void {
       contents: {'README.md': `# ${name}\n\n${description}.\n`},
     });
   }
-  tell(world, LOGIN, STORIES);
+  seedShortThreads(world, LOGIN, THREADS);
   const release = {
     type: 'Release',
     title: 'January release',

@@ -31,15 +31,16 @@ export type Fault =
   /** The true reply, computed at once and sent when this settles. */
   | {wait: () => Promise<unknown>};
 
-export type Rule = {hits: number; remove: () => void};
+export type FaultRule = {hits: number; remove: () => void};
 
 export class Faults {
   /** Milliseconds added to every API call, half on the way in. */
   latency = 0;
-  private rules: (Rule & {match: Match; fault: Fault; times: number})[] = [];
+  private rules: (FaultRule & {match: Match; fault: Fault; times: number})[] =
+    [];
 
   /** Fails matching calls, always or `times` times. The oldest rule wins. */
-  on(match: Match, fault: Fault, times = Infinity): Rule {
+  on(match: Match, fault: Fault, times = Infinity): FaultRule {
     const remove = (): void => {
       this.rules = this.rules.filter(other => other !== rule);
     };
@@ -48,11 +49,11 @@ export class Faults {
     return rule;
   }
 
-  once(match: Match, fault: Fault): Rule {
+  once(match: Match, fault: Fault): FaultRule {
     return this.on(match, fault, 1);
   }
 
-  /** Keeps back computed replies, so that they are stale when released. */
+  /** Computes matching replies at once but delays them until `release()`. */
   hold(match: Match, times = 1): {reached: Promise<void>; release: () => void} {
     let arrive: () => void;
     let open: () => void;
@@ -75,7 +76,7 @@ export class Faults {
     this.latency = 0;
   }
 
-  /** Uses up the fault that is due for a request, if any. */
+  /** Returns the first fault that matches a request, and counts the hit. */
   take(request: LoggedRequest): Fault | undefined {
     const rule = this.rules.find(({match}) => matches(match, request));
     if (rule && ++rule.hits >= rule.times) rule.remove();

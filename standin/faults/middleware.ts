@@ -8,7 +8,7 @@ import {replyFor} from './replies';
 import type {LoggedRequest, RequestLog} from './requestLog';
 import {type Transport, socketTransport} from './transport';
 
-async function describe(
+async function toLogEntry(
   c: Context<Env>,
   startedAt: number,
 ): Promise<LoggedRequest> {
@@ -49,7 +49,7 @@ function addHostHeaders(c: Context<Env>, reply: Response): Response {
   return reply;
 }
 
-async function answer(
+async function respond(
   c: Context<Env>,
   next: Next,
   transport: Transport,
@@ -99,14 +99,14 @@ export function withFaults(
 ): MiddlewareHandler<Env> {
   return async (c, next) => {
     const transport = 'outgoing' in c.env ? socketTransport(c.env) : c.env;
-    const logged = await describe(c, transport.now());
+    const logged = await toLogEntry(c, transport.now());
     c.set('logged', logged);
     const oneWay = logged.side === 'api' ? faults.latency / 2 : 0;
     requests.start(logged);
     try {
       const loss = await transport.receive(logged, oneWay);
       const fault = loss ?? faults.take(logged);
-      const reply = await answer(c, next, transport, fault);
+      const reply = await respond(c, next, transport, fault);
       logged.status = reply.status;
       if (reply !== RESPONSE_ALREADY_SENT) await transport.send(oneWay);
       // Hono would copy the first reply's headers on to the second.

@@ -1,8 +1,8 @@
 import {STATUS_CODES} from 'node:http';
 
-import type {Site} from '../call';
-import {restError} from '../refusal';
-import {type Budget, HOURLY_LIMIT} from '../world/store';
+import {restError} from '../apiError';
+import type {HostContext} from '../call';
+import {type Budget, HOURLY_LIMIT} from '../world/state';
 import type {Fault} from './faults';
 
 const MESSAGES: Record<number, string> = {
@@ -16,13 +16,13 @@ const MESSAGES: Record<number, string> = {
   502: 'Server Error',
   504: "We couldn't respond to your request in time. Sorry about that. Please try resubmitting your request and contact us if the problem persists.",
 };
-const SECONDARY =
+const SECONDARY_LIMIT_MESSAGE =
   'You have exceeded a secondary rate limit. Please wait a few minutes before you try again.';
-export const SSO =
+export const SSO_MESSAGE =
   'Resource protected by organization SAML enforcement. You must grant your OAuth token access to this organization.';
-const BLOCKED =
+const BLOCKED_APP_MESSAGE =
   'Although you appear to have the correct authorization credentials, the `harbor` organization has enabled OAuth App access restrictions, meaning that data access to third-parties is limited.';
-const PORTAL =
+const PORTAL_PAGE =
   '<!doctype html><title>Wi-Fi</title><h1>Accept the terms to get online</h1>';
 
 export const rateHeaders = (
@@ -54,7 +54,7 @@ type ReplyFault = Exclude<Fault, {wait: unknown} | {resourceLimit: unknown}>;
 /** The reply for a fault that takes the place of the true one. */
 export function replyFor(
   fault: ReplyFault,
-  site: Site,
+  site: HostContext,
   isGraphql: boolean,
 ): Response {
   const as = (other: ReplyFault): Response => replyFor(other, site, isGraphql);
@@ -63,10 +63,10 @@ export function replyFor(
   if (fault === 'rate-limit') return as({limit: 'primary'});
   if (fault === 'secondary-rate-limit') return as({limit: 'secondary'});
   if (fault === 'captive-portal') {
-    return as({body: PORTAL, headers: {'Content-Type': 'text/html'}});
+    return as({body: PORTAL_PAGE, headers: {'Content-Type': 'text/html'}});
   }
   if (typeof fault === 'string') {
-    const message = fault === 'sso' ? SSO : BLOCKED;
+    const message = fault === 'sso' ? SSO_MESSAGE : BLOCKED_APP_MESSAGE;
     if (isGraphql) return as({graphqlError: 'FORBIDDEN', message});
     const sso = `required; url=${site.webUrl}/orgs/harbor/sso`;
     const headers = fault === 'sso' ? {'X-GitHub-SSO': sso} : undefined;
@@ -82,8 +82,8 @@ export function replyFor(
     if (limit === 'primary') return primaryLimit(reset, isGraphql, status);
     const headers = {'Retry-After': String(seconds)};
     return status === 200
-      ? as({body: {errors: [{message: SECONDARY}]}, headers})
-      : as({status: status ?? 403, message: SECONDARY, headers});
+      ? as({body: {errors: [{message: SECONDARY_LIMIT_MESSAGE}]}, headers})
+      : as({status: status ?? 403, message: SECONDARY_LIMIT_MESSAGE, headers});
   }
   const {status = 200, message, body, headers} = fault;
   if (typeof body === 'string') return new Response(body, {status, headers});

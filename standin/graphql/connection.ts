@@ -11,7 +11,7 @@ const idOf = (item: unknown): string => (item as {id?: string}).id ?? '';
 const cursorOf = (item: unknown, index: number): string =>
   Buffer.from(`${index}:${idOf(item)}`).toString('base64');
 
-/** Where a cursor points: at its item, or between two once that is gone. */
+/** The index of a cursor's item, or a position between two if it was removed. */
 function positionOf(items: unknown[], cursor: string): number {
   const [index, id] = Buffer.from(cursor, 'base64').toString().split(':');
   if (!/^\d+$/.test(index ?? '')) {
@@ -23,7 +23,7 @@ function positionOf(items: unknown[], cursor: string): number {
   return position < 0 ? Number(index) - 0.5 : position;
 }
 
-/** A page of those `items` that pass `keep`. Cursors outlast a new filter. */
+/** A page of those `items` that pass `keep`. Cursors stay valid under another filter. */
 export function connection<T>(
   items: T[],
   {first, last, before, after, skip}: PageArgs,

@@ -2,13 +2,13 @@ import {unescape} from 'es-toolkit';
 import MarkdownIt from 'markdown-it';
 
 import {signature} from '../addresses';
-import type {Site} from '../call';
-import {sha} from '../world/store';
+import type {HostContext} from '../call';
+import {sha} from '../world/state';
 
 const markdown = new MarkdownIt({html: true, linkify: true, breaks: true});
 
-/** Attachments get a signed address, and other sites' pictures the proxy's. */
-function sourceAttributes(site: Site, source: string): string {
+/** Attachments get a signed address; pictures from other sites go through the proxy. */
+function sourceAttributes(site: HostContext, source: string): string {
   const {webUrl} = site;
   const uuid = /\/user-attachments\/assets\/([\w-]+)/.exec(source)?.[1];
   if (uuid) {
@@ -22,7 +22,7 @@ function sourceAttributes(site: Site, source: string): string {
 }
 
 /** Near enough to GitHub's HTML to find pictures in; it is not sanitised. */
-export const htmlOf = (site: Site, body: string): string =>
+export const htmlOf = (site: HostContext, body: string): string =>
   markdown
     .render(body)
     .replace(

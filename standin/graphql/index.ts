@@ -13,13 +13,16 @@ import type {Context} from 'hono';
 
 import type {Env} from '../call';
 import {bodyOf} from '../rest/request';
-import {appraise} from './limits';
+import {analyzeQuery} from './limits';
 import {resolveField} from './resolveField';
 import {githubSchema} from './schema';
 
-type Checked = {document?: DocumentNode; errors: readonly GraphQLError[]};
+type ValidatedQuery = {
+  document?: DocumentNode;
+  errors: readonly GraphQLError[];
+};
 
-const check = memoize((query: string): Checked => {
+const parseAndValidate = memoize((query: string): ValidatedQuery => {
   try {
     const document = parse(query);
     return {document, errors: validate(githubSchema(), document)};
@@ -32,7 +35,7 @@ const check = memoize((query: string): Checked => {
 function run(c: Context<Env>): ExecutionResult {
   const {call, logged, resourceLimit = Infinity} = c.var;
   const {query = '', operationName} = bodyOf<Record<string, string>>(c);
-  const {document, errors} = check(query);
+  const {document, errors} = parseAndValidate(query);
   if (!document || errors.length) return {errors};
   const operation = getOperationAST(document, operationName);
   if (!operation) return {errors: [new GraphQLError('No such operation')]};
@@ -42,7 +45,7 @@ function run(c: Context<Env>): ExecutionResult {
   const given = logged.variables ?? {};
   const values = getVariableValues(schema, variableDefinitions, given);
   if (values.errors) return {errors: values.errors};
-  const cost = appraise({
+  const cost = analyzeQuery({
     schema,
     document,
     operation,

@@ -12,7 +12,7 @@ import {
   getNamedType,
 } from 'graphql';
 
-const MOST_NODES = 500_000;
+const MAX_NODES = 500_000;
 
 /** The scopes of which a token needs one to select any field of a type. */
 const SCOPES: Record<string, string[]> = {
@@ -21,7 +21,7 @@ const SCOPES: Record<string, string[]> = {
   ProjectV2Item: ['read:project', 'project'],
 };
 
-type Query = {
+type AnalysisInput = {
   schema: GraphQLSchema;
   document: DocumentNode;
   operation: OperationDefinitionNode;
@@ -29,16 +29,16 @@ type Query = {
   scopes: string[];
 };
 
-type Verdict = {points: number; nodes: number; errors: GraphQLError[]};
+type QueryAnalysis = {points: number; nodes: number; errors: GraphQLError[]};
 
 /** GitHub's checks before it runs a query, and the cost by its formula. */
-export function appraise(query: Query): Verdict {
+export function analyzeQuery(query: AnalysisInput): QueryAnalysis {
   const {schema, document, operation, variables, scopes} = query;
   const errors: GraphQLError[] = [];
   let fetches = 0;
   let nodes = 0;
 
-  function refuse(type: string, message: string, field?: FieldNode): void {
+  function addError(type: string, message: string, field?: FieldNode): void {
     const originalError = Object.assign(new Error(message), {type});
     errors.push(new GraphQLError(message, {nodes: field, originalError}));
   }
@@ -51,13 +51,13 @@ export function appraise(query: Query): Verdict {
     );
     if (size == null && isListed) {
       const message = `You must provide a \`first\` or \`last\` value to properly paginate the ${name} connection.`;
-      refuse('MISSING_PAGINATION_BOUNDARIES', message, field);
+      addError('MISSING_PAGINATION_BOUNDARIES', message, field);
     } else if (args.first != null && args.last != null) {
       const message = `Passing both \`first\` and \`last\` to paginate the ${name} connection is not supported.`;
-      refuse('INVALID_PAGINATION', message, field);
+      addError('INVALID_PAGINATION', message, field);
     } else if (size != null && (size > 100 || size < 1)) {
       const message = `Requesting ${size} records on the ${name} connection is outside the limit of 1 to 100 records.`;
-      refuse('EXCESSIVE_PAGINATION', message, field);
+      addError('EXCESSIVE_PAGINATION', message, field);
     }
     return size ?? 1;
   }
@@ -72,7 +72,7 @@ export function appraise(query: Query): Verdict {
     const needed = SCOPES[on.name];
     if (needed && !needed.some(scope => scopes.includes(scope))) {
       const message = `Your token has not been granted the required scopes to execute this query. The '${name}' field requires one of the following scopes: ['${needed[0]}'], but your token has only been granted the: ['${scopes.join("', '")}'] scopes.`;
-      refuse('INSUFFICIENT_SCOPES', message, field);
+      addError('INSUFFICIENT_SCOPES', message, field);
     }
     const definition = (on as GraphQLObjectType).getFields()[name];
     if (!definition || !field.selectionSet) return;
@@ -111,9 +111,9 @@ export function appraise(query: Query): Verdict {
 
   const root = schema.getRootType(operation.operation);
   if (root) visit(operation.selectionSet, root, 1);
-  if (nodes > MOST_NODES) {
+  if (nodes > MAX_NODES) {
     const message = `This query requests up to ${nodes.toLocaleString('en')} possible nodes which exceeds the maximum limit of 500,000.`;
-    refuse('MAX_NODE_LIMIT_EXCEEDED', message);
+    addError('MAX_NODE_LIMIT_EXCEEDED', message);
   }
   return {points: Math.max(1, Math.round(fetches / 100)), nodes, errors};
 }

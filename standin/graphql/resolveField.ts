@@ -6,21 +6,21 @@ import {
   isNonNullType,
 } from 'graphql';
 
-import {Refusal} from '../refusal';
+import {ApiError} from '../apiError';
 import {connection} from './connection';
 import {mutations} from './mutations';
 import type {GraphqlCall} from './resolvers';
 import {resolversByType} from './types';
 import {eventFields} from './types/events';
 
-const BLANKS: Record<string, unknown> = {Boolean: false, Int: 0};
+const DEFAULT_VALUES: Record<string, unknown> = {Boolean: false, Int: 0};
 
 /** What a field holds when the world does not model it. */
-function blank(type: GraphQLOutputType): unknown {
+function defaultValue(type: GraphQLOutputType): unknown {
   const {name} = getNamedType(type);
   if (name.endsWith('Connection')) return [];
   if (!isNonNullType(type)) return null;
-  return isListType(type.ofType) ? [] : BLANKS[name];
+  return isListType(type.ofType) ? [] : DEFAULT_VALUES[name];
 }
 
 export const resolveField: GraphQLFieldResolver<
@@ -29,7 +29,7 @@ export const resolveField: GraphQLFieldResolver<
 > = (source, args, call, {parentType, fieldName, returnType}) => {
   if (parentType.name === 'Mutation') {
     const mutate = mutations[fieldName];
-    if (!mutate) throw new Refusal(422, `The stand-in has no ${fieldName}`);
+    if (!mutate) throw new ApiError(422, `The stand-in has no ${fieldName}`);
     const {clientMutationId} = args.input;
     return {clientMutationId, ...mutate(call, args.input as never)};
   }
@@ -45,6 +45,6 @@ export const resolveField: GraphQLFieldResolver<
   const value =
     (resolve
       ? resolve(source as never, call, args as never)
-      : source[fieldName]) ?? blank(returnType);
+      : source[fieldName]) ?? defaultValue(returnType);
   return isPaged && Array.isArray(value) ? connection(value, args) : value;
 };

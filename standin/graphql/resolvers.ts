@@ -1,9 +1,9 @@
-import type {Call} from '../call';
-import {found} from '../refusal';
-import {canSee} from '../rights';
-import type {Node, Repo} from '../world/types';
+import {orNotFound} from '../apiError';
+import type {ApiCall} from '../call';
+import {canSee} from '../permissions';
+import type {GraphNode, Repo} from '../world/types';
 
-export type GraphqlCall = Call & {
+export type GraphqlCall = ApiCall & {
   cost: {points: number; nodes: number};
   /** How many more connections resolve before the resource limit. */
   connectionsLeft: number;
@@ -19,18 +19,18 @@ export type Resolvers<Source> = Record<
 >;
 
 /** Mutations by name, each given its `input`. */
-export type Mutations = Record<string, (call: Call, input: never) => object>;
+export type Mutations = Record<string, (call: ApiCall, input: never) => object>;
 
 /** The node with this id, if it is of one of `types` and may be seen. */
-export function nodeOf<T extends Node>(
-  call: Call,
+export function nodeOf<T extends GraphNode>(
+  call: ApiCall,
   id: string,
   ...types: T['__typename'][]
 ): T {
   const node = call.world.nodes.get(id) as
     (T & {repository?: Repo}) | undefined;
   const repo = node?.__typename === 'Repository' ? node : node?.repository;
-  return found(
+  return orNotFound(
     node &&
       (!types.length || types.includes(node.__typename)) &&
       (!repo || canSee(call, repo as Repo)) &&
@@ -40,7 +40,7 @@ export function nodeOf<T extends Node>(
 }
 
 /** Whether any of `texts` holds a picker's `query`. */
-export const holds = (
+export const matchesQuery = (
   query: string | null | undefined,
   ...texts: (string | null)[]
 ): boolean =>

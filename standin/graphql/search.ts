@@ -1,15 +1,15 @@
-import type {Call} from '../call';
-import {Refusal} from '../refusal';
-import {canSee} from '../rights';
+import {ApiError} from '../apiError';
+import type {ApiCall} from '../call';
+import {canSee} from '../permissions';
 import {isComment} from '../world/post';
 import type {Repo, Topic} from '../world/types';
 import {type PageArgs, connection} from './connection';
-import {holds} from './resolvers';
+import {matchesQuery} from './resolvers';
 
-const MOST_RESULTS = 1000;
+const MAX_RESULTS = 1000;
 const TERM = /(-?)(?:(\w+):)?(?:"([^"]*)"?|(\S+))/g;
 /** Repeating one of these widens a search; any other term narrows it. */
-const PLACES = ['repo', 'org', 'user'];
+const SCOPE_QUALIFIERS = ['repo', 'org', 'user'];
 
 type Term = {isNegated: boolean; key: string; value: string};
 
@@ -52,7 +52,11 @@ function hasText(topic: Topic, text: string, terms: Term[]): boolean {
   );
 }
 
-function topicFits(topic: Topic, {key, value}: Term, terms: Term[]): boolean {
+function topicMatches(
+  topic: Topic,
+  {key, value}: Term,
+  terms: Term[],
+): boolean {
   const {state, __typename, author, labels, assignees} = topic;
   const traits = [
     __typename === 'Issue' ? 'issue' : 'pr',
@@ -72,34 +76,40 @@ function topicFits(topic: Topic, {key, value}: Term, terms: Term[]): boolean {
   return hasText(topic, key ? `${key} ${value}` : value, terms);
 }
 
-function fits(call: Call, item: Repo | Topic, terms: Term[]): boolean {
+function matchesTerms(
+  call: ApiCall,
+  item: Repo | Topic,
+  terms: Term[],
+): boolean {
   const repo = item.__typename === 'Repository' ? item : item.repository;
-  const places = terms.filter(({key}) => PLACES.includes(key));
+  const scopes = terms.filter(({key}) => SCOPE_QUALIFIERS.includes(key));
   const isIn = ({key, value}: Term): boolean =>
     value ===
     (key === 'repo' ? repo.nameWithOwner : repo.owner.login).toLowerCase();
   const passes = (term: Term): boolean =>
     item.__typename === 'Repository'
-      ? holds(term.value, repo.nameWithOwner, repo.description)
-      : topicFits(item, term, terms);
+      ? matchesQuery(term.value, repo.nameWithOwner, repo.description)
+      : topicMatches(item, term, terms);
   return (
     terms.length > 0 &&
     canSee(call, repo) &&
-    (!places.length || places.some(isIn)) &&
+    (!scopes.length || scopes.some(isIn)) &&
     terms
-      .filter(({key}) => ![...PLACES, 'in', 'sort', 'fork'].includes(key))
+      .filter(
+        ({key}) => ![...SCOPE_QUALIFIERS, 'in', 'sort', 'fork'].includes(key),
+      )
       .every(term => passes(term) !== term.isNegated)
   );
 }
 
 export function search(
-  call: Call,
+  call: ApiCall,
   args: PageArgs & {query: string; type: string},
 ): object {
   const groups = parseQuery(args.query);
   const text = groups.flat().flatMap(({key, value}) => (key ? [] : value));
   if (text.join(' ').length > 256) {
-    throw new Refusal(422, 'The search is longer than 256 characters.');
+    throw new ApiError(422, 'The search is longer than 256 characters.');
   }
   const isRepos = args.type === 'REPOSITORY';
   const repos = [...new Set(call.world.repos.values())];
@@ -112,10 +122,10 @@ export function search(
           (a, b) => b[order].localeCompare(a[order]) || b.number - a.number,
         );
   const hits = pool.filter(item =>
-    groups.some(terms => fits(call, item, terms)),
+    groups.some(terms => matchesTerms(call, item, terms)),
   );
   return {
-    ...connection(hits.slice(0, MOST_RESULTS), args),
+    ...connection(hits.slice(0, MAX_RESULTS), args),
     [isRepos ? 'repositoryCount' : 'issueCount']: hits.length,
   };
 }

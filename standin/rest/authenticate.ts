@@ -1,8 +1,8 @@
 import type {MiddlewareHandler} from 'hono';
 
+import {restError} from '../apiError';
 import type {Env} from '../call';
 import {primaryLimit, rateHeaders} from '../faults/replies';
-import {restError} from '../refusal';
 
 /** Checks the token, and charges the call to its user's hourly budget. */
 export const authenticate: MiddlewareHandler<Env> = async (c, next) => {

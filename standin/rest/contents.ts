@@ -8,18 +8,18 @@ import {
   signature,
   withAddresses,
 } from '../addresses';
-import type {Env, Site} from '../call';
+import {ApiError, orNotFound} from '../apiError';
+import type {Env, HostContext} from '../call';
 import {htmlOf} from '../graphql/html';
-import {Refusal, found} from '../refusal';
-import {type Entry, entriesIn, entryAt, hasRef} from '../world/files';
+import {type GitEntry, entriesIn, entryAt, hasRef} from '../world/files';
 import type {Repo} from '../world/types';
 import {repoOf} from './request';
 
-const MOST_BYTES = 1024 * 1024;
-const MOST_ENTRIES = 1000;
+const MAX_BYTES = 1024 * 1024;
+const MAX_ENTRIES = 1000;
 const README_FOLDERS = ['.github', '', 'docs'];
 
-function entryJson(site: Site, entry: Entry): object {
+function entryJson(site: HostContext, entry: GitEntry): object {
   const {repository: repo, kind, name, path, oid} = entry;
   const isBlob = kind === 'file' || kind === 'symlink';
   const place = `${repo.defaultBranch}/${encodePath(path)}`;
@@ -42,7 +42,7 @@ function entryJson(site: Site, entry: Entry): object {
   };
 }
 
-function fileReply(c: Context<Env>, entry: Entry): Response {
+function fileReply(c: Context<Env>, entry: GitEntry): Response {
   const {site} = c.var;
   const bytes = entry.bytes.includes('{{web}}')
     ? Buffer.from(withAddresses(site, String(entry.bytes)))
@@ -55,7 +55,7 @@ function fileReply(c: Context<Env>, entry: Entry): Response {
     const type = 'application/vnd.github.html; charset=utf-8';
     return c.body(htmlOf(site, String(bytes)), 200, {'Content-Type': type});
   }
-  const isLarge = bytes.length > MOST_BYTES;
+  const isLarge = bytes.length > MAX_BYTES;
   return c.json({
     ...entryJson(site, entry),
     encoding: isLarge ? 'none' : 'base64',
@@ -65,12 +65,12 @@ function fileReply(c: Context<Env>, entry: Entry): Response {
   });
 }
 
-function entryReply(c: Context<Env>, entry: Entry): Response {
+function entryReply(c: Context<Env>, entry: GitEntry): Response {
   const {site} = c.var;
   const {repository, kind, path, bytes} = entry;
   if (kind === 'file') return fileReply(c, entry);
   if (kind === 'dir') {
-    const entries = entriesIn(repository, path).slice(0, MOST_ENTRIES);
+    const entries = entriesIn(repository, path).slice(0, MAX_ENTRIES);
     return c.json(entries.map(one => entryJson(site, one)));
   }
   if (kind === 'submodule') {
@@ -86,9 +86,9 @@ function entryReply(c: Context<Env>, entry: Entry): Response {
 function repoAtRef(c: Context<Env>): Repo {
   const repo = repoOf(c);
   const ref = c.req.query('ref') ?? 'HEAD';
-  found(entryAt(repo, ''), 'This repository is empty.');
+  orNotFound(entryAt(repo, ''), 'This repository is empty.');
   if (!hasRef(repo, ref))
-    throw new Refusal(404, `No commit found for the ref ${ref}`);
+    throw new ApiError(404, `No commit found for the ref ${ref}`);
   return repo;
 }
 
@@ -98,9 +98,9 @@ export const contents = new Hono<Env>()
     const readme = README_FOLDERS.flatMap(folder =>
       entriesIn(repo, folder),
     ).find(({kind, name}) => kind !== 'dir' && /^readme(\.|$)/i.test(name));
-    return entryReply(c, found(readme));
+    return entryReply(c, orNotFound(readme));
   })
   .on('GET', ['/contents', '/contents/', '/contents/:path{.+}'], c => {
     const path = c.req.param('path')?.replace(/\/$/, '') ?? '';
-    return entryReply(c, found(entryAt(repoAtRef(c), path)));
+    return entryReply(c, orNotFound(entryAt(repoAtRef(c), path)));
   });

@@ -1,8 +1,8 @@
 import {Hono} from 'hono';
 
+import {ApiError, restError} from '../apiError';
 import type {Env} from '../call';
 import {graphql} from '../graphql';
-import {Refusal, restError} from '../refusal';
 import {authenticate} from './authenticate';
 import {notifications} from './notifications';
 import {rateLimit} from './rateLimit';
@@ -14,7 +14,7 @@ const [BY_NAME, BY_ID] = REPO_PATHS;
 
 export const api = new Hono<Env>()
   .onError(error => {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof ApiError)) throw error;
     return restError(error.status, error.message, error.extras);
   })
   .use(authenticate)

@@ -1,11 +1,11 @@
 import {type Context, Hono} from 'hono';
 
+import {ApiError, orNotFound} from '../apiError';
 import type {Env} from '../call';
-import {SSO} from '../faults/replies';
-import {Refusal, found} from '../refusal';
+import {SSO_MESSAGE} from '../faults/replies';
 import type {World} from '../world';
 import {timeOf} from '../world/clock';
-import {fractionOf} from '../world/store';
+import {fractionOf} from '../world/state';
 import type {Notification, Repo} from '../world/types';
 import {REPO_PATHS, bodyOf, pageOf, repoOf} from './request';
 import {notificationJson, subscriptionJson} from './shapes/notification';
@@ -17,10 +17,10 @@ const LISTS = [INBOX, ...REPO_PATHS.map(path => path + INBOX)];
 function requireScope(c: Context<Env>): void {
   const {kind, scopes} = c.var.call.token;
   if (kind === 'fine-grained') {
-    throw new Refusal(403, 'Resource not accessible by personal access token');
+    throw new ApiError(403, 'Resource not accessible by personal access token');
   }
   if (!scopes.includes('notifications') && !scopes.includes('repo')) {
-    throw new Refusal(403, "Missing the 'notifications' scope.");
+    throw new ApiError(403, "Missing the 'notifications' scope.");
   }
 }
 
@@ -31,7 +31,7 @@ function requireSso(c: Context<Env>, repo: Repo): void {
   const {world, webUrl} = c.var.call;
   if (!needsSso(world, repo)) return;
   const url = `${webUrl}/orgs/${repo.owner.login}/sso`;
-  throw new Refusal(403, SSO, {
+  throw new ApiError(403, SSO_MESSAGE, {
     headers: {'X-GitHub-SSO': `required; url=${url}`},
   });
 }
@@ -51,27 +51,27 @@ function threadOf(c: Context<Env>): Notification {
   const {world, viewer} = c.var.call;
   world.finishSweeps(world.clock.ms());
   const any = world.notifications.get(c.req.param('id') ?? '');
-  const thread = found(any?.user === viewer && any);
+  const thread = orNotFound(any?.user === viewer && any);
   requireSso(c, thread.repository);
   return thread;
 }
 
 function readTime(value: string, name: string): string {
   if (Number.isNaN(Date.parse(value))) {
-    throw new Refusal(422, `Unable to parse ${name}.`);
+    throw new ApiError(422, `Unable to parse ${name}.`);
   }
   return timeOf(value);
 }
 
 /** Some threads sort as if minutes older, and one in ten as if days older. */
 function sortTime({inbox}: World, {id, updatedAt}: Notification): number {
-  const luck = fractionOf(`order ${id}`);
-  const minutes = luck > 0.7 ? luck * 10 : 0;
-  const days = luck < 0.1 ? luck * 10 * inbox.disorderDays : 0;
+  const fraction = fractionOf(`order ${id}`);
+  const minutes = fraction > 0.7 ? fraction * 10 : 0;
+  const days = fraction < 0.1 ? fraction * 10 * inbox.disorderDays : 0;
   return Date.parse(updatedAt) - (minutes + days * 24 * 60) * 60_000;
 }
 
-/** The threads as lists show them: late to see a read, and short of SSO's. */
+/** The threads for a list: recent reads do not show yet, and SSO hides some. */
 function listedThreads(c: Context<Env>): Notification[] {
   const {world} = c.var.call;
   const {lagSeconds, ssoOwners} = world.inbox;
@@ -102,7 +102,7 @@ function list(c: Context<Env>): Response {
   c.header('X-Poll-Interval', String(call.world.inbox.pollInterval));
   c.header('ETag', 'W/""');
 
-  // The trap: only new activity counts as a change, and reading does not.
+  // As on GitHub, only new activity counts as a change, and reading does not.
   const newest = threads[0]?.updatedAt;
   if (newest) c.header('Last-Modified', new Date(newest).toUTCString());
   const known = c.req.header('If-Modified-Since');
@@ -114,8 +114,8 @@ function list(c: Context<Env>): Response {
   const sorted = threads
     .map(thread => ({thread, time: sortTime(call.world, thread)}))
     .sort((a, b) => b.time - a.time);
-  const most = c.var.logged.path === INBOX ? 50 : 100;
-  const page = pageOf(c, sorted, {usual: 50, most});
+  const maxSize = c.var.logged.path === INBOX ? 50 : 100;
+  const page = pageOf(c, sorted, {defaultSize: 50, maxSize});
   c.var.logged.threadsSent = page.length;
   return c.json(page.map(({thread}) => notificationJson(call, thread)));
 }

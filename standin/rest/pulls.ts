@@ -1,34 +1,39 @@
 import {difference, union} from 'es-toolkit';
 import {type Context, Hono} from 'hono';
 
+import {ApiError, orNotFound} from '../apiError';
 import type {Env} from '../call';
-import {Refusal, found} from '../refusal';
 import type {Actor, MergeMethod, Pull, Team} from '../world/types';
-import {changeReviewers, mergePull, pendingReview, postIn} from '../writes';
+import {
+  changeReviewers,
+  checkedPost,
+  mergePull,
+  pendingReview,
+} from '../writes';
 import {bodyOf, pageOf, repoOf} from './request';
 import {fileJson, pullJson, replyJson} from './shapes/pull';
 
-const MOST_FILES = 3000;
+const MAX_FILES = 3000;
 
 function pullOf(c: Context<Env>): Pull {
   const topic = repoOf(c).topics.get(Number(c.req.param('number')));
-  return found(topic?.__typename === 'PullRequest' && topic);
+  return orNotFound(topic?.__typename === 'PullRequest' && topic);
 }
 
-const invalid = (message: string): Refusal =>
-  new Refusal(422, 'Validation Failed', {errors: [{code: 'custom', message}]});
+const invalid = (message: string): ApiError =>
+  new ApiError(422, 'Validation Failed', {errors: [{code: 'custom', message}]});
 
 function reply(c: Context<Env>): Response {
   const {call} = c.var;
   const pull = pullOf(c);
   // Only a thread's first comment takes replies.
-  const thread = found(
+  const thread = orNotFound(
     pull.reviewThreads.find(
       ({comments}) => String(comments[0]?.databaseId) === c.req.param('id'),
     ),
     'Parent comment not found',
   );
-  const seed = postIn(call, pull, bodyOf<{body: string}>(c).body ?? '');
+  const seed = checkedPost(call, pull, bodyOf<{body: string}>(c).body ?? '');
   if (pendingReview(call, pull)) {
     throw invalid('user_id can only have one pending review per pull request');
   }
@@ -59,7 +64,10 @@ function requestReviewers(c: Context<Env>): Response {
   const isAdding = c.req.method === 'POST';
   const {reviewers, team_reviewers = []} = bodyOf<Record<string, string[]>>(c);
   if (!isAdding && !reviewers) {
-    throw new Refusal(422, 'Invalid request.\n\n"reviewers" wasn\'t supplied.');
+    throw new ApiError(
+      422,
+      'Invalid request.\n\n"reviewers" wasn\'t supplied.',
+    );
   }
   const given = [
     ...(reviewers ?? []).map(login =>
@@ -86,7 +94,7 @@ export const pulls = new Hono<Env>()
   .basePath('/pulls/:number')
   .get('/files', c => {
     const pull = pullOf(c);
-    const page = pageOf(c, pull.files.slice(0, MOST_FILES));
+    const page = pageOf(c, pull.files.slice(0, MAX_FILES));
     return c.json(page.map(file => fileJson(c.var.call, pull, file)));
   })
   .post('/comments/:id/replies', reply)

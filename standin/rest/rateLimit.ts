@@ -1,7 +1,7 @@
 import type {Handler} from 'hono';
 
 import type {Env} from '../call';
-import {HOURLY_LIMIT} from '../world/store';
+import {HOURLY_LIMIT} from '../world/state';
 
 export const rateLimit: Handler<Env> = c => {
   const {world, viewer} = c.var.call;

@@ -1,17 +1,17 @@
 import type {Context} from 'hono';
 
 import {repoApiUrl, repoUrl} from '../addresses';
+import {orNotFound} from '../apiError';
 import type {Env} from '../call';
-import {found} from '../refusal';
 import {repoOf} from './request';
 import {userJson} from './shapes/user';
 
-/** A release exists as a notification's subject, tagged by its first word. */
+/** Releases exist only as notifications. The tag is the title's first word. */
 export function release(c: Context<Env>): Response {
   const {call} = c.var;
   const repo = repoOf(c);
   const id = Number(c.req.param('id'));
-  const {title, path, updatedAt} = found(
+  const {title, path, updatedAt} = orNotFound(
     [...call.world.notifications.values()].find(
       thread => thread.repository === repo && thread.path === `releases/${id}`,
     ),

@@ -7,7 +7,7 @@ import {release} from './releases';
 import {repoOf} from './request';
 import {fullRepoJson} from './shapes/repo';
 
-/** Sends a call by a repository's former name on to its id. */
+/** Redirects a call that uses a repository's former name to its id. */
 export const redirectRenamed: MiddlewareHandler<Env> = async (c, next) => {
   const {databaseId, nameWithOwner} = repoOf(c);
   const asked = `${c.req.param('owner')}/${c.req.param('repo')}`;

@@ -1,17 +1,23 @@
 import type {Context} from 'hono';
 
+import {orNotFound} from '../apiError';
 import type {Env} from '../call';
-import {found} from '../refusal';
-import {canSee} from '../rights';
+import {canSee} from '../permissions';
 import type {Repo} from '../world/types';
 
 /** One page of `items` by offset, with GitHub's Link header. */
 export function pageOf<T>(
   c: Context<Env>,
   items: T[],
-  {usual = 30, most = 100}: {usual?: number; most?: number} = {},
+  {
+    defaultSize = 30,
+    maxSize = 100,
+  }: {defaultSize?: number; maxSize?: number} = {},
 ): T[] {
-  const size = Math.min(Number(c.req.query('per_page')) || usual, most);
+  const size = Math.min(
+    Number(c.req.query('per_page')) || defaultSize,
+    maxSize,
+  );
   const page = Math.max(Number(c.req.query('page')) || 1, 1);
   const last = Math.ceil(items.length / size);
   const links = Object.entries({
@@ -42,5 +48,5 @@ export function repoOf(c: Context<Env>): Repo {
   const repo = repoId
     ? [...call.world.repos.values()].find(one => one.databaseId === +repoId)
     : call.world.findRepo(`${owner}/${name}`);
-  return found(repo && canSee(call, repo) && repo);
+  return orNotFound(repo && canSee(call, repo) && repo);
 }

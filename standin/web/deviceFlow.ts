@@ -9,9 +9,9 @@ const DEVICE_GRANT = 'urn:ietf:params:oauth:grant-type:device_code';
 const CODE_SECONDS = 900;
 const REFRESH_SECONDS = 15_897_600;
 
-type Fields = Record<string, string | undefined>;
-type Reply = Record<string, string | number>;
-type SignIn = {
+type FormFields = Record<string, string | undefined>;
+type OAuthReply = Record<string, string | number>;
+type PendingSignIn = {
   scopes: string[];
   replies: string[];
   interval: number;
@@ -19,7 +19,7 @@ type SignIn = {
   polledAt: number;
 };
 
-const failure = (error: string): Reply => ({
+const failure = (error: string): OAuthReply => ({
   error,
   error_description: error.replaceAll('_', ' '),
   error_uri: 'https://docs.github.com/apps/oauth-apps',
@@ -28,12 +28,12 @@ const failure = (error: string): Reply => ({
 /** Both calls take JSON or a form, and answer a form unless asked for JSON. */
 async function exchange(
   c: Context<Env>,
-  answer: (fields: Fields) => Reply,
+  answer: (fields: FormFields) => OAuthReply,
 ): Promise<Response> {
   const body =
     c.var.logged.body ??
     Object.fromEntries(new URLSearchParams(await c.req.text()));
-  const fields: Fields = {...c.req.query(), ...body};
+  const fields: FormFields = {...c.req.query(), ...body};
   const reply = fields.client_id
     ? answer(fields)
     : failure('incorrect_client_credentials');
@@ -48,10 +48,10 @@ async function exchange(
 }
 
 export function deviceFlow(world: World): Hono<Env> {
-  const signIns = new Map<string, SignIn>();
+  const signIns = new Map<string, PendingSignIn>();
   let approvals = 0;
 
-  function grant(login: string, scopes: string[]): Reply {
+  function grant(login: string, scopes: string[]): OAuthReply {
     const {tokenSeconds: expiresIn, fixedTokens} = world.device;
     const value = fixedTokens[login];
     const access_token = world.addToken(login, {
@@ -73,7 +73,7 @@ export function deviceFlow(world: World): Hono<Env> {
     };
   }
 
-  function start({scope = ''}: Fields, webUrl: string): Reply {
+  function start({scope = ''}: FormFields, webUrl: string): OAuthReply {
     const device_code = randomBytes(20).toString('hex');
     const {interval, replies} = world.device;
     signIns.set(device_code, {
@@ -92,7 +92,7 @@ export function deviceFlow(world: World): Hono<Env> {
     };
   }
 
-  function poll({device_code = ''}: Fields): Reply {
+  function poll({device_code = ''}: FormFields): OAuthReply {
     const signIn = signIns.get(device_code);
     if (!signIn) return failure('incorrect_device_code');
     const now = world.clock.ms();
@@ -106,25 +106,25 @@ export function deviceFlow(world: World): Hono<Env> {
       signIn.interval += 5;
       return {...failure(error), interval: signIn.interval};
     }
-    // Any answer but "wait" is final.
+    // Any reply other than pending or slow_down ends the sign-in.
     if (error && error !== 'authorization_pending') signIn.replies = [error];
     if (error) return failure(error);
     signIns.delete(device_code);
     return grant(logins[approvals++ % logins.length] ?? 'demo', signIn.scopes);
   }
 
-  function refresh({refresh_token}: Fields): Reply {
+  function refresh({refresh_token}: FormFields): OAuthReply {
     const old = [...world.tokens.values()].find(
       token => token.refreshToken === refresh_token,
     );
     if (!old) return failure('bad_refresh_token');
     world.revoke(old.value);
-    // A token that expired is followed by one that expires.
+    // Refreshing an expiring token gives another expiring token.
     world.device.tokenSeconds ??= 8 * 3600;
     return grant(old.user.login, old.scopes);
   }
 
-  function token(fields: Fields): Reply {
+  function token(fields: FormFields): OAuthReply {
     if (fields.grant_type === DEVICE_GRANT) return poll(fields);
     if (fields.grant_type === 'refresh_token') return refresh(fields);
     return failure('unsupported_grant_type');

@@ -9,9 +9,10 @@ import {avatar, badge, picture} from './pictures';
 const PNG = {'Content-Type': 'image/png', 'Cache-Control': 'max-age=300'};
 const SVG = {'Content-Type': 'image/svg+xml'};
 
-const missing = (c: Context): Response => c.text('Not Found', 404);
+const notFound = (c: Context): Response => c.text('Not Found', 404);
 
-const drawn = (c: Context): Response => c.body(picture(c.req.path), 200, PNG);
+const generatedPicture = (c: Context): Response =>
+  c.body(picture(c.req.path), 200, PNG);
 
 const isSigned = (c: Context<Env>): boolean =>
   Number(c.req.query('jwt')) > c.var.site.world.clock.ms();
@@ -22,14 +23,14 @@ function attachment(c: Context<Env>): Response {
     const {body, repository} = node as Partial<AnyPost>;
     return repository?.isPrivate && body?.includes(c.var.logged.path);
   });
-  return isPrivate ? missing(c) : drawn(c);
+  return isPrivate ? notFound(c) : generatedPicture(c);
 }
 
 function rawFile(c: Context<Env>): Response {
   const {owner, repo: name, path = ''} = c.req.param();
   const repo = c.var.site.world.findRepo(`${owner}/${name}`);
   const entry = repo && (!repo.isPrivate || isSigned(c)) && entryAt(repo, path);
-  if (!entry) return missing(c);
+  if (!entry) return notFound(c);
   const type = getMimeType(path);
   return c.body(new Uint8Array(entry.bytes), 200, {
     'Content-Type': type?.startsWith('image/') ? type : 'text/plain',
@@ -42,8 +43,10 @@ export const images = new Hono<Env>()
     const {label, file} = c.req.param();
     return c.body(badge(label, file.slice(0, -'.svg'.length)), 200, SVG);
   })
-  .get('/images/*', drawn)
-  .get('/camo/*', drawn)
+  .get('/images/*', generatedPicture)
+  .get('/camo/*', generatedPicture)
   .get('/user-attachments/assets/*', attachment)
-  .get('/private-user-images/*', c => (isSigned(c) ? drawn(c) : missing(c)))
+  .get('/private-user-images/*', c =>
+    isSigned(c) ? generatedPicture(c) : notFound(c),
+  )
   .get('/:owner/:repo/raw/:ref/:path{.+}', rawFile);

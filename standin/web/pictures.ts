@@ -46,14 +46,14 @@ function png(
   ]);
 }
 
-function lookOf(name: string): {bytes: Buffer; color: Color} {
+function patternOf(name: string): {bytes: Buffer; color: Color} {
   const bytes = createHash('sha1').update(name).digest();
   return {bytes, color: COLORS[bytes.readUInt8(19) % COLORS.length] as Color};
 }
 
 /** A mirrored five-by-five pattern, like GitHub's default avatars. */
 export function avatar(login: string): Buffer<ArrayBuffer> {
-  const {bytes, color} = lookOf(login);
+  const {bytes, color} = patternOf(login);
   return png(108, 108, (x, y) => {
     const column = Math.abs(Math.floor(x / 12) - 4);
     const row = Math.floor(y / 12) - 2;
@@ -65,7 +65,7 @@ export function avatar(login: string): Buffer<ArrayBuffer> {
 
 /** A bar chart, to stand for any picture in a comment or a README. */
 export function picture(name: string): Buffer<ArrayBuffer> {
-  const {bytes, color} = lookOf(name);
+  const {bytes, color} = patternOf(name);
   return png(640, 320, (x, y) => {
     const bar = Math.floor(x / 40);
     const top = 40 + bytes.readUInt8(bar) * 0.8;

@@ -1,6 +1,6 @@
 import {actorOf} from './people';
-import type {Store} from './store';
-import {type Deed, addCommit, addEvent} from './topics';
+import type {WorldState} from './state';
+import {type EventSeed, addCommit, addEvent} from './topics';
 import type {
   Actor,
   Label,
@@ -14,130 +14,138 @@ import type {
 // Each change leaves the timeline event that GitHub would.
 
 export function close(
-  store: Store,
+  store: WorldState,
   topic: Topic,
-  {reason = 'COMPLETED', ...deed}: Deed & {reason?: string} = {},
+  {reason = 'COMPLETED', ...eventSeed}: EventSeed & {reason?: string} = {},
 ): void {
   if (topic.state !== 'OPEN') return;
   const stateReason = topic.__typename === 'Issue' ? reason : null;
-  const event = addEvent(store, topic, 'ClosedEvent', {...deed, stateReason});
+  const event = addEvent(store, topic, 'ClosedEvent', {
+    ...eventSeed,
+    stateReason,
+  });
   topic.state = 'CLOSED';
   topic.stateReason = stateReason;
   topic.closedAt = event.createdAt;
 }
 
-export function reopen(store: Store, topic: Topic, deed: Deed = {}): void {
+export function reopen(
+  store: WorldState,
+  topic: Topic,
+  eventSeed: EventSeed = {},
+): void {
   if (topic.state !== 'CLOSED') return;
   const stateReason = topic.__typename === 'Issue' ? 'REOPENED' : null;
   Object.assign(topic, {state: 'OPEN', stateReason, closedAt: null});
-  addEvent(store, topic, 'ReopenedEvent', {...deed, stateReason});
+  addEvent(store, topic, 'ReopenedEvent', {...eventSeed, stateReason});
 }
 
 export function setLocked(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   locked: boolean,
-  {reason = null, ...deed}: Deed & {reason?: string | null} = {},
+  {reason = null, ...eventSeed}: EventSeed & {reason?: string | null} = {},
 ): void {
   if (topic.locked === locked) return;
   topic.locked = locked;
   topic.activeLockReason = reason;
   const type = locked ? 'LockedEvent' : 'UnlockedEvent';
-  addEvent(store, topic, type, {...deed, lockReason: reason});
+  addEvent(store, topic, type, {...eventSeed, lockReason: reason});
 }
 
 export function rename(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   currentTitle: string,
-  deed: Deed = {},
+  eventSeed: EventSeed = {},
 ): void {
   const previousTitle = topic.title;
   if (previousTitle === currentTitle) return;
   topic.title = currentTitle;
   const titles = {previousTitle, currentTitle};
-  addEvent(store, topic, 'RenamedTitleEvent', {...deed, ...titles});
+  addEvent(store, topic, 'RenamedTitleEvent', {...eventSeed, ...titles});
 }
 
-/** Makes `held` equal `wanted`, reporting each member that came or went. */
+/** Makes `current` equal `wanted`, reporting each member added or removed. */
 function replace<T>(
-  held: T[],
+  current: T[],
   wanted: T[],
   report: (member: T, isAdded: boolean) => void,
 ): void {
   const next = [...new Set(wanted)];
-  for (const old of held) if (!next.includes(old)) report(old, false);
-  for (const member of next) if (!held.includes(member)) report(member, true);
-  held.splice(0, held.length, ...next);
+  for (const old of current) if (!next.includes(old)) report(old, false);
+  for (const member of next)
+    if (!current.includes(member)) report(member, true);
+  current.splice(0, current.length, ...next);
 }
 
 export function setLabels(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   labels: Label[],
-  deed: Deed = {},
+  eventSeed: EventSeed = {},
 ): void {
   replace(topic.labels, labels, (label, isAdded) => {
     const type = isAdded ? 'LabeledEvent' : 'UnlabeledEvent';
-    addEvent(store, topic, type, {...deed, label});
+    addEvent(store, topic, type, {...eventSeed, label});
   });
 }
 
 export function setAssignees(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   assignees: Actor[],
-  deed: Deed = {},
+  eventSeed: EventSeed = {},
 ): void {
   replace(topic.assignees, assignees, (assignee, isAdded) => {
     const type = isAdded ? 'AssignedEvent' : 'UnassignedEvent';
-    addEvent(store, topic, type, {...deed, assignee});
+    addEvent(store, topic, type, {...eventSeed, assignee});
   });
 }
 
 export function setReviewers(
-  store: Store,
+  store: WorldState,
   pull: Pull,
   reviewers: (Actor | Team)[],
-  deed: Deed = {},
+  eventSeed: EventSeed = {},
 ): void {
   replace(pull.reviewers, reviewers, (requestedReviewer, isAdded) => {
     const type = isAdded ? 'ReviewRequestedEvent' : 'ReviewRequestRemovedEvent';
-    addEvent(store, pull, type, {...deed, requestedReviewer});
+    addEvent(store, pull, type, {...eventSeed, requestedReviewer});
   });
 }
 
 export function setMilestone(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   milestone: Milestone | null,
-  deed: Deed = {},
+  eventSeed: EventSeed = {},
 ): void {
-  const held = topic.milestone ? [topic.milestone] : [];
-  replace(held, milestone ? [milestone] : [], ({title}, isAdded) => {
+  const current = topic.milestone ? [topic.milestone] : [];
+  replace(current, milestone ? [milestone] : [], ({title}, isAdded) => {
     const type = isAdded ? 'MilestonedEvent' : 'DemilestonedEvent';
-    addEvent(store, topic, type, {...deed, milestoneTitle: title});
+    addEvent(store, topic, type, {...eventSeed, milestoneTitle: title});
   });
   topic.milestone = milestone;
 }
 
 /** Merges a pull request, and gives the new commit's hash. */
 export function merge(
-  store: Store,
+  store: WorldState,
   pull: Pull,
   {
     method = 'MERGE',
     title = pull.title,
-    ...deed
-  }: Deed & {method?: MergeMethod; title?: string} = {},
+    ...eventSeed
+  }: EventSeed & {method?: MergeMethod; title?: string} = {},
 ): string {
-  const commit = addCommit(store, pull.repository, title, deed);
+  const commit = addCommit(store, pull.repository, title, eventSeed);
   const mergeRefName = pull.baseRefName;
-  addEvent(store, pull, 'MergedEvent', {...deed, commit, mergeRefName});
+  addEvent(store, pull, 'MergedEvent', {...eventSeed, commit, mergeRefName});
   // GitHub records a close beside every merge.
-  close(store, pull, deed);
+  close(store, pull, eventSeed);
   pull.state = 'MERGED';
-  pull.mergedBy = actorOf(store, deed.actor);
+  pull.mergedBy = actorOf(store, eventSeed.actor);
   pull.mergedWith = {method, title};
   return commit.oid;
 }

@@ -5,7 +5,7 @@ export const timeOf = (when: string | number | Date): Time =>
   `${new Date(when).toISOString().slice(0, 19)}Z`;
 
 const SECONDS_IN = {s: 1, m: 60, h: 3600, d: 86_400};
-export type Span = `${number}${keyof typeof SECONDS_IN}`;
+export type Duration = `${number}${keyof typeof SECONDS_IN}`;
 
 /** The host's clock. It follows real time unless it is frozen or moved. */
 export class Clock {
@@ -22,7 +22,7 @@ export class Clock {
     return timeOf(this.ms());
   }
 
-  ago(span: Span): Time {
+  ago(span: Duration): Time {
     const unit = SECONDS_IN[span.slice(-1) as keyof typeof SECONDS_IN];
     return timeOf(this.ms() - parseFloat(span) * unit * 1000);
   }

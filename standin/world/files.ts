@@ -1,7 +1,7 @@
-import {sha} from './store';
+import {sha} from './state';
 import type {ChangedFile, Content, Repo, ReviewThread} from './types';
 
-export type Entry = {
+export type GitEntry = {
   repository: Repo;
   kind: 'dir' | 'file' | 'symlink' | 'submodule';
   path: string;
@@ -11,7 +11,7 @@ export type Entry = {
   bytes: Buffer;
 };
 
-function unpack(content: Content): [Entry['kind'], Buffer] {
+function unpack(content: Content): [GitEntry['kind'], Buffer] {
   if (typeof content === 'string') return ['file', Buffer.from(content)];
   if ('symlink' in content) return ['symlink', Buffer.from(content.symlink)];
   if ('submodule' in content) {
@@ -20,7 +20,7 @@ function unpack(content: Content): [Entry['kind'], Buffer] {
   return ['file', content];
 }
 
-function entry(repository: Repo, path: string): Entry {
+function entry(repository: Repo, path: string): GitEntry {
   const {contents} = repository;
   const [kind, bytes] = Object.hasOwn(contents, path)
     ? unpack(contents[path] as Content)
@@ -31,7 +31,7 @@ function entry(repository: Repo, path: string): Entry {
 }
 
 /** A folder's entries in git's order, which mixes files and folders. */
-export function entriesIn(repo: Repo, folder: string): Entry[] {
+export function entriesIn(repo: Repo, folder: string): GitEntry[] {
   const prefix = folder && `${folder}/`;
   const names = Object.keys(repo.contents)
     .filter(path => path.startsWith(prefix))
@@ -39,7 +39,7 @@ export function entriesIn(repo: Repo, folder: string): Entry[] {
   return [...new Set(names)].sort().map(name => entry(repo, prefix + name));
 }
 
-export function entryAt(repo: Repo, path: string): Entry | null {
+export function entryAt(repo: Repo, path: string): GitEntry | null {
   const exists = Object.keys(repo.contents).some(
     known => !path || known === path || known.startsWith(`${path}/`),
   );
@@ -63,6 +63,6 @@ export const lineCounts = ({
   deletions,
 });
 
-/** How far down its hunk a thread sits. */
+/** The line of a review thread, counted from the start of its hunk. */
 export const positionOf = ({diffHunk}: ReviewThread): number =>
   diffHunk.split('\n').length - 1;

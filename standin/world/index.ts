@@ -4,10 +4,10 @@ import * as people from './people';
 import * as populate from './populate';
 import * as repos from './repos';
 import * as reviews from './reviews';
-import {Store} from './store';
+import {WorldState} from './state';
 import * as topics from './topics';
 
-const verbs = {
+const operations = {
   ...people,
   ...repos,
   ...topics,
@@ -17,20 +17,23 @@ const verbs = {
   ...populate,
 };
 
-type Bound<Verb> = Verb extends (store: Store, ...rest: infer A) => infer R
+type Bound<Operation> = Operation extends (
+  store: WorldState,
+  ...rest: infer A
+) => infer R
   ? (...rest: A) => R
   : never;
 
 /** The store, with every function above as a method. */
-export type World = Store & {
-  [Name in keyof typeof verbs]: Bound<(typeof verbs)[Name]>;
+export type World = WorldState & {
+  [Name in keyof typeof operations]: Bound<(typeof operations)[Name]>;
 };
 
 export function createWorld(): World {
-  const store = new Store();
-  const methods = Object.entries(verbs).map(([name, verb]) => [
+  const store = new WorldState();
+  const methods = Object.entries(operations).map(([name, operation]) => [
     name,
-    (verb as (store: Store) => unknown).bind(null, store),
+    (operation as (store: WorldState) => unknown).bind(null, store),
   ]);
   return Object.assign(store, Object.fromEntries(methods));
 }

@@ -2,11 +2,11 @@ import {type Time, timeOf} from './clock';
 import {addUser} from './people';
 import type {PostSeed} from './post';
 import {addRepo} from './repos';
-import {type Store, fractionOf, sha} from './store';
+import {type WorldState, fractionOf, sha} from './state';
 import {addComment, addIssue, addPull} from './topics';
 import type {Notification, Repo, Topic} from './types';
 
-type Seed = Partial<
+type NotificationSeed = Partial<
   Pick<Notification, 'id' | 'type' | 'title' | 'path' | 'reason' | 'unread'>
 > & {
   /** Without one, an Issue or PullRequest notification makes its own. */
@@ -23,16 +23,16 @@ const PATHS: Record<string, (id: number) => string> = {
 };
 
 /** Moves the clock on, so that activity is later than any reply so far. */
-function nextSecond(store: Store): Time {
+function nextSecond(store: WorldState): Time {
   store.clock.advance(1);
   return store.clock.now();
 }
 
 /** Adds a thread of any type and reason to a user's inbox. */
 export function notify(
-  store: Store,
+  store: WorldState,
   login: string,
-  {repo, at = nextSecond(store), ...seed}: Seed = {},
+  {repo, at = nextSecond(store), ...seed}: NotificationSeed = {},
 ): Notification {
   const type = seed.topic?.__typename ?? seed.type ?? 'Issue';
   const add = {Issue: addIssue, PullRequest: addPull}[type];
@@ -69,7 +69,7 @@ export function notify(
 }
 
 /** Finishes the mark-alls that were answered 202 and are due by `ms`. */
-export function finishSweeps(store: Store, ms = Infinity): void {
+export function finishSweeps(store: WorldState, ms = Infinity): void {
   for (const {dueAt, cutOff, threads} of store.sweeps) {
     if (dueAt > ms) continue;
     for (const thread of threads) {
@@ -79,7 +79,7 @@ export function finishSweeps(store: Store, ms = Infinity): void {
   store.sweeps = store.sweeps.filter(sweep => sweep.dueAt > ms);
 }
 
-export function notification(store: Store, id: string): Notification {
+export function notification(store: WorldState, id: string): Notification {
   const found = store.notifications.get(id);
   if (!found) throw new Error(`The stand-in has no notification ${id}`);
   return found;
@@ -87,7 +87,7 @@ export function notification(store: Store, id: string): Notification {
 
 /** New activity: the same id, unread again. A `body` adds a comment. */
 export function bump(
-  store: Store,
+  store: WorldState,
   id: string,
   {reason, at = nextSecond(store), ...post}: PostSeed & {reason?: string} = {},
 ): Notification {
@@ -105,7 +105,7 @@ export function bump(
 
 /** Reads a thread, as on the website. */
 export function markRead(
-  store: Store,
+  store: WorldState,
   id: string,
   ms = store.clock.ms(),
 ): void {
@@ -117,12 +117,12 @@ export function markRead(
 }
 
 /** Marks a thread unread, as on the website. Its `updated_at` stays. */
-export function markUnread(store: Store, id: string): void {
+export function markUnread(store: WorldState, id: string): void {
   Object.assign(notification(store, id), {unread: true, isDone: false});
 }
 
 /** A user's threads, read and unread, newest first. */
-export function inboxOf(store: Store, login: string): Notification[] {
+export function inboxOf(store: WorldState, login: string): Notification[] {
   finishSweeps(store, store.clock.ms());
   return [...store.notifications.values()]
     .filter(thread => thread.user.login === login)
@@ -132,7 +132,7 @@ export function inboxOf(store: Store, login: string): Notification[] {
     );
 }
 
-export const unreadIds = (store: Store, login: string): string[] =>
+export const unreadIds = (store: WorldState, login: string): string[] =>
   inboxOf(store, login)
     .filter(thread => thread.unread)
     .map(thread => thread.id);

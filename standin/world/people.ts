@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
 
 import {timeOf} from './clock';
-import {type Budget, HOURLY_LIMIT, type Store, register} from './store';
-import type {Actor, Team, Token, Who} from './types';
+import {type Budget, HOURLY_LIMIT, type WorldState, register} from './state';
+import type {Actor, ActorRef, Team, Token} from './types';
 
 const PREFIXES = {classic: 'ghp', oauth: 'gho', 'fine-grained': 'github_pat'};
 
@@ -11,7 +11,7 @@ const secret = (prefix: string): string =>
 
 /** Finds or makes a user, or a bot when the login ends in `[bot]`. */
 export function addUser(
-  store: Store,
+  store: WorldState,
   login: string,
   fields: Partial<Actor> = {},
 ): Actor {
@@ -26,12 +26,15 @@ export function addUser(
 }
 
 /** Who did something. Seeds that name nobody get `mira`. */
-export function actorOf(store: Store, who: Who = 'mira'): Actor | null {
+export function actorOf(
+  store: WorldState,
+  who: ActorRef = 'mira',
+): Actor | null {
   return typeof who === 'string' ? addUser(store, who) : who;
 }
 
 /** Finds or makes the team `organization/slug`. */
-export function addTeam(store: Store, fullName: string): Team {
+export function addTeam(store: WorldState, fullName: string): Team {
   const [login = '', slug = ''] = fullName.split('/');
   const organization = addUser(store, login, {__typename: 'Organization'});
   const known = store.teams.find(
@@ -50,7 +53,7 @@ type TokenSeed = Partial<Pick<Token, 'value' | 'kind' | 'scopes'>> & {
 
 /** Issues a token, making the user if need be. */
 export function addToken(
-  store: Store,
+  store: WorldState,
   login: string,
   {kind = 'classic', expiresIn = null, ...seed}: TokenSeed = {},
 ): string {
@@ -69,7 +72,7 @@ export function addToken(
 }
 
 /** Revokes one token, or all of a login's, with their refresh tokens. */
-export function revoke(store: Store, tokenOrLogin: string): void {
+export function revoke(store: WorldState, tokenOrLogin: string): void {
   for (const {value, user} of store.tokens.values()) {
     if ([value, user.login].includes(tokenOrLogin)) store.tokens.delete(value);
   }
@@ -77,7 +80,7 @@ export function revoke(store: Store, tokenOrLogin: string): void {
 
 /** This hour's rate budget. Set `remaining` to spend it. */
 export function budget(
-  store: Store,
+  store: WorldState,
   login: string,
   resource: 'core' | 'graphql',
 ): Budget {

@@ -1,6 +1,6 @@
 import {close, merge} from './changes';
 import {notify} from './notifications';
-import type {Store} from './store';
+import type {WorldState} from './state';
 import {addComment, addIssue, addPull} from './topics';
 import type {Notification, Topic} from './types';
 
@@ -22,32 +22,36 @@ const REASONS = [
 ];
 const OTHER_TYPES = ['Release', 'Discussion', 'CheckSuite', 'Commit'];
 
-type Options = {seed?: number; repos?: number};
+type PopulateOptions = {seed?: number; repos?: number};
 
 /** Adds `count` lifelike unread threads, newest first; the same for a seed. */
 export function populate(
-  store: Store,
+  store: WorldState,
   login: string,
   count: number,
-  {seed = 1, repos = Math.ceil(Math.sqrt(count))}: Options = {},
+  {seed = 1, repos = Math.ceil(Math.sqrt(count))}: PopulateOptions = {},
 ): Notification[] {
   let state = seed;
-  const below = (limit: number): number => {
+  const randomBelow = (limit: number): number => {
     state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
     return Math.floor((state / 2 ** 32) * limit);
   };
-  const pick = <T>(list: T[]): T => list[below(list.length)] as T;
+  const pick = <T>(list: T[]): T => list[randomBelow(list.length)] as T;
 
   function addSubject(repo: string, title: string, minutes: number): Topic {
-    const kind = below(10);
+    const kind = randomBelow(10);
     const isBot = kind < 2;
     const opening = {
-      title: isBot ? `Bump ${pick(NAMES)}-kit to 4.${below(30)}.1` : title,
+      title: isBot
+        ? `Bump ${pick(NAMES)}-kit to 4.${randomBelow(30)}.1`
+        : title,
       author: isBot ? 'depbot[bot]' : pick(PEOPLE),
       body: `${title}.\n\n- [x] Reproduced\n- [ ] Covered by a test`,
       at: store.clock.ago(`${minutes + 600}m`),
     };
-    const checks = [{name: 'test', state: below(5) ? 'SUCCESS' : 'FAILURE'}];
+    const checks = [
+      {name: 'test', state: randomBelow(5) ? 'SUCCESS' : 'FAILURE'},
+    ];
     const topic =
       kind < 6
         ? addPull(store, repo, {...opening, checks, isDraft: kind === 5})
@@ -56,24 +60,24 @@ export function populate(
     if (!isBot) {
       addComment(store, topic, {author: pick(PEOPLE), body: pick(REMARKS), at});
     }
-    if (below(3) === 0) {
-      const deed = {actor: pick(PEOPLE), at};
+    if (randomBelow(3) === 0) {
+      const eventSeed = {actor: pick(PEOPLE), at};
       if (kind < 5 && topic.__typename === 'PullRequest') {
-        merge(store, topic, deed);
-      } else close(store, topic, deed);
+        merge(store, topic, eventSeed);
+      } else close(store, topic, eventSeed);
     }
     return topic;
   }
 
   return Array.from({length: count}, (_, index) => {
     // A few repositories are much busier than the rest.
-    const n = Math.min(below(repos), below(repos));
+    const n = Math.min(randomBelow(repos), randomBelow(repos));
     const suffix = n < 20 ? '' : `-${Math.floor(n / 20) + 1}`;
     const repo = `${OWNERS[n % 4]}/${NAMES[n % 5]}${suffix}`;
     const title = `${pick(VERBS)} ${pick(PARTS)} ${pick(CASES)}`;
     const minutes = 2 + index * 4;
     const at = store.clock.ago(`${minutes}m`);
-    if (below(12) === 0) {
+    if (randomBelow(12) === 0) {
       return notify(store, login, {repo, title, at, type: pick(OTHER_TYPES)});
     }
     const topic = addSubject(repo, title, minutes);

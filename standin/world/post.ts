@@ -1,10 +1,10 @@
 import type {Time} from './clock';
 import {actorOf, addUser} from './people';
-import type {Store} from './store';
-import type {AnyPost, Comment, Repo, TimelineItem, Who} from './types';
+import type {WorldState} from './state';
+import type {ActorRef, AnyPost, Comment, Repo, TimelineItem} from './types';
 
 export type PostSeed = {
-  author?: Who;
+  author?: ActorRef;
   /** `{{web}}` in it becomes the stand-in's web address. */
   body?: string;
   at?: Time;
@@ -17,7 +17,7 @@ export type PostSeed = {
 
 /** The fields that every kind of post has. */
 export function postFields(
-  store: Store,
+  store: WorldState,
   repository: Repo,
   {at = store.clock.now(), reactions = {}, ...seed}: PostSeed,
 ): Omit<Comment, '__typename' | 'id' | 'databaseId' | 'topic'> {
@@ -37,7 +37,7 @@ export function postFields(
 
 /** Adds an item to its timeline, in order of time. */
 export function append<Item extends TimelineItem>(
-  store: Store,
+  store: WorldState,
   item: Item,
 ): Item {
   const {topic, createdAt} = item;

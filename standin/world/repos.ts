@@ -1,12 +1,18 @@
 import {addUser} from './people';
-import {type Store, register, sha} from './store';
+import {type WorldState, register, sha} from './state';
 import type {Label, Milestone, Repo} from './types';
 
-export const findRepo = (store: Store, fullName: string): Repo | undefined =>
-  store.repos.get(fullName.toLowerCase());
+export const findRepo = (
+  store: WorldState,
+  fullName: string,
+): Repo | undefined => store.repos.get(fullName.toLowerCase());
 
 /** Moves a repository. Its old name then redirects. */
-export function renameRepo(store: Store, repo: Repo, fullName: string): void {
+export function renameRepo(
+  store: WorldState,
+  repo: Repo,
+  fullName: string,
+): void {
   const [login = '', name = ''] = fullName.split('/');
   repo.owner =
     store.actors.get(login.toLowerCase()) ??
@@ -18,7 +24,7 @@ export function renameRepo(store: Store, repo: Repo, fullName: string): void {
 
 /** Finds or makes `owner/name`. Everyone may write to it by default. */
 export function addRepo(
-  store: Store,
+  store: WorldState,
   where: string | Repo = 'harbor/engine',
   fields: Partial<Repo> = {},
 ): Repo {
@@ -49,7 +55,7 @@ export function addRepo(
 
 /** Finds or makes a label. */
 export function addLabel(
-  store: Store,
+  store: WorldState,
   repo: Repo,
   name: string,
   fields: Partial<Label> = {},
@@ -68,7 +74,7 @@ export function addLabel(
 
 /** Finds or makes a milestone. */
 export function addMilestone(
-  store: Store,
+  store: WorldState,
   repo: Repo,
   title: string,
   fields: Partial<Milestone> = {},

@@ -1,5 +1,5 @@
 import {type PostSeed, append, postFields} from './post';
-import {type Store, register} from './store';
+import {type WorldState, register} from './state';
 import type {Pull, Review, ReviewComment, ReviewThread} from './types';
 
 type ThreadSeed = PostSeed &
@@ -32,7 +32,7 @@ function hunkUpTo(patch: string, line: number, side: string): string | null {
 }
 
 function addToThread(
-  store: Store,
+  store: WorldState,
   thread: ReviewThread,
   review: Review,
   seed: PostSeed,
@@ -55,7 +55,7 @@ function addToThread(
 
 /** Adds a review with its threads. It answers the author's review request. */
 export function addReview(
-  store: Store,
+  store: WorldState,
   pull: Pull,
   {state = 'COMMENTED', threads = [], ...seed}: ReviewSeed = {},
 ): Review {
@@ -97,7 +97,7 @@ export function addReview(
 
 /** Replies in a thread, inside `review` or else a new, empty COMMENTED one. */
 export function addReply(
-  store: Store,
+  store: WorldState,
   thread: ReviewThread,
   {review, ...seed}: PostSeed & {review?: Review} = {},
 ): ReviewComment {

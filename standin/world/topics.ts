@@ -2,8 +2,9 @@ import type {Time} from './clock';
 import {actorOf, addTeam, addUser} from './people';
 import {type PostSeed, append, postFields} from './post';
 import {addLabel, addMilestone, addRepo, findRepo} from './repos';
-import {type Store, register, sha} from './store';
+import {type WorldState, register, sha} from './state';
 import type {
+  ActorRef,
   Comment,
   Commit,
   Issue,
@@ -11,23 +12,22 @@ import type {
   Repo,
   TimelineEvent,
   Topic,
-  Who,
 } from './types';
 
-type Seed<T extends Topic> = PostSeed &
+type TopicSeed<T extends Topic> = PostSeed &
   Partial<
     Omit<T, keyof PostSeed | 'labels' | 'assignees' | 'milestone' | 'reviewers'>
   > & {labels?: string[]; assignees?: string[]; milestone?: string};
 
 /** `reviewers` are logins, or teams as `organization/slug`. */
-export type PullSeed = Seed<Pull> & {reviewers?: string[]};
-export type Deed = {actor?: Who; at?: Time};
+export type PullSeed = TopicSeed<Pull> & {reviewers?: string[]};
+export type EventSeed = {actor?: ActorRef; at?: Time};
 
 function addTopic(
-  store: Store,
+  store: WorldState,
   type: Topic['__typename'],
   where: string | Repo | undefined,
-  seed: Seed<Issue> | Omit<PullSeed, 'reviewers'>,
+  seed: TopicSeed<Issue> | Omit<PullSeed, 'reviewers'>,
 ): Topic {
   const repo = addRepo(store, where);
   const {number = repo.lastNumber + 1, state = 'OPEN', milestone} = seed;
@@ -53,13 +53,13 @@ function addTopic(
 }
 
 export const addIssue = (
-  store: Store,
+  store: WorldState,
   repo?: string | Repo,
-  seed: Seed<Issue> = {},
+  seed: TopicSeed<Issue> = {},
 ): Issue => addTopic(store, 'Issue', repo, seed) as Issue;
 
 export function addPull(
-  store: Store,
+  store: WorldState,
   repo?: string | Repo,
   {reviewers = [], ...seed}: PullSeed = {},
 ): Pull {
@@ -85,14 +85,14 @@ export function addPull(
   return pull;
 }
 
-export function topic(store: Store, repo: string, number: number): Topic {
+export function topic(store: WorldState, repo: string, number: number): Topic {
   const found = findRepo(store, repo)?.topics.get(number);
   if (!found) throw new Error(`The stand-in has no ${repo}#${number}`);
   return found;
 }
 
 export function addComment(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   seed: PostSeed = {},
 ): Comment {
@@ -102,14 +102,14 @@ export function addComment(
 
 /** Adds any member of the timeline unions, given its GraphQL fields. */
 export function addEvent(
-  store: Store,
+  store: WorldState,
   topic: Topic,
   type: string,
   {
     actor,
     at = store.clock.now(),
     ...fields
-  }: Deed & Record<string, unknown> = {},
+  }: EventSeed & Record<string, unknown> = {},
 ): TimelineEvent {
   return append(
     store,
@@ -125,10 +125,10 @@ export function addEvent(
 
 /** A commit for events to refer to. */
 export function addCommit(
-  store: Store,
+  store: WorldState,
   repo: Repo,
   message: string,
-  {actor, at = store.clock.now()}: Deed = {},
+  {actor, at = store.clock.now()}: EventSeed = {},
 ): Commit {
   return register(store, 'Commit', {
     repository: repo,
@@ -142,12 +142,12 @@ export function addCommit(
 
 /** Pushes a commit, which moves the pull request's head. */
 export function push(
-  store: Store,
+  store: WorldState,
   pull: Pull,
   message: string,
-  deed: Deed = {},
+  eventSeed: EventSeed = {},
 ): Commit {
-  const by = {actor: pull.author, ...deed};
+  const by = {actor: pull.author, ...eventSeed};
   const commit = addCommit(store, pull.repository, message, by);
   commit.pull = pull;
   pull.headRefOid = commit.oid;

@@ -2,21 +2,21 @@ import type {Time} from './clock';
 
 // Fields carry their GraphQL names, so most need no resolver.
 
-export type Node<Name extends string = string> = {
+export type GraphNode<Name extends string = string> = {
   __typename: Name;
   id: string;
   databaseId: number;
 };
 
-export type Actor = Node<'User' | 'Bot' | 'Organization'> & {
+export type Actor = GraphNode<'User' | 'Bot' | 'Organization'> & {
   login: string;
   name: string | null;
 };
 
 /** A login (`name[bot]` for a bot), an actor, or null for a deleted user. */
-export type Who = string | Actor | null;
+export type ActorRef = string | Actor | null;
 
-export type Team = Node<'Team'> & {
+export type Team = GraphNode<'Team'> & {
   slug: string;
   name: string;
   organization: Actor;
@@ -34,13 +34,13 @@ export type Token = {
 export type Permission = 'READ' | 'TRIAGE' | 'WRITE' | 'MAINTAIN' | 'ADMIN';
 export type MergeMethod = 'MERGE' | 'SQUASH' | 'REBASE';
 
-export type Label = Node<'Label'> & {
+export type Label = GraphNode<'Label'> & {
   name: string;
   color: string;
   description: string | null;
 };
 
-export type Milestone = Node<'Milestone'> & {
+export type Milestone = GraphNode<'Milestone'> & {
   number: number;
   title: string;
   state: 'OPEN' | 'CLOSED';
@@ -51,7 +51,7 @@ export type Milestone = Node<'Milestone'> & {
 /** Text, bytes, a symbolic link's target, or a submodule's address. */
 export type Content = string | Buffer | {symlink: string} | {submodule: string};
 
-export type Repo = Node<'Repository'> & {
+export type Repo = GraphNode<'Repository'> & {
   owner: Actor;
   name: string;
   nameWithOwner: string;
@@ -75,7 +75,7 @@ export type Repo = Node<'Repository'> & {
 };
 
 /** Anything that someone wrote and others can react to. */
-type Post<Name extends string> = Node<Name> & {
+type Post<Name extends string> = GraphNode<Name> & {
   repository: Repo;
   author: Actor | null;
   body: string;
@@ -134,7 +134,7 @@ export type Review = Post<'PullRequestReview'> & {
   comments: ReviewComment[];
 };
 
-export type ReviewThread = Node<'PullRequestReviewThread'> & {
+export type ReviewThread = GraphNode<'PullRequestReviewThread'> & {
   topic: Pull;
   repository: Repo;
   path: string;
@@ -153,7 +153,7 @@ export type ReviewComment = Post<'PullRequestReviewComment'> & {
 };
 
 /** Any other member of the timeline unions, with that type's own fields. */
-export type TimelineEvent = Node & {
+export type TimelineEvent = GraphNode & {
   topic: Topic;
   repository: Repo;
   actor: Actor | null;
@@ -163,7 +163,7 @@ export type TimelineEvent = Node & {
 
 export type TimelineItem = Comment | Review | TimelineEvent;
 
-export type Commit = Node<'Commit'> & {
+export type Commit = GraphNode<'Commit'> & {
   repository: Repo;
   oid: string;
   message: string;

@@ -7,7 +7,7 @@ import {draftSaved} from 'src/redux/composer/draftsSlice';
 import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {createRuntime} from 'src/redux/runtime/runtime';
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
-import {limitTo} from 'test/fullStorage';
+import {limitStorageTo} from 'test/fullStorage';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 import {renderApp, shown, tap} from 'test/screens';
 
@@ -222,12 +222,12 @@ test.each<[string, (runtime) => unknown]>([
   const runtime = await launchWithDraft();
   const isFull = () => selectIsStorageFull(runtime.app.getState());
   jest.useFakeTimers();
-  limitTo(0);
+  limitStorageTo(0);
   type(runtime, 'second');
   await jest.advanceTimersByTimeAsync(10_000);
   expect([isFull(), storedBody()]).toEqual([true, 'first']);
 
-  limitTo(Infinity);
+  limitStorageTo(Infinity);
   await wait(runtime);
   expect([isFull(), storedBody()]).toEqual([false, 'second']);
 });

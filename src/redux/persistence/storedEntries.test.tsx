@@ -5,7 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import {getThreadCache} from 'src/redux/thread/threadCache';
 import {expectBelongings, makeBelongings} from 'test/belongings';
-import {limitTo} from 'test/fullStorage';
+import {limitStorageTo} from 'test/fullStorage';
 import {loadedInbox, unread, unreadIds, withQuickTiming} from 'test/inbox';
 import {launch, restart, startGitHub} from 'test/phone';
 import {renderApp, shown, tap} from 'test/screens';
@@ -114,7 +114,7 @@ test('on a full device the caches make way, and the inbox is fetched again', asy
   const {runtime, session} = await loadedInbox(30);
   await runtime.flush();
   const stored = (AsyncStorage as any).__INTERNAL_MOCK_STORAGE__;
-  limitTo(Object.values(stored).join('').length);
+  limitStorageTo(Object.values(stored).join('').length);
   const swiped = makeBelongings(session);
 
   const later = await restart(runtime);

@@ -1,8 +1,8 @@
 import {remove} from 'es-toolkit';
 
-import type {Call} from '../../call';
-import {Refusal} from '../../refusal';
-import {canEdit, canJoin, demand} from '../../rights';
+import {ApiError} from '../../apiError';
+import type {ApiCall} from '../../call';
+import {canComment, canEdit, requireAllowed} from '../../permissions';
 import type {
   AnyPost,
   Comment,
@@ -12,11 +12,11 @@ import type {
   ReviewThread,
   Topic,
 } from '../../world/types';
-import {checkText, pendingReview, postIn} from '../../writes';
+import {checkText, checkedPost, pendingReview} from '../../writes';
 import {type Mutations, nodeOf} from '../resolvers';
 import {reactionGroups} from '../types/post';
 
-type Input = Record<
+type CommentInput = Record<
   | 'id'
   | 'subjectId'
   | 'body'
@@ -34,18 +34,18 @@ const VERDICTS: Record<string, Review['state']> = {
   COMMENT: 'COMMENTED',
 };
 
-function editable<T extends AnyPost>(
-  call: Call,
+function editableNode<T extends AnyPost>(
+  call: ApiCall,
   id: string,
   type: T['__typename'],
 ): T {
   const post = nodeOf<T>(call, id, type);
-  demand(call, post.repository, canEdit(call, post));
+  requireAllowed(call, post.repository, canEdit(call, post));
   return post;
 }
 
-export function rewrite<T extends AnyPost>(
-  call: Call,
+export function editBody<T extends AnyPost>(
+  call: ApiCall,
   post: T,
   body: string,
 ): T {
@@ -55,12 +55,12 @@ export function rewrite<T extends AnyPost>(
   return Object.assign(post, {body, lastEditedAt: now, updatedAt: now});
 }
 
-function removeFromTimeline(call: Call, item: Comment | Review): void {
+function removeFromTimeline(call: ApiCall, item: Comment | Review): void {
   remove(item.topic.timeline, other => other === item);
   call.world.nodes.delete(item.id);
 }
 
-function removeReviewComment(call: Call, comment: ReviewComment): void {
+function removeReviewComment(call: ApiCall, comment: ReviewComment): void {
   const {thread, pullRequestReview: review, topic} = comment;
   remove(thread.comments, other => other === comment);
   remove(review.comments, other => other === comment);
@@ -73,9 +73,9 @@ function removeReviewComment(call: Call, comment: ReviewComment): void {
 
 const react =
   (isAdded: boolean) =>
-  (call: Call, {subjectId, content}: Input): object => {
+  (call: ApiCall, {subjectId, content}: CommentInput): object => {
     const subject = nodeOf<AnyPost>(call, subjectId);
-    demand(call, subject.repository, canJoin(call, subject));
+    requireAllowed(call, subject.repository, canComment(call, subject));
     const reaction = {content, user: call.viewer};
     remove(
       subject.reactions,
@@ -89,35 +89,38 @@ export const commentMutations: Mutations = {
   addReaction: react(true),
   removeReaction: react(false),
 
-  addComment(call, {subjectId, body}: Input) {
+  addComment(call, {subjectId, body}: CommentInput) {
     const subject = nodeOf<Topic>(call, subjectId, 'Issue', 'PullRequest');
-    const node = call.world.addComment(subject, postIn(call, subject, body));
+    const node = call.world.addComment(
+      subject,
+      checkedPost(call, subject, body),
+    );
     const edge = {node, cursor: node.id};
     return {subject, commentEdge: edge, timelineEdge: edge};
   },
-  updateIssueComment: (call, {id, body}: Input) => ({
-    issueComment: rewrite(call, editable(call, id, 'IssueComment'), body),
+  updateIssueComment: (call, {id, body}: CommentInput) => ({
+    issueComment: editBody(call, editableNode(call, id, 'IssueComment'), body),
   }),
-  deleteIssueComment(call, {id}: Input) {
-    removeFromTimeline(call, editable<Comment>(call, id, 'IssueComment'));
+  deleteIssueComment(call, {id}: CommentInput) {
+    removeFromTimeline(call, editableNode<Comment>(call, id, 'IssueComment'));
     return {};
   },
 
-  addPullRequestReviewThreadReply(call, input: Input) {
+  addPullRequestReviewThreadReply(call, input: CommentInput) {
     const id = input.pullRequestReviewThreadId;
     const thread = nodeOf<ReviewThread>(call, id, 'PullRequestReviewThread');
-    const seed = postIn(call, thread.topic, input.body);
-    // With a review pending, the reply goes quietly into that draft.
+    const seed = checkedPost(call, thread.topic, input.body);
+    // With a review pending, the reply is added to that unsubmitted review.
     const review = pendingReview(call, thread.topic);
     return {comment: call.world.addReply(thread, {...seed, review})};
   },
-  updatePullRequestReviewComment(call, input: Input) {
+  updatePullRequestReviewComment(call, input: CommentInput) {
     const id = input.pullRequestReviewCommentId;
-    const comment = editable(call, id, 'PullRequestReviewComment');
-    return {pullRequestReviewComment: rewrite(call, comment, input.body)};
+    const comment = editableNode(call, id, 'PullRequestReviewComment');
+    return {pullRequestReviewComment: editBody(call, comment, input.body)};
   },
-  deletePullRequestReviewComment(call, {id}: Input) {
-    const comment = editable<ReviewComment>(
+  deletePullRequestReviewComment(call, {id}: CommentInput) {
+    const comment = editableNode<ReviewComment>(
       call,
       id,
       'PullRequestReviewComment',
@@ -127,21 +130,21 @@ export const commentMutations: Mutations = {
     return {pullRequestReview, pullRequestReviewComment: comment};
   },
 
-  addPullRequestReview(call, input: Input & {event?: string}) {
+  addPullRequestReview(call, input: CommentInput & {event?: string}) {
     const pull = nodeOf<Pull>(call, input.pullRequestId, 'PullRequest');
-    demand(call, pull.repository, canJoin(call, pull));
+    requireAllowed(call, pull.repository, canComment(call, pull));
     const state = VERDICTS[input.event ?? ''] ?? 'PENDING';
     const seed = {author: call.viewer, body: input.body, state};
     return {pullRequestReview: call.world.addReview(pull, seed)};
   },
-  updatePullRequestReview(call, {pullRequestReviewId: id, body}: Input) {
-    const review = editable(call, id, 'PullRequestReview');
-    return {pullRequestReview: rewrite(call, review, body)};
+  updatePullRequestReview(call, {pullRequestReviewId: id, body}: CommentInput) {
+    const review = editableNode(call, id, 'PullRequestReview');
+    return {pullRequestReview: editBody(call, review, body)};
   },
-  deletePullRequestReview(call, {pullRequestReviewId: id}: Input) {
-    const review = editable<Review>(call, id, 'PullRequestReview');
+  deletePullRequestReview(call, {pullRequestReviewId: id}: CommentInput) {
+    const review = editableNode<Review>(call, id, 'PullRequestReview');
     if (review.state !== 'PENDING') {
-      throw new Refusal(
+      throw new ApiError(
         422,
         'Can not delete a non-pending pull request review',
       );

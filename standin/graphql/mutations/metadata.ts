@@ -1,8 +1,8 @@
 import {difference, union} from 'es-toolkit';
 
-import type {Call} from '../../call';
-import {Refusal, found} from '../../refusal';
-import {demandRole, hasRole} from '../../rights';
+import {ApiError, orNotFound} from '../../apiError';
+import type {ApiCall} from '../../call';
+import {hasRole, requireRole} from '../../permissions';
 import type {
   Actor,
   Label,
@@ -14,9 +14,9 @@ import type {
 import {changeReviewers} from '../../writes';
 import {type Mutations, nodeOf} from '../resolvers';
 
-const MOST_ASSIGNEES = 10;
+const MAX_ASSIGNEES = 10;
 
-type Combine = <T>(held: T[], given: T[]) => T[];
+type Combine = <T>(current: T[], given: T[]) => T[];
 const replace: Combine = (_, given) => given;
 
 export type Metadata = {
@@ -26,12 +26,12 @@ export type Metadata = {
   milestoneId?: string | null;
 };
 
-export const topicNode = (call: Call, id: string): Topic =>
+export const topicNode = (call: ApiCall, id: string): Topic =>
   nodeOf<Topic>(call, id, 'Issue', 'PullRequest');
 
 /** Changes whichever of labels, assignees and milestone are given. */
 export function changeMetadata(
-  call: Call,
+  call: ApiCall,
   topic: Topic,
   {labelIds, assigneeIds, milestoneId}: Metadata,
   combine = replace,
@@ -39,20 +39,20 @@ export function changeMetadata(
   const {world, viewer: actor} = call;
   const {repository} = topic;
   if (!labelIds && !assigneeIds && milestoneId === undefined) return;
-  demandRole(call, repository, 'TRIAGE');
+  requireRole(call, repository, 'TRIAGE');
   if (labelIds) {
     const labels = labelIds.map(id => nodeOf<Label>(call, id, 'Label'));
     world.setLabels(topic, combine(topic.labels, labels), {actor});
   }
   if (assigneeIds) {
     const given = assigneeIds.map(id => nodeOf<Actor>(call, id, 'User'));
-    // Someone who cannot be assigned is left out without a word.
+    // Someone who cannot be assigned is silently ignored.
     const users = combine(topic.assignees, given).filter(
       user =>
         topic.assignees.includes(user) || hasRole(user, repository, 'TRIAGE'),
     );
-    if (users.length > MOST_ASSIGNEES) {
-      throw new Refusal(422, `Assignees are limited to ${MOST_ASSIGNEES}.`);
+    if (users.length > MAX_ASSIGNEES) {
+      throw new ApiError(422, `Assignees are limited to ${MAX_ASSIGNEES}.`);
     }
     world.setAssignees(topic, users, {actor});
   }
@@ -64,15 +64,15 @@ export function changeMetadata(
   }
 }
 
-type Input = Metadata & {
+type MetadataInput = Metadata & {
   labelableId?: string;
   assignableId?: string;
   actorIds?: string[];
 };
 
-const changing =
+const metadataMutation =
   (combine: Combine, fixed?: Metadata) =>
-  (call: Call, input: Input): object => {
+  (call: ApiCall, input: MetadataInput): object => {
     const topic = topicNode(
       call,
       input.labelableId ?? input.assignableId ?? '',
@@ -82,14 +82,14 @@ const changing =
     return {labelable: topic, assignable: topic};
   };
 
-type Request = {pullRequestId: string; union?: boolean} & Partial<
+type RequestReviewsInput = {pullRequestId: string; union?: boolean} & Partial<
   Record<
     'userIds' | 'teamIds' | 'botIds' | 'userLogins' | 'teamSlugs',
     string[]
   >
 >;
 
-function requestReviews(call: Call, input: Request): object {
+function requestReviews(call: ApiCall, input: RequestReviewsInput): object {
   const {world} = call;
   const pull = nodeOf<Pull>(call, input.pullRequestId, 'PullRequest');
   const ids = [input.userIds, input.teamIds, input.botIds].flatMap(
@@ -98,7 +98,7 @@ function requestReviews(call: Call, input: Request): object {
   const given = [
     ...ids.map(id => nodeOf<Actor | Team>(call, id, 'User', 'Bot', 'Team')),
     ...(input.userLogins ?? []).map(login =>
-      found(world.actors.get(login.toLowerCase())),
+      orNotFound(world.actors.get(login.toLowerCase())),
     ),
     ...(input.teamSlugs ?? []).map(name => world.addTeam(name)),
   ];
@@ -111,12 +111,12 @@ function requestReviews(call: Call, input: Request): object {
 }
 
 export const metadataMutations: Mutations = {
-  addLabelsToLabelable: changing(union),
-  removeLabelsFromLabelable: changing(difference),
-  clearLabelsFromLabelable: changing(replace, {labelIds: []}),
-  addAssigneesToAssignable: changing(union),
-  removeAssigneesFromAssignable: changing(difference),
-  replaceActorsForAssignable: changing(replace),
+  addLabelsToLabelable: metadataMutation(union),
+  removeLabelsFromLabelable: metadataMutation(difference),
+  clearLabelsFromLabelable: metadataMutation(replace, {labelIds: []}),
+  addAssigneesToAssignable: metadataMutation(union),
+  removeAssigneesFromAssignable: metadataMutation(difference),
+  replaceActorsForAssignable: metadataMutation(replace),
   requestReviews,
   requestReviewsByLogin: requestReviews,
 };

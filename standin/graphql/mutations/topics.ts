@@ -1,13 +1,19 @@
-import type {Call} from '../../call';
-import {Refusal} from '../../refusal';
-import {can, canClose, canEdit, demand, demandRole} from '../../rights';
+import {ApiError} from '../../apiError';
+import type {ApiCall} from '../../call';
+import {
+  can,
+  canClose,
+  canEdit,
+  requireAllowed,
+  requireRole,
+} from '../../permissions';
 import type {MergeMethod, Pull, Repo, Topic} from '../../world/types';
 import {checkText, mergePull} from '../../writes';
 import {type Mutations, nodeOf} from '../resolvers';
-import {rewrite} from './comments';
+import {editBody} from './comments';
 import {type Metadata, changeMetadata, topicNode} from './metadata';
 
-type Input = Metadata &
+type TopicInput = Metadata &
   Partial<
     Record<
       | 'id'
@@ -22,22 +28,22 @@ type Input = Metadata &
   >;
 
 /** Issues and pull requests each have their own mutation for the same change. */
-const changing =
-  (type: Topic['__typename'], fixed?: Input) =>
-  (call: Call, given: Input): object => {
+const updateMutation =
+  (type: Topic['__typename'], fixed?: TopicInput) =>
+  (call: ApiCall, given: TopicInput): object => {
     const {world, viewer: actor} = call;
     const input = {...given, ...fixed};
     const id = input.id ?? input.issueId ?? input.pullRequestId ?? '';
     const topic = nodeOf<Topic>(call, id, type);
     const {title, body, state, stateReason} = input;
     if (title != null || body != null) {
-      demand(call, topic.repository, canEdit(call, topic));
+      requireAllowed(call, topic.repository, canEdit(call, topic));
     }
-    if (state) demand(call, topic.repository, canClose(call, topic));
+    if (state) requireAllowed(call, topic.repository, canClose(call, topic));
 
     changeMetadata(call, topic, input);
     if (title != null) world.rename(topic, checkText('Title', title), {actor});
-    if (body != null) rewrite(call, topic, body);
+    if (body != null) editBody(call, topic, body);
     if (state === 'OPEN') world.reopen(topic, {actor});
     if (state === 'CLOSED') {
       world.close(topic, {actor, reason: stateReason ?? undefined});
@@ -45,17 +51,17 @@ const changing =
     return {issue: topic, pullRequest: topic, actor};
   };
 
-const locking =
+const lockMutation =
   (locked: boolean) =>
-  (call: Call, input: {lockableId: string; lockReason?: string}): object => {
+  (call: ApiCall, input: {lockableId: string; lockReason?: string}): object => {
     const {viewer: actor} = call;
     const topic = topicNode(call, input.lockableId);
-    demandRole(call, topic.repository, 'WRITE');
+    requireRole(call, topic.repository, 'WRITE');
     call.world.setLocked(topic, locked, {actor, reason: input.lockReason});
     return {lockedRecord: topic, unlockedRecord: topic, actor};
   };
 
-type Merge = {
+type MergeInput = {
   pullRequestId: string;
   mergeMethod?: MergeMethod;
   commitHeadline?: string;
@@ -63,20 +69,20 @@ type Merge = {
 };
 
 export const topicMutations: Mutations = {
-  updateIssue: changing('Issue'),
-  closeIssue: changing('Issue', {state: 'CLOSED'}),
-  reopenIssue: changing('Issue', {state: 'OPEN'}),
-  updatePullRequest: changing('PullRequest'),
-  closePullRequest: changing('PullRequest', {state: 'CLOSED'}),
-  reopenPullRequest: changing('PullRequest', {state: 'OPEN'}),
-  lockLockable: locking(true),
-  unlockLockable: locking(false),
+  updateIssue: updateMutation('Issue'),
+  closeIssue: updateMutation('Issue', {state: 'CLOSED'}),
+  reopenIssue: updateMutation('Issue', {state: 'OPEN'}),
+  updatePullRequest: updateMutation('PullRequest'),
+  closePullRequest: updateMutation('PullRequest', {state: 'CLOSED'}),
+  reopenPullRequest: updateMutation('PullRequest', {state: 'OPEN'}),
+  lockLockable: lockMutation(true),
+  unlockLockable: lockMutation(false),
 
-  createIssue(call, input: Input & {repositoryId: string}) {
+  createIssue(call, input: TopicInput & {repositoryId: string}) {
     const repo = nodeOf<Repo>(call, input.repositoryId, 'Repository');
-    demandRole(call, repo, 'READ');
+    requireRole(call, repo, 'READ');
     if (!repo.hasIssuesEnabled) {
-      throw new Refusal(403, 'Issues are disabled for this repo');
+      throw new ApiError(403, 'Issues are disabled for this repo');
     }
     const issue = call.world.addIssue(repo, {
       author: call.viewer,
@@ -87,7 +93,7 @@ export const topicMutations: Mutations = {
     return {issue};
   },
 
-  mergePullRequest(call, input: Merge) {
+  mergePullRequest(call, input: MergeInput) {
     const pull = nodeOf<Pull>(call, input.pullRequestId, 'PullRequest');
     mergePull(call, pull, {
       method: input.mergeMethod,

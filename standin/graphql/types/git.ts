@@ -1,13 +1,13 @@
 import {extname} from 'node:path';
 
 import {avatarUrl, repoUrl, withAddresses} from '../../addresses';
-import {type Entry, entriesIn, entryAt, headOid} from '../../world/files';
+import {type GitEntry, entriesIn, entryAt, headOid} from '../../world/files';
 import type * as world from '../../world/types';
 import type {Resolvers} from '../resolvers';
 import {rollupOf} from './checks';
 
 /** GitHub cuts a blob's text off at about half a megabyte. */
-const MOST_BYTES = 512_000;
+const MAX_BYTES = 512_000;
 const TYPES = {dir: 'tree', file: 'blob', symlink: 'blob', submodule: 'commit'};
 const MODES = {
   dir: 0o40000,
@@ -16,7 +16,7 @@ const MODES = {
   submodule: 0o160000,
 };
 
-export function gitObject(entry: Entry | null): object | null {
+export function gitObject(entry: GitEntry | null): object | null {
   if (!entry || entry.kind === 'submodule') return null;
   const __typename = entry.kind === 'dir' ? 'Tree' : 'Blob';
   return {__typename, id: `G_${entry.oid}`, ...entry};
@@ -35,15 +35,15 @@ export const headCommit = (repository: world.Repo): world.Commit => ({
 });
 
 const abbreviatedOid = ({oid}: {oid: string}): string => oid.slice(0, 7);
-const isBinary = ({bytes}: Entry): boolean =>
+const isBinary = ({bytes}: GitEntry): boolean =>
   bytes.subarray(0, 8000).includes(0);
 
-export const Tree: Resolvers<Entry> = {
+export const Tree: Resolvers<GitEntry> = {
   abbreviatedOid,
   entries: ({repository, path}) => entriesIn(repository, path),
 };
 
-export const TreeEntry: Resolvers<Entry> = {
+export const TreeEntry: Resolvers<GitEntry> = {
   type: ({kind}) => TYPES[kind],
   mode: ({kind}) => MODES[kind],
   size: ({kind, bytes}) => (kind === 'submodule' ? 0 : bytes.length),
@@ -55,15 +55,15 @@ export const TreeEntry: Resolvers<Entry> = {
       : null,
 };
 
-export const Blob: Resolvers<Entry> = {
+export const Blob: Resolvers<GitEntry> = {
   abbreviatedOid,
   isBinary,
   byteSize: ({bytes}) => bytes.length,
-  isTruncated: ({bytes}) => bytes.length > MOST_BYTES,
+  isTruncated: ({bytes}) => bytes.length > MAX_BYTES,
   text: (entry, call) =>
     isBinary(entry)
       ? null
-      : withAddresses(call, entry.bytes.toString('utf8', 0, MOST_BYTES)),
+      : withAddresses(call, entry.bytes.toString('utf8', 0, MAX_BYTES)),
 };
 
 const gitActor: Resolvers<world.Commit>[string] = (commit, call) => ({

@@ -1,6 +1,6 @@
 import {avatarUrl} from '../../addresses';
 import type * as world from '../../world/types';
-import {type Resolvers, holds} from '../resolvers';
+import {type Resolvers, matchesQuery} from '../resolvers';
 
 export const Actor: Resolvers<world.Actor> = {
   avatarUrl: ({login}, call) => avatarUrl(call, login),
@@ -8,7 +8,9 @@ export const Actor: Resolvers<world.Actor> = {
   isViewer: (actor, {viewer}) => actor === viewer,
   teams: (actor, {world}, {query}: {query?: string}) =>
     world.teams.filter(
-      team => team.organization === actor && holds(query, team.name, team.slug),
+      team =>
+        team.organization === actor &&
+        matchesQuery(query, team.name, team.slug),
     ),
 };
 

@@ -1,6 +1,12 @@
 import {postUrl, withAddresses} from '../../addresses';
-import type {Call} from '../../call';
-import {authorAssociation, can, canEdit, canJoin, topicOf} from '../../rights';
+import type {ApiCall} from '../../call';
+import {
+  authorAssociation,
+  can,
+  canComment,
+  canEdit,
+  topicOf,
+} from '../../permissions';
 import type {AnyPost, Comment} from '../../world/types';
 import {htmlOf, textOf} from '../html';
 import type {Resolvers} from '../resolvers';
@@ -16,8 +22,8 @@ const REACTIONS = [
   'EYES',
 ];
 
-/** All eight, the unused ones included. */
-export const reactionGroups = (post: AnyPost, {viewer}: Call): object[] =>
+/** All eight reaction groups, including empty ones. */
+export const reactionGroups = (post: AnyPost, {viewer}: ApiCall): object[] =>
   REACTIONS.map(content => {
     const users = post.reactions
       .filter(reaction => reaction.content === content)
@@ -47,7 +53,7 @@ export const postResolvers: Resolvers<AnyPost> = {
     return topic.__typename === 'PullRequest' ? topic : null;
   },
   viewerDidAuthor: ({author}, {viewer}) => author === viewer,
-  viewerCanReact: (post, call) => canJoin(call, post),
+  viewerCanReact: (post, call) => canComment(call, post),
   viewerCanUpdate: (post, call) => canEdit(call, post),
   viewerCanDelete: (post, call) => canEdit(call, post),
   viewerCanMinimize: ({repository}, call) => can(call, repository, 'WRITE'),

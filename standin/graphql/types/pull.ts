@@ -1,8 +1,8 @@
 import {sumBy, uniqBy} from 'es-toolkit';
 
 import {postUrl} from '../../addresses';
-import type {Call} from '../../call';
-import {can} from '../../rights';
+import type {ApiCall} from '../../call';
+import {can} from '../../permissions';
 import {headOid, lineCounts} from '../../world/files';
 import {isComment, isReview} from '../../world/post';
 import type {MergeMethod, Pull, Review} from '../../world/types';
@@ -17,9 +17,9 @@ const VERDICTS = ['APPROVED', 'CHANGES_REQUESTED'];
 const CHANGE_TYPES: Record<string, string> = {removed: 'DELETED'};
 
 /** The call in which a pull request last answered UNKNOWN. */
-const unknownIn = new WeakMap<Pull, Call>();
+const unknownIn = new WeakMap<Pull, ApiCall>();
 
-function mergeStateStatus(pull: Pull, call: Call): string {
+function mergeStateStatus(pull: Pull, call: ApiCall): string {
   if (pull.unknownReads > 0 && unknownIn.get(pull) !== call) {
     pull.unknownReads--;
     unknownIn.set(pull, call);

@@ -1,19 +1,19 @@
-import type {Call} from '../../call';
-import {found} from '../../refusal';
-import {canSee} from '../../rights';
+import {orNotFound} from '../../apiError';
+import type {ApiCall} from '../../call';
+import {canSee} from '../../permissions';
 import {timeOf} from '../../world/clock';
-import {HOURLY_LIMIT} from '../../world/store';
+import {HOURLY_LIMIT} from '../../world/state';
 import type {Repo} from '../../world/types';
 import {type Resolvers, nodeOf} from '../resolvers';
 import {search} from '../search';
 
-function visibleRepo(call: Call, fullName: string): Repo | undefined {
+function visibleRepo(call: ApiCall, fullName: string): Repo | undefined {
   const repo = call.world.findRepo(fullName);
   return repo && canSee(call, repo) ? repo : undefined;
 }
 
 const actor: Resolvers<unknown>[string] = (_, {world}, args: {login: string}) =>
-  found(
+  orNotFound(
     world.actors.get(args.login.toLowerCase()),
     `Could not resolve to a User with the login of '${args.login}'.`,
   );
@@ -29,12 +29,12 @@ export const Query: Resolvers<unknown> = {
       try {
         return nodeOf(call, id);
       } catch (error) {
-        // An error in a list's place fails that entry alone.
+        // Returning the error, instead of throwing it, fails only this entry.
         return error;
       }
     }),
   repository: (_, call, {owner, name}: {owner: string; name: string}) =>
-    found(
+    orNotFound(
       visibleRepo(call, `${owner}/${name}`),
       `Could not resolve to a Repository with the name '${owner}/${name}'.`,
     ),

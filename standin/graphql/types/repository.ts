@@ -1,21 +1,21 @@
 import {repoUrl} from '../../addresses';
-import type {Call} from '../../call';
-import {found} from '../../refusal';
-import {can, demand, hasRole, permissionOf} from '../../rights';
+import {orNotFound} from '../../apiError';
+import type {ApiCall} from '../../call';
+import {can, hasRole, permissionOf, requireAllowed} from '../../permissions';
 import {entryAt, hasRef} from '../../world/files';
 import type {Actor, Permission, Repo, Topic} from '../../world/types';
-import {type Resolvers, holds} from '../resolvers';
+import {type Resolvers, matchesQuery} from '../resolvers';
 import {gitObject, headCommit} from './git';
 
-type Picker = {query?: string | null};
-type Listing = {
+type PickerArgs = {query?: string | null};
+type ListArgs = {
   states?: string[] | null;
   labels?: string[] | null;
   filterBy?: {states?: string[] | null; createdBy?: string | null} | null;
   orderBy?: {field: string; direction: string} | null;
 };
 
-function listed(repo: Repo, type: string, args: Listing): Topic[] {
+function listTopics(repo: Repo, type: string, args: ListArgs): Topic[] {
   const {labels, filterBy, orderBy} = args;
   const states = args.states ?? filterBy?.states;
   const key = orderBy?.field === 'UPDATED_AT' ? 'updatedAt' : 'createdAt';
@@ -31,11 +31,11 @@ function listed(repo: Repo, type: string, args: Listing): Topic[] {
   return orderBy?.direction === 'DESC' ? topics.reverse() : topics;
 }
 
-const numbered =
+const byNumber =
   (description: string, type?: string): Resolvers<Repo>[string] =>
   (repo, _, {number}: {number: number}) => {
     const topic = repo.topics.get(number);
-    return found(
+    return orNotFound(
       (!type || topic?.__typename === type) && topic,
       `Could not resolve to ${description} with the number of ${number}.`,
     );
@@ -43,10 +43,10 @@ const numbered =
 
 const usersWith =
   (role: Permission) =>
-  (repo: Repo, {world}: Call, {query}: Picker): Actor[] =>
+  (repo: Repo, {world}: ApiCall, {query}: PickerArgs): Actor[] =>
     [...world.actors.values()]
       .filter(user => user.__typename === 'User' && hasRole(user, repo, role))
-      .filter(user => holds(query, user.login, user.name))
+      .filter(user => matchesQuery(query, user.login, user.name))
       .sort((a, b) => a.login.localeCompare(b.login));
 
 const isEmpty = (repo: Repo): boolean => !entryAt(repo, '');
@@ -88,27 +88,28 @@ export const Repository: Resolvers<Repo> = {
   rebaseMergeAllowed: repo => repo.mergeMethods.includes('REBASE'),
   viewerDefaultMergeMethod: repo => repo.mergeMethods[0],
 
-  issueOrPullRequest: numbered('an issue or pull request'),
-  issue: numbered('an Issue', 'Issue'),
-  pullRequest: numbered('a PullRequest', 'PullRequest'),
-  issues: (repo, _, args: Listing) => listed(repo, 'Issue', args),
-  pullRequests: (repo, _, args: Listing) => listed(repo, 'PullRequest', args),
+  issueOrPullRequest: byNumber('an issue or pull request'),
+  issue: byNumber('an Issue', 'Issue'),
+  pullRequest: byNumber('a PullRequest', 'PullRequest'),
+  issues: (repo, _, args: ListArgs) => listTopics(repo, 'Issue', args),
+  pullRequests: (repo, _, args: ListArgs) =>
+    listTopics(repo, 'PullRequest', args),
 
   label: (repo, _, {name}: {name: string}) =>
     repo.labels.find(label => label.name === name),
-  labels: (repo, _, {query}: Picker) =>
+  labels: (repo, _, {query}: PickerArgs) =>
     repo.labels
-      .filter(label => holds(query, label.name, label.description))
+      .filter(label => matchesQuery(query, label.name, label.description))
       .sort((a, b) => a.name.localeCompare(b.name)),
-  milestones: (repo, _, {query, states}: Picker & Listing) =>
+  milestones: (repo, _, {query, states}: PickerArgs & ListArgs) =>
     repo.milestones.filter(
       ({title, state}) =>
-        holds(query, title) && (states?.includes(state) ?? true),
+        matchesQuery(query, title) && (states?.includes(state) ?? true),
     ),
   assignableUsers: usersWith('TRIAGE'),
   mentionableUsers: usersWith('READ'),
-  collaborators(repo, call, args: Picker) {
-    demand(call, repo, hasRole(call.viewer, repo, 'WRITE'));
+  collaborators(repo, call, args: PickerArgs) {
+    requireAllowed(call, repo, hasRole(call.viewer, repo, 'WRITE'));
     return usersWith('TRIAGE')(repo, call, args);
   },
 };

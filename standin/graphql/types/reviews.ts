@@ -1,5 +1,5 @@
-import type {Call} from '../../call';
-import {can, canEdit, canJoin, hasRole} from '../../rights';
+import type {ApiCall} from '../../call';
+import {can, canComment, canEdit, hasRole} from '../../permissions';
 import {positionOf} from '../../world/files';
 import type {Review, ReviewComment, ReviewThread} from '../../world/types';
 import type {Resolvers} from '../resolvers';
@@ -8,7 +8,7 @@ import {isShown} from './topic';
 
 export const shownComments = (
   thread: ReviewThread,
-  call: Call,
+  call: ApiCall,
 ): ReviewComment[] =>
   thread.comments.filter(comment => isShown(comment.pullRequestReview, call));
 
@@ -32,7 +32,7 @@ export const PullRequestReviewThread: Resolvers<ReviewThread> = {
   isCollapsed: ({isResolved}) => isResolved,
   resolvedBy: ({isResolved, topic: {author}}) =>
     isResolved && author?.__typename === 'User' ? author : null,
-  viewerCanReply: ({topic}, call) => canJoin(call, topic),
+  viewerCanReply: ({topic}, call) => canComment(call, topic),
   viewerCanResolve: ({isResolved, repository}, call) =>
     !isResolved && can(call, repository, 'WRITE'),
   viewerCanUnresolve: ({isResolved, repository}, call) =>

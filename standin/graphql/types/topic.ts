@@ -1,7 +1,7 @@
 import {constantCase, escape, uniq} from 'es-toolkit';
 
-import type {Call} from '../../call';
-import {can, canClose} from '../../rights';
+import type {ApiCall} from '../../call';
+import {can, canClose} from '../../permissions';
 import {timeOf} from '../../world/clock';
 import {isComment, isReview} from '../../world/post';
 import type {TimelineItem, Topic} from '../../world/types';
@@ -12,7 +12,7 @@ import {postResolvers} from './post';
 type TimelineArgs = PageArgs & {since?: string; itemTypes?: string[]};
 
 /** Only its author sees a pending review. */
-export const isShown = (item: TimelineItem, {viewer}: Call): boolean =>
+export const isShown = (item: TimelineItem, {viewer}: ApiCall): boolean =>
   !isReview(item) || item.state !== 'PENDING' || item.author === viewer;
 
 const isLoneReply = (item: TimelineItem): boolean =>
@@ -25,7 +25,7 @@ const isLoneReply = (item: TimelineItem): boolean =>
 const enumName = (type: string): string =>
   constantCase(type).replace('V_2', 'V2');
 
-const canTriage = ({repository}: Topic, call: Call): boolean =>
+const canTriage = ({repository}: Topic, call: ApiCall): boolean =>
   can(call, repository, 'TRIAGE');
 
 export const topicResolvers: Resolvers<Topic> = {

@@ -1,10 +1,10 @@
 import {repoApiUrl} from '../../addresses';
-import type {Site} from '../../call';
+import type {HostContext} from '../../call';
 import {isComment, isReview} from '../../world/post';
 import type {Notification} from '../../world/types';
 import {repoJson} from './repo';
 
-const threadUrl = ({apiUrl}: Site, {id}: Notification): string =>
+const threadUrl = ({apiUrl}: HostContext, {id}: Notification): string =>
   `${apiUrl}/notifications/threads/${id}`;
 
 function latestCommentPath({topic}: Notification): string | undefined {
@@ -15,7 +15,10 @@ function latestCommentPath({topic}: Notification): string | undefined {
   return comment && `pulls/comments/${comment.databaseId}`;
 }
 
-export function notificationJson(site: Site, thread: Notification): object {
+export function notificationJson(
+  site: HostContext,
+  thread: Notification,
+): object {
   const repoUrl = repoApiUrl(site, thread.repository);
   const url = thread.path && `${repoUrl}/${thread.path}`;
   const commentPath = latestCommentPath(thread);
@@ -37,7 +40,10 @@ export function notificationJson(site: Site, thread: Notification): object {
   };
 }
 
-export const subscriptionJson = (site: Site, thread: Notification): object => ({
+export const subscriptionJson = (
+  site: HostContext,
+  thread: Notification,
+): object => ({
   subscribed: !thread.isMuted,
   ignored: thread.isMuted,
   reason: null,

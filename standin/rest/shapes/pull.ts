@@ -1,10 +1,10 @@
 import {mapKeys, mapValues} from 'es-toolkit';
 
 import {encodePath, postUrl, repoApiUrl, repoUrl} from '../../addresses';
-import type {Site} from '../../call';
-import {authorAssociation} from '../../rights';
+import type {HostContext} from '../../call';
+import {authorAssociation} from '../../permissions';
 import {headOid, lineCounts, positionOf} from '../../world/files';
-import {sha} from '../../world/store';
+import {sha} from '../../world/state';
 import type {
   AnyPost,
   ChangedFile,
@@ -15,13 +15,13 @@ import type {
 import {fullRepoJson} from './repo';
 import {userJson} from './user';
 
-const pullApiUrl = (site: Site, pull: Pull): string =>
+const pullApiUrl = (site: HostContext, pull: Pull): string =>
   `${repoApiUrl(site, pull.repository)}/pulls/${pull.number}`;
 
 const hrefs = (urls: Record<string, string>): object =>
   mapValues(urls, href => ({href}));
 
-const postJson = (site: Site, post: AnyPost): object => ({
+const postJson = (site: HostContext, post: AnyPost): object => ({
   id: post.databaseId,
   node_id: post.id,
   html_url: postUrl(site, post),
@@ -32,7 +32,11 @@ const postJson = (site: Site, post: AnyPost): object => ({
   updated_at: post.updatedAt,
 });
 
-export function fileJson(site: Site, pull: Pull, file: ChangedFile): object {
+export function fileJson(
+  site: HostContext,
+  pull: Pull,
+  file: ChangedFile,
+): object {
   const {repository, headRefOid} = pull;
   const {additions, deletions} = lineCounts(file);
   const path = encodePath(file.filename);
@@ -49,7 +53,7 @@ export function fileJson(site: Site, pull: Pull, file: ChangedFile): object {
   };
 }
 
-export function replyJson(site: Site, comment: ReviewComment): object {
+export function replyJson(site: HostContext, comment: ReviewComment): object {
   const {thread, topic, repository, databaseId} = comment;
   const self = `${repoApiUrl(site, repository)}/pulls/comments/${databaseId}`;
   const pull_request = pullApiUrl(site, topic);
@@ -70,7 +74,7 @@ export function replyJson(site: Site, comment: ReviewComment): object {
   };
 }
 
-function teamJson({apiUrl, webUrl}: Site, team: Team): object {
+function teamJson({apiUrl, webUrl}: HostContext, team: Team): object {
   const path = `orgs/${team.organization.login}/teams/${team.slug}`;
   return {
     id: team.databaseId,
@@ -89,7 +93,7 @@ function teamJson({apiUrl, webUrl}: Site, team: Team): object {
 }
 
 /** The short form. It leaves out the milestone, which the app reads by GraphQL. */
-export function pullJson(site: Site, pull: Pull): object {
+export function pullJson(site: HostContext, pull: Pull): object {
   const {repository, reviewers} = pull;
   const repo = repoApiUrl(site, repository);
   const self = pullApiUrl(site, pull);

@@ -1,5 +1,5 @@
 import {repoApiUrl, repoUrl} from '../../addresses';
-import type {Site} from '../../call';
+import type {HostContext} from '../../call';
 import type {Repo} from '../../world/types';
 import {linksUnder, userJson} from './user';
 
@@ -17,7 +17,7 @@ const LINKS = `forks keys:keys{/key_id} collaborators:collaborators{/collaborato
   notifications:notifications{?since,all,participating} deployments`;
 
 /** The short form, as it comes inside a notification. */
-export const repoJson = (site: Site, repo: Repo): object => ({
+export const repoJson = (site: HostContext, repo: Repo): object => ({
   id: repo.databaseId,
   node_id: repo.id,
   name: repo.name,
@@ -31,7 +31,7 @@ export const repoJson = (site: Site, repo: Repo): object => ({
   ...linksUnder(repoApiUrl(site, repo), LINKS),
 });
 
-export function fullRepoJson(site: Site, repo: Repo): object {
+export function fullRepoJson(site: HostContext, repo: Repo): object {
   const url = repoUrl(site, repo);
   const open = [...repo.topics.values()].filter(({state}) => state === 'OPEN');
   const stars = repo.stargazerCount;

@@ -1,5 +1,5 @@
 import {avatarUrl} from '../../addresses';
-import type {Site} from '../../call';
+import type {HostContext} from '../../call';
 import type {Actor} from '../../world/types';
 
 /** GitHub's `*_url` fields, from `name` or `name:path` entries. */
@@ -15,7 +15,7 @@ const LINKS = `followers following:following{/other_user} gists:gists{/gist_id}
   starred:starred{/owner}{/repo} subscriptions organizations:orgs repos
   events:events{/privacy} received_events`;
 
-export function userJson(site: Site, actor: Actor): object {
+export function userJson(site: HostContext, actor: Actor): object {
   const login = actor.login + (actor.__typename === 'Bot' ? '[bot]' : '');
   const url = `${site.apiUrl}/users/${encodeURIComponent(login)}`;
   return {
@@ -32,7 +32,7 @@ export function userJson(site: Site, actor: Actor): object {
   };
 }
 
-export const profileJson = (site: Site, actor: Actor): object => ({
+export const profileJson = (site: HostContext, actor: Actor): object => ({
   ...userJson(site, actor),
   name: actor.name,
   company: null,

@@ -3,13 +3,13 @@ import {query} from 'src/apis/github/graphql';
 import {TypedDocumentString} from 'src/apis/github/operations.generated';
 import type {IssueOrPullRef} from 'src/domain/subject';
 
-import {type Point, couldNotTell, settled, tally} from '../findings';
+import {type Assumption, couldNotTell, settled, tally} from '../findings';
 import {type Inbox, querySubject, readEach} from '../inbox';
 
 const NEW_FOR_MS = 5 * 60_000;
 
 type Found = {search: {issueCount: number; nodes: {number?: number}[]}};
-type Subject = IssueOrPullRef & {title: string; createdAt: string};
+type SearchSample = IssueOrPullRef & {title: string; createdAt: string};
 
 const SEARCH = new TypedDocumentString<Found, {text: string}>(`
   query LiveSearch($text: String!) {
@@ -32,11 +32,11 @@ async function finds(
   return issueCount > nodes.length ? null : false;
 }
 
-function loadSubjects({github, issues, pulls}: Inbox): Promise<Subject[]> {
+function loadSubjects({github, issues, pulls}: Inbox): Promise<SearchSample[]> {
   const fields = 'title createdAt';
   return readEach([...issues.slice(0, 3), ...pulls.slice(0, 3)], async ref => ({
     ...ref,
-    ...(await querySubject<Pick<Subject, 'title' | 'createdAt'>>(
+    ...(await querySubject<Pick<SearchSample, 'title' | 'createdAt'>>(
       github,
       ref,
       `... on Issue { ${fields} } ... on PullRequest { ${fields} }`,
@@ -47,7 +47,7 @@ function loadSubjects({github, issues, pulls}: Inbox): Promise<Subject[]> {
 /** For each subject that its whole term finds, whether its prefix does not. */
 async function missesPrefix(
   inbox: Inbox,
-  termsOf: (subject: Subject) => [whole: string, prefix: string] | null,
+  termsOf: (subject: SearchSample) => [whole: string, prefix: string] | null,
 ): Promise<boolean[]> {
   const results = await readEach(await loadSubjects(inbox), async subject => {
     const terms = termsOf(subject);
@@ -58,7 +58,7 @@ async function missesPrefix(
   return results.flat();
 }
 
-export const SEARCH_POINTS: Point[] = [
+export const SEARCH_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'Search does not match the start of a word',
     async check(inbox) {

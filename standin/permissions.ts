@@ -1,5 +1,5 @@
-import type {Call} from './call';
-import {Refusal} from './refusal';
+import {ApiError} from './apiError';
+import type {ApiCall} from './call';
 import type {Actor, AnyPost, Permission, Repo, Topic} from './world/types';
 
 const RANKS: (Permission | null)[] = [
@@ -12,42 +12,46 @@ const RANKS: (Permission | null)[] = [
 ];
 
 export function permissionOf(user: Actor, repo: Repo): Permission | null {
-  const own = repo.permissions[user.login];
-  if (own !== undefined) return own;
+  const granted = repo.permissions[user.login];
+  if (granted !== undefined) return granted;
   return repo.owner === user ? 'ADMIN' : repo.permission;
 }
 
 export const hasRole = (user: Actor, repo: Repo, role: Permission): boolean =>
   RANKS.indexOf(permissionOf(user, repo)) >= RANKS.indexOf(role);
 
-export const canSee = ({viewer, token}: Call, repo: Repo): boolean =>
+export const canSee = ({viewer, token}: ApiCall, repo: Repo): boolean =>
   hasRole(viewer, repo, 'READ') &&
   (!repo.isPrivate || token.scopes.includes('repo'));
 
-/** Whether the viewer may make a change that takes `role`. */
-export const can = ({viewer}: Call, repo: Repo, role: Permission): boolean =>
+/** Whether the viewer may make a change that requires `role`. */
+export const can = ({viewer}: ApiCall, repo: Repo, role: Permission): boolean =>
   !repo.isArchived && hasRole(viewer, repo, role);
 
 export const topicOf = (post: AnyPost): Topic =>
   'topic' in post ? post.topic : post;
 
-/** Commenting and reacting. */
-export const canJoin = (call: Call, post: AnyPost): boolean =>
+/** Whether the viewer may comment and react. */
+export const canComment = (call: ApiCall, post: AnyPost): boolean =>
   can(call, post.repository, topicOf(post).locked ? 'WRITE' : 'READ');
 
-/** Writers may change anyone's words. */
-export const canEdit = (call: Call, post: AnyPost): boolean =>
+/** Users with write access may edit anyone's post. */
+export const canEdit = (call: ApiCall, post: AnyPost): boolean =>
   can(call, post.repository, 'WRITE') ||
-  (post.author === call.viewer && canJoin(call, post));
+  (post.author === call.viewer && canComment(call, post));
 
-export const canClose = (call: Call, topic: Topic): boolean =>
+export const canClose = (call: ApiCall, topic: Topic): boolean =>
   topic.state !== 'MERGED' &&
   can(call, topic.repository, topic.author === call.viewer ? 'READ' : 'TRIAGE');
 
 /** Refuses a write in `repo` unless it is allowed. */
-export function demand(call: Call, repo: Repo, isAllowed: boolean): void {
+export function requireAllowed(
+  call: ApiCall,
+  repo: Repo,
+  isAllowed: boolean,
+): void {
   if (isAllowed) return;
-  throw new Refusal(
+  throw new ApiError(
     403,
     repo.isArchived
       ? 'Repository was archived so is read-only.'
@@ -55,8 +59,11 @@ export function demand(call: Call, repo: Repo, isAllowed: boolean): void {
   );
 }
 
-export const demandRole = (call: Call, repo: Repo, role: Permission): void =>
-  demand(call, repo, can(call, repo, role));
+export const requireRole = (
+  call: ApiCall,
+  repo: Repo,
+  role: Permission,
+): void => requireAllowed(call, repo, can(call, repo, role));
 
 export function authorAssociation({author, repository}: AnyPost): string {
   if (author?.__typename !== 'User') return 'NONE';

@@ -1,17 +1,17 @@
 import type {World} from '../world';
-import type {Span} from '../world/clock';
+import type {Duration} from '../world/clock';
 import type {PullSeed} from '../world/topics';
 import type {Topic} from '../world/types';
-import {BOT, deliver, passing} from './cast';
+import {BOT, notifyAbout, passingChecks} from './common';
 
-/** A short thread: an opening post, perhaps a reply, and perhaps an end. */
-export type Story = {
+/** A short thread: an opening post, with an optional reply and final state. */
+export type ShortThread = {
   /** Such as `harbor/engine#12`. */
   ref: string;
   title: string;
   author: string;
   body: string;
-  age: Span;
+  age: Duration;
   reason?: string;
   labels?: string[];
   /** Makes it a pull request. */
@@ -20,7 +20,7 @@ export type Story = {
   end?: 'MERGED' | 'COMPLETED' | 'NOT_PLANNED' | 'DUPLICATE';
 };
 
-export const changing = (
+export const oneLineChange = (
   filename: string,
   before: string,
   after: string,
@@ -29,14 +29,14 @@ export const changing = (
 });
 
 /** A bot's pull request that moves `name` from one version to another. */
-export function upgrade(
+export function dependencyUpdate(
   ref: string,
   change: string,
-  age: Span,
-  end?: Story['end'],
-): Story {
+  age: Duration,
+  end?: ShortThread['end'],
+): ShortThread {
   const [name, from, to] = change.split(' ');
-  const {files = []} = changing(
+  const {files = []} = oneLineChange(
     'package.json',
     `    "${name}": "${from}",`,
     `    "${name}": "${to}",`,
@@ -59,33 +59,37 @@ export function upgrade(
   };
 }
 
-function open(world: World, story: Story): Topic {
-  const {ref, title, author, body, labels, pull, reply, end} = story;
+function addSubject(world: World, thread: ShortThread): Topic {
+  const {ref, title, author, body, labels, pull, reply, end} = thread;
   const [repo, number] = ref.split('#');
-  const at = world.clock.ago(reply || end ? '6d' : story.age);
+  const at = world.clock.ago(reply || end ? '6d' : thread.age);
   const seed = {number: Number(number), title, author, body, labels, at};
   if (!pull) return world.addIssue(repo, seed);
-  const checks = passing('lint', 'test');
+  const checks = passingChecks('lint', 'test');
   const topic = world.addPull(repo, {checks, ...seed, ...pull});
   world.push(topic, title, {at});
   return topic;
 }
 
-export function tell(world: World, to: string, stories: Story[]): void {
-  for (const story of stories) {
-    const {reply, end, reason} = story;
-    const topic = open(world, story);
-    const at = world.clock.ago(story.age);
-    const deed = {actor: reply?.[0] ?? 'ines', at};
+export function seedShortThreads(
+  world: World,
+  to: string,
+  threads: ShortThread[],
+): void {
+  for (const thread of threads) {
+    const {reply, end, reason} = thread;
+    const topic = addSubject(world, thread);
+    const at = world.clock.ago(thread.age);
+    const eventSeed = {actor: reply?.[0] ?? 'ines', at};
     if (reason === 'assign') {
       world.setAssignees(topic, [world.addUser(to)], {at: topic.createdAt});
     }
     if (reply) world.addComment(topic, {author: reply[0], body: reply[1], at});
     if (end === 'MERGED' && topic.__typename === 'PullRequest') {
-      world.merge(topic, deed);
+      world.merge(topic, eventSeed);
       const {headRefName} = topic;
-      world.addEvent(topic, 'HeadRefDeletedEvent', {...deed, headRefName});
-    } else if (end) world.close(topic, {...deed, reason: end});
-    deliver(world, topic, {to, reason});
+      world.addEvent(topic, 'HeadRefDeletedEvent', {...eventSeed, headRefName});
+    } else if (end) world.close(topic, {...eventSeed, reason: end});
+    notifyAbout(world, topic, {to, reason});
   }
 }

@@ -4,17 +4,18 @@ import {DomUtils, parseDocument} from 'htmlparser2';
 import {apiPath} from 'src/apis/github/apiPath';
 import {toFailure} from 'src/domain/failure';
 
-import {type Point, couldNotTell, settled, tally} from '../findings';
+import {type Assumption, couldNotTell, settled, tally} from '../findings';
 import {type Inbox, querySubject, readEach} from '../inbox';
 
-type Post = {body: string; bodyHTML: string};
-type Subject = Post & {title: string; comments: {nodes: Post[]}};
+type PostText = {body: string; bodyHTML: string};
+type SubjectText = PostText & {title: string; comments: {nodes: PostText[]}};
 
-const TEXT = 'title body bodyHTML comments(last: 30) { nodes { body bodyHTML } }';
+const TEXT =
+  'title body bodyHTML comments(last: 30) { nodes { body bodyHTML } }';
 
 const loadTexts = memoize(({github, issues, pulls}: Inbox) =>
   readEach([...issues, ...pulls], subject =>
-    querySubject<Subject>(
+    querySubject<SubjectText>(
       github,
       subject,
       `... on Issue { ${TEXT} } ... on PullRequest { ${TEXT} }`,
@@ -22,7 +23,7 @@ const loadTexts = memoize(({github, issues, pulls}: Inbox) =>
   ),
 );
 
-const postsOf = (subject: Subject): Post[] => [
+const postsOf = (subject: SubjectText): PostText[] => [
   subject,
   ...subject.comments.nodes,
 ];
@@ -30,7 +31,7 @@ const postsOf = (subject: Subject): Post[] => [
 const longest = (texts: string[]): number =>
   Math.max(0, ...texts.map(text => [...text].length));
 
-export const SUBJECT_POINTS: Point[] = [
+export const SUBJECT_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'GraphQL does not find a transferred issue at its old address',
     async check({github, issues}) {

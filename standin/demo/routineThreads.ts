@@ -1,20 +1,39 @@
 import type {World} from '../world';
-import type {Span} from '../world/clock';
-import {type Story, changing, upgrade} from './everyday';
+import type {Duration} from '../world/clock';
+import {
+  type ShortThread,
+  dependencyUpdate,
+  oneLineChange,
+} from './shortThreads';
 
-/** What the Finished and Bots filters sweep away. */
-export const SWEEPABLE: Story[] = [
-  upgrade('harbor/engine#479', 'parser 4.1.0 4.2.1', '6h', 'MERGED'),
-  upgrade('harbor/engine#478', 'checksum 1.8.2 1.9.0', '13h', 'MERGED'),
-  upgrade('harbor/engine#477', 'test-kit 9.0.1 9.1.0', '25h', 'MERGED'),
-  upgrade('harbor/engine#481', 'bundler 6.4.0 7.0.0', '8h'),
-  upgrade('lantern/docs#90', 'highlighter 2.0.3 2.1.0', '16h', 'MERGED'),
-  upgrade('lantern/docs#92', 'search-index 3.3.0 3.4.0', '9h'),
-  upgrade('lantern/docs#93', 'link-checker 0.9.4 1.0.0', '10h'),
-  upgrade('harbor/cli#129', 'arg-reader 5.2.0 5.2.1', '27h', 'MERGED'),
-  upgrade('harbor/cli#132', 'spinner 1.1.0 1.2.0', '15h'),
-  upgrade('harbor/cli#133', 'colours 8.0.0 8.0.2', '17h'),
-  upgrade(
+/** Threads that match the Finished and Bots filters. */
+export const FINISHED_AND_BOT_THREADS: ShortThread[] = [
+  dependencyUpdate('harbor/engine#479', 'parser 4.1.0 4.2.1', '6h', 'MERGED'),
+  dependencyUpdate(
+    'harbor/engine#478',
+    'checksum 1.8.2 1.9.0',
+    '13h',
+    'MERGED',
+  ),
+  dependencyUpdate(
+    'harbor/engine#477',
+    'test-kit 9.0.1 9.1.0',
+    '25h',
+    'MERGED',
+  ),
+  dependencyUpdate('harbor/engine#481', 'bundler 6.4.0 7.0.0', '8h'),
+  dependencyUpdate(
+    'lantern/docs#90',
+    'highlighter 2.0.3 2.1.0',
+    '16h',
+    'MERGED',
+  ),
+  dependencyUpdate('lantern/docs#92', 'search-index 3.3.0 3.4.0', '9h'),
+  dependencyUpdate('lantern/docs#93', 'link-checker 0.9.4 1.0.0', '10h'),
+  dependencyUpdate('harbor/cli#129', 'arg-reader 5.2.0 5.2.1', '27h', 'MERGED'),
+  dependencyUpdate('harbor/cli#132', 'spinner 1.1.0 1.2.0', '15h'),
+  dependencyUpdate('harbor/cli#133', 'colours 8.0.0 8.0.2', '17h'),
+  dependencyUpdate(
     'tidepool/react-tide-charts#917',
     'scales 4.0.2 4.1.0',
     '2d',
@@ -61,7 +80,7 @@ export const SWEEPABLE: Story[] = [
     author: 'mira',
     age: '35h',
     body: 'It jumped to the top on every click.',
-    pull: changing(
+    pull: oneLineChange(
       'theme/sidebar.js',
       'sidebar.scrollTop = 0;',
       'sidebar.scrollTop = saved;',
@@ -74,7 +93,11 @@ export const SWEEPABLE: Story[] = [
     author: 'pavel',
     age: '2d',
     body: 'Scripts do not need a progress bar.',
-    pull: changing('src/options.rs', '    quiet: false,', '    quiet: true,'),
+    pull: oneLineChange(
+      'src/options.rs',
+      '    quiet: false,',
+      '    quiet: true,',
+    ),
     reply: ['pavel', 'Closing: it already checks for a terminal.'],
     end: 'NOT_PLANNED',
   },
@@ -84,7 +107,7 @@ export const SWEEPABLE: Story[] = [
     author: 'noor',
     age: '3d',
     body: 'Screen readers met them from right to left.',
-    pull: changing(
+    pull: oneLineChange(
       'src/Axis.tsx',
       '  return ticks.reverse();',
       '  return ticks;',
@@ -93,12 +116,12 @@ export const SWEEPABLE: Story[] = [
   },
 ];
 
-const OTHERS: [
+const OTHER_SUBJECTS: [
   repo: string,
   type: string,
   title: string,
   reason: string,
-  age: Span,
+  age: Duration,
 ][] = [
   ['lantern/docs', 'Release', 'v3.0.0', 'subscribed', '1d'],
   [
@@ -158,7 +181,7 @@ const OTHERS: [
 
 /** The notifications that are about neither an issue nor a pull request. */
 export function seedOtherSubjects(world: World): void {
-  for (const [repo, type, title, reason, age] of OTHERS) {
+  for (const [repo, type, title, reason, age] of OTHER_SUBJECTS) {
     world.notify('demo', {repo, type, title, reason, at: world.clock.ago(age)});
   }
 }

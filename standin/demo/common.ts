@@ -1,5 +1,5 @@
 import type {World} from '../world';
-import type {Span} from '../world/clock';
+import type {Duration} from '../world/clock';
 import type {Repo, Topic} from '../world/types';
 
 // Every name, project and conversation in the demo is invented.
@@ -27,13 +27,13 @@ const LABELS = {
   performance: 'f9d0c4',
 };
 
-export function seedCast(world: World): void {
+export function seedPeople(world: World): void {
   for (const [login, name] of Object.entries(NAMES))
     world.addUser(login, {name});
 }
 
-/** A repository with the usual labels, which the whole cast may write to. */
-export function project(
+/** A repository with the usual labels, which all of `PEOPLE` may write to. */
+export function addProject(
   world: World,
   name: string,
   fields: Partial<Repo>,
@@ -52,19 +52,21 @@ export function project(
   return repo;
 }
 
-/** Puts a topic in an inbox, as last read that long ago, if ever. */
-export function deliver(
+/** Adds a notification about `topic`. `read` is how long ago it was last read. */
+export function notifyAbout(
   world: World,
   topic: Topic,
   {
     to = 'demo',
     reason = 'subscribed',
     read,
-  }: {to?: string; reason?: string; read?: Span} = {},
+  }: {to?: string; reason?: string; read?: Duration} = {},
 ): void {
   const lastReadAt = read ? world.clock.ago(read) : null;
   world.notify(to, {topic, reason, at: topic.updatedAt, lastReadAt});
 }
 
-export const passing = (...names: string[]): {name: string; state: string}[] =>
+export const passingChecks = (
+  ...names: string[]
+): {name: string; state: string}[] =>
   names.map(name => ({name, state: 'SUCCESS'}));

@@ -1,26 +1,26 @@
 import {apiPath} from 'src/apis/github/apiPath';
 
-import {type Point, couldNotTell, settled} from '../findings';
+import {type Assumption, couldNotTell, settled} from '../findings';
 import {readEach} from '../inbox';
 
-type Repository = {
+type MergeSettings = {
   default_branch: string;
   /** Sent only to those who may push. */
   allow_merge_commit?: boolean;
   allow_squash_merge?: boolean;
   allow_rebase_merge?: boolean;
 };
-type Rule = {parameters?: {allowed_merge_methods?: string[]}};
+type BranchRule = {parameters?: {allowed_merge_methods?: string[]}};
 
-export const REPOSITORY_POINTS: Point[] = [
+export const REPOSITORY_ASSUMPTIONS: Assumption[] = [
   {
     claim: "Branch rules can narrow a repository's merge methods",
     async check({github, repos}) {
       const narrowed = await readEach(repos, async repo => {
-        const {body} = await github.send<Repository>({
+        const {body} = await github.send<MergeSettings>({
           path: apiPath`/repos/${repo}`,
         });
-        const {body: rules} = await github.send<Rule[]>({
+        const {body: rules} = await github.send<BranchRule[]>({
           path: apiPath`/repos/${repo}/rules/branches/${body.default_branch}`,
         });
         const allowed = Object.entries({
@@ -37,7 +37,10 @@ export const REPOSITORY_POINTS: Point[] = [
       });
       const count = narrowed.filter(Boolean).length;
       return count
-        ? settled(true, `they do in ${count} of ${narrowed.length} repositories`)
+        ? settled(
+            true,
+            `they do in ${count} of ${narrowed.length} repositories`,
+          )
         : couldNotTell(`found no such rule in ${narrowed.length} repositories`);
     },
   },

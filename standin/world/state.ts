@@ -4,7 +4,7 @@ import {createHash} from 'node:crypto';
 import {Clock, type Time} from './clock';
 import type {
   Actor,
-  Node,
+  GraphNode,
   Notification,
   Repo,
   Team,
@@ -16,9 +16,9 @@ export const HOURLY_LIMIT = 5000;
 export type Budget = {remaining: number; reset: number};
 
 /** Everything the host knows. Tests may read and change any of it. */
-export class Store {
+export class WorldState {
   clock = new Clock();
-  nodes = new Map<string, Node>();
+  nodes = new Map<string, GraphNode>();
   /** By login in lower case, a bot's with its `[bot]`. */
   actors = new Map<string, Actor>();
   teams: Team[] = [];
@@ -82,10 +82,10 @@ export const fractionOf = memoize(
 
 /** Gives `fields` an identity, by which `node(id:)` then finds it. */
 export function register<Name extends string, Fields extends object>(
-  store: Store,
+  store: WorldState,
   __typename: Name,
   fields: Fields,
-): Node<Name> & Fields {
+): GraphNode<Name> & Fields {
   const databaseId = ++store.lastId;
   const id = `${__typename.replace(/[a-z]/g, '')}_kw${databaseId.toString(36)}`;
   const node = {__typename, id, databaseId, ...fields};

@@ -1,15 +1,18 @@
 import {fetchApiStatus} from 'src/apis/status';
 import {configFrom} from 'src/domain/config';
 
-import {type Point, couldNotTell, settled} from '../findings';
+import {type Assumption, couldNotTell, settled} from '../findings';
 
 const GITHUB = configFrom({}).host;
 
-export const STATUS_POINTS: Point[] = [
+export const STATUS_ASSUMPTIONS: Assumption[] = [
   {
     claim: "The status page's indicator can be `maintenance`",
     async check({github: {host}}) {
-      if (host.statusUrl === GITHUB.statusUrl && host.apiUrl !== GITHUB.apiUrl) {
+      if (
+        host.statusUrl === GITHUB.statusUrl &&
+        host.apiUrl !== GITHUB.apiUrl
+      ) {
         return couldNotTell('this host needs GITHUB_STATUS_URL');
       }
       const {indicator} = await fetchApiStatus(host.statusUrl);

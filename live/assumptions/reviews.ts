@@ -1,10 +1,10 @@
 import {memoize} from 'es-toolkit/function';
 
-import {type Point, couldNotTell, settled, tally} from '../findings';
+import {type Assumption, couldNotTell, settled, tally} from '../findings';
 import {type Inbox, querySubject, readEach} from '../inbox';
 
 type Person = {login?: string} | null;
-type Review = {
+type ReviewFields = {
   id: string;
   body: string;
   state: string;
@@ -12,12 +12,12 @@ type Review = {
   author: Person;
   comments: {nodes: {replyTo: object | null}[]};
 };
-type Pull = {
+type PullReviews = {
   author: Person;
   reviewRequests: {nodes: {requestedReviewer: Person}[]};
   requests: {nodes: {createdAt: string; requestedReviewer: Person}[]};
   timeline: {pageInfo: {hasPreviousPage: boolean}; nodes: {id: string}[]};
-  reviews: {nodes: Review[]};
+  reviews: {nodes: ReviewFields[]};
 };
 
 const FIELDS = `... on PullRequest {
@@ -36,17 +36,17 @@ const FIELDS = `... on PullRequest {
 }`;
 
 const loadPulls = memoize(({github, pulls}: Inbox) =>
-  readEach(pulls, pull => querySubject<Pull>(github, pull, FIELDS)),
+  readEach(pulls, pull => querySubject<PullReviews>(github, pull, FIELDS)),
 );
 
-const isLoneReply = ({state, body, comments}: Review): boolean =>
+const isLoneReply = ({state, body, comments}: ReviewFields): boolean =>
   state === 'COMMENTED' &&
   !body &&
   comments.nodes.length === 1 &&
   !!comments.nodes[0]?.replyTo;
 
 /** Those who gave a verdict after they were last asked for one. */
-function answeredBy({requests, reviews}: Pull): string[] {
+function answeredBy({requests, reviews}: PullReviews): string[] {
   const askedAt = new Map(
     requests.nodes.map(one => [one.requestedReviewer?.login, one.createdAt]),
   );
@@ -58,10 +58,10 @@ function answeredBy({requests, reviews}: Pull): string[] {
   });
 }
 
-const isRequested = ({reviewRequests}: Pull, login: string): boolean =>
+const isRequested = ({reviewRequests}: PullReviews, login: string): boolean =>
   reviewRequests.nodes.some(one => one.requestedReviewer?.login === login);
 
-export const REVIEW_POINTS: Point[] = [
+export const REVIEW_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'A lone reply in a review thread is not a timeline item',
     async check(inbox) {

@@ -1,11 +1,11 @@
 import {linkedPage} from 'src/apis/github/links';
 
-import {type Point, couldNotTell, settled, tally} from '../findings';
+import {type Assumption, couldNotTell, settled, tally} from '../findings';
 import {listThreads} from '../inbox';
 
 const MAX_PAGES = 5;
 
-export const NOTIFICATION_POINTS: Point[] = [
+export const NOTIFICATION_ASSUMPTIONS: Assumption[] = [
   {
     claim: "The inbox's ETag does not depend on its content",
     async check({github, threads}) {
@@ -23,12 +23,16 @@ export const NOTIFICATION_POINTS: Point[] = [
       // A thread that moved without notifying is out of order in the list.
       const moved = threads
         .filter((thread, i) =>
-          threads.slice(0, i).some(above => above.updated_at < thread.updated_at),
+          threads
+            .slice(0, i)
+            .some(above => above.updated_at < thread.updated_at),
         )
         .slice(0, 5);
       const results: boolean[] = [];
       for (const {id, updated_at} of moved) {
-        const since = new Date(Date.parse(updated_at) - 1000).toISOString().replace('.000', '');
+        const since = new Date(Date.parse(updated_at) - 1000)
+          .toISOString()
+          .replace('.000', '');
         for (let page = 1; page <= MAX_PAGES; page++) {
           const reply = await listThreads(github, {since, page});
           const isListed = reply.body.some(thread => thread.id === id);
