@@ -68,7 +68,15 @@ test('reads an inbox, writes nothing and prints nothing private', async () => {
   expect(output).not.toMatch(/FAILED|a read failed/);
   expect(code).toBe(0);
   expectNothingPrivate(output, token);
-  for (const claim of ['ETag', 'lone reply', 'request disappears', 'canonical', 'start of a word', 'start of a number', '30 a minute']) {
+  for (const claim of [
+    'ETag',
+    'lone reply',
+    'request disappears',
+    'canonical',
+    'start of a word',
+    'start of a number',
+    '30 a minute',
+  ]) {
     expect([claim, verdictOn(output, claim)]).toEqual([claim, 'confirmed']);
   }
   expect(verdictOn(output, 'of two types')).toBe('contradicted');
@@ -76,7 +84,9 @@ test('reads an inbox, writes nothing and prints nothing private', async () => {
 
   const writes = s.requests
     .find()
-    .filter(({method, body}) => method !== 'GET' && !/^\s*query /.test(body.query));
+    .filter(
+      ({method, body}) => method !== 'GET' && !/^\s*query /.test(body.query),
+    );
   expect(writes).toEqual([]);
   expect(s.world.unreadIds(SECRET)).toHaveLength(2);
   expect(s.requests.find('/status.json')[0].token).toBeUndefined();
@@ -98,7 +108,13 @@ test('gives other verdicts for a host that behaves otherwise', async () => {
 
   const {code, output} = await runLive(token);
   expect(code).toBe(0);
-  for (const claim of ['lone reply', 'request disappears', 'author cannot', 'at most 65,536', 'transferred']) {
+  for (const claim of [
+    'lone reply',
+    'request disappears',
+    'author cannot',
+    'at most 65,536',
+    'transferred',
+  ]) {
     expect([claim, verdictOn(output, claim)]).toEqual([claim, 'contradicted']);
   }
   expect(verdictOn(output, 'Branch rules')).toBe('confirmed');
@@ -140,6 +156,8 @@ test.each([
 ])('refuses %s %s %s', async (method, url, query = undefined) => {
   refuseWrites();
   const http = axios.create({baseURL: s.host.apiUrl});
-  await expect(http({method, url, data: {query}})).rejects.toThrow(WriteRefused);
+  await expect(http({method, url, data: {query}})).rejects.toThrow(
+    WriteRefused,
+  );
   expect(s.requests.all).toEqual([]);
 });

@@ -19,6 +19,7 @@ import {searchRepositories} from 'src/apis/github/search/repositories';
 import {fetchChecks} from 'src/apis/github/thread/checks';
 import {fetchIssueOrPull} from 'src/apis/github/thread/fetchIssueOrPull';
 import {issueOrPullOf} from 'src/domain/inbox/notification';
+import {DEFAULT_REF} from 'src/domain/repository/contents';
 import type {IssueOrPullRef} from 'src/domain/subject';
 import type {Thread} from 'src/domain/thread/types';
 
@@ -73,10 +74,14 @@ export const READS: Record<string, AppRead> = {
     }),
   'Repositories, with READMEs and code': ({github, repos}) =>
     readEach(repos, async repo => {
-      const {defaultBranch: ref} = await fetchRepository(github, repo);
+      const {isEmpty} = await fetchRepository(github, repo);
+      if (isEmpty) return true;
       await fetchReadme(github, repo);
-      if (!ref) return true;
-      const root = await fetchContents(github, {repo, ref, path: ''});
+      const root = await fetchContents(github, {
+        repo,
+        ref: DEFAULT_REF,
+        path: '',
+      });
       return root.kind === 'folder';
     }),
   'Lists of issues and pull requests': ({github, issues, pulls}) =>
@@ -97,6 +102,6 @@ export const READS: Record<string, AppRead> = {
     }),
   async 'Repository search'({github}) {
     const {items} = await searchRepositories(github, 'docs', null);
-    return items.map(item => !!item.id);
+    return items.map(item => !!item.repo);
   },
 };
