@@ -23,5 +23,6 @@ export const redirectRenamed: MiddlewareHandler<Env> = async (c, next) => {
 export const repos = new Hono<Env>()
   .get('/', c => c.json(fullRepoJson(c.var.call, repoOf(c))))
   .get('/releases/:id', release)
+  .get('/rules/branches/*', c => c.json([]))
   .route('/', contents)
   .route('/', pulls);
