@@ -38,26 +38,26 @@ const isWhole = (thread: Thread): boolean =>
 
 /** The app's own read functions, under the names that the report gives them. */
 export const READS: Record<string, AppRead> = {
-  async 'Unread count'({github, threads}) {
+  async 'Unread count'({github, threads}: Inbox): Promise<boolean[]> {
     const count = await fetchUnreadCount(github);
     const hasHadAny = await fetchHasHadAny(github);
     return [Number.isInteger(count) && hasHadAny === threads.length > 0];
   },
-  async 'Unread rows'({github}) {
+  async 'Unread rows'({github}: Inbox): Promise<boolean[]> {
     const {rows, hostTime, pollSeconds} = await fetchSince(github, 0);
     return rows.map(row => !!(row.updatedAt && hostTime && pollSeconds));
   },
-  async 'Row details'({github}) {
+  async 'Row details'({github}: Inbox): Promise<boolean[]> {
     const rows = (await fetchSince(github, 0)).rows.filter(issueOrPullOf);
     if (!rows.length) return [];
     // A row whose subject is deleted or withheld has none.
     return [Object.keys(await fetchRowDetails(github, rows)).length > 0];
   },
-  Issues: inbox =>
+  Issues: (inbox: Inbox): Promise<boolean[]> =>
     readEach(inbox.issues, async issue => isWhole(await open(inbox, issue))),
-  'Pull requests': inbox =>
+  'Pull requests': (inbox: Inbox): Promise<boolean[]> =>
     readEach(inbox.pulls, async pull => isWhole(await open(inbox, pull))),
-  'Checks, files and mergeability': inbox =>
+  'Checks, files and mergeability': (inbox: Inbox): Promise<boolean[]> =>
     readEach(inbox.pulls.slice(0, 3), async subject => {
       const {github} = inbox;
       const pull = await open(inbox, subject);
@@ -67,12 +67,15 @@ export const READS: Record<string, AppRead> = {
       const {items} = await fetchPullFiles(github, pull, null);
       return items.every(file => !!file.path);
     }),
-  Bookmarks: inbox =>
+  Bookmarks: (inbox: Inbox): Promise<boolean[]> =>
     readEach([...inbox.issues, ...inbox.pulls].slice(0, 3), async subject => {
       const {id} = await open(inbox, subject);
       return (await locate(inbox.github, [id])).length === 1;
     }),
-  'Repositories, with READMEs and code': ({github, repos}) =>
+  'Repositories, with READMEs and code': ({
+    github,
+    repos,
+  }: Inbox): Promise<boolean[]> =>
     readEach(repos, async repo => {
       const {isEmpty} = await fetchRepository(github, repo);
       if (isEmpty) return true;
@@ -84,7 +87,11 @@ export const READS: Record<string, AppRead> = {
       });
       return root.kind === 'folder';
     }),
-  'Lists of issues and pull requests': ({github, issues, pulls}) =>
+  'Lists of issues and pull requests': ({
+    github,
+    issues,
+    pulls,
+  }: Inbox): Promise<boolean[]> =>
     readEach([...issues.slice(0, 1), ...pulls.slice(0, 1)], async subject => {
       const {repo, type} = subject;
       const list = (state: 'open' | 'closed'): Promise<{items: unknown[]}> =>
@@ -92,7 +99,7 @@ export const READS: Record<string, AppRead> = {
       const pages = [await list('open'), await list('closed')];
       return pages.some(page => page.items.length);
     }),
-  'Pickers and suggestions': ({github, repos}) =>
+  'Pickers and suggestions': ({github, repos}: Inbox): Promise<boolean[]> =>
     readEach(repos.slice(0, 1), async repo => {
       for (const kind of PICKERS) {
         await fetchChoices(github, {repo, kind, text: ''}, null);
@@ -100,7 +107,7 @@ export const READS: Record<string, AppRead> = {
       await searchReferences(github, {repo, term: 'test'});
       return (await fetchRecentReferences(github, repo)).length > 0;
     }),
-  async 'Repository search'({github}) {
+  async 'Repository search'({github}: Inbox): Promise<boolean[]> {
     const {items} = await searchRepositories(github, 'docs', null);
     return items.map(item => !!item.repo);
   },

@@ -1,14 +1,20 @@
 import {linkedPage} from 'src/apis/github/links';
 
-import {type Assumption, couldNotTell, settled, tally} from '../findings';
-import {listThreads} from '../inbox';
+import {
+  type Assumption,
+  type Finding,
+  couldNotTell,
+  settled,
+  tally,
+} from '../findings';
+import {type Inbox, listThreads} from '../inbox';
 
 const MAX_PAGES = 5;
 
 export const NOTIFICATION_ASSUMPTIONS: Assumption[] = [
   {
     claim: "The inbox's ETag does not depend on its content",
-    async check({github, threads}) {
+    async check({github, threads}: Inbox): Promise<Finding> {
       if (threads.length < 2) return couldNotTell('it needs two notifications');
       const one = (await listThreads(github, {per_page: 1})).headers.etag;
       const two = (await listThreads(github, {per_page: 2})).headers.etag;
@@ -19,7 +25,7 @@ export const NOTIFICATION_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: '`since` goes by `updated_at`, and not by the time of notifying',
-    async check({github, threads}) {
+    async check({github, threads}: Inbox): Promise<Finding> {
       // A thread that moved without notifying is out of order in the list.
       const moved = threads
         .filter((thread, i) =>

@@ -1,7 +1,12 @@
 import {apiPath} from 'src/apis/github/apiPath';
 
-import {type Assumption, couldNotTell, settled} from '../findings';
-import {readEach} from '../inbox';
+import {
+  type Assumption,
+  type Finding,
+  couldNotTell,
+  settled,
+} from '../findings';
+import {type Inbox, readEach} from '../inbox';
 
 type MergeSettings = {
   default_branch: string;
@@ -15,7 +20,7 @@ type BranchRule = {parameters?: {allowed_merge_methods?: string[]}};
 export const REPOSITORY_ASSUMPTIONS: Assumption[] = [
   {
     claim: "Branch rules can narrow a repository's merge methods",
-    async check({github, repos}) {
+    async check({github, repos}: Inbox): Promise<Finding> {
       const narrowed = await readEach(repos, async repo => {
         const {body} = await github.send<MergeSettings>({
           path: apiPath`/repos/${repo}`,

@@ -1,6 +1,12 @@
 import {memoize} from 'es-toolkit/function';
 
-import {type Assumption, couldNotTell, settled, tally} from '../findings';
+import {
+  type Assumption,
+  type Finding,
+  couldNotTell,
+  settled,
+  tally,
+} from '../findings';
 import {type Inbox, querySubject, readEach} from '../inbox';
 
 type Person = {login?: string} | null;
@@ -64,7 +70,7 @@ const isRequested = ({reviewRequests}: PullReviews, login: string): boolean =>
 export const REVIEW_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'A lone reply in a review thread is not a timeline item',
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const results = (await loadPulls(inbox))
         .filter(({timeline}) => !timeline.pageInfo.hasPreviousPage)
         .flatMap(({reviews, timeline}) =>
@@ -77,7 +83,7 @@ export const REVIEW_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: 'A review request disappears once it is answered',
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const results = (await loadPulls(inbox)).flatMap(pull =>
         answeredBy(pull).map(login => !isRequested(pull, login)),
       );
@@ -86,7 +92,7 @@ export const REVIEW_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: "A pull request's author cannot be asked to review it",
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const pulls = await loadPulls(inbox);
       const wasAsked = pulls.some(({author, requests}) =>
         requests.nodes.some(

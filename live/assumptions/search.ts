@@ -3,7 +3,13 @@ import {query} from 'src/apis/github/graphql';
 import {TypedDocumentString} from 'src/apis/github/operations.generated';
 import type {IssueOrPullRef} from 'src/domain/subject';
 
-import {type Assumption, couldNotTell, settled, tally} from '../findings';
+import {
+  type Assumption,
+  type Finding,
+  couldNotTell,
+  settled,
+  tally,
+} from '../findings';
 import {type Inbox, querySubject, readEach} from '../inbox';
 
 const NEW_FOR_MS = 5 * 60_000;
@@ -61,7 +67,7 @@ async function missesPrefix(
 export const SEARCH_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'Search does not match the start of a word',
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const results = await missesPrefix(inbox, ({title}) => {
         const word = /\b[a-z]{7,}\b/i.exec(title)?.[0];
         // Three letters of a long word are too few to be its stem.
@@ -74,7 +80,7 @@ export const SEARCH_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: 'Search does not match the start of a number',
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const results = await missesPrefix(inbox, ({number}) =>
         number < 100 ? null : [`${number}`, `${Math.floor(number / 10)}`],
       );
@@ -83,7 +89,7 @@ export const SEARCH_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: 'Search is late to find new issues and pull requests',
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const fresh = (await loadSubjects(inbox)).filter(
         ({createdAt}) => Date.now() - Date.parse(createdAt) < NEW_FOR_MS,
       );
@@ -100,7 +106,7 @@ export const SEARCH_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: "GraphQL searches do not count against REST's 30 a minute",
-    async check({github}) {
+    async check({github}: Inbox): Promise<Finding> {
       type Limits = {resources: {search: {used: number}}};
       const used = async (): Promise<number> =>
         (await github.send<Limits>({path: '/rate_limit'})).body.resources.search

@@ -1,14 +1,20 @@
 import {fetchApiStatus} from 'src/apis/status';
 import {configFrom} from 'src/domain/config';
 
-import {type Assumption, couldNotTell, settled} from '../findings';
+import {
+  type Assumption,
+  type Finding,
+  couldNotTell,
+  settled,
+} from '../findings';
+import type {Inbox} from '../inbox';
 
 const GITHUB = configFrom({}).host;
 
 export const STATUS_ASSUMPTIONS: Assumption[] = [
   {
     claim: "The status page's indicator can be `maintenance`",
-    async check({github: {host}}) {
+    async check({github: {host}}: Inbox): Promise<Finding> {
       if (
         host.statusUrl === GITHUB.statusUrl &&
         host.apiUrl !== GITHUB.apiUrl

@@ -4,7 +4,13 @@ import {DomUtils, parseDocument} from 'htmlparser2';
 import {apiPath} from 'src/apis/github/apiPath';
 import {toFailure} from 'src/domain/failure';
 
-import {type Assumption, couldNotTell, settled, tally} from '../findings';
+import {
+  type Assumption,
+  type Finding,
+  couldNotTell,
+  settled,
+  tally,
+} from '../findings';
 import {type Inbox, querySubject, readEach} from '../inbox';
 
 type PostText = {body: string; bodyHTML: string};
@@ -34,7 +40,7 @@ const longest = (texts: string[]): number =>
 export const SUBJECT_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'GraphQL does not find a transferred issue at its old address',
-    async check({github, issues}) {
+    async check({github, issues}: Inbox): Promise<Finding> {
       const results = await readEach(issues, async issue => {
         const {body} = await github.send<{number: number}>({
           path: apiPath`/repos/${issue.repo}/issues/${issue.number}`,
@@ -51,7 +57,7 @@ export const SUBJECT_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: 'GraphQL tolerates `state` of two types under one name',
-    async check({github, issues, pulls}) {
+    async check({github, issues, pulls}: Inbox): Promise<Finding> {
       const readable = await readEach([...issues, ...pulls].slice(0, 3), one =>
         querySubject(github, one, '__typename').then(() => one),
       );
@@ -68,7 +74,7 @@ export const SUBJECT_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: 'A body has at most 65,536 characters, and a title 256',
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const subjects = await loadTexts(inbox);
       const body = longest(subjects.flatMap(postsOf).map(post => post.body));
       const title = longest(subjects.map(subject => subject.title));
@@ -80,7 +86,7 @@ export const SUBJECT_ASSUMPTIONS: Assumption[] = [
   },
   {
     claim: "`data-canonical-src` holds a proxied picture's original address",
-    async check(inbox) {
+    async check(inbox: Inbox): Promise<Finding> {
       const posts = (await loadTexts(inbox)).flatMap(postsOf);
       const results = posts.flatMap(({body, bodyHTML}) =>
         DomUtils.getElementsByTagName('img', parseDocument(bodyHTML))
