@@ -16,8 +16,8 @@ test.each([
   ['Repository', {repo}],
   ['Code', {repo, ref: 'HEAD', path: 'README.md'}],
   ['Code', {repo, ref: 'HEAD', path: 'a.txt'}],
-  ['Thread', {repo, number: 1}],
-  ['FileDiff', {repo, number: 1, file}],
+  ['Thread', {type: 'Issue', repo, number: 1}],
+  ['FileDiff', {type: 'PullRequest', repo, number: 1, file}],
 ])('on Android, a tap on text scrolls nothing: %s %j', async (name, params) => {
   await openScreen(name, params, ({world}) => {
     world.addRepo(repo, {contents: {'README.md': TEXT, 'a.txt': 'some code'}});

@@ -9,6 +9,7 @@ import {editThread} from './editing';
 import {loadGap} from './gapApi';
 import {prefetchThread} from './prefetchThread';
 import {openThread, refreshThread, selectThread} from './threadApi';
+import {getThreadCache} from './threadCache';
 import {BUDGET, insertAndEvict} from './threadCacheIndex';
 
 const ref = {type: 'PullRequest', repo: 'o/n', number: 1} as const;
@@ -147,4 +148,51 @@ test('prefetching evicts its own least recent entries, and none that was opened'
     ({index} = insertAndEvict(index, {key, pool: 'ahead', bytes}));
   expect(index.map(({key}) => key)).toEqual(['c', 'a', 'read']);
   expect(new Set(index.map(({slot}) => slot)).size).toBe(3);
+});
+
+test('a second screen that opens during the first load still reaches its comment', async () => {
+  const {store, pull, rows, open} = await start(200);
+  const {id, databaseId} = pull.timeline[90];
+  store.dispatch(openThread(ref, {}));
+  await open({anchor: `issuecomment-${databaseId}`});
+  await waitFor(() => expect(rows().map(({key}) => key)).toContain(id), {
+    timeout: 9000,
+  });
+});
+
+test('a write outlasts one read that lags behind it, and no more', async () => {
+  const {store, open, thread} = await start();
+  await open();
+  const edit = {type: 'patchHeader', patch: {state: 'merged'}} as const;
+  store.dispatch(editThread(ref, edit, {willRefetch: true}));
+  await store.dispatch(refreshThread(ref));
+  expect(thread().state).toBe('merged');
+  await store.dispatch(refreshThread(ref));
+  expect(thread().state).toBe('open');
+});
+
+test.each([
+  [{pull: null}, {type: 'Issue'}],
+  [{pull: {headOid: 'a'}}, {type: 'PullRequest', pull: {headOid: 'a'}}],
+])('a version 1 offline thread with %j gains its type', async (old, now) => {
+  const {storage} = await signIn(await launch(), await startGitHub());
+  const key = 'o/n#1';
+  const common = {
+    title: 'Crash',
+    opening: {body: ''},
+    labels: [],
+    assignees: [],
+    timeline: {head: [], tail: []},
+    reviewThreads: [],
+  };
+  await storage.cache.write('threads', [{key, slot: 0, bytes: 1}]);
+  await storage.cache.write('thread-0', {
+    version: 1,
+    key,
+    thread: {...common, ...old},
+  });
+  expect(await getThreadCache(storage.cache).read(key)).toEqual({
+    ...common,
+    ...now,
+  });
 });
