@@ -31,5 +31,5 @@ export function expectBelongings(session, swipedId: string) {
   expect(bookmarks.all).toMatchObject([{repo: 'lantern/docs'}]);
   expect(searches.recent).toContainEqual({query: 'tide', searchedAt: 1});
   const queued = queue.batches.flatMap(({rows}) => Object.keys(rows));
-  expect([...queued, ...Object.keys(queue.sent)]).toContain(swipedId);
+  expect([...queued, ...Object.keys(queue.records)]).toContain(swipedId);
 }

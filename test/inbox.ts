@@ -1,10 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 
+import {TIMING} from 'src/domain/inbox/timing';
 import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {clearRows} from 'src/redux/inbox/actions';
-import {heldReleased} from 'src/redux/inbox/queueSlice';
+import {batchesReleased} from 'src/redux/inbox/queue/queueSlice';
 import {selectUnread} from 'src/redux/inbox/selectors';
-import {TIMING} from 'src/redux/inbox/timing';
 
 import {launch, signIn, startGitHub} from './phone';
 
@@ -24,14 +24,15 @@ export const unreadIds = session => unread(session).map(row => row.id);
 export const setDevice = (runtime, state) =>
   runtime.app.dispatch(deviceChanged(state));
 
-export function swipe(session, id: string, manner = {}) {
+export function swipe(session, id: string, options = {}) {
   const rows = unread(session).filter(row => row.id === id);
-  session.store.dispatch(clearRows(rows, manner));
+  session.store.dispatch(clearRows(rows, options));
 }
 
 /** Ends the undo window and sends what can be sent. */
 export async function settle(session) {
-  session.store.dispatch(heldReleased());
+  const {batches} = session.store.getState().queue;
+  session.store.dispatch(batchesReleased(batches.map(({id}) => id)));
   await session.inbox.checkOnce();
 }
 

@@ -1,6 +1,7 @@
 import {createHttp, exchange} from 'src/apis/http';
 import {clearRows} from 'src/redux/inbox/actions';
-import {selectQueuedCount, selectUnread} from 'src/redux/inbox/selectors';
+import {selectQueuedCount} from 'src/redux/inbox/queue/selectors';
+import {selectUnread} from 'src/redux/inbox/selectors';
 
 import {simulate, simulateInbox} from '.';
 

@@ -16,6 +16,10 @@ import {
   rateLimitIn,
   statusFailure,
 } from './failures';
+import {
+  type ResponseTimeBudget,
+  createResponseTimeBudget,
+} from './responseTimeBudget';
 
 /** GitHub keeps a separate hourly budget for each. */
 export type Resource = 'core' | 'graphql';
@@ -32,7 +36,8 @@ export type ClientOwner = {
 };
 
 export type Call = {
-  method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Left out for a GET. */
+  method?: 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Build it with `apiPath` where a part comes from outside. */
   path: string;
   params?: Record<string, string | number | boolean | undefined>;
@@ -49,6 +54,8 @@ export type GitHubClient = {
   send<T = unknown>(call: Call): Promise<Reply<T>>;
   /** The share of an hourly budget that is left, from 0 to 1. */
   budgetLeft(resource: Resource): number;
+  /** How long background queries should wait, to spare GraphQL's time budget. */
+  graphqlWait: ResponseTimeBudget['wait'];
   /** Resolves once no call is waiting or in flight. */
   whenIdle(): Promise<void>;
   /** Ends the calls under way and refuses new ones. */
@@ -70,6 +77,7 @@ export function createGitHubClient(
   const slots = new PQueue({concurrency: MAX_IN_FLIGHT});
   const closing = new AbortController();
   const budgets = new Map<Resource, {left: number; resetAt: number}>();
+  const responseTimes = createResponseTimeBudget();
 
   http.interceptors.request.use(async request => {
     request.headers.set('Authorization', `Bearer ${await owner.token()}`);
@@ -96,12 +104,15 @@ export function createGitHubClient(
       headers: call.isHtml ? HTML_HEADERS : HEADERS,
       signal: closing.signal,
     };
-    const reply = await exchange(http, request, call.isHtml).catch(
-      (error: unknown) => {
+    const startedAt = Date.now();
+    const reply = await exchange(http, request, call.isHtml)
+      .catch((error: unknown) => {
         if (toFailure(error).kind === 'unreachable') owner.onReach?.(false);
         throw error;
-      },
-    );
+      })
+      .finally(() => {
+        if (resource === 'graphql') responseTimes.record(startedAt);
+      });
     owner.onReach?.(true);
     noteBudget(resource, reply);
 
@@ -132,13 +143,21 @@ export function createGitHubClient(
     return check;
   }
 
+  function enqueue(call: Call): Promise<Reply> {
+    const isGraphql = call.path === '/graphql';
+    // A write that waited for a slot would outlast the check made before it.
+    if (call.method && !isGraphql) return authorised(call);
+    const reply = slots.add(() => authorised(call), {
+      priority: call.isBackground ? 0 : 1,
+      throwOnTimeout: true,
+    });
+    return isGraphql ? responseTimes.hold(reply) : reply;
+  }
+
   return {
     host,
     async send<T>(call: Call) {
-      const reply = await slots.add(() => authorised(call), {
-        priority: call.isBackground ? 0 : 1,
-        throwOnTimeout: true,
-      });
+      const reply = await enqueue(call);
       if (reply.status < 300 || reply.status === 304) return reply as Reply<T>;
       throw new RequestError(statusFailure(reply));
     },
@@ -146,6 +165,7 @@ export function createGitHubClient(
       const budget = budgets.get(resource);
       return budget && Date.now() < budget.resetAt ? budget.left : 1;
     },
+    graphqlWait: responseTimes.wait,
     whenIdle: () => slots.onIdle(),
     close: () => closing.abort(),
   };

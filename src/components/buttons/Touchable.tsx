@@ -9,13 +9,27 @@ import {
 
 import {DISABLED_OPACITY, PRESSED_OPACITY} from 'src/theme/metrics';
 
+import {TOGGLE_STATE} from './toggleStateProps';
+import {useGuardedPress} from './useGuardedPress';
+
 type Props = Omit<PressableProps, 'style'> & {
   label: string;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The base of every control: it has a name and a role, and shows a press. */
-export function Touchable({label, style, ...rest}: Props): ReactElement {
+export function Touchable({
+  label,
+  style,
+  onPress,
+  ...rest
+}: Props): ReactElement {
+  // A toggle's label changes as it is pressed, but it is still the same control.
+  const isToggle = TOGGLE_STATE in rest;
+  const press = useGuardedPress(
+    onPress,
+    isToggle ? '' : `${label} ${rest.testID}`,
+  );
   return (
     <Pressable
       role="button"
@@ -25,6 +39,7 @@ export function Touchable({label, style, ...rest}: Props): ReactElement {
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
+      onPress={press}
       {...rest}
     />
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/labels/Text';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
@@ -11,10 +12,16 @@ import {useAnnouncement} from './useAnnouncement';
 type Props = {
   message: string;
   action?: {label: string; onPress: () => void};
+  onDismiss?: () => void;
   testID?: string;
 };
 
-export function Banner({message, action, testID}: Props): ReactElement {
+export function Banner({
+  message,
+  action,
+  onDismiss,
+  testID,
+}: Props): ReactElement {
   const styles = useStyles();
   useAnnouncement(message);
   return (
@@ -24,6 +31,14 @@ export function Banner({message, action, testID}: Props): ReactElement {
         {message}
       </Text>
       {action && <Button compact kind="link" {...action} />}
+      {onDismiss && (
+        <IconButton
+          label="Dismiss"
+          icon="close"
+          size={18}
+          onPress={onDismiss}
+        />
+      )}
     </View>
   );
 }

@@ -10,21 +10,30 @@ import {useAnnouncement} from './useAnnouncement';
 
 type Props = {
   message: string;
+  /** Names what the message is about, on one line under it. */
+  detail?: string;
   action?: {label: string; onPress: () => void};
   /** Not read out, for a message that changes every second. */
   isQuiet?: boolean;
 };
 
-export function Toast({message, action, isQuiet}: Props): ReactElement {
+export function Toast({message, detail, action, isQuiet}: Props): ReactElement {
   const styles = useStyles();
-  useAnnouncement(isQuiet ? null : message);
+useAnnouncement(isQuiet ? null : [message, detail].filter(Boolean).join(': '));
   return (
     <View
       role={isQuiet ? undefined : 'status'}
       style={[styles.toast, !action && styles.inert]}>
-      <Text variant="label" color="onToast" style={styles.message}>
-        {message}
-      </Text>
+      <View style={[styles.words, !!detail && styles.twoLines]}>
+        <Text variant="label" color="onToast" style={styles.message}>
+          {message}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" color="onToast" numberOfLines={1}>
+            {detail}
+          </Text>
+        )}
+      </View>
       {action && (
         <Touchable {...action} style={styles.action}>
           <Text variant="label" color="toastAction" style={styles.bold}>
@@ -47,7 +56,9 @@ const useStyles = themedStyles(colors => ({
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
   inert: {pointerEvents: 'none'},
-  message: {flexShrink: 1, paddingVertical: 12, fontWeight: '400'},
+  words: {flexShrink: 1, paddingVertical: 12},
+  twoLines: {paddingVertical: 7},
+  message: {fontWeight: '400'},
   action: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

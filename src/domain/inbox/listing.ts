@@ -4,7 +4,9 @@ const SECOND = 1000;
 const LATE_DELIVERY = 5 * 60 * SECOND;
 const OVERLAP_ROWS = 25;
 
+/** The most rows that GitHub gives in a page. */
 export const PAGE_SIZE = 50;
+export const REPOSITORY_PAGE_SIZE = 100;
 
 function isSame(a: Notification, b: Notification): boolean {
   return (Object.keys(a) as (keyof Notification)[]).every(
@@ -15,25 +17,22 @@ function isSame(a: Notification, b: Notification): boolean {
 /**
  * Lays fetched rows over known ones, newest first. A row never goes back to an
  * older version, and what has not changed keeps its identity, the list too.
- * `keep` says which known rows stay though they were not fetched.
  */
 export function mergeRows(
   known: Notification[],
   fetched: Notification[],
-  keep: (row: Notification) => boolean,
 ): Notification[] {
-  const before = new Map(known.map(row => [row.id, row]));
-  const merged = new Map(known.filter(keep).map(row => [row.id, row]));
+  if (!fetched.length) return known;
+  const merged = new Map(known.map(row => [row.id, row]));
+  let isChanged = false;
   for (const row of fetched) {
-    const old = merged.get(row.id) ?? before.get(row.id);
-    const isStale = old && (old.updatedAt > row.updatedAt || isSame(old, row));
-    merged.set(row.id, isStale ? old : row);
+    const old = merged.get(row.id);
+    if (old && (old.updatedAt > row.updatedAt || isSame(old, row))) continue;
+    merged.set(row.id, row);
+    isChanged = true;
   }
-  const rows = [...merged.values()];
-  const isUnchanged =
-    rows.length === known.length &&
-    rows.every(row => before.get(row.id) === row);
-  return isUnchanged ? known : rows.sort((a, b) => b.updatedAt - a.updatedAt);
+  if (!isChanged) return known;
+  return [...merged.values()].sort((a, b) => b.updatedAt - a.updatedAt);
 }
 
 /** The time up to which a list is complete. It never uses the phone's clock. */

@@ -2,36 +2,41 @@ import type {Version} from './notification';
 
 export type ClearAction = 'read' | 'done' | 'mute';
 
-/** Each thread's id, with the `updatedAt` that the user saw. */
-export type Seen = Record<string, number>;
+/** Thread ids, each with an `updatedAt`. */
+export type Versions = Record<string, number>;
 
-/** One gesture's worth of clearing that the host has not been told of yet. */
+/** The clears of one gesture that GitHub has not confirmed yet. */
 export type Batch = {
   id: number;
   action: ClearAction;
-  /** What is left to send. */
-  rows: Seen;
+  /** What is left to send, in the versions that the user saw. */
+  rows: Versions;
   /** How many rows it began with. */
   size: number;
+  /** Names it in a toast: a row's title, a repository or a count. */
+  label: string;
+  /** When the user made it, by the phone's clock. */
+  at: number;
   /** Waiting behind "Undo". */
   isHeld: boolean;
   /** The widest call that may be tried for it. */
-  reach: 'inbox' | 'repository' | 'thread';
-  /** The host's time of the complete list that its rows came from. */
+  scope: 'inbox' | 'repository' | 'thread';
+  /** GitHub's time of the last fetch before the gesture. */
   cutoff: number | null;
+  /** A mute whose first call is made. What is left of it is a "read". */
+  isMuted?: boolean;
 };
 
-/** The latest version of each thread that any of the sources has cleared. */
-export function latestSeen(sources: Seen[]): Map<string, number> {
-  const latest = new Map<string, number>();
-  for (const source of sources) {
-    for (const id in source) {
-      latest.set(id, Math.max(source[id] ?? 0, latest.get(id) ?? 0));
-    }
-  }
-  return latest;
+export function versionsOf(rows: Version[]): Versions {
+  return Object.fromEntries(rows.map(row => [row.id, row.updatedAt]));
 }
 
-export function isCovered(row: Version, seen: Map<string, number>): boolean {
-  return (seen.get(row.id) ?? -1) >= row.updatedAt;
+/** Takes rows out of the queue, but not a later version cleared since. */
+export function withoutRows(batches: Batch[], versions: Versions): Batch[] {
+  return batches.flatMap(batch => {
+    const all = Object.entries(batch.rows);
+    const left = all.filter(([id, version]) => version > (versions[id] ?? -1));
+    if (left.length === all.length) return [batch];
+    return left.length ? [{...batch, rows: Object.fromEntries(left)}] : [];
+  });
 }

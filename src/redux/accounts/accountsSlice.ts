@@ -7,6 +7,8 @@ type AccountsState = {
   activeId: string | null;
   /** An account just signed in, whose warning has yet to be shown. */
   pendingWarningId?: string;
+  /** An account that has just signed in through the OAuth app. It is not stored. */
+  oauthNoticeId?: string;
 };
 
 const initialState: AccountsState = {list: [], activeId: null};
@@ -24,6 +26,9 @@ export const accountsSlice = createSlice({
     },
     warningShown(state) {
       delete state.pendingWarningId;
+    },
+    oauthNoticeChanged(state, {payload}: PayloadAction<string | undefined>) {
+      state.oauthNoticeId = payload;
     },
     accountSignedOut(state, {payload}: PayloadAction<string>) {
       const account = state.list.find(({id}) => id === payload);
@@ -49,6 +54,7 @@ export const accountsSlice = createSlice({
 export const {
   accountSignedIn,
   warningShown,
+  oauthNoticeChanged,
   accountSignedOut,
   accountChosen,
   accountRemoved,

@@ -1,3 +1,4 @@
+import {BACKGROUND_RUN_MS} from 'src/device/backgroundFetch';
 import type {PushGateway} from 'src/device/pushGateway';
 import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {selectUnreadCount} from 'src/redux/inbox/selectors';
@@ -77,7 +78,12 @@ export function syncBadge(runtime: Runtime, gateway: PushGateway): () => void {
     await started;
     // On screen, the inbox polls by itself.
     if (app.getState().device.isForeground) return;
-    await followed?.inbox.checkOnce();
+    await Promise.all(
+      runtime.allSessions().map(async ({persistence, inbox}) => {
+        await persistence.loaded;
+        await inbox.checkOnce(BACKGROUND_RUN_MS);
+      }),
+    );
     await readPermission();
     await follow();
     // The phone may suspend the app as soon as this returns.

@@ -1,21 +1,21 @@
-import type {Version} from 'src/domain/inbox/notification';
-import type {Batch} from 'src/domain/inbox/queue';
-import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
+import type {Notification, Version} from 'src/domain/inbox/notification';
+import {type Batch, versionsOf} from 'src/domain/inbox/queue';
+import {counted} from 'src/domain/wording';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
-import {batchQueued} from './queueSlice';
+import {batchQueued, threadSeen} from './queue/queueSlice';
 import {
   selectArrangement,
   selectCutoff,
   selectListed,
+  selectQueuedIds,
   selectUnread,
 } from './selectors';
 import {cardsPinned} from './viewSlice';
 
-type Manner = Partial<Pick<Batch, 'action' | 'reach' | 'cutoff' | 'isHeld'>>;
-
-// Past the limit, a repository may have rows that were never listed.
-const narrowReach = ({inbox}: AccountState): Batch['reach'] =>
-  inbox.isPastLimit ? 'thread' : 'repository';
+type ClearOptions = Partial<
+  Pick<Batch, 'action' | 'scope' | 'cutoff' | 'isHeld' | 'label'>
+>;
 
 /** Holds every row where it now stands. */
 export const pinRows = (): AccountThunk => (dispatch, getState) => {
@@ -25,37 +25,47 @@ export const pinRows = (): AccountThunk => (dispatch, getState) => {
 
 /** Clears these versions of these threads, behind "Undo" unless told not to. */
 export const clearRows =
-  (rows: Version[], manner: Manner = {}): AccountThunk =>
-  dispatch => {
-    if (!rows.length) return;
+  (chosen: Notification[], options: ClearOptions = {}): AccountThunk =>
+  (dispatch, getState) => {
+    const queuedIds = selectQueuedIds(getState());
+    const rows = chosen.filter(row => !queuedIds.has(row.id));
+    const [first] = rows;
+    if (!first) return;
     dispatch(pinRows());
     dispatch(
       batchQueued({
         action: 'read',
-        reach: 'thread',
+        scope: 'thread',
         cutoff: null,
         isHeld: true,
-        ...manner,
-        rows: Object.fromEntries(rows.map(row => [row.id, row.updatedAt])),
+        label:
+          rows.length > 1
+            ? counted(rows.length, 'notification')
+            : `“${first.title}”`,
+        ...options,
+        rows: versionsOf(rows),
         size: rows.length,
+        at: Date.now(),
       }),
     );
   };
 
-/** The user has read the thread, so there is nothing to undo. */
+/** The user has read this version of the thread, so there is nothing to undo. */
 export const markOpened =
-  (opened: Version): AccountThunk =>
+  ({id, updatedAt}: Version): AccountThunk =>
   (dispatch, getState) => {
-    const isUnread = selectUnread(getState()).some(({id}) => id === opened.id);
-    if (isUnread) dispatch(clearRows([opened], {isHeld: false}));
+    dispatch(threadSeen({id, updatedAt, now: Date.now()}));
+    const row = selectUnread(getState()).find(other => other.id === id);
+    if (row) dispatch(clearRows([{...row, updatedAt}], {isHeld: false}));
   };
 
-/** Clears a card's rows, in one call if the repository has no others. */
+/** Clears a card's rows, in one call where that spares the repository's others. */
 export const clearCard =
-  (rows: Version[]): AccountThunk =>
+  (rows: Notification[]): AccountThunk =>
   (dispatch, getState) => {
     const cutoff = selectCutoff(getState());
-    dispatch(clearRows(rows, {reach: narrowReach(getState()), cutoff}));
+    const label = `${rows.length} in ${rows[0]?.repo || 'Other'}`;
+    dispatch(clearRows(rows, {scope: 'repository', cutoff, label}));
   };
 
 export type Sweep = {count: number; spared: number; confirm(): void};
@@ -64,11 +74,11 @@ export type Sweep = {count: number; spared: number; confirm(): void};
 export const prepareSweep = (): AccountThunk<Sweep> => (dispatch, getState) => {
   const state = getState();
   const rows = selectListed(state);
-  const reach = state.inboxView.filter === 'all' ? 'inbox' : narrowReach(state);
+  const scope = state.inboxView.filter === 'all' ? 'inbox' : 'repository';
   const cutoff = selectCutoff(state);
   return {
     count: rows.length,
     spared: selectUnread(state).length - rows.length,
-    confirm: () => dispatch(clearRows(rows, {reach, cutoff})),
+    confirm: () => dispatch(clearRows(rows, {scope, cutoff})),
   };
 };

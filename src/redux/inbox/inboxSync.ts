@@ -1,155 +1,157 @@
-import {debounce} from 'es-toolkit/function';
-import PQueue from 'p-queue';
+import {shallowEqual} from 'react-redux';
 
-import {PAGE_SIZE} from 'src/domain/inbox/listing';
+import {writeWait} from 'src/domain/inbox/pacing';
+import type {Batch} from 'src/domain/inbox/queue';
 import {selectActiveAccount} from 'src/redux/accounts/accountsSlice';
 import type {AccountStore} from 'src/redux/store/accountStore';
+import {createScheduler} from 'src/redux/store/scheduler';
 import type {Services} from 'src/redux/store/services';
 import {watch} from 'src/redux/store/watch';
 import {createPrefetcher} from 'src/redux/thread/prefetcher';
 
-import {createDetailsLoader} from './detailsLoader';
-import {keepList} from './listKeeper';
-import {createQueueSender} from './queueSender';
-import {heldReleased} from './queueSlice';
+import {loadDetails} from './details/loadDetails';
+import {
+  type Presence,
+  checkEnded,
+  checkStarted,
+  presenceChanged,
+  refreshRequested,
+} from './events';
+import {requestPass, runPass} from './list/pass';
+import {poll} from './list/poll';
+import type {Paced} from './queue/attempt';
+import {batchesReleased} from './queue/queueSlice';
+import {runTask} from './queue/runTask';
+import {writeStarted} from './queue/sendingSlice';
+import {
+  detailsWait,
+  dueTask,
+  isAtRest,
+  passWait,
+  pollWait,
+  releaseWait,
+  undoWait,
+} from './schedule';
 import {selectListed} from './selectors';
-import {TIMING} from './timing';
 
 /** The one owner of an account's polling and of sending its queue. */
 export type InboxSync = {
   /** Call once the stored entries have been read. */
   start(): void;
-  /** What a pull does: reads every page afresh. */
+  /** What a pull does: reads every page, and every row's state, afresh. */
   refresh(): Promise<void>;
-  /** Polls, then sends the queue, for no longer than a background run may. */
-  checkOnce(): Promise<void>;
+  /**
+   * Polls and sends the queue now, on screen or not. With `limitMs`, it also
+   * waits for retries that fall within that time, and ends no later.
+   */
+  checkOnce(limitMs?: number): Promise<void>;
   stop(): void;
 };
+
+function presenceOf({app, account}: Services): Presence {
+  const {isOnline, isForeground} = app.getState().device;
+  const isActive = selectActiveAccount(app.getState())?.id === account().id;
+  return {
+    isOnline: isOnline && !account().isSignedOut,
+    isForeground,
+    isOnScreen: isForeground && isActive,
+  };
+}
 
 export function createInboxSync(
   store: AccountStore,
   services: Services,
 ): InboxSync {
-  const {app, github, account} = services;
-  const turns = new PQueue({concurrency: 1});
-  const list = keepList(store, github);
-  const stops: (() => void)[] = [];
-  let isStopped = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let setbacks = 0;
-
-  const isOnline = (): boolean =>
-    !isStopped && app.getState().device.isOnline && !account().isSignedOut;
-  const isOnScreen = (): boolean =>
-    app.getState().device.isForeground &&
-    selectActiveAccount(app.getState())?.id === account().id;
-  const isLive = (): boolean => isOnline() && isOnScreen();
-
-  const details = createDetailsLoader(store, github, isLive);
-  const ahead = createPrefetcher(store, github, isLive);
-  const sendQueue = createQueueSender({
-    store,
-    list,
-    turns,
-    canSend: isOnline,
-    isLeaving: () => !app.getState().device.isForeground,
+  const {dispatch, getState} = store;
+  const {app, github} = services;
+  const scheduler = createScheduler(store);
+  const prefetch = createPrefetcher(store, github, () => {
+    const {isOnline, isOnScreen} = getState().presence;
+    return isOnline && isOnScreen;
   });
+  const stops: (() => void)[] = [scheduler.stop, prefetch.stop];
+  let isStopped = false;
 
-  function retryDelay(): number {
-    const {inbox, queue, connection} = store.getState();
-    const backoff = Math.min(
-      TIMING.firstRetry * (4 / 3) ** (setbacks - 1),
-      list.interval(),
+  const paced: Paced = write =>
+    scheduler.when(
+      now =>
+        writeWait(getState().sending, getState().presence.isForeground, now),
+      () => {
+        dispatch(writeStarted(Date.now()));
+        return write();
+      },
     );
-    const isBulk = queue.batches.some(({reach}) => reach !== 'thread');
-    if (!isBulk || !connection.isReachable) return backoff;
-    // Each try of a bulk call rereads every page, which costs budget.
-    const perPage = Math.min(setbacks * 1000, TIMING.rereadPerPage);
-    return Math.max(backoff, (inbox.rows.length / PAGE_SIZE) * perPage);
+
+  function updatePresence(): void {
+    const {checkCount, ...before} = getState().presence;
+    const presence = presenceOf(services);
+    if (!shallowEqual(presence, before)) dispatch(presenceChanged(presence));
   }
 
-  function scheduleNext(isBehind: boolean): void {
-    clearTimeout(timer);
-    setbacks = isBehind ? setbacks + 1 : 0;
-    if (!isLive()) return;
-    const blocked = store.getState().connection.blockedUntil.core - Date.now();
-    const usual = isBehind ? retryDelay() : list.interval();
-    timer = setTimeout(() => void cycle(), blocked > 0 ? blocked : usual);
+  function release(isDue: (batch: Batch) => boolean): void {
+    const due = getState().queue.batches.filter(it => it.isHeld && isDue(it));
+    if (due.length) dispatch(batchesReleased(due.map(({id}) => id)));
   }
 
-  const hasWrites = (): boolean =>
-    store.getState().queue.batches.some(batch => !batch.isHeld);
-
-  async function send(): Promise<void> {
-    const isSent = await sendQueue();
-    // With no answer at all there is no poll interval to respect.
-    scheduleNext(!isSent || !store.getState().connection.isReachable);
-    details.load();
-    ahead.restart();
+  function startTask(): void {
+    const {task} = dueTask(getState(), Date.now());
+    if (task) void dispatch(runTask(task, paced));
   }
 
-  async function cycle(): Promise<void> {
-    clearTimeout(timer);
-    // Sending begins with a poll of its own, and one under way will do.
-    if (!hasWrites() && !turns.pending) await turns.add(() => list.poll());
-    await send();
-  }
-
-  const release = (): void => void store.dispatch(heldReleased());
-  const releaseSoon = debounce(release, TIMING.undo);
-
-  function leave(): void {
-    release();
-    if (hasWrites()) void send();
+  async function check(wait: (now: number) => number): Promise<void> {
+    dispatch(checkStarted());
+    await scheduler.when(wait, () => dispatch(checkEnded()));
   }
 
   return {
     start() {
       if (isStopped) return;
       // The undo window of an earlier run has passed.
-      release();
-      const lastHeld = (): number | undefined =>
-        store
-          .getState()
-          .queue.batches.filter(batch => batch.isHeld)
-          .pop()?.id;
+      release(() => true);
+      updatePresence();
       stops.push(
-        watch(store, lastHeld, id =>
-          id ? releaseSoon() : releaseSoon.cancel(),
-        ),
-        watch(store, hasWrites, isDue => isDue && void send()),
-        watch(
-          store,
-          () => store.getState().inbox.rows,
-          () => details.load(),
-        ),
-        watch(store, () => selectListed(store.getState()), ahead.restart),
-        watch(app, isOnScreen, isShown => isShown || leave()),
-        watch(app, isOnline, isBack => isBack && hasWrites() && void send()),
-        watch(app, isLive, is => (is ? void cycle() : clearTimeout(timer))),
+        app.subscribe(updatePresence),
+        watch(store, () => selectListed(getState()), prefetch.restart),
+        watch(store, () => getState().polling.poll, prefetch.restart),
       );
-      if (isLive()) void cycle();
+
+      scheduler.whenever(
+        now => releaseWait(getState(), now),
+        () => release(batch => undoWait(batch, getState(), Date.now()) <= 0),
+      );
+      scheduler.whenever(now => dueTask(getState(), now).wait, startTask);
+      scheduler.whenever(
+        now => pollWait(getState(), now),
+        () => dispatch(poll()),
+      );
+      scheduler.whenever(
+        now => passWait(getState(), now),
+        () => dispatch(runPass()),
+      );
+      scheduler.whenever(
+        now => detailsWait(getState(), github, now),
+        () => dispatch(loadDetails()),
+      );
     },
-    async refresh() {
-      await turns.add(() => list.poll({isFull: true}));
-      details.load({isThorough: true});
-      void send();
+    refresh() {
+      dispatch(refreshRequested());
+      dispatch(requestPass());
+      return check(now => {
+        const state = getState();
+        const isBusy =
+          state.polling.pass?.isRunning || passWait(state, now) <= 0;
+        return isBusy ? Infinity : 0;
+      });
     },
-    async checkOnce() {
-      let limit: ReturnType<typeof setTimeout> | undefined;
-      await Promise.race([
-        cycle(),
-        new Promise(
-          resolve => (limit = setTimeout(resolve, TIMING.backgroundRun)),
-        ),
-      ]);
-      clearTimeout(limit);
+    checkOnce(limitMs) {
+      const endsAt = Date.now() + (limitMs ?? Infinity);
+      return check(now => {
+        const left = endsAt - now;
+        return isAtRest(getState(), limitMs ? left : 0, now) ? 0 : left;
+      });
     },
     stop() {
       isStopped = true;
-      clearTimeout(timer);
-      releaseSoon.cancel();
-      ahead.stop();
       stops.forEach(stop => stop());
     },
   };

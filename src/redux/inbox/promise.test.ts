@@ -1,238 +1,269 @@
 import fc from 'fast-check';
 
-import {setDevice, settle, unread, withQuickTiming} from 'test/inbox';
-import {launch, resetPhone, restart, signIn, startGitHub} from 'test/phone';
+import {FILTER_KEYS} from 'src/domain/inbox/filters';
+import {accountChosen} from 'src/redux/accounts/accountsSlice';
+import {simulate} from 'test/simulation';
+import {MINUTE, ids, queued} from 'test/simulation/inbox';
+import {createOracle} from 'test/simulation/oracle';
 
-import {accountChosen} from '../accounts/accountsSlice';
-import {clearCard, clearRows, prepareSweep} from './actions';
-import {heldUndone} from './queueSlice';
-import {selectArrangement, selectListed, selectQueuedCount} from './selectors';
+import {clearCard, clearRows, markOpened, prepareSweep} from './actions';
+import {batchUndone} from './queue/queueSlice';
+import {selectUndoable} from './queue/selectors';
+import {selectArrangement, selectListed} from './selectors';
 import {filterChosen} from './viewSlice';
-
-withQuickTiming({settle: 600_000});
 
 const LOGINS = ['ana', 'ben'];
 const pickOf = (list, n) => list[n % list.length];
 
-/** The app, its host, and an independent record of what the user cleared. */
-async function setUp(size: number) {
-  const github = await startGitHub();
-  const {world} = github;
-  world.inbox.sweepLimit = 20;
-  world.inbox.sweepSeconds = 8;
-  world.clock.freeze();
-  const runtime = await launch();
-  const users = {};
-  for (const [seed, login] of LOGINS.entries()) {
-    world.populate(login, seed ? size : 6, {seed: seed + 1});
-    const session = await signIn(runtime, github, login);
-    await session.inbox.checkOnce();
-    // Each is thread id -> the time of the version that the user cleared.
-    users[login] = {
-      id: session.account().id,
-      held: new Map(),
-      cleared: new Map(),
-    };
+async function setUp({size, seed, maxLatency, loss, lag, isBrowser}) {
+  const sim = await simulate({
+    seed,
+    isBrowser,
+    latency: [20, maxLatency],
+    loss,
+  });
+  const {world, network} = sim;
+  Object.assign(world.inbox, {
+    sweepLimit: 20,
+    sweepSeconds: 8,
+    lagSeconds: lag,
+  });
+  world.populate('ana', 6, {seed});
+  world.populate('ben', size, {seed: seed + 1, repos: 4});
+  const oracle = createOracle(sim, LOGINS, maxLatency);
+  /** `ambushes` run as the next requests reach the host, so in mid-flight. */
+  const run = {
+    sim,
+    world,
+    oracle,
+    undos: new Map(),
+    ambushes: [],
+    accountIds: [],
+  };
+  network.beforeHandle = request => {
+    if (request.path !== '/graphql') run.ambushes.shift()?.(request);
+    oracle.onRequest.before(request);
+  };
+  network.afterHandle = oracle.onRequest.after;
+
+  await sim.launch({isForeground: true});
+  for (const login of LOGINS) {
+    await sim.signIn(login);
+    run.accountIds.push(sim.session.account().id);
+    // Not necessarily every page: the steps may begin in mid-pass.
+    await sim.until(() => ids(sim).length);
   }
-  return {...github, runtime, users, elsewhere: new Map()};
+  return run;
 }
 
-const sessionOf = app => app.runtime.activeSession();
-const loginOf = app => sessionOf(app).account().login;
-const userOf = app => app.users[loginOf(app)];
-const stateOf = app => sessionOf(app).store.getState();
-const timeOf = thread => Date.parse(thread.updatedAt);
+const undoKey = (sim, batch) => `${sim.session.account().login} ${batch?.id}`;
 
-function clear(app, rows, action) {
-  rows.forEach(row => userOf(app).held.set(row.id, row.updatedAt));
+function clear({sim, oracle, undos}, rows, action) {
+  if (!rows.length) return;
+  const undo = oracle.userCleared(rows);
   action();
+  undos.set(
+    undoKey(
+      sim,
+      sim.select(state => state.queue.batches.at(-1)),
+    ),
+    undo,
+  );
 }
 
-function endUndoWindow(app) {
-  const {held, cleared} = userOf(app);
-  held.forEach((time, id) => cleared.set(id, time));
-  held.clear();
+function onRow(run, n, actionFor) {
+  const row = pickOf(run.sim.select(selectListed), n);
+  if (row) clear(run, [row], () => run.sim.dispatch(actionFor(row)));
 }
 
-async function send(app) {
-  endUndoWindow(app);
-  await settle(sessionOf(app));
+function onThread({world, sim}, n, change) {
+  const queuedIds = sim.select(state =>
+    state.queue.batches.flatMap(batch => Object.keys(batch.rows)),
+  );
+  const id = n % 2 && pickOf(queuedIds, n >> 1);
+  change(
+    id
+      ? world.notification(id)
+      : pickOf(world.inboxOf(pickOf(LOGINS, n >> 5)), n >> 1),
+  );
 }
 
-function onRow(app, n, action) {
-  const row = pickOf(selectListed(stateOf(app)), n);
-  if (row)
-    clear(app, [row], () =>
-      sessionOf(app).store.dispatch(clearRows([row], {action})),
-    );
-}
-
-function onThread(app, n, change) {
-  const thread = pickOf(app.world.inboxOf(pickOf(LOGINS, n >> 4)), n);
-  if (thread) change(thread);
+function bump({world, oracle}, {id}) {
+  oracle.othersActed(
+    world.bump(id, {author: 'ines', body: 'Any news?', reason: 'mention'}),
+  );
 }
 
 const STEPS = {
-  swipe: (app, n) => onRow(app, n, 'read'),
-  done: (app, n) => onRow(app, n, 'done'),
-  markAll: app =>
+  swipe: (run, n) => onRow(run, n, row => clearRows([row])),
+  done: (run, n) =>
+    onRow(run, n, row =>
+      clearRows([row], {action: pickOf(['done', 'mute'], n)}),
+    ),
+  open: (run, n) => onRow(run, n, markOpened),
+  markAll: run =>
     clear(
-      app,
-      selectListed(stateOf(app)),
-      sessionOf(app).store.dispatch(prepareSweep()).confirm,
+      run,
+      run.sim.select(selectListed),
+      run.sim.dispatch(prepareSweep()).confirm,
     ),
-  clearRepository(app, n) {
-    const card = pickOf(selectArrangement(stateOf(app)).cards, n);
+  tickCard(run, n) {
+    const card = pickOf(run.sim.select(selectArrangement).cards, n);
     if (card)
-      clear(app, card.rows, () =>
-        sessionOf(app).store.dispatch(clearCard(card.rows)),
-      );
+      clear(run, card.rows, () => run.sim.dispatch(clearCard(card.rows)));
   },
-  filter: (app, n) =>
-    sessionOf(app).store.dispatch(
-      filterChosen(pickOf(['all', 'all', 'forMe', 'finished', 'bots'], n)),
-    ),
-  undo(app) {
-    userOf(app).held.clear();
-    sessionOf(app).store.dispatch(heldUndone());
+  filter: ({sim}, n) =>
+    sim.dispatch(filterChosen(pickOf(['all', ...FILTER_KEYS], n))),
+  undo({sim, undos}) {
+    const batch = sim.select(selectUndoable);
+    if (!batch) return;
+    undos.get(undoKey(sim, batch))();
+    sim.dispatch(batchUndone(batch.id));
   },
-  send,
-  poll: app => sessionOf(app).inbox.checkOnce(),
-  async pull(app) {
-    await sessionOf(app).inbox.refresh();
-    await sessionOf(app).inbox.checkOnce();
-  },
-  activity: (app, n) => onThread(app, n, thread => app.world.bump(thread.id)),
-  arrival: (app, n) => app.world.notify(pickOf(LOGINS, n)),
-  lateArrival: (app, n) =>
-    app.world.notify(pickOf(LOGINS, n), {at: app.world.clock.ago('2h')}),
-  readElsewhere: (app, n) =>
-    onThread(app, n, thread => {
-      app.elsewhere.set(thread.id, timeOf(thread));
-      app.world.markRead(thread.id);
+  pull: ({sim}) => void sim.session.inbox.refresh(),
+  switchAccount: ({sim, accountIds}, n) =>
+    sim.runtime.app.dispatch(accountChosen(pickOf(accountIds, n))),
+
+  activity: (run, n) => onThread(run, n, thread => bump(run, thread)),
+  activityInFlight: (run, n) =>
+    run.ambushes.push(...Array(n % 3), ({path}) => {
+      const [, id] = path.match(/threads\/(\d+)/) ?? [];
+      if (id) bump(run, {id});
     }),
-  async failingWrites(app, n) {
-    const fault = pickOf(['drop', 'apply-then-drop', 'captive-portal'], n);
-    for (const method of ['PATCH', 'PUT', 'DELETE'])
-      app.faults.on({method}, fault);
-    await send(app);
-    app.faults.clear();
-  },
-  async outage(app, n) {
-    app.faults.on({}, pickOf(['drop', 'captive-portal'], n));
-    await send(app);
-    app.faults.clear();
-  },
-  async offline(app) {
-    setDevice(app.runtime, {isOnline: false});
-    await send(app);
-  },
-  async online(app) {
-    setDevice(app.runtime, {isOnline: true});
-    await sendEverywhere(app);
-  },
-  async restart(app) {
-    const active = loginOf(app);
-    for (const login of LOGINS) {
-      await choose(app, login);
-      endUndoWindow(app);
-    }
-    await choose(app, active);
-    app.runtime = await restart(app.runtime);
-    await sendEverywhere(app);
-  },
-  switchAccount: app =>
-    choose(
-      app,
-      LOGINS.find(login => login !== loginOf(app)),
+  ownComment: (run, n) =>
+    onThread(
+      run,
+      n,
+      ({topic, user}) =>
+        topic &&
+        run.world.addComment(topic, {author: user.login, body: 'Thanks'}),
     ),
+  arrival: ({world, oracle}, n) =>
+    oracle.othersActed(
+      world.notify(pickOf(LOGINS, n), {repo: 'harbor/engine'}),
+    ),
+  lateArrival: ({world, oracle}, n) =>
+    oracle.othersActed(
+      world.notify(pickOf(LOGINS, n), {
+        repo: 'harbor/engine',
+        at: world.clock.ago('2h'),
+      }),
+      true,
+    ),
+  readElsewhere: (run, n) =>
+    onThread(run, n, thread => {
+      run.oracle.wasReadElsewhere(thread);
+      run.world.markRead(thread.id);
+    }),
+  markUnread: (run, n) =>
+    onThread(run, n, thread => {
+      if (thread.unread) return;
+      run.oracle.wasMarkedUnread(thread);
+      run.world.markUnread(thread.id);
+    }),
+
+  outage({sim}, n) {
+    const fault = pickOf(
+      [502, 'drop', 'captive-portal', 'apply-then-drop', 'apply-then-hang'],
+      n,
+    );
+    const {remove} = sim.faults.on(
+      {where: ({path}) => path !== '/graphql'},
+      fault,
+      6,
+    );
+    sim.after(15_000, remove);
+  },
+  toggleNetwork: ({sim}, n) => sim.setDevice({isOnline: n % 3 > 0}),
+  leave({sim}) {
+    sim.setDevice({isForeground: false});
+    sim.freezeTimers();
+  },
+  comeBack({sim}) {
+    sim.thawTimers();
+    sim.setDevice({isForeground: true});
+  },
+  kill: ({sim}) => sim.kill(),
+  killInFlight: ({sim, ambushes}, n) =>
+    ambushes.push(...Array(n % 3), () => sim.kill()),
 };
 
-async function choose(app, login) {
-  app.runtime.app.dispatch(accountChosen(app.users[login].id));
-  await sessionOf(app).persistence.loaded;
+async function relaunchIfKilled({sim}) {
+  if (!sim.isAlive) await sim.launch({isForeground: true});
 }
 
-/** Waits for each account's sending, so that no step overlaps a request. */
-async function sendEverywhere(app) {
-  const active = loginOf(app);
-  for (const login of LOGINS) {
-    await choose(app, login);
-    await sessionOf(app).inbox.checkOnce();
-  }
-  await choose(app, active);
-}
-
-function checkPromise(app) {
-  const {held, cleared} = userOf(app);
-  const own = new Set(app.world.inboxOf(loginOf(app)).map(thread => thread.id));
-  const seen = id => Math.max(held.get(id) ?? 0, cleared.get(id) ?? 0);
-  const cameBack = unread(sessionOf(app)).filter(
-    row => !own.has(row.id) || row.updatedAt <= seen(row.id),
-  );
-  expect(cameBack).toEqual([]);
-
-  for (const login of LOGINS) {
-    const known = id =>
-      Math.max(
-        app.users[login].cleared.get(id) ?? 0,
-        app.elsewhere.get(id) ?? 0,
-      );
-    const markedUnseen = app.world
-      .inboxOf(login)
-      .filter(thread => !thread.unread && timeOf(thread) > known(thread.id));
-    expect(markedUnseen.map(thread => thread.id)).toEqual([]);
+/** On a good line, every clear reaches the host and the list comes to match it. */
+async function expectToConverge(run) {
+  const {sim, world, oracle, accountIds} = run;
+  run.ambushes.length = 0;
+  sim.network.loss = 0;
+  await relaunchIfKilled(run);
+  STEPS.comeBack(run);
+  sim.setDevice({isOnline: true});
+  await sim.until(() => !oracle.unsent().length, 10 * MINUTE);
+  for (const [i, login] of LOGINS.entries()) {
+    sim.runtime.app.dispatch(accountChosen(accountIds[i]));
+    const isSame = () =>
+      String(ids(sim).sort()) === String(world.unreadIds(login).sort());
+    for (let minute = 0; minute < 40 && (queued(sim) || !isSame()); minute++) {
+      await sim.advance(MINUTE);
+      oracle.expectNoneBack();
+    }
+    expect([queued(sim), ids(sim).sort()]).toEqual([
+      0,
+      world.unreadIds(login).sort(),
+    ]);
   }
 }
 
-async function checkNothingIsLost(app) {
-  setDevice(app.runtime, {isOnline: true});
-  for (const login of LOGINS) {
-    await choose(app, login);
-    await send(app);
-    app.world.finishSweeps();
-    await sessionOf(app).inbox.refresh();
-    checkPromise(app);
-    const onHost = app.world.inboxOf(login).filter(thread => thread.unread);
-    const lost = onHost.filter(
-      thread => timeOf(thread) <= userOf(app).cleared.get(thread.id),
-    );
-    expect(lost.map(thread => thread.id)).toEqual([]);
-    expect(selectQueuedCount(stateOf(app))).toBe(0);
-    expect(new Set(unread(sessionOf(app)).map(row => row.id))).toEqual(
-      new Set(onHost.map(thread => thread.id)),
-    );
-  }
-}
-
-test('nothing cleared comes back, no queued read is lost, and nothing unseen is marked', async () => {
+test('nothing cleared comes back, no clear is lost, and nothing unseen is cleared', async () => {
   const names = [
     ...Object.keys(STEPS),
     'swipe',
     'swipe',
     'activity',
-    'activity',
-    'send',
     'markAll',
+    'tickCard',
+    'comeBack',
   ];
-  const steps = fc.array(fc.tuple(fc.constantFrom(...names), fc.nat(255)), {
-    minLength: 15,
-    maxLength: 35,
+  const pause = fc.constantFrom(
+    0,
+    30,
+    300,
+    1000,
+    2500,
+    5000,
+    5200,
+    12_000,
+    65_000,
+  );
+  const steps = fc.array(
+    fc.tuple(fc.constantFrom(...names), fc.nat(255), pause),
+    {minLength: 15, maxLength: 35},
+  );
+  const setting = fc.record({
+    size: fc.constantFrom(8, 70, 130),
+    seed: fc.nat(9999),
+    maxLatency: fc.constantFrom(100, 3000),
+    loss: fc.constantFrom(0, 0.3),
+    lag: fc.constantFrom(0, 5),
+    isBrowser: fc.boolean(),
   });
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(8, 70), steps, async (size, script) => {
-      await resetPhone();
-      const app = await setUp(size);
-      for (const [name, n] of script) {
-        await STEPS[name](app, n);
-        checkPromise(app);
+    fc.asyncProperty(setting, steps, async (options, script) => {
+      const run = await setUp(options);
+      for (const [name, n, ms] of script) {
+        await STEPS[name](run, n);
+        await run.sim.advance(ms);
+        await relaunchIfKilled(run);
+        run.oracle.expectNoneBack();
       }
-      await checkNothingIsLost(app);
+      await expectToConverge(run);
     }),
     {
       seed: Number(process.env.SEED ?? 2027),
       numRuns: Number(process.env.RUNS ?? 40),
-      endOnFailure: true,
+      endOnFailure: !process.env.SHRINK,
     },
   );
-}, 180_000);
+}, 3_600_000);

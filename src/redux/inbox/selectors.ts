@@ -1,15 +1,15 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
-import {sumBy} from 'es-toolkit/math';
 import {mapValues} from 'es-toolkit/object';
 
+import type {Failure} from 'src/domain/failure';
 import {arrange, rowAfter} from 'src/domain/inbox/cards';
 import {type Filter, sortIntoFilters} from 'src/domain/inbox/filters';
 import type {DetailsById, Notification} from 'src/domain/inbox/notification';
-import {type Batch, isCovered, latestSeen} from 'src/domain/inbox/queue';
+import {isCleared} from 'src/domain/inbox/records';
 import type {AccountState} from 'src/redux/store/accountStore';
 
 // The default memoiser would keep a whole list for every state still alive.
-const derive = createSelectorCreator({
+export const derive = createSelectorCreator({
   memoize: lruMemoize,
   argsMemoize: lruMemoize,
 }).withTypes<AccountState>();
@@ -17,47 +17,48 @@ const derive = createSelectorCreator({
 const selectRows = (state: AccountState): Notification[] => state.inbox.rows;
 const selectDetails = (state: AccountState): DetailsById => state.details.byId;
 const selectFilter = (state: AccountState): Filter => state.inboxView.filter;
-const selectBatches = (state: AccountState): Batch[] => state.queue.batches;
 
-const selectCleared = derive(
-  [state => state.queue.sent, selectBatches],
-  (sent, batches) => latestSeen([sent, ...batches.map(batch => batch.rows)]),
+// Sending a queued row, or opening a thread, changes nothing that is drawn.
+const SAME_ROWS = {
+  memoizeOptions: {
+    resultEqualityCheck: (a: Notification[], b: Notification[]) =>
+      a.length === b.length && a.every((row, index) => row === b[index]),
+  },
+};
+
+/** The rows that GitHub holds as unread: all but those whose clear it confirmed. */
+export const selectUnconfirmedRows = derive(
+  [selectRows, state => state.queue.records],
+  (rows, records) => rows.filter(row => !isCleared(row, records)),
+  SAME_ROWS,
+);
+
+/**
+ * A queued thread is hidden in every version. If a newer one comes, the check
+ * before its write finds out whose activity that is, and may return the row.
+ */
+export const selectQueuedIds = derive(
+  [state => state.queue.batches],
+  batches => new Set(batches.flatMap(batch => Object.keys(batch.rows))),
 );
 
 /** The one source of the list, its counts and the badge. */
 export const selectUnread = derive(
-  [selectRows, selectCleared],
-  (rows, cleared) => rows.filter(row => !isCovered(row, cleared)),
-  {
-    // Sending a queued row changes nothing that is drawn.
-    memoizeOptions: {
-      resultEqualityCheck: (a: Notification[], b: Notification[]) =>
-        a.length === b.length && a.every((row, index) => row === b[index]),
-    },
-  },
+  [selectUnconfirmedRows, selectQueuedIds],
+  (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
+  SAME_ROWS,
 );
 
 export const selectUnreadCount = (state: AccountState): number =>
   selectUnread(state).length;
 
-// Worked out for each poll and not for each swipe, which only subtracts.
+// Worked out for each poll and not for each swipe.
 const selectMatching = derive([selectRows, selectDetails], sortIntoFilters);
-const selectRowsById = derive(
-  [selectRows],
-  rows => new Map(rows.map(row => [row.id, row])),
-);
 
 export const selectFilterCounts = derive(
-  [selectMatching, selectRowsById, selectCleared],
-  (matching, byId, cleared): Record<Filter, number> => {
-    const gone = [...cleared.keys()]
-      .flatMap(id => byId.get(id) ?? [])
-      .filter(row => isCovered(row, cleared));
-    return mapValues(
-      matching,
-      rows => rows.size - gone.filter(row => rows.has(row)).length,
-    );
-  },
+  [selectMatching, selectUnread],
+  (matching, unread): Record<Filter, number> =>
+    mapValues(matching, rows => unread.filter(row => rows.has(row)).length),
 );
 
 /** The unread rows under the chosen filter. */
@@ -68,9 +69,9 @@ export const selectListed = derive(
 );
 
 export const selectArrangement = derive(
-  [selectListed, state => state.inboxView.pinned, selectCleared],
-  (listed, pinned, cleared) =>
-    arrange(listed, pinned, row => isCovered(row, cleared)),
+  [selectListed, state => state.inboxView.pinned, state => state.queue.records],
+  (listed, pinned, records) =>
+    arrange(listed, pinned, row => isCleared(row, records)),
 );
 
 export const selectRowAfter = (
@@ -82,25 +83,10 @@ export const selectRowAfter = (
 export const selectCutoff = ({inbox}: AccountState): number | null =>
   inbox.latestCutoff ?? inbox.cutoff;
 
-const rowsLeft = (batch: Batch): number => Object.keys(batch.rows).length;
+/** Why the list could not be brought up to date. */
+export const selectListFailure = ({polling}: AccountState): Failure | null =>
+  polling.pass?.failure ?? polling.poll.failure;
 
-export const selectQueuedCount = derive([selectBatches], batches =>
-  sumBy(batches, rowsLeft),
-);
-
-/** What "Undo" would bring back. */
-export const selectUndoable = derive([selectBatches], batches => {
-  const held = batches.filter(batch => batch.isHeld);
-  const actions = new Set(held.map(batch => batch.action));
-  return {
-    count: sumBy(held, rowsLeft),
-    action: actions.size === 1 ? held[0]?.action : undefined,
-  };
-});
-
-/** How far the sending of bulk clears has come. */
-export const selectProgress = derive([selectBatches], batches => {
-  const bulk = batches.filter(batch => !batch.isHeld && batch.size > 1);
-  const total = sumBy(bulk, batch => batch.size);
-  return {total, sent: total - sumBy(bulk, rowsLeft)};
-});
+/** Rows are missing, and a pass that has not failed is fetching them. */
+export const selectIsArriving = ({inbox, polling}: AccountState): boolean =>
+  !inbox.isComplete && !!polling.pass?.isRunning && !polling.pass.failure;

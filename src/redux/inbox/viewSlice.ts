@@ -9,15 +9,12 @@ type ViewState = {
   pinned: Card[];
   /** Some pinned cards came late, and stand below older ones. */
   isOutOfOrder: boolean;
-  /** Why rows came back. A new object each time, so each one is shown. */
-  notice: {message: string} | null;
 };
 
 const initialState: ViewState = {
   filter: 'all',
   pinned: [],
   isOutOfOrder: false,
-  notice: null,
 };
 
 const UNPINNED = {pinned: [], isOutOfOrder: false};
@@ -36,11 +33,7 @@ export const viewSlice = createSlice({
       state.pinned = [...(original(state.pinned) ?? []), ...payload];
     },
     cardsUnpinned: state => ({...state, ...UNPINNED}),
-    noticeChanged(state, {payload}: PayloadAction<string | null>) {
-      state.notice = payload ? {message: payload} : null;
-    },
   },
 });
 
-export const {filterChosen, cardsPinned, cardsUnpinned, noticeChanged} =
-  viewSlice.actions;
+export const {filterChosen, cardsPinned, cardsUnpinned} = viewSlice.actions;

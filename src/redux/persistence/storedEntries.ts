@@ -3,10 +3,11 @@ import * as z from 'zod/mini';
 import {REACTION_TYPES} from 'src/domain/reaction';
 
 import type {EntryDefinition} from './entry';
+import {inboxToVersion2, queueToVersion2} from './inboxMigrations';
 
 const HOUR = 3_600_000;
 const [text, number, flag] = [z.string(), z.number(), z.boolean()];
-const seen = z.record(text, number);
+const versions = z.record(text, number);
 
 /** Checks only one key of each item, so thousands do not slow the launch. */
 const eachHas = (key: string) =>
@@ -15,6 +16,9 @@ const eachHas = (key: string) =>
   );
 const listOf = (key: string) =>
   z.custom<object>(Array.isArray).check(eachHas(key));
+
+const mapOf = (key: string) =>
+  z.custom<object>(all => all === Object(all)).check(eachHas(key));
 
 // No rate limit lasts over an hour, so a later end came from a wrong clock.
 const blockEnd = number.check(z.refine(time => time <= Date.now() + HOUR));
@@ -53,24 +57,30 @@ export const STORED_ENTRIES = {
     schema: z.object({
       rows: listOf('title'),
       hasLoaded: flag,
+      isComplete: flag,
+      verifiedAt: z.nullable(number),
       cutoff: z.nullable(number),
       hasHadAny: z.nullable(flag),
     }),
+    migrations: {2: inboxToVersion2},
   },
   details: {
     area: 'cache',
     schema: z.object({
-      byId: z.custom<object>(all => all === Object(all)).check(eachHas('asOf')),
+      byId: mapOf('asOf'),
     }),
   },
   queue: {
     area: 'userData',
     label: 'cleared notifications',
     schema: z.object({
-      batches: z.array(z.object({id: number, action: text, rows: seen})),
+      batches: z.array(z.object({id: number, action: text, rows: versions})),
       nextId: number,
-      sent: seen,
+      records: mapOf('at'),
+      startedKeys: z.array(text),
+      notice: z.nullable(z.object({message: text})),
     }),
+    migrations: {2: queueToVersion2},
   },
   drafts: {
     area: 'userData',

@@ -4,6 +4,8 @@ import {type Account, type Grant, accountIdOf} from 'src/domain/account';
 import {
   accountRemoved,
   accountSignedIn,
+  oauthNoticeChanged,
+  selectAccounts,
   selectActiveAccount,
 } from 'src/redux/accounts/accountsSlice';
 import {githubApi} from 'src/redux/api/githubApi';
@@ -23,6 +25,8 @@ export type Runtime = {
   loaded: Promise<void>;
   /** The active account's session; null if none is signed in. */
   activeSession(): Session | null;
+  /** The session of every account that is signed in. */
+  allSessions(): Session[];
   /** Adds the account, or renews it, and makes it the active one. */
   signIn(grant: Grant): Promise<void>;
   /** Forgets the account's token and wipes its data. */
@@ -52,6 +56,17 @@ export function createRuntime(): Runtime {
     const account = selectActiveAccount(app.getState());
     return account && !account.isSignedOut ? sessionOf(account) : null;
   }
+
+  const allSessions = (): Session[] =>
+    selectAccounts(app.getState())
+      .filter(account => !account.isSignedOut)
+      .map(sessionOf);
+
+  // An account that is not on screen may have clears to send. It loads second.
+  let isClosed = false;
+  void persistence.loaded
+    .then(() => activeSession()?.persistence.loaded)
+    .then(() => isClosed || allSessions());
 
   async function flush(): Promise<void> {
     const all = [...sessions.values()].map(session => session.persistence);
@@ -83,6 +98,7 @@ export function createRuntime(): Runtime {
     app,
     loaded: persistence.loaded,
     activeSession,
+    allSessions,
     async signIn({host, profile, credentials, recordId, warning}) {
       const id = accountIdOf(host, profile.userId);
       const known = app.getState().accounts.list.find(each => each.id === id);
@@ -98,6 +114,7 @@ export function createRuntime(): Runtime {
       };
       await sessionOf(account).credentials.replace(credentials);
       app.dispatch(accountSignedIn(account));
+      if (recordId && !host.isDemo) app.dispatch(oauthNoticeChanged(id));
     },
     async removeAccount(account) {
       const session = sessionOf(account);
@@ -112,6 +129,7 @@ export function createRuntime(): Runtime {
     },
     flush,
     close() {
+      isClosed = true;
       stopRetries();
       persistence.stop();
       sessions.forEach(session => session.close());

@@ -10,9 +10,13 @@ import {githubApi} from 'src/redux/api/githubApi';
 import {bookmarksSlice} from 'src/redux/bookmarks/bookmarksSlice';
 import {draftsSlice} from 'src/redux/composer/draftsSlice';
 import {connectionSlice} from 'src/redux/connection/connectionSlice';
+import {detailsLoadingSlice} from 'src/redux/inbox/details/detailsLoadingSlice';
 import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
-import {inboxSlice, trimInbox} from 'src/redux/inbox/inboxSlice';
-import {queueSlice} from 'src/redux/inbox/queueSlice';
+import {inboxSlice, trimInbox} from 'src/redux/inbox/list/inboxSlice';
+import {pollingSlice} from 'src/redux/inbox/list/pollingSlice';
+import {presenceSlice} from 'src/redux/inbox/presenceSlice';
+import {queueSlice} from 'src/redux/inbox/queue/queueSlice';
+import {sendingSlice} from 'src/redux/inbox/queue/sendingSlice';
 import {viewSlice} from 'src/redux/inbox/viewSlice';
 import {pendingReactionsSlice} from 'src/redux/manage/pendingReactionsSlice';
 import {persisted} from 'src/redux/persistence/persistence';
@@ -33,6 +37,10 @@ export function createAccountStore(services: Services) {
     drafts: persisted(storage, 'drafts', draftsSlice.reducer),
     bookmarks: persisted(storage, 'bookmarks', bookmarksSlice.reducer),
     searches: persisted(storage, 'searches', searchesSlice.reducer),
+    presence: presenceSlice.reducer,
+    polling: pollingSlice.reducer,
+    sending: sendingSlice.reducer,
+    detailsLoading: detailsLoadingSlice.reducer,
     inboxView: viewSlice.reducer,
     connection: persisted(storage, 'connection', connectionSlice.reducer),
     pendingReactions: pendingReactionsSlice.reducer,

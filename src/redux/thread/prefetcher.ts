@@ -1,11 +1,10 @@
-import {chunk} from 'es-toolkit/array';
 import {debounce} from 'es-toolkit/function';
 
 import type {GitHubClient} from 'src/apis/github/client';
 import {toFailure} from 'src/domain/failure';
 import {type Notification, subjectOf} from 'src/domain/inbox/notification';
+import {TIMING} from 'src/domain/inbox/timing';
 import {selectArrangement} from 'src/redux/inbox/selectors';
-import {TIMING} from 'src/redux/inbox/timing';
 import type {AccountStore} from 'src/redux/store/accountStore';
 
 import {prefetchThread} from './prefetchThread';
@@ -52,17 +51,18 @@ export function createPrefetcher(
       .cards.flatMap(card => card.rows)
       .filter(subjectOf)
       .slice(0, MAX_THREADS);
-    for (const rows of chunk(
-      next.filter(row => !handled.has(row)),
-      CONCURRENCY,
-    )) {
+    const due = next.filter(row => !handled.has(row));
+    while (due.length) {
       await github.whenIdle();
+      const count = [CONCURRENCY, 1].find(n => !github.graphqlWait(n));
       if (
+        !count ||
         startedIn !== generation ||
         !isWanted() ||
         github.budgetLeft('graphql') < RESERVED_BUDGET
       )
         return;
+      const rows = due.splice(0, count);
       if ((await Promise.all(rows.map(storeThread))).includes(false)) return;
     }
   }

@@ -46,20 +46,24 @@ fragment RowSubject on IssueOrPullRequest {
       state
     }
     ...RowWords
-    pullWords: timelineItems(
-      last: 1
-      itemTypes: [ISSUE_COMMENT, PULL_REQUEST_REVIEW]
-    ) {
+    pullWords: timelineItems(last: 1, itemTypes: [ISSUE_COMMENT]) {
       nodes {
         __typename
         ...RowWords
-        ... on PullRequestReview {
-          verdict: state
-          submittedAt
-          comments(last: 1) {
-            nodes {
-              bodyText
-            }
+      }
+    }
+    # A lone reply in a review thread is here, but may not be in the timeline.
+    reviews(
+      last: 1
+      states: [APPROVED, CHANGES_REQUESTED, COMMENTED, DISMISSED]
+    ) {
+      nodes {
+        ...RowWords
+        verdict: state
+        submittedAt
+        comments(last: 1) {
+          nodes {
+            bodyText
           }
         }
       }

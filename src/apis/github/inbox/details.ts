@@ -1,10 +1,12 @@
 import type {GitHubClient} from 'src/apis/github/client';
+import {graphqlFailure} from 'src/apis/github/failures';
 import {query} from 'src/apis/github/graphql';
 import {
   type RowSubjectFragment,
   RowSubjectFragmentDoc,
   TypedDocumentString,
 } from 'src/apis/github/operations.generated';
+import {type Failure, isTooHeavy} from 'src/domain/failure';
 import {
   type DetailsById,
   type Notification,
@@ -17,11 +19,17 @@ import {toRowDetails} from './toRowDetails';
 type Reply = Record<string, {subject: RowSubjectFragment | null} | null>;
 type Variables = Record<string, string | number>;
 
-/** Looks up many rows in one query. A row that fails is left out. */
+export type RowDetailsReply = {
+  details: DetailsById;
+  /** Rows that GitHub gave up on, in whole or in part, and why it did. */
+  unanswered: {ids: string[]; failure: Failure} | null;
+};
+
+/** Looks up many rows in one query. A row that is withheld is left out. */
 export async function fetchRowDetails(
   github: GitHubClient,
   rows: Notification[],
-): Promise<DetailsById> {
+): Promise<RowDetailsReply> {
   const variables: Variables = {};
   const declarations: string[] = [];
   const lookups = rows.map((row, i) => {
@@ -52,5 +60,15 @@ export async function fetchRowDetails(
     const isPartial = errors.some(({path}) => path?.[0] === `row${i}`);
     details[row.id] = toRowDetails(subject, row.updatedAt, isPartial);
   });
-  return details;
+
+  const faults = errors.filter(error => isTooHeavy(graphqlFailure([error])));
+  const ids = rows
+    .filter((row, i) =>
+      faults.some(({path}) =>
+        path ? path[0] === `row${i}` : !details[row.id],
+      ),
+    )
+    .map(row => row.id);
+  const failure = graphqlFailure(faults);
+  return {details, unanswered: ids.length ? {ids, failure} : null};
 }

@@ -1,10 +1,11 @@
 import {apiPath} from 'src/apis/github/apiPath';
-import type {GitHubClient} from 'src/apis/github/client';
+import type {Call, GitHubClient} from 'src/apis/github/client';
 import {hostTime} from 'src/apis/github/failures';
 import {linkedPage} from 'src/apis/github/links';
 import {FAILURES, RequestError} from 'src/domain/failure';
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import type {Notification} from 'src/domain/inbox/notification';
+import type {PageRange} from 'src/domain/inbox/paging';
 
 type Maybe<T> = {[Field in keyof T]?: T[Field] | null} | null;
 
@@ -19,8 +20,10 @@ type Thread = Maybe<{
   repository: Maybe<{full_name: string; owner: Maybe<{avatar_url: string}>}>;
 }>;
 
-export type Page = {
+export type NotificationPage = {
   rows: Notification[];
+  /** By the phone's clock. */
+  requestedAt: number;
   /** Null where the Date header cannot be read, as in a browser. */
   hostTime: number | null;
   pollSeconds: number;
@@ -31,7 +34,7 @@ export type Page = {
 };
 
 function toNotification(thread: Thread): Notification[] {
-  if (!thread?.id || thread.unread === false) return [];
+  if (!thread?.id) return [];
   const {subject, repository} = thread;
   return [
     {
@@ -54,16 +57,21 @@ function toHostTime(time: number): string {
   return `${new Date(time).toISOString().slice(0, 19)}Z`;
 }
 
+const listPath = (repo?: string): string =>
+  repo ? apiPath`/repos/${repo}/notifications` : '/notifications';
+
 // No validator is ever sent: a 304 here ignores what was read elsewhere.
 async function list(
   github: GitHubClient,
-  params: Record<string, string | number | boolean | undefined>,
-): Promise<Page & {length: number}> {
-  const reply = await github.send<Thread[]>({path: '/notifications', params});
+  {repo, ...call}: Pick<Call, 'params' | 'isBackground'> & {repo?: string},
+): Promise<NotificationPage & {length: number}> {
+  const requestedAt = Date.now();
+  const reply = await github.send<Thread[]>({...call, path: listPath(repo)});
   if (!Array.isArray(reply.body)) throw new RequestError(FAILURES.garbled);
   return {
-    rows: reply.body.flatMap(toNotification),
+    rows: reply.body.filter(it => it?.unread !== false).flatMap(toNotification),
     length: reply.body.length,
+    requestedAt,
     hostTime: hostTime(reply),
     pollSeconds: Number(reply.headers['x-poll-interval']) || 0,
     hasNext: linkedPage(reply, 'next') !== null,
@@ -72,22 +80,48 @@ async function list(
   };
 }
 
-export function fetchPage(github: GitHubClient, page: number): Promise<Page> {
-  return list(github, {per_page: PAGE_SIZE, page});
+/** A page of the whole inbox, or of one repository's. */
+export function fetchPage(
+  github: GitHubClient,
+  {page, perPage}: PageRange,
+  repo?: string,
+): Promise<NotificationPage> {
+  const params = {per_page: perPage, page};
+  return list(github, {repo, params, isBackground: !repo && page > 1});
 }
 
-export function fetchSince(github: GitHubClient, since: number): Promise<Page> {
-  return list(github, {per_page: PAGE_SIZE, since: toHostTime(since)});
+export function fetchSince(
+  github: GitHubClient,
+  since: number,
+): Promise<NotificationPage> {
+  return list(github, {
+    params: {per_page: PAGE_SIZE, since: toHostTime(since)},
+  });
 }
 
 /** There is no count call, but pages of one row number as many as the rows. */
-export async function fetchUnreadCount(github: GitHubClient): Promise<number> {
-  const {lastPage, length} = await list(github, {per_page: 1});
+export async function fetchUnreadCount(
+  github: GitHubClient,
+  repo?: string,
+): Promise<number> {
+  const {lastPage, length} = await list(github, {repo, params: {per_page: 1}});
   return lastPage ?? length;
 }
 
 export async function fetchHasHadAny(github: GitHubClient): Promise<boolean> {
-  return (await list(github, {per_page: 1, all: true})).length > 0;
+  return (await list(github, {params: {per_page: 1, all: true}})).length > 0;
+}
+
+/** One thread as it is now, whether read or not. */
+export async function fetchNotification(
+  github: GitHubClient,
+  id: string,
+): Promise<{row: Notification; isUnread: boolean}> {
+  const path = apiPath`/notifications/threads/${id}`;
+  const {body} = await github.send<Thread>({path});
+  const [row] = toNotification(body);
+  if (!row) throw new RequestError(FAILURES.garbled);
+  return {row, isUnread: body?.unread !== false};
 }
 
 export async function markThread(
@@ -115,12 +149,13 @@ export async function markReadUpTo(
   github: GitHubClient,
   cutoff: number,
   repo?: string,
-): Promise<void> {
-  await github.send({
+): Promise<{isFinished: boolean}> {
+  const {status} = await github.send({
     method: 'PUT',
-    path: repo ? apiPath`/repos/${repo}/notifications` : '/notifications',
+    path: listPath(repo),
     body: {last_read_at: toHostTime(cutoff)},
   });
+  return {isFinished: status !== 202};
 }
 
 /** A release's notification has its id, but its page goes by its tag. */

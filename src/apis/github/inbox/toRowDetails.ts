@@ -1,4 +1,4 @@
-import {maxBy} from 'es-toolkit/array';
+import {compact, maxBy} from 'es-toolkit/array';
 
 import {nodesOf} from 'src/apis/github/graphql';
 import type {
@@ -48,18 +48,31 @@ function said(post: RowWordsFragment, otherwise: string): Happening {
   };
 }
 
-function lastWord(subject: RowSubjectFragment): Happening | undefined {
+function lastComment(subject: RowSubjectFragment): Happening | undefined {
   const [post] =
     subject.__typename === 'Issue'
       ? nodesOf(subject.words)
       : nodesOf(subject.pullWords);
-  if (post?.__typename === 'IssueComment') return said(post, 'Commented');
-  if (post?.__typename !== 'PullRequestReview') return undefined;
+  return post?.__typename === 'IssueComment'
+    ? said(post, 'Commented')
+    : undefined;
+}
+
+function lastReview(subject: RowSubjectFragment): Happening | undefined {
+  const [post] = subject.__typename === 'Issue' ? [] : nodesOf(subject.reviews);
+  if (!post) return undefined;
   const remark =
     firstLine(post.bodyText) || firstLine(nodesOf(post.comments)[0]?.bodyText);
   const line = [VERDICTS[post.verdict], remark].filter(Boolean).join(': ');
   const createdAt = post.submittedAt ?? post.createdAt;
   return said({...post, createdAt, bodyText: line}, 'Reviewed');
+}
+
+/** Of two in the same second, the first given wins. */
+function latestOf(
+  ...happenings: (Happening | undefined)[]
+): Happening | undefined {
+  return maxBy(compact(happenings), ({at}) => Date.parse(at));
 }
 
 function endingOf(subject: RowSubjectFragment): string {
@@ -98,10 +111,8 @@ export function toRowDetails(
   isPartial: boolean,
 ): RowDetails {
   const opening = said(subject, 'Opened this');
-  const word = lastWord(subject) ?? opening;
-  // Of two in the same second, words tell more than an event.
-  const latest =
-    maxBy([word, lastEvent(subject) ?? word], ({at}) => Date.parse(at)) ?? word;
+  const word = latestOf(lastComment(subject), lastReview(subject)) ?? opening;
+  const latest = latestOf(word, lastEvent(subject)) ?? word;
   const rollup =
     subject.__typename === 'PullRequest' && subject.statusCheckRollup;
   return {

@@ -1,10 +1,8 @@
 import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {useToast} from 'src/contexts/ToastHost';
 import {loadLazyScreens} from 'src/navigation/lazyScreen';
-import {noticeChanged} from 'src/redux/inbox/viewSlice';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 
 import {FilterBar} from './components/FilterBar';
 import {InboxBanners} from './components/InboxBanners';
@@ -14,15 +12,6 @@ import {InboxList} from './components/InboxList';
 const AFTER_FIRST_ROWS_MS = 300;
 
 export function InboxScreen(): ReactElement {
-  const dispatch = useAccountDispatch();
-  const toast = useToast();
-  const notice = useAccountSelector(state => state.inboxView.notice);
-  useEffect(() => {
-    if (!notice) return;
-    toast(notice.message);
-    dispatch(noticeChanged(null));
-  }, [notice, toast, dispatch]);
-
   const hasLoaded = useAccountSelector(state => state.inbox.hasLoaded);
   useEffect(() => {
     if (!hasLoaded) return;

@@ -7,7 +7,11 @@ import {Spinner} from 'src/components/indicators/Spinner';
 import {openOutside} from 'src/device/browser';
 import {FAILURES} from 'src/domain/failure';
 import {FILTERS} from 'src/domain/inbox/filters';
-import {selectUnreadCount} from 'src/redux/inbox/selectors';
+import {
+  selectIsArriving,
+  selectListFailure,
+  selectUnreadCount,
+} from 'src/redux/inbox/selectors';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {
   useAccountDispatch,
@@ -25,9 +29,11 @@ export function EmptyInbox(): ReactElement {
   const dispatch = useAccountDispatch();
   const {inbox, github} = useSession();
   const isOnline = useIsOnline();
-  const {hasLoaded, hasHadAny, failure} = useAccountSelector(
+  const {hasLoaded, hasHadAny, isComplete} = useAccountSelector(
     state => state.inbox,
   );
+  const failure = useAccountSelector(selectListFailure);
+  const isArriving = useAccountSelector(selectIsArriving);
   const filter = useAccountSelector(state => state.inboxView.filter);
   const unread = useAccountSelector(selectUnreadCount);
 
@@ -50,6 +56,16 @@ export function EmptyInbox(): ReactElement {
           onPress={() => dispatch(filterChosen('all'))}
         />
       </EmptyState>
+    );
+  }
+  if (isArriving) return <Spinner />;
+  if (!isComplete) {
+    return (
+      <EmptyState
+        picture="cloud-offline-outline"
+        title="More to load"
+        subtitle="You have cleared all that has loaded. GitHub has more unread notifications."
+      />
     );
   }
   const isNew = hasHadAny === false;

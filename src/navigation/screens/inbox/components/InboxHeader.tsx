@@ -4,7 +4,11 @@ import {View} from 'react-native';
 import {Button} from 'src/components/buttons/Button';
 import {Text} from 'src/components/labels/Text';
 import {TabHeader} from 'src/navigation/components/TabHeader';
-import {selectListed, selectUnreadCount} from 'src/redux/inbox/selectors';
+import {
+  selectIsArriving,
+  selectListed,
+  selectUnreadCount,
+} from 'src/redux/inbox/selectors';
 import {useAccountSelector} from 'src/redux/store/hooks';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
@@ -34,7 +38,7 @@ export function InboxHeader(): ReactElement {
   const markAll = useMarkAll();
   const hasRows = useAccountSelector(state => selectListed(state).length > 0);
   // Until the last page is in, the confirmation would count too few.
-  const isArriving = useAccountSelector(({inbox}) => inbox.isArriving);
+  const isArriving = useAccountSelector(selectIsArriving);
   return (
     <TabHeader title="Inbox" beside={<UnreadCount />}>
       {hasRows && (

@@ -17,6 +17,7 @@ import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
+import {loadDetailsFirst} from 'src/redux/inbox/details/loadDetails';
 import {selectArrangement} from 'src/redux/inbox/selectors';
 import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
 import {
@@ -90,6 +91,12 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
     [actions],
   );
 
+  const onViewableItemsChanged = useCallback(
+    ({viewableItems}: {viewableItems: {key: string}[]}) =>
+      dispatch(loadDetailsFirst(viewableItems.map(({key}) => key))),
+    [dispatch],
+  );
+
   return (
     <View testID="inbox-list" style={styles.list} {...touches}>
       <FlashList
@@ -101,6 +108,7 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
         // Rows are held still by pinning their order, not by moving the scroll.
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onScroll={onScroll}
+        onViewableItemsChanged={onViewableItemsChanged}
         // Room for the last row to scroll clear of the toast.
         contentContainerStyle={{
           paddingHorizontal: GUTTER,

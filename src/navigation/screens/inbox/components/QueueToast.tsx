@@ -1,39 +1,65 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect} from 'react';
 
 import {Toast} from 'src/components/indicators/Toast';
-import {heldUndone} from 'src/redux/inbox/queueSlice';
-import {selectProgress, selectUndoable} from 'src/redux/inbox/selectors';
+import {useToast} from 'src/contexts/ToastHost';
+import {batchUndone, noticeSeen} from 'src/redux/inbox/queue/queueSlice';
 import {
-  useAccountDispatch,
-  useAccountSelector,
-  useIsOnline,
-} from 'src/redux/store/hooks';
+  selectProgress,
+  selectSendingFailure,
+  selectUndoable,
+} from 'src/redux/inbox/queue/selectors';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
-const DONE = {read: 'marked as read', done: 'marked as done', mute: 'muted'};
+const DONE = {read: 'Marked as read', done: 'Marked as done', mute: 'Muted'};
+const NOTICE_MS = 8000;
 
-/** "Undo" while clears are held, then the progress of sending a bulk one. */
-export function QueueToast(): ReactElement | null {
+/** Why rows came back. It is stored until it has been on screen long enough. */
+function RestoreNotice(): ReactElement | null {
   const dispatch = useAccountDispatch();
-  const {count, action} = useAccountSelector(selectUndoable);
+  const notice = useAccountSelector(state =>
+    state.presence.isOnScreen ? state.queue.notice : null,
+  );
+  useEffect(() => {
+    if (!notice) return;
+    const timer = setTimeout(() => dispatch(noticeSeen()), NOTICE_MS);
+    return () => clearTimeout(timer);
+  }, [notice, dispatch]);
+  return notice && <Toast message={notice.message} />;
+}
+
+/** "Undo" for the latest clear that is held, else the progress of a bulk one. */
+function UndoOrProgress(): ReactElement | null {
+  const dispatch = useAccountDispatch();
+  const toast = useToast();
+  const batch = useAccountSelector(selectUndoable);
   const {sent, total} = useAccountSelector(selectProgress);
-  const isOnline = useIsOnline();
   const isMoving = useAccountSelector(
-    state => !state.inbox.failure && state.connection.isReachable,
+    state => state.presence.isOnline && !selectSendingFailure(state),
   );
 
-  if (count) {
-    const what = action ? DONE[action] : 'cleared';
-    const message =
-      count > 1
-        ? `${count} ${what}`
-        : what.charAt(0).toUpperCase() + what.slice(1);
+  if (batch) {
+    const undo = (): void => {
+      dispatch(batchUndone(batch.id));
+      toast(`Back in the inbox: ${batch.label}`);
+    };
     return (
       <Toast
-        message={message}
-        action={{label: 'Undo', onPress: () => dispatch(heldUndone())}}
+        key={batch.id}
+        message={DONE[batch.action]}
+        detail={batch.label}
+        action={{label: 'Undo', onPress: undo}}
       />
     );
   }
-  if (!total || !isOnline || !isMoving) return null;
+  if (!total || !isMoving) return null;
   return <Toast isQuiet message={`Sending to GitHub: ${sent} of ${total}`} />;
+}
+
+export function QueueToast(): ReactElement {
+  return (
+    <>
+      <RestoreNotice />
+      <UndoOrProgress />
+    </>
+  );
 }

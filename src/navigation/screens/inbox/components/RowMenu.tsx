@@ -22,7 +22,6 @@ export const ROW_COMMANDS: Entry[] = [
     label: 'Done',
     icon: 'archive-outline',
     detail: "Also removes it from GitHub's inbox",
-    needsNetwork: true,
   },
   {
     name: 'mute',

@@ -15,6 +15,7 @@ export function useMarkAll(): () => void {
   const sheets = useSheetHost();
   const filter = useAccountSelector(state => state.inboxView.filter);
   const isPastLimit = useAccountSelector(state => state.inbox.isPastLimit);
+  const isComplete = useAccountSelector(state => state.inbox.isComplete);
   return () => {
     const {count, spared, confirm} = dispatch(prepareSweep());
     const which =
@@ -23,7 +24,9 @@ export function useMarkAll(): () => void {
         : FILTERS[filter].noun;
     sheets.confirm({
       title: ['Mark', count, which, 'as read?'].filter(Boolean).join(' '),
-      message: whatStays(spared),
+      message: isComplete
+        ? whatStays(spared)
+        : `The list is incomplete, and what has not loaded stays unread. ${whatStays(spared)}`,
       confirmLabel: 'Mark all as read',
       onConfirm: confirm,
     });

@@ -2,7 +2,8 @@ import {useEffect, useMemo, useRef} from 'react';
 import type {ScrollViewProps, ViewProps} from 'react-native';
 
 import {pinRows} from 'src/redux/inbox/actions';
-import {selectArrangement, selectUndoable} from 'src/redux/inbox/selectors';
+import {selectUndoable} from 'src/redux/inbox/queue/selectors';
+import {selectArrangement} from 'src/redux/inbox/selectors';
 import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
 import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
@@ -20,7 +21,7 @@ export function useSteadyRows(): Handlers {
   const use = useRef({at: 0, isScrolled: false});
   const isUnsorted = useAccountSelector(state => {
     const {pinned, isOutOfOrder} = state.inboxView;
-    if (!pinned.length || selectUndoable(state).count) return false;
+    if (!pinned.length || selectUndoable(state)) return false;
     return isOutOfOrder || selectArrangement(state).loose.length > 0;
   });
 

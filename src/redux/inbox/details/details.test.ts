@@ -1,3 +1,4 @@
+import {selectFilterCounts} from 'src/redux/inbox/selectors';
 import {
   loadedInbox,
   setDevice,
@@ -5,8 +6,6 @@ import {
   until,
   withQuickTiming,
 } from 'test/inbox';
-
-import {selectFilterCounts} from './selectors';
 
 withQuickTiming({settle: 600_000});
 

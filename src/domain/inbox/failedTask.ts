@@ -1,0 +1,38 @@
+import {type Failure, isUnanswered} from 'src/domain/failure';
+
+import type {Batch} from './queue';
+import type {Task} from './tasks';
+import {TIMING} from './timing';
+
+export type Remedy =
+  | 'retry'
+  /** The repository may have been renamed, but its threads keep their ids. */
+  | 'goByThread'
+  | 'restoreRows'
+  | 'restoreBatch';
+
+/** `serverErrorsFor` is how long the task's batch has met nothing but 5xx. */
+export function remedyFor(
+  taskKind: Task['kind'],
+  failure: Failure,
+  serverErrorsFor: number,
+): Remedy {
+  const {kind} = failure;
+  if (isUnanswered(failure) || kind === 'rateLimit' || kind === 'signedOut') {
+    return 'retry';
+  }
+  if (kind === 'server') {
+    return serverErrorsFor < TIMING.serverErrors ? 'retry' : 'restoreBatch';
+  }
+  if (taskKind === 'thread') return 'restoreRows';
+  return taskKind === 'repository' ? 'goByThread' : 'restoreBatch';
+}
+
+const VERBS = {read: 'mark as read', done: 'mark as done', mute: 'mute'};
+
+export function restoreMessage(batch: Batch, failure: Failure): string {
+  const what = batch.isMuted
+    ? 'Muted, but could not mark as read'
+    : `Could not ${VERBS[batch.action]}`;
+  return `${what}. ${failure.message}`;
+}

@@ -1,0 +1,124 @@
+import {
+  fetchUnreadCount,
+  markReadUpTo,
+} from 'src/apis/github/inbox/notifications';
+import {PAGE_SIZE, REPOSITORY_PAGE_SIZE} from 'src/domain/inbox/listing';
+import type {Notification} from 'src/domain/inbox/notification';
+import {type Pass, nextPagingStep} from 'src/domain/inbox/paging';
+import type {Task} from 'src/domain/inbox/tasks';
+import {dropVanished, loadPages} from 'src/redux/inbox/list/loadPages';
+import {fitsOnePage, readChanges} from 'src/redux/inbox/list/poll';
+import {selectUnconfirmedRows} from 'src/redux/inbox/selectors';
+import type {AccountThunk} from 'src/redux/store/accountStore';
+
+import type {Attempt, Paced} from './attempt';
+import {clearsConfirmed, inboxCallClosed} from './queueSlice';
+import {selectTasks} from './selectors';
+import {repositoryPassChanged, repositoryRefused} from './sendingSlice';
+
+type BulkTask = Exclude<Task, {kind: 'thread'}>;
+type Verdict = 'safe' | 'notYet' | 'unsafe';
+
+/** How long the pages that a failed attempt has read are of use to the next. */
+const MAX_PASS_AGE = 180_000;
+/** Longer than a write waits for its turn, so the phone must have slept. */
+const MAX_CHECK_AGE = 20_000;
+/** A count that our own writes blur is asked for again this often, over 14 s. */
+const MAX_POSTPONEMENTS = 3;
+
+/** Reads a repository's list, going on from where a failed attempt stopped. */
+const checkRepository =
+  (key: string, repo: string): AccountThunk<Promise<Verdict>> =>
+  async (dispatch, getState, {github}) => {
+    const rowsInRepo = (): Notification[] =>
+      selectUnconfirmedRows(getState()).filter(row => row.repo === repo);
+    const earlier = getState().sending.passes[key];
+    const isResumed =
+      !!earlier && Math.abs(Date.now() - earlier.startedAt) < MAX_PASS_AGE;
+    let pass: Pass = isResumed
+      ? earlier
+      : {known: rowsInRepo(), pages: [], startedAt: Date.now()};
+
+    let step = nextPagingStep(pass.pages, REPOSITORY_PAGE_SIZE);
+    while (step.kind === 'load') {
+      const pages = await dispatch(loadPages(step.ranges, repo));
+      pass = {...pass, pages: [...pass.pages, ...pages]};
+      if (pass.pages[0]?.hasNext) dispatch(repositoryPassChanged({key, pass}));
+      step = nextPagingStep(pass.pages, REPOSITORY_PAGE_SIZE);
+    }
+    if (step.kind === 'whole') dispatch(dropVanished(pass));
+
+    const hasChanged =
+      isResumed &&
+      (await fetchUnreadCount(github, repo)) !== rowsInRepo().length;
+    if (step.kind === 'whole' && !hasChanged) return 'safe';
+    dispatch(repositoryPassChanged({key}));
+    return hasChanged ? dispatch(checkRepository(key, repo)) : 'unsafe';
+  };
+
+/** Reads the inbox if it is one page, and otherwise compares it with the count. */
+const checkInbox =
+  (): AccountThunk<Promise<Verdict>> => async (dispatch, getState) => {
+    if (!fitsOnePage(getState())) {
+      const {count, verdict} = await dispatch(readChanges());
+      // The user was told that "Mark all" takes the unlisted rows too.
+      if (getState().inbox.isPastLimit) return 'safe';
+      // An unconfirmed write could make up for a row that we have never seen.
+      const {startedKeys} = getState().queue;
+      const isAlone = selectTasks(getState()).every(
+        ({key, kind}) => kind === 'inbox' || !startedKeys.includes(key),
+      );
+      if (verdict === 'exact' && isAlone) return 'safe';
+      if (count > PAGE_SIZE) {
+        return verdict === 'exact' || verdict === 'plausible'
+          ? 'notYet'
+          : 'unsafe';
+      }
+    }
+    const known = selectUnconfirmedRows(getState());
+    const startedAt = Date.now();
+    const pages = await dispatch(loadPages([{page: 1, perPage: PAGE_SIZE}]));
+    if (pages[0]?.hasNext) return 'unsafe';
+    dispatch(dropVanished({known, pages, startedAt}));
+    return 'safe';
+  };
+
+/**
+ * A bulk call spares new activity by its cut-off, but would clear an older row
+ * that our list lacks. So the check adds any such row to the list, and the call
+ * is then planned again, with a cut-off that spares it.
+ */
+export const clearInBulk =
+  (task: BulkTask, paced: Paced): Attempt =>
+  async (dispatch, getState, {github}) => {
+    const {key, batch} = task;
+    const repo = task.kind === 'repository' ? task.repo : undefined;
+    const verdict = await dispatch(
+      repo ? checkRepository(key, repo) : checkInbox(),
+    );
+    const checkedAt = Date.now();
+    if (verdict !== 'safe') {
+      const tries = getState().sending.retries[key]?.failureCount ?? 0;
+      if (verdict === 'notYet' && tries < MAX_POSTPONEMENTS) return 'postponed';
+      dispatch(repo ? repositoryRefused(repo) : inboxCallClosed(batch.id));
+      return 'ended';
+    }
+
+    const replan = (): Task | undefined =>
+      selectTasks(getState()).find(other => other.key === key);
+    if (!replan()) return 'ended';
+    return paced(async () => {
+      const planned = replan();
+      if (!planned || planned.kind === 'thread') return 'ended';
+      const hasSlept = Math.abs(Date.now() - checkedAt) > MAX_CHECK_AGE;
+      // A later gesture has joined it, with a cut-off that the check predates.
+      if (hasSlept || planned.batch.id !== batch.id) return 'interrupted';
+      const {rows, cutoff} = planned;
+      const {isFinished} = await markReadUpTo(github, cutoff, repo);
+      dispatch(
+        clearsConfirmed({rows, isSweeping: !isFinished, now: Date.now()}),
+      );
+      if (!repo) dispatch(inboxCallClosed(batch.id));
+      return 'ended';
+    });
+  };

@@ -1,0 +1,98 @@
+import {fetchActivity} from 'src/apis/github/inbox/activity';
+import {
+  fetchNotification,
+  markThread,
+  muteThread,
+} from 'src/apis/github/inbox/notifications';
+import {isUnanswered, toFailure} from 'src/domain/failure';
+import type {Notification} from 'src/domain/inbox/notification';
+import {isOwnActivityOnly} from 'src/domain/inbox/ownActivity';
+import {versionsOf} from 'src/domain/inbox/queue';
+import type {Task} from 'src/domain/inbox/tasks';
+import {TIMING} from 'src/domain/inbox/timing';
+import {rowsListed} from 'src/redux/inbox/events';
+import type {AccountThunk} from 'src/redux/store/accountStore';
+
+import type {Attempt, Paced} from './attempt';
+import {
+  clearsConfirmed,
+  clearsOvertaken,
+  ownActivityFound,
+  threadMuted,
+} from './queueSlice';
+
+type ThreadTask = Extract<Task, {kind: 'thread'}>;
+
+/** Longer than a request may take, so the phone must have slept. */
+const MAX_CHECK_AGE = 20_000;
+
+const isOwnVersion =
+  (row: Notification, version: number): AccountThunk<Promise<boolean>> =>
+  async (_dispatch, _getState, {github}) => {
+    const activity = await fetchActivity(github, row, version).catch(
+      (error: unknown) => {
+        if (isUnanswered(toFailure(error))) throw error;
+        // If GitHub will not say whose it is, the user must see it.
+        return null;
+      },
+    );
+
+    return !!activity && isOwnActivityOnly(activity, version, row);
+  };
+
+/**
+ * GitHub's call for one thread takes no time limit, and would clear activity
+ * that came since. So the thread is read first, and the write follows at once.
+ */
+export const clearThread =
+  (task: ThreadTask, paced: Paced): Attempt =>
+  async (dispatch, _getState, {github}) => {
+    const {id, rows, batch} = task;
+    if (batch.action === 'mute') {
+      // A mute stands whatever has come since, so it needs no check.
+      return paced(async () => {
+        await muteThread(github, id);
+        dispatch(threadMuted(batch.id));
+        return 'ended';
+      });
+    }
+
+    const version = rows[id] ?? 0;
+    const requestedAt = Date.now();
+    const current = await fetchNotification(github, id).catch(
+      (error: unknown) => {
+        // Nothing new can be lost in a thread that is gone. The write decides.
+        if (toFailure(error).kind === 'notFound') return null;
+        throw error;
+      },
+    );
+    const checkedAt = Date.now();
+
+    if (current && !current.isUnread && batch.action === 'read') {
+      dispatch(
+        clearsConfirmed({rows: versionsOf([current.row]), now: checkedAt}),
+      );
+      return 'ended';
+    }
+    if (current?.isUnread && current.row.updatedAt > version) {
+      const {row} = current;
+      dispatch(rowsListed([row]));
+      if (await dispatch(isOwnVersion(row, version))) {
+        dispatch(ownActivityFound(row));
+        return 'interrupted';
+      }
+      dispatch(clearsOvertaken({rows, now: Date.now()}));
+      return 'ended';
+    }
+
+    return paced(async () => {
+      const now = Date.now();
+      const hasSlept = Math.abs(now - requestedAt) > MAX_CHECK_AGE;
+      // More than one gap means that other writes took this one's turn.
+      const hasQueued = now - checkedAt > TIMING.writeGap + 500;
+      if (hasSlept || hasQueued) return 'interrupted';
+      await markThread(github, id, batch.action === 'done' ? 'done' : 'read');
+      dispatch(clearsConfirmed({rows, now: Date.now()}));
+      return 'ended';
+    });
+  };

@@ -1,0 +1,62 @@
+import {sumBy} from 'es-toolkit/math';
+
+import type {Failure} from 'src/domain/failure';
+import type {ExpectedCount} from 'src/domain/inbox/counting';
+import type {Batch} from 'src/domain/inbox/queue';
+import {mayLag} from 'src/domain/inbox/records';
+import {planTasks} from 'src/domain/inbox/tasks';
+import {derive, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
+import type {AccountState} from 'src/redux/store/accountStore';
+
+const selectBatches = (state: AccountState): Batch[] => state.queue.batches;
+const rowCount = ({rows}: Pick<Batch, 'rows'>): number =>
+  Object.keys(rows).length;
+
+export const selectTasks = derive(
+  [
+    selectBatches,
+    selectUnconfirmedRows,
+    ({inbox}) => inbox.verifiedAt !== null && !inbox.needsSso,
+    state => state.queue.startedKeys,
+    state => state.sending.refusedRepos,
+  ],
+  (batches, listed, isListTrusted, startedKeys, refusedRepos) =>
+    planTasks({batches, listed, isListTrusted, startedKeys, refusedRepos}),
+);
+
+/** What a count of GitHub's unread, requested at `time`, can be. */
+export function selectExpectedCount(
+  state: AccountState,
+  time: number,
+): ExpectedCount {
+  const {records, startedKeys} = state.queue;
+  const started = selectTasks(state).filter(it => startedKeys.includes(it.key));
+  return {
+    listed: selectUnconfirmedRows(state).length,
+    unconfirmed: sumBy(started, rowCount),
+    lagging: Object.values(records).filter(it => mayLag(it, time)).length,
+  };
+}
+
+export const selectQueuedCount = derive([selectBatches], batches =>
+  sumBy(batches, rowCount),
+);
+
+/** What "Undo" would take back. */
+export const selectUndoable = (state: AccountState): Batch | undefined =>
+  state.queue.batches.filter(batch => batch.isHeld).pop();
+
+/** Why some of the queue is waiting to be tried again. */
+export function selectSendingFailure(state: AccountState): Failure | null {
+  const {failure, retries} = state.sending;
+  return failure && selectTasks(state).some(({key}) => retries[key])
+    ? failure
+    : null;
+}
+
+/** How far the sending of bulk clears has come. */
+export const selectProgress = derive([selectBatches], batches => {
+  const bulk = batches.filter(batch => !batch.isHeld && batch.size > 1);
+  const total = sumBy(bulk, batch => batch.size);
+  return {total, sent: total - sumBy(bulk, rowCount)};
+});

@@ -1,0 +1,101 @@
+import type {GitHubClient} from 'src/apis/github/client';
+import {nextTask} from 'src/domain/inbox/pacing';
+import type {Batch} from 'src/domain/inbox/queue';
+import type {Task} from 'src/domain/inbox/tasks';
+import {TIMING, timeLeft} from 'src/domain/inbox/timing';
+import type {AccountState} from 'src/redux/store/accountStore';
+
+import {selectRowsDue} from './details/loadDetails';
+import {selectTasks} from './queue/selectors';
+
+// How many milliseconds each of the sync's jobs must wait, given the state.
+// Infinity means that only a change of state can make it due.
+
+const MAX_DETAILS_QUERIES = 7;
+
+function connectionWait(state: AccountState, now: number): number {
+  if (!state.presence.isOnline) return Infinity;
+  return Math.max(0, state.connection.blockedUntil.core - now);
+}
+
+function listJobWait(
+  state: AccountState,
+  job: AccountState['polling']['poll'] | null,
+  now: number,
+): number {
+  const {isOnScreen, checkCount} = state.presence;
+  if (!job || job.isRunning || !(isOnScreen || checkCount)) return Infinity;
+  return Math.max(connectionWait(state, now), timeLeft(job.delay, now));
+}
+
+export const pollWait = (state: AccountState, now: number): number =>
+  listJobWait(state, state.polling.poll, now);
+
+export const passWait = (state: AccountState, now: number): number =>
+  listJobWait(state, state.polling.pass, now);
+
+/** Nobody can press "Undo" off screen, so there a clear is released at once. */
+export function undoWait(
+  batch: Batch,
+  state: AccountState,
+  now: number,
+): number {
+  if (!batch.isHeld) return Infinity;
+  if (!state.presence.isOnScreen) return 0;
+  return timeLeft({from: batch.at, ms: TIMING.undo}, now);
+}
+
+export const releaseWait = (state: AccountState, now: number): number =>
+  Math.min(...state.queue.batches.map(batch => undoWait(batch, state, now)));
+
+export function dueTask(
+  state: AccountState,
+  now: number,
+): {task?: Task; wait: number} {
+  const {sending, presence} = state;
+  const next = nextTask(
+    selectTasks(state),
+    sending,
+    presence.isForeground,
+    now,
+  );
+  const wait = Math.max(next?.wait ?? Infinity, connectionWait(state, now));
+  return {task: next?.task, wait};
+}
+
+export function detailsWait(
+  state: AccountState,
+  github: GitHubClient,
+  now: number,
+): number {
+  const {isOnline, isOnScreen} = state.presence;
+  const {runningCount, failureCount, expectedMs, delay} = state.detailsLoading;
+  const most = failureCount ? 1 : MAX_DETAILS_QUERIES;
+  if (!isOnline || !isOnScreen || runningCount >= most) return Infinity;
+  if (!selectRowsDue(state).length) return Infinity;
+  return Math.max(
+    timeLeft(delay, now),
+    state.connection.blockedUntil.graphql - now,
+    github.graphqlWait(1, expectedMs),
+  );
+}
+
+/** True once no poll, pass or write is under way, or due within `ms`. */
+export function isAtRest(
+  state: AccountState,
+  ms: number,
+  now: number,
+): boolean {
+  const {polling, sending} = state;
+  const isRunning =
+    polling.poll.isRunning ||
+    polling.pass?.isRunning ||
+    sending.runningKeys.length;
+  const wait = Math.min(
+    pollWait(state, now),
+    passWait(state, now),
+    releaseWait(state, now),
+    dueTask(state, now).wait,
+  );
+  return !isRunning && wait > ms;
+}

@@ -1,0 +1,35 @@
+import {mapValues} from 'es-toolkit/object';
+
+import {counted} from 'src/domain/wording';
+
+/** Version 1 never proved a list whole, so it is read again in the background. */
+export function inboxToVersion2(inbox: {cutoff: number | null}): object {
+  return {...inbox, isComplete: inbox.cutoff !== null, verifiedAt: null};
+}
+
+type QueueVersion1 = {
+  batches: {reach: string; size: number}[];
+  /** The version of each thread that was cleared and sent. */
+  sent: Record<string, number>;
+};
+
+/** Version 1 stored no times, so its clears count from the upgrade. */
+export function queueToVersion2({
+  batches,
+  sent,
+  ...rest
+}: QueueVersion1): object {
+  const at = Date.now();
+  return {
+    ...rest,
+    batches: batches.map(({reach, ...batch}) => ({
+      ...batch,
+      scope: reach,
+      label: counted(batch.size, 'notification'),
+      at,
+    })),
+    records: mapValues(sent, cleared => ({at, cleared, confirmedAt: at})),
+    startedKeys: [],
+    notice: null,
+  };
+}
