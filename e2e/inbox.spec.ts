@@ -5,8 +5,10 @@ import {
   markAll,
   openInbox,
   setVisible,
+  stopUndoClock,
   swipeByMouse,
   swipeByTouch,
+  tapAfterPause,
   test,
 } from './support';
 
@@ -34,8 +36,11 @@ for (const [by, swipe, way] of [
     const [first, second, third] = seed(github.world, 3);
     await openInbox(page, github, 3);
 
+    const {x} = await inboxRow(page, second).boundingBox();
     await swipe(inboxRow(page, second), way, 0.1);
-    await page.waitForTimeout(400);
+    await expect
+      .poll(async () => (await inboxRow(page, second).boundingBox()).x)
+      .toBe(x);
     await expect(inboxRows(page)).toHaveCount(3);
 
     await swipe(inboxRow(page, second), way);
@@ -87,17 +92,21 @@ test('acceptance 4: an offline swipe is sent on reconnecting', async ({
   await expect(page.getByTestId('offline-banner')).toBeHidden();
 });
 
-test('quick swipes add up in one toast and undo together', async ({
+test('Undo takes back the last swipe and names it, then the one before', async ({
   page,
   github,
 }) => {
   const ids = seed(github.world, 4);
   await openInbox(page, github, 4);
+  await stopUndoClock(page);
   await swipeByTouch(inboxRow(page, ids[0]));
   await expect(inboxRow(page, ids[0])).toBeHidden();
   await swipeByTouch(inboxRow(page, ids[2]), 'right');
-  await expect(page.getByText('2 marked as read')).toBeVisible();
-  await button(page, 'Undo').click();
+  for (const title of ['Thread 3', 'Thread 1']) {
+    await expect(page.getByText(`“${title}”`, {exact: true})).toBeVisible();
+    await tapAfterPause(button(page, 'Undo'));
+    await expect(page.getByText(`Back in the inbox: “${title}”`)).toBeVisible();
+  }
 
   await expect(inboxRows(page)).toHaveCount(4);
   const boxes = await Promise.all(
@@ -107,8 +116,13 @@ test('quick swipes add up in one toast and undo together', async ({
   expect(boxes.map(box => box.y)).toEqual(
     boxes.map(box => box.y).sort((a, b) => a - b),
   );
-  await page.waitForTimeout(5500);
-  expect(github.world.unreadIds('ana')).toEqual(ids);
+  // A later clear is sent, so the undone ones would have been by then.
+  await swipeByTouch(inboxRow(page, ids[3]));
+  await expect(button(page, 'Undo')).toBeVisible();
+  await setVisible(page, false);
+  await expect
+    .poll(() => github.world.unreadIds('ana'), SENT)
+    .toEqual(ids.slice(0, 3));
 });
 
 test('leaving the app sends at once, and a kill loses nothing', async ({
@@ -137,10 +151,12 @@ test('a refused swipe brings the row back with a toast', async ({
   github,
 }) => {
   const [id] = seed(github.world, 2);
-  github.faults.on({method: 'PATCH'}, 500);
+  github.faults.on({method: 'PATCH'}, 403);
   await openInbox(page, github, 2);
   await swipeByTouch(inboxRow(page, id));
   await expect(page.getByText(/Could not mark as read/)).toBeVisible(SENT);
+  await page.reload();
+  await expect(page.getByText(/Could not mark as read/)).toBeVisible();
   await expect(inboxRow(page, id)).toBeVisible();
 });
 
@@ -183,7 +199,10 @@ test('three taps sweep what is finished, and nothing else', async ({
   await markAll(page, 'Mark 3 finished as read?');
   await expect.poll(() => world.unreadIds('ana'), SENT).toEqual(open);
   expect(
-    github.requests.find('/repos/lantern/docs/notifications'),
+    github.requests.find({
+      method: 'PUT',
+      path: '/repos/lantern/docs/notifications',
+    }),
   ).toHaveLength(1);
   await button(page, 'Show the other 2').click();
   await expect(inboxRows(page)).toHaveCount(2);
@@ -204,7 +223,7 @@ test('a card header clears its repository, with undo', async ({
   await expect.poll(() => github.world.unreadIds('ana'), SENT).toEqual(others);
 });
 
-test('a long press offers done and mute, which need a connection', async ({
+test('a long press offers done and mute, and only mute needs a connection', async ({
   page,
   github,
   context,
@@ -231,7 +250,7 @@ test('a long press offers done and mute, which need a connection', async ({
 
   await context.setOffline(true);
   await inboxRow(page, kept).click({delay: 700});
-  await expect(button(page, 'Done')).toBeDisabled();
+  await expect(button(page, 'Done')).toBeEnabled();
   await expect(button(page, 'Mute')).toBeDisabled();
   await expect(button(page, 'Mark read')).toBeEnabled();
 });

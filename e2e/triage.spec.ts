@@ -1,4 +1,11 @@
-import {expect, inboxRow, inboxRows, openInbox, test} from './support';
+import {
+  expect,
+  inboxRow,
+  inboxRows,
+  openInbox,
+  tapAfterPause,
+  test,
+} from './support';
 
 const SENT = {timeout: 15_000};
 const next = page => page.getByRole('button', {name: /^Next/});
@@ -30,9 +37,9 @@ test('Next goes through every unread row and ends on Inbox zero', async ({
   await expect(
     page.getByRole('button', {name: 'Open on GitHub'}),
   ).toBeVisible();
-  await page.getByRole('button', {name: 'Next · 1'}).click();
+  await tapAfterPause(page.getByRole('button', {name: 'Next · 1'}));
   await expect(page.getByTestId('timeline')).toContainText('First body');
-  await page.getByRole('button', {name: 'Next', exact: true}).click();
+  await tapAfterPause(page.getByRole('button', {name: 'Next', exact: true}));
 
   await expect(page.getByText('Inbox zero')).toBeVisible();
   await expect.poll(() => world.unreadIds('ana'), SENT).toEqual([]);
@@ -65,7 +72,15 @@ test('threads that were never opened can be read on the train', async ({
   await expect
     .poll(() => requests.find('/graphql').filter(call => call.status).length)
     .toBe(4);
-  await page.waitForTimeout(300);
+  await expect
+    .poll(() =>
+      page.evaluate(
+        () =>
+          Object.keys(localStorage).filter(key => /:thread-\d/.test(key))
+            .length,
+      ),
+    )
+    .toBe(3);
   expect(world.unreadIds('ana')).toEqual(ids);
 
   await context.setOffline(true);

@@ -22,32 +22,24 @@ async function openInbox(t, platform, count) {
 }
 
 for (const count of [5, 30]) {
-  const todo = count > 20 && 'a queue of over 20 still waits for a timer';
-  test(
-    `android: ${count} rows cleared just before leaving are all sent and stored, with timers frozen`,
-    {todo},
-    async t => {
-      const {app, ids, world, faults, launch} = await openInbox(
-        t,
-        'android',
-        count + SPARE_ROWS,
-      );
-      const unread = () => world.unreadIds('ana').sort();
-      const cleared = await clearRows(app, count);
-      assert.ok(
-        unread().includes(cleared.at(-1)),
-        'The last was already sent.',
-      );
+  test(`android: ${count} rows cleared just before leaving are all sent and stored, with timers frozen`, async t => {
+    const {app, ids, world, faults, launch} = await openInbox(
+      t,
+      'android',
+      count + SPARE_ROWS,
+    );
+    const unread = () => world.unreadIds('ana').sort();
+    const cleared = await clearRows(app, count);
+    assert.ok(unread().includes(cleared.at(-1)), 'The last was already sent.');
 
-      app.moveTo('background');
-      await app.until('every write', () => unread().length <= SPARE_ROWS);
-      assert.deepEqual(unread(), difference(ids, cleared).sort());
+    app.moveTo('background');
+    await app.until('every write', () => unread().length <= SPARE_ROWS);
+    assert.deepEqual(unread(), difference(ids, cleared).sort());
 
-      await app.settle();
-      faults.on({}, 'drop');
-      await expectUnread(launch(), SPARE_ROWS);
-    },
-  );
+    await app.settle();
+    faults.on({}, 'drop');
+    await expectUnread(launch(), SPARE_ROWS);
+  });
 }
 
 test('android: rows cleared on a dead line are stored on leaving, and sent by the next launch', async t => {

@@ -31,3 +31,7 @@ export async function setVisible(page: Page, isVisible: boolean) {
     isVisible ? 'visible' : 'hidden',
   );
 }
+
+/** Holds the date still, so that no undo window ends however slow the machine is. */
+export const stopUndoClock = (page: Page) =>
+  page.clock.setFixedTime(Date.now());

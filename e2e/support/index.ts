@@ -3,3 +3,4 @@ export {signIn} from './signIn';
 export {swipeByMouse, swipeByTouch} from './swipe';
 export {test} from './test';
 export * from './inbox';
+export * from './taps';

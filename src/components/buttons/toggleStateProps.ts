@@ -2,7 +2,10 @@ import {Platform} from 'react-native';
 
 // Browsers announce `aria-pressed` on a button, and phones announce `aria-
 // selected`.
-export const TOGGLE_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+export const TOGGLE_STATE =
+  Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** The props that tell a screen reader whether a button is on. */
-export const toggleStateProps = (isOn: boolean): object => ({[TOGGLE_STATE]: isOn});
+export const toggleStateProps = (isOn: boolean): object => ({
+  [TOGGLE_STATE]: isOn,
+});

@@ -19,7 +19,9 @@ type Props = {
 
 export function Toast({message, detail, action, isQuiet}: Props): ReactElement {
   const styles = useStyles();
-useAnnouncement(isQuiet ? null : [message, detail].filter(Boolean).join(': '));
+  useAnnouncement(
+    isQuiet ? null : [message, detail].filter(Boolean).join(': '),
+  );
   return (
     <View
       role={isQuiet ? undefined : 'status'}

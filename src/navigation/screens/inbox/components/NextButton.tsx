@@ -17,8 +17,8 @@ export function NextButton({origin}: {origin: Version}): ReactElement {
   );
 
   function advance(): void {
-// While it slides away, this screen can still be tapped.
-if (!navigation.isFocused()) return;
+    // While it slides away, this screen can still be tapped.
+    if (!navigation.isFocused()) return;
     const row = selectRowAfter(store.getState(), origin.id);
     if (!row) return navigation.dispatch(StackActions.popToTop());
     const route = threadRouteOf(row);
