@@ -79,18 +79,18 @@ export function createRuntime(): Runtime {
     await Promise.all(
       store.dispatch(githubApi.util.getRunningMutationsThunk()),
     );
-    if (shown?.store !== store) store.dispatch(githubApi.util.resetApiState());
+    if (active?.store !== store) store.dispatch(githubApi.util.resetApiState());
   }
 
-  let shown: Session | null = null;
+  let active: Session | null = null;
   let device = app.getState().device;
   app.subscribe(() => {
-    const [left, before] = [shown, device];
-    shown = activeSession();
+    const [previous, before] = [active, device];
+    active = activeSession();
     device = app.getState().device;
-    if (left && left !== shown) void clearQueries(left);
+    if (previous && previous !== active) void clearQueries(previous);
     if (device.isOnline && !before.isOnline) {
-      shown?.store.dispatch(githubApi.internalActions.onOnline());
+      active?.store.dispatch(githubApi.internalActions.onOnline());
     }
   });
 
@@ -134,7 +134,7 @@ export function createRuntime(): Runtime {
       persistence.stop();
       sessions.forEach(session => session.close());
       // Ends the timers that would drop unused queries.
-      shown?.store.dispatch(githubApi.util.resetApiState());
+      active?.store.dispatch(githubApi.util.resetApiState());
     },
   };
 }

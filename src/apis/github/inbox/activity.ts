@@ -1,7 +1,7 @@
 import type {GitHubClient} from 'src/apis/github/client';
 import {nodesOf, query} from 'src/apis/github/graphql';
 import {RecentActivityDocument} from 'src/apis/github/operations.generated';
-import {type Notification, subjectOf} from 'src/domain/inbox/notification';
+import {type Notification, issueOrPullOf} from 'src/domain/inbox/notification';
 import type {Activity} from 'src/domain/inbox/ownActivity';
 import {splitRepo} from 'src/domain/subject';
 
@@ -11,7 +11,7 @@ export async function fetchActivity(
   row: Notification,
   since: number,
 ): Promise<Activity[] | null> {
-  const subject = subjectOf(row);
+  const subject = issueOrPullOf(row);
   if (!subject) return null;
   const {data, errors} = await query(github, RecentActivityDocument, {
     ...splitRepo(subject.repo),

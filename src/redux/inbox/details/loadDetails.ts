@@ -6,7 +6,7 @@ import {type Failure, toFailure} from 'src/domain/failure';
 import {
   type Notification,
   currentDetails,
-  subjectOf,
+  issueOrPullOf,
 } from 'src/domain/inbox/notification';
 import {versionsOf} from 'src/domain/inbox/queue';
 import {detailsArrived, detailsNarrowed} from 'src/redux/inbox/detailsSlice';
@@ -39,7 +39,7 @@ const selectUnasked = derive(
       row =>
         asked[row.id] !== row.updatedAt &&
         (isRereading || !currentDetails(row, details)) &&
-        subjectOf(row),
+        issueOrPullOf(row),
     ),
 );
 
