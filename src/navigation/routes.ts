@@ -3,6 +3,7 @@ import type {StackScreenProps} from '@react-navigation/stack';
 
 import type {ComposerTarget} from 'src/domain/composer/target';
 import type {FileChange} from 'src/domain/files/fileChange';
+import type {DiffSource} from 'src/domain/files/source';
 import type {Notification} from 'src/domain/inbox/notification';
 import type {CodeLocation} from 'src/domain/repository/contents';
 import type {PullRef, SubjectRef} from 'src/domain/subject';
@@ -34,6 +35,17 @@ export type Routes = {
     tab?: 'conversation' | 'files';
   };
   FileDiff: PullRef & {file: FileChange};
+  Diff: {
+    source: DiffSource;
+    /** The open pull request that the diff belongs to, for its review threads. */
+    pull?: PullRef;
+    /** The file to open at. */
+    path?: string;
+    /** The file's position in the diff, if known, which spares a search. */
+    fileIndex?: number;
+    /** The review thread to open at. */
+    threadId?: string;
+  };
 
   Repository: {repo: string};
   /** `size` is from the folder's listing, and spares a request for a large file. */

@@ -7,7 +7,7 @@ import {apiPath} from './apiPath';
 import type {GitHubClient} from './client';
 import {linkedPage} from './links';
 
-type Entry = Partial<{
+export type Entry = Partial<{
   filename: string;
   previous_filename: string;
   status: string;
@@ -17,7 +17,7 @@ type Entry = Partial<{
   sha: string | null;
 }> | null;
 
-function toFileChange(entry: Entry): FileChange[] {
+export function toFileChange(entry: Entry): FileChange[] {
   if (!entry?.filename) return [];
   return [
     {

@@ -8,6 +8,8 @@ export type DiffLine = {
   /** Both are null on a header, and on the later pieces of a long line. */
   left: number | null;
   right: number | null;
+  /** The text of the line that this one replaces, or that replaces it. */
+  counterpart?: string;
 };
 
 const HUNK = /^@@ -(\d+)(?:,\d+)? \+(\d+)/;
@@ -19,6 +21,25 @@ const CHANGES: Record<string, DiffLine['change'] | undefined> = {
 // A minified line is cut into rows, so that it is virtualised too.
 const PIECE = /[^]{1,600}/gu;
 const LONG_LINE = 600;
+
+/** Pairs the removed lines of each change with its added lines, in order. */
+function pairLines(lines: DiffLine[]): void {
+  let removed: DiffLine[] = [];
+  let addedCount = 0;
+  for (const line of lines) {
+    if (line.left === null && line.right === null && line.change !== 'hunk') {
+      continue;
+    }
+    if (line.change === 'added') {
+      const old = removed[addedCount++];
+      if (old) [old.counterpart, line.counterpart] = [line.text, old.text];
+      continue;
+    }
+    if (addedCount || line.change !== 'removed')
+      [removed, addedCount] = [[], 0];
+    if (line.change === 'removed') removed.push(line);
+  }
+}
 
 /** Numbers the lines of a unified patch. */
 export function parsePatch(patch: string): DiffLine[] {
@@ -45,7 +66,31 @@ export function parsePatch(patch: string): DiffLine[] {
       }),
     );
   }
+  pairLines(lines);
   return lines;
+}
+
+/** The diff that replaces some lines with others, such as a suggestion. */
+export function replacementLines(
+  removed: string[],
+  added: string[],
+  firstLine: number,
+): DiffLine[] {
+  const patch = [
+    `@@ -${firstLine} +${firstLine} @@`,
+    ...removed.map(text => `-${text}`),
+    ...added.map(text => `+${text}`),
+  ];
+  return parsePatch(patch.join('\n')).slice(1);
+}
+
+/** The width of the widest line number. */
+export function digitsOf(lines: DiffLine[]): number {
+  const highest = lines.reduce(
+    (most, {left, right}) => Math.max(most, left ?? 0, right ?? 0),
+    0,
+  );
+  return String(highest).length;
 }
 
 /**

@@ -8,6 +8,7 @@ import {type DiffLine, parsePatch, withThreads} from 'src/domain/files/diff';
 import {fileName} from 'src/domain/files/fileChange';
 import {type Row, reviewThreadRows} from 'src/domain/thread/rows';
 import type {Cell} from 'src/markdown/cells';
+import {DiffLineRow} from 'src/markdown/code/DiffLineRow';
 import {languageOf} from 'src/markdown/code/colorLines';
 import {RowContext} from 'src/navigation/conversation/rows/RowContext';
 import {RowView} from 'src/navigation/conversation/rows/RowView';
@@ -18,7 +19,6 @@ import {selectThread} from 'src/redux/thread/threadApi';
 import {themedStyles} from 'src/theme/useColors';
 
 import {DiffHeading} from './DiffHeading';
-import {DiffLineRow} from './DiffLineRow';
 
 type Item = DiffLine | Row<Cell>;
 

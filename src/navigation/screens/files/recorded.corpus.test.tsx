@@ -3,11 +3,11 @@ import {readFileSync} from 'node:fs';
 
 import {fetchPullFiles} from 'src/apis/github/pullFiles';
 import {parsePatch} from 'src/domain/files/diff';
+import {DiffLineRow} from 'src/markdown/code/DiffLineRow';
 import {languageOf} from 'src/markdown/code/colorLines';
 import {launch, signIn, startGitHub} from 'test/phone';
 
 import {DiffHeading} from './DiffHeading';
-import {DiffLineRow} from './DiffLineRow';
 
 const read = name =>
   JSON.parse(readFileSync(`../shared/data/recorded/${name}`, 'utf8'));

@@ -1,0 +1,49 @@
+import type {PullThread} from 'src/domain/thread/types';
+
+import type {FileChange} from './fileChange';
+
+/** What a diff compares. `repo` is "owner/name", and the rest are commit hashes. */
+export type DiffSource = {repo: string} & (
+  | {kind: 'pull'; number: number; headOid: string}
+  | {kind: 'range'; base: string; head: string}
+  | {kind: 'commit'; oid: string}
+);
+
+export const FILES_PER_PAGE = 100;
+
+/** A comparison has one page, and GitHub lists no more files than this on it. */
+export const MAX_RANGE_FILES = 300;
+
+export type DiffPage = {
+  files: FileChange[];
+  pageCount: number;
+  /** Only a range has it. */
+  range?: {
+    /** The head does not descend from the base, as after a force-push. */
+    isRewritten: boolean;
+    hasMerge: boolean;
+  };
+  /** Only a commit has it. */
+  message?: string;
+};
+
+function revisionOf(source: DiffSource): string {
+  switch (source.kind) {
+    case 'pull':
+      return `#${source.number}@${source.headOid}`;
+    case 'range':
+      return `@${source.base}...${source.head}`;
+    case 'commit':
+      return `@${source.oid}`;
+  }
+}
+
+/** A push makes a new key. Pages count from 1. */
+export function diffPageKey(source: DiffSource, page: number): string {
+  return `${source.repo.toLowerCase()}${revisionOf(source)}/${page}`;
+}
+
+/** All the changes of a pull request. */
+export function pullSource({repo, number, pull}: PullThread): DiffSource {
+  return {kind: 'pull', repo, number, headOid: pull.headOid};
+}
