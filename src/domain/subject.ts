@@ -28,7 +28,14 @@ export type SubjectState =
 
 export type CheckState = 'passing' | 'failing' | 'pending';
 
-export type Actor = {login: string; avatarUrl: string | null; isBot: boolean};
+export type Actor = {
+  /** As GitHub shows it. */
+  login: string;
+  /** The login that the API takes, where that is another. */
+  apiLogin?: string;
+  avatarUrl: string | null;
+  isBot: boolean;
+};
 
 export function isFinished(state: SubjectState): boolean {
   return state !== 'open' && state !== 'draft';

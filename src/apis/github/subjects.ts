@@ -4,11 +4,24 @@ import type {ActorFieldsFragment} from './operations.generated';
 
 const GHOST: Actor = {login: 'ghost', avatarUrl: null, isBot: false};
 
+/** Copilot reviews under one bot account and writes code under another. */
+const COPILOT = /^copilot-(?:swe-agent|pull-request-reviewer)(?:\[bot\])?$/;
+
+/** The name that GitHub shows for a login, or for a commit's author. */
+export function toLogin(login: string | null | undefined): string {
+  return login?.replace(COPILOT, 'Copilot') ?? GHOST.login;
+}
+
 /** A deleted user comes as null. */
 export function toActor(actor: ActorFieldsFragment | null | undefined): Actor {
   if (!actor) return GHOST;
-  const {login, avatarUrl, __typename} = actor;
-  return {login, avatarUrl, isBot: __typename === 'Bot'};
+  const login = toLogin(actor.login);
+  return {
+    login,
+    ...(login !== actor.login && {apiLogin: actor.login}),
+    avatarUrl: actor.avatarUrl,
+    isBot: actor.__typename === 'Bot',
+  };
 }
 
 /** The aliases that queries use, since `state` differs in type between the two. */

@@ -12,6 +12,8 @@ import {Touchable} from './Touchable';
 type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
   /** An icon's name, or something else to draw in its place. */
   icon?: IconName | ReactElement;
+  /** Drawn in place of `label`. */
+  title?: ReactNode;
   detail?: string;
   color?: ColorName;
   trailing?: ReactNode;
@@ -20,6 +22,7 @@ type Props = Omit<ComponentProps<typeof Touchable>, 'children'> & {
 /** A full-width row of a menu, a picker or Settings. */
 export function MenuRow({
   icon,
+  title,
   detail,
   color,
   trailing,
@@ -32,7 +35,7 @@ export function MenuRow({
       {typeof icon === 'string' ? <Icon name={icon} color={color} /> : icon}
       <View style={styles.words}>
         <Text variant="large" color={color}>
-          {rest.label}
+          {title ?? rest.label}
         </Text>
         {!!detail && (
           <Text variant="small" color="secondary">

@@ -15,6 +15,7 @@ export type Choice = {
   avatarUrl?: string | null;
   isTeam?: boolean;
   isBot?: boolean;
+  apiLogin?: string;
 };
 
 export type ChoiceChange = {added: Choice[]; removed: Choice[]};

@@ -1,10 +1,12 @@
+import {withEmoji} from 'src/domain/inlineText';
+
 import {
   type ImageSource,
   type LayoutNode,
   type TextFormat,
   node,
 } from './nodes';
-import {linkLabel, splitAtLinks, withEmoji} from './references';
+import {linkLabel, splitAtLinks} from './references';
 import type {LayoutScope} from './scope';
 
 type Inline = LayoutNode<'text' | 'image'>;

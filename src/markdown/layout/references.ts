@@ -1,4 +1,4 @@
-import emojiByCode from 'markdown-it-emoji/lib/data/full.mjs';
+import {withEmoji} from 'src/domain/inlineText';
 
 import {withoutTrailingPunctuation} from '../parse/inlineRules';
 import type {LayoutOptions} from './scope';
@@ -76,13 +76,6 @@ const LINKABLE = new RegExp(
   'gi',
 );
 const MAY_LINK = /[@#]|www\.|gh-|[\da-f]{7}/i;
-
-export function withEmoji(text: string): string {
-  if (!text.includes(':')) return text;
-  return text.replace(/:([\w+-]{1,60}):/g, (code, name: string) =>
-    Object.hasOwn(emojiByCode, name) ? emojiByCode[name]! : code,
-  );
-}
 
 const THREAD_PATH =
   /^([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+)\/?(#(?:issuecomment-|discussion_r)\d+)?$/;

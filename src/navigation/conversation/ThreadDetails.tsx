@@ -3,6 +3,7 @@ import {View, useWindowDimensions} from 'react-native';
 
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
+import {plainInlineText, withEmoji} from 'src/domain/inlineText';
 import {pullOf} from 'src/domain/thread/pull';
 import type {Label, Reviewer, Thread} from 'src/domain/thread/types';
 import {themedStyles} from 'src/theme/useColors';
@@ -15,7 +16,7 @@ function LabelChip({name, color}: Label): ReactElement {
   const tint = {backgroundColor: `#${color}38`, borderColor: `#${color}99`};
   return (
     <View style={[styles.label, tint]}>
-      <Text variant="caption">{name}</Text>
+      <Text variant="caption">{withEmoji(name)}</Text>
     </View>
   );
 }
@@ -49,7 +50,7 @@ export function ThreadDetails({thread, isFull}: Props): ReactElement {
   const {labels, assignees, milestone} = thread;
   const pull = pullOf(thread);
   const details: Record<string, string | ReactNode[] | null | undefined> = {
-    Title: isFull ? thread.title : null,
+    Title: isFull ? plainInlineText(thread.title) : null,
     Author: isFull ? thread.opening.author.login : null,
     Branches: isFull && pull ? `${pull.headRef} → ${pull.baseRef}` : null,
     Changes: isFull && pull ? `+${pull.additions} −${pull.deletions}` : null,

@@ -129,18 +129,19 @@ it('names an assignee whom the host left out, and shows what it holds', async ()
   ]);
 });
 
-it('withdraws the review requests of a team and a bot', async () => {
+it('withdraws the review requests of a team and of bots', async () => {
   const t = await openedThreads();
   t.pull.reviewers.push(
     t.world.addTeam('o/core'),
     t.world.addUser('lint[bot]'),
+    t.world.addUser('copilot-pull-request-reviewer[bot]'),
   );
   await t.write(changeState.initiate({subject: PULL, action: 'lock'}));
   await t.settled();
   const removed = chosenIn(t.shown(), 'reviewers').filter(
     ({name}) => name !== 'cy',
   );
-  expect(removed).toHaveLength(2);
+  expect(removed.map(({name}) => name)).toEqual(['o/core', 'lint', 'Copilot']);
   expect(
     await t.write(
       saveChoices.initiate({

@@ -5,7 +5,7 @@ import type {
   RowSubjectFragment,
   RowWordsFragment,
 } from 'src/apis/github/operations.generated';
-import {toCheckState, toSubjectState} from 'src/apis/github/subjects';
+import {toCheckState, toLogin, toSubjectState} from 'src/apis/github/subjects';
 import type {RowDetails} from 'src/domain/inbox/notification';
 
 type Happening = {
@@ -120,7 +120,7 @@ export function toRowDetails(
     state: toSubjectState(subject),
     checks: rollup ? toCheckState(rollup.state) : null,
     isBotsAlone: !isPartial && !!opening.isBot && !!word.isBot,
-    actor: latest.actor ?? 'ghost',
+    actor: toLogin(latest.actor),
     line: latest.line,
   };
 }

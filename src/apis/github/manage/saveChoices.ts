@@ -41,8 +41,8 @@ const reviewRequests =
       method,
       path: apiPath`/repos/${repo}/pulls/${number}/requested_reviewers`,
       body: {
-        reviewers: users.map(({name, isBot}) =>
-          isBot ? `${name}[bot]` : name,
+        reviewers: users.map(({name, apiLogin = name, isBot}) =>
+          isBot ? `${apiLogin}[bot]` : apiLogin,
         ),
         team_reviewers: teams.map(team => splitRepo(team.name).name),
       },

@@ -6,7 +6,7 @@ import type {
   LinkedCommitFragment,
   LinkedSubjectFragment,
 } from '../operations.generated';
-import {toActor} from '../subjects';
+import {toActor, toLogin} from '../subjects';
 import {reviewerName} from './header';
 
 type EventSummary = [EventType, (string | null)?, TimelineEvent['link']?];
@@ -110,7 +110,7 @@ export function toEvent(
       kind: 'event',
       type: 'committed',
       // A commit's author need not have an account.
-      actor: author?.user ? actor : {...actor, login: author?.name ?? 'ghost'},
+      actor: author?.user ? actor : {...actor, login: toLogin(author?.name)},
       createdAt: Date.parse(committedDate),
       link: toLink(node.commit),
     };

@@ -9,14 +9,14 @@ import type {
   HeaderFieldsFragment,
   ReviewerFieldsFragment,
 } from '../operations.generated';
-import {toActor, toCheckState, toSubjectState} from '../subjects';
+import {toActor, toCheckState, toLogin, toSubjectState} from '../subjects';
 import {toVerdict} from './comments';
 
 type PullFields = Extract<HeaderFieldsFragment, {__typename: 'PullRequest'}>;
 
 /** A team that the viewer may not see comes as null. */
 export function reviewerName(node: ReviewerFieldsFragment | null): string {
-  if (node && 'login' in node) return node.login;
+  if (node && 'login' in node) return toLogin(node.login);
   return node && 'combinedSlug' in node ? node.combinedSlug : 'a team';
 }
 

@@ -3,7 +3,9 @@ import {StyleSheet, View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Octicon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
+import {plainInlineText} from 'src/domain/inlineText';
 import {describeRun} from 'src/domain/thread/events';
 import type {ReviewThread, TimelineEvent} from 'src/domain/thread/types';
 import {shortAge} from 'src/domain/wording';
@@ -32,7 +34,7 @@ export function EventsRow({run, isFolded}: RunProps): ReactElement {
         <Text variant="small" style={styles.actor}>
           {first.actor.login}
         </Text>{' '}
-        {deed} · {age}
+        <InlineText text={deed} /> · {age}
       </Text>
     </>
   );
@@ -43,7 +45,7 @@ export function EventsRow({run, isFolded}: RunProps): ReactElement {
   }
   return (
     <Touchable
-      label={`${first.actor.login} ${deed}`}
+      label={`${first.actor.login} ${plainInlineText(deed)}`}
       aria-expanded={!isFolded}
       onPress={() => setOpen(first.id, isFolded)}
       style={[styles.row, styles.target]}>
@@ -66,14 +68,14 @@ export function LinkRow({
   return (
     <Touchable
       role="link"
-      label={`${shortName} ${title}`}
+      label={`${shortName} ${plainInlineText(title)}`}
       onPress={() => openLink(url)}
       style={[styles.row, styles.target, styles.link]}>
       <Text variant="small" numberOfLines={2} style={styles.words}>
         <Text variant="caption" color="accentInk" style={styles.name}>
           {shortName}
         </Text>{' '}
-        {title}
+        <InlineText text={title} />
       </Text>
     </Touchable>
   );

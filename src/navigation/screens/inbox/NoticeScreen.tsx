@@ -6,6 +6,7 @@ import {Button} from 'src/components/buttons/Button';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {Octicon} from 'src/components/labels/Icon';
 import {plainName} from 'src/domain/inbox/vocabulary';
+import {plainInlineText} from 'src/domain/inlineText';
 import type {ScreenProps} from 'src/navigation/routes';
 import {markOpened} from 'src/redux/inbox/actions';
 import {useAccountDispatch} from 'src/redux/store/hooks';
@@ -36,7 +37,7 @@ export function NoticeScreen({
       <ScrollView>
         <EmptyState
           picture={<Octicon name={icon} size={48} color="accent" />}
-          title={row.title}
+          title={plainInlineText(row.title)}
           subtitle={[name, plainName(row.reason)].filter(Boolean).join(' · ')}>
           <Button
             compact

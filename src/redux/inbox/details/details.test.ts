@@ -32,6 +32,11 @@ test.each([
     {state: 'open', actor: 'ines', line: 'It crashes'},
   ],
   [
+    'Copilot',
+    world => world.addIssue('a/b', {author: 'copilot-swe-agent[bot]'}),
+    {actor: 'Copilot'},
+  ],
+  [
     'a deleted author',
     world => world.addIssue('a/b', {author: null, body: ''}),
     {actor: 'ghost', line: 'Opened this'},

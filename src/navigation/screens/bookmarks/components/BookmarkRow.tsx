@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Octicon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {SwipeRow} from 'src/components/layout/SwipeRow';
 import {type Bookmark, bookmarkedSubject} from 'src/domain/bookmark';
@@ -52,7 +53,7 @@ export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
       <Octicon name={icon} size={18} />
       <View style={styles.words}>
         <Text numberOfLines={2} style={styles.title}>
-          {title}
+          <InlineText text={title} />
         </Text>
         <Text variant="small" color="secondary">
           {detail}

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Octicon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {stateLook} from 'src/components/labels/stateLook';
 import {matchReferences} from 'src/domain/composer/references';
@@ -69,7 +70,7 @@ export function Suggestions({
               #{number}
             </Text>
             <Text numberOfLines={1} style={styles.title}>
-              {title}
+              <InlineText text={title} />
             </Text>
           </Touchable>
         );

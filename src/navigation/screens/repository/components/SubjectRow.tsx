@@ -3,8 +3,10 @@ import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Octicon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {stateLook} from 'src/components/labels/stateLook';
+import {plainInlineText} from 'src/domain/inlineText';
 import type {ListedSubject, SubjectFilter} from 'src/domain/repository/types';
 import {counted, shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
@@ -25,7 +27,8 @@ export function SubjectRow({subject, repo, type}: Props): ReactElement {
     .join(' · ');
   return (
     <MenuRow
-      label={title}
+      label={plainInlineText(title)}
+      title={<InlineText text={title} />}
       detail={detail}
       accessibilityHint={`${name} · ${detail}`}
       icon={<Octicon name={icon} size={18} color={color} />}

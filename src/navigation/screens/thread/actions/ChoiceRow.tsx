@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Avatar} from 'src/components/labels/Avatar';
+import {withEmoji} from 'src/domain/inlineText';
 import type {Choice} from 'src/domain/manage/choices';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -32,8 +33,8 @@ export function ChoiceRow({
     <MenuRow
       role={isSingle ? 'radio' : 'checkbox'}
       aria-checked={isOn}
-      label={name}
-      detail={detail ?? undefined}
+      label={withEmoji(name)}
+      detail={withEmoji(detail ?? '') || undefined}
       icon={isSingle ? undefined : picture}
       trailing={<ChoiceMark isOn={isOn} isSingle={isSingle} />}
       onPress={onPress}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Octicon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
 import {useSheetHost} from 'src/contexts/SheetHost';
@@ -53,7 +54,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
         variant="heading"
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         numberOfLines={2}>
-        {title}
+        <InlineText text={title} />
       </Text>
       <View style={styles.line}>
         <View style={[styles.chip, {backgroundColor: colors[state.color]}]}>
