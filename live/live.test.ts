@@ -126,6 +126,11 @@ test.each([
   ['a refusal', '/graphql', quote => ({status: 422, message: quote})],
   ['a GraphQL error', '/graphql', message => ({graphqlError: 'X', message})],
   ['a misshapen reply', '/notifications', quote => ({body: [quote]})],
+  [
+    'partial row details',
+    {operation: 'RowDetails'},
+    () => ({resourceLimit: 1}),
+  ],
   ['a dropped connection', '/graphql', () => 'drop'],
 ])('fails on %s without quoting it', async (_, path, fault) => {
   const token = seedPrivateInbox();

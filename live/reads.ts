@@ -1,11 +1,16 @@
+import {maxBy} from 'es-toolkit/array';
+
 import {locate} from 'src/apis/github/bookmarks/locate';
 import {
   fetchRecentReferences,
   searchReferences,
 } from 'src/apis/github/composer/references';
+import {fetchActivity} from 'src/apis/github/inbox/activity';
 import {fetchRowDetails} from 'src/apis/github/inbox/details';
 import {
   fetchHasHadAny,
+  fetchNotification,
+  fetchPage,
   fetchSince,
   fetchUnreadCount,
 } from 'src/apis/github/inbox/notifications';
@@ -18,6 +23,7 @@ import {fetchSubjects} from 'src/apis/github/repository/subjectLists';
 import {searchRepositories} from 'src/apis/github/search/repositories';
 import {fetchChecks} from 'src/apis/github/thread/checks';
 import {fetchIssueOrPull} from 'src/apis/github/thread/fetchIssueOrPull';
+import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import {issueOrPullOf} from 'src/domain/inbox/notification';
 import {DEFAULT_REF} from 'src/domain/repository/contents';
 import type {IssueOrPullRef} from 'src/domain/subject';
@@ -28,6 +34,7 @@ import {type Inbox, readEach} from './inbox';
 /** Whether each reply was what the app needs. None if there was nothing to read. */
 type AppRead = (inbox: Inbox) => Promise<boolean[]>;
 
+const FIRST_PAGE = {page: 1, perPage: PAGE_SIZE};
 const PICKERS = ['labels', 'assignees', 'reviewers', 'milestone'] as const;
 
 const open = ({github}: Inbox, subject: IssueOrPullRef): Promise<Thread> =>
@@ -44,14 +51,51 @@ export const READS: Record<string, AppRead> = {
     return [Number.isInteger(count) && hasHadAny === threads.length > 0];
   },
   async 'Unread rows'({github}: Inbox): Promise<boolean[]> {
-    const {rows, hostTime, pollSeconds} = await fetchSince(github, 0);
+    const {rows, hostTime, pollSeconds} = await fetchPage(github, FIRST_PAGE);
     return rows.map(row => !!(row.updatedAt && hostTime && pollSeconds));
   },
+  async 'A poll'({github}: Inbox): Promise<boolean[]> {
+    const {rows} = await fetchPage(github, FIRST_PAGE);
+    const newest = maxBy(rows, row => row.updatedAt);
+    if (!newest) return [];
+    // The app reaches back by some minutes too.
+    const changed = await fetchSince(github, newest.updatedAt - 5 * 60_000);
+    return [changed.hasNext || changed.rows.some(row => row.id === newest.id)];
+  },
+  'The check before clearing a thread': ({
+    github,
+    threads,
+  }: Inbox): Promise<boolean[]> =>
+    readEach(threads.slice(0, 3), async ({id, updated_at}) => {
+      const {row} = await fetchNotification(github, id);
+      return row.id === id && row.updatedAt >= Date.parse(updated_at);
+    }),
+  'The check before clearing a repository': ({
+    github,
+    repos,
+  }: Inbox): Promise<boolean[]> =>
+    readEach(repos.slice(0, 3), async repo => {
+      const {rows, hasNext} = await fetchPage(github, FIRST_PAGE, repo);
+      const count = await fetchUnreadCount(github, repo);
+      return hasNext ? count > rows.length : count === rows.length;
+    }),
   async 'Row details'({github}: Inbox): Promise<boolean[]> {
-    const rows = (await fetchSince(github, 0)).rows.filter(issueOrPullOf);
+    const rows = (await fetchPage(github, FIRST_PAGE)).rows.filter(
+      issueOrPullOf,
+    );
     if (!rows.length) return [];
+    const {details, unanswered} = await fetchRowDetails(github, rows);
     // A row whose subject is deleted or withheld has none.
-    return [Object.keys(await fetchRowDetails(github, rows)).length > 0];
+    return [Object.keys(details).length > 0 && !unanswered];
+  },
+  async 'Who caused recent activity'({github}: Inbox): Promise<boolean[]> {
+    const {rows} = await fetchPage(github, FIRST_PAGE);
+    const results = await readEach(
+      rows.filter(issueOrPullOf).slice(0, 3),
+      row => fetchActivity(github, row, row.updatedAt - 60_000),
+    );
+    // One thread can have too much activity to read, but hardly all three.
+    return results.length ? [results.some(Boolean)] : [];
   },
   Issues: (inbox: Inbox): Promise<boolean[]> =>
     readEach(inbox.issues, async issue => isWhole(await open(inbox, issue))),

@@ -1,10 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {HTTP} from 'src/apis/http';
-import {expectBelongings, makeBelongings} from 'test/belongings';
 import {settle, unreadIds, withQuickTiming} from 'test/inbox';
 import {restart, signIn} from 'test/phone';
 import {goTo, openApp, shown, tap} from 'test/screens';
+import {createUserData, expectUserData} from 'test/userData';
 
 withQuickTiming();
 afterEach(() => jest.restoreAllMocks());
@@ -171,15 +171,15 @@ const READS: Record<string, Read> = {
   },
 };
 
-async function openWithBelongings() {
+async function openWithUserData() {
   const app = await openApp(seed);
   const {session} = app;
   await waitFor(() => expect(unreadIds(session)).toHaveLength(3));
   let swiped = '';
-  act(() => void (swiped = makeBelongings(session)));
+  act(() => void (swiped = createUserData(session)));
   const rows = unreadIds(session);
   function expectNothingLost(current = session) {
-    expectBelongings(current, swiped);
+    expectUserData(current, swiped);
     expect(unreadIds(current)).toEqual(rows);
   }
   return {...app, rows, expectNothingLost};
@@ -205,7 +205,7 @@ test.each(Object.entries(READS))(
   '%s names each fault, offers a way on, and loses nothing',
   async (_name, {call, open, loaded, except, again = () => tap('Retry')}) => {
     const {github, runtime, session, rows, expectNothingLost} =
-      await openWithBelongings();
+      await openWithUserData();
     let turn = 0;
     const next = async () => (turn++ ? again(turn) : open());
     for (const [fault, message] of FAULTS) {
@@ -233,7 +233,7 @@ test.each(Object.entries(READS))(
 test.each(Object.entries(READS))(
   '%s leads to sign-in on a 401, and all is there afterwards',
   async (_name, {call, open}) => {
-    const {github, runtime, expectNothingLost} = await openWithBelongings();
+    const {github, runtime, expectNothingLost} = await openWithUserData();
     const rule = github.faults.on(call, 401);
     github.faults.on('/user', 401);
     await open();
@@ -247,7 +247,7 @@ test.each(Object.entries(READS))(
 );
 
 test('the API status owns up to each fault, and never signs the account out', async () => {
-  const {github, expectNothingLost} = await openWithBelongings();
+  const {github, expectNothingLost} = await openWithUserData();
   let label: string | RegExp = 'Settings';
   for (const [fault] of [...FAULTS, [401]]) {
     await during(github, '/status.json', fault, async hit => {

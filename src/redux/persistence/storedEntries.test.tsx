@@ -4,12 +4,12 @@ import {mapValues} from 'es-toolkit';
 import * as SecureStore from 'expo-secure-store';
 
 import {getThreadCache} from 'src/redux/thread/threadCache';
-import {expectBelongings, makeBelongings} from 'test/belongings';
 import {limitStorageTo} from 'test/fullStorage';
 import {loadedInbox, unread, unreadIds, withQuickTiming} from 'test/inbox';
 import {launch, restart, startGitHub} from 'test/phone';
 import {renderApp, shown, tap} from 'test/screens';
 import sample from 'test/storedVersion1.json';
+import {createUserData, expectUserData} from 'test/userData';
 
 withQuickTiming();
 
@@ -40,7 +40,7 @@ function expectAllUserData(runtime) {
     badgeEnabled: false,
   });
   expect(runtime.activeSession().account().login).toBe('ana');
-  expectBelongings(runtime.activeSession(), QUEUED);
+  expectUserData(runtime.activeSession(), QUEUED);
 }
 
 test('what version 1 stored opens whole, with no answer from the host', async () => {
@@ -106,7 +106,7 @@ test.each(['{"tok', '{}'])(
     const session = runtime.activeSession()!;
     await renderApp(runtime);
     await shown('ana was signed out.');
-    expectBelongings(session, QUEUED);
+    expectUserData(session, QUEUED);
   },
 );
 
@@ -115,11 +115,11 @@ test('on a full device the caches make way, and the inbox is fetched again', asy
   await runtime.flush();
   const stored = (AsyncStorage as any).__INTERNAL_MOCK_STORAGE__;
   limitStorageTo(Object.values(stored).join('').length);
-  const swiped = makeBelongings(session);
+  const swiped = createUserData(session);
 
   const later = await restart(runtime);
   const reopened = later.activeSession()!;
-  expectBelongings(reopened, swiped);
+  expectUserData(reopened, swiped);
   expect(unread(reopened)).toEqual([]);
   await renderApp(later);
   await act(() => reopened.inbox.checkOnce());

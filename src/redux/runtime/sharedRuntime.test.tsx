@@ -2,9 +2,9 @@ import {act, render, screen} from '@testing-library/react-native';
 import {registerRootComponent} from 'expo';
 import {defineTask} from 'expo-task-manager';
 
-import {expectBelongings, makeBelongings} from 'test/belongings';
 import {loadedInbox, unreadIds, withQuickTiming} from 'test/inbox';
 import {restart} from 'test/phone';
+import {createUserData, expectUserData} from 'test/userData';
 
 import {sharedRuntime} from './sharedRuntime';
 
@@ -43,7 +43,7 @@ test('the app opened during a background run keeps its own writes and the run’
   render(<App />);
   await screen.findAllByTestId(/^inbox-row-/);
   let swiped = '';
-  act(() => void (swiped = makeBelongings(sharedRuntime().activeSession())));
+  act(() => void (swiped = createUserData(sharedRuntime().activeSession())));
   release();
   await act(() => task);
   await screen.findByTestId(`inbox-row-${arrival}`);
@@ -51,7 +51,7 @@ test('the app opened during a background run keeps its own writes and the run’
 
   screen.unmount();
   const reopened = (await restart(sharedRuntime())).activeSession();
-  expectBelongings(reopened, swiped);
+  expectUserData(reopened, swiped);
   expect(unreadIds(reopened)).toHaveLength(3);
   expect(unreadIds(reopened)).toContain(arrival);
 });

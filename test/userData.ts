@@ -4,8 +4,8 @@ import {searchRemembered} from 'src/redux/search/searchesSlice';
 
 import {swipe, unreadIds} from './inbox';
 
-/** Makes one of each thing that must never be lost. Returns the swiped id. */
-export function makeBelongings(session) {
+/** Creates a draft, a bookmark, a search and a queued clear. Returns the swiped id. */
+export function createUserData(session) {
   const {dispatch} = session.store;
   const writing = {title: '', body: 'Half a thought 🙂'};
   dispatch(draftSaved({key: 'lantern/docs#7', writing}));
@@ -25,7 +25,7 @@ export function makeBelongings(session) {
   return id!;
 }
 
-export function expectBelongings(session, swipedId: string) {
+export function expectUserData(session, swipedId: string) {
   const {drafts, bookmarks, searches, queue} = session.store.getState();
   expect(drafts.byKey['lantern/docs#7'].body).toBe('Half a thought 🙂');
   expect(bookmarks.all).toMatchObject([{repo: 'lantern/docs'}]);
