@@ -1,5 +1,6 @@
 import {type Entry, type Reading, entriesOf, isNew} from './entries';
 import type {EventType} from './events';
+import {isBareReview} from './timeline';
 import type {Comment, ReviewThread, Thread, TimelineEvent} from './types';
 
 /** `key` is stable, and a comment's first row has the comment's id as its key. */
@@ -9,7 +10,8 @@ export type Row<Cell> = {key: string} & (
   | {kind: 'events'; run: TimelineEvent[]; isFolded?: boolean}
   | {kind: 'link'; link: NonNullable<TimelineEvent['link']>}
   | {kind: 'threadHead'; thread: ReviewThread; isFolded?: boolean}
-  | {kind: 'threadFoot'; thread: ReviewThread}
+  /** `comment` is the last one, whose reactions share the row with Reply. */
+  | {kind: 'threadFoot'; thread: ReviewThread; comment?: Comment}
   | {kind: 'byline'; comment: Comment; isNew: boolean; isFolded?: boolean}
   | {kind: 'cell'; comment: Comment; cell: Cell}
   | {kind: 'reactions'; comment: Comment}
@@ -46,8 +48,18 @@ function commentRows<Cell extends Keyed>(
   for (const cell of cells) {
     rows.push({kind: 'cell', key: cell.key, comment, cell});
   }
-  if (!isFolded) rows.push({kind: 'reactions', key: `${id}/end`, comment});
+  if (!isFolded && !isBareReview(comment)) {
+    rows.push({kind: 'reactions', key: `${id}/end`, comment});
+  }
   return rows;
+}
+
+function withFoot<Cell>(thread: ReviewThread, rows: Row<Cell>[]): Row<Cell>[] {
+  const foot = {kind: 'threadFoot', key: `${thread.id}/end`, thread} as const;
+  const last = rows[rows.length - 1];
+  return last?.kind === 'reactions'
+    ? [...rows.slice(0, -1), {...foot, comment: last.comment}]
+    : [...rows, foot];
 }
 
 export function reviewThreadRows<Cell extends Keyed>(
@@ -64,11 +76,10 @@ export function reviewThreadRows<Cell extends Keyed>(
       : undefined;
   const head: Row<Cell> = {kind: 'threadHead', key: id, thread, isFolded};
   if (isFolded) return [head];
-  return [
+  return withFoot(thread, [
     head,
     ...comments.flatMap(comment => commentRows(comment, layout)),
-    {kind: 'threadFoot', key: `${id}/end`, thread},
-  ];
+  ]);
 }
 
 function runRows<Cell>(

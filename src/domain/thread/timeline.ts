@@ -71,3 +71,8 @@ export function countKnownInGap(fresh: Timeline, known: Timeline): number {
     .slice(0, overlap < 0 ? undefined : overlap)
     .filter(({createdAt}) => createdAt <= start).length;
 }
+
+/** A verdict with no text, which is drawn as one line. */
+export function isBareReview({kind, body}: Comment): boolean {
+  return kind === 'review' && !body.trim();
+}

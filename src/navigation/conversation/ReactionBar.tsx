@@ -3,50 +3,25 @@ import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {toggleStateProps} from 'src/components/buttons/toggleStateProps';
-import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
-import {useSheetHost} from 'src/contexts/SheetHost';
-import {hapticTick} from 'src/device/haptics';
 import {REACTIONS, REACTION_TYPES} from 'src/domain/reaction';
-import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
+import {useIsOnline} from 'src/redux/store/hooks';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-import {ReactionChoices} from './ReactionChoices';
+import {useReactionChoices} from './ReactionChoices';
 import {type CommentProps, useReactions} from './useReactions';
 
 export function ReactionBar(props: CommentProps): ReactElement | null {
   const styles = useStyles();
-  const sheets = useSheetHost();
+  const offerAll = useReactionChoices(props);
   const isOnline = useIsOnline();
-  const usual = useAppSelector(state => state.settings.defaultReaction);
   const {reactions, viewerReactions, viewerCanReact, toggle} =
     useReactions(props);
   const types = REACTION_TYPES.filter(type => reactions[type]);
-  const {kind, body} = props.comment;
-  const isBareVerdict = kind === 'review' && !body.trim();
-  if (!types.length && (!viewerCanReact || isBareVerdict)) return null;
-
-  function offerAll(): void {
-    hapticTick();
-    sheets.open({title: 'React', body: <ReactionChoices {...props} />});
-  }
+  if (!types.length) return null;
   return (
     <View style={styles.bar}>
-      {/* First, so that it stays under the thumb as capsules come and go. */}
-      {viewerCanReact && (
-        <Touchable
-          label="React"
-          accessibilityHint={`Toggles ${REACTIONS[usual].name}`}
-          disabled={!isOnline}
-          style={styles.target}
-          onPress={() => void toggle(usual)}
-          onLongPress={offerAll}>
-          <View style={styles.capsule}>
-            <Octicon name="smiley" />
-          </View>
-        </Touchable>
-      )}
       {types.map(type => {
         const isOwn = viewerReactions.includes(type);
         const label = `${REACTIONS[type].name} ${reactions[type]}`;
@@ -85,20 +60,14 @@ export function ReactionBar(props: CommentProps): ReactElement | null {
 
 const useStyles = themedStyles(colors => ({
   // The targets' spare height stands in for the bubble's padding.
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginTop: 3,
-    marginBottom: -7,
-  },
+  bar: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginBottom: 2},
   target: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },
   capsule: {
-    minHeight: 30,
+    minHeight: 28,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 10,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {EmojiRow} from 'src/components/buttons/EmojiRow';
 import {useSheetHost} from 'src/contexts/SheetHost';
+import {hapticTick} from 'src/device/haptics';
 import {selectComment} from 'src/redux/manage/reactionsApi';
 import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
 
@@ -34,4 +35,13 @@ export function ReactionChoices({
       }}
     />
   );
+}
+
+/** Returns the function that offers all eight, on a long press. */
+export function useReactionChoices(props: CommentProps): () => void {
+  const sheets = useSheetHost();
+  return () => {
+    hapticTick();
+    sheets.open({title: 'React', body: <ReactionChoices {...props} />});
+  };
 }

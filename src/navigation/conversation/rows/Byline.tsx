@@ -1,19 +1,23 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {IconButton} from 'src/components/buttons/IconButton';
 import {Avatar} from 'src/components/labels/Avatar';
 import {Text} from 'src/components/labels/Text';
+import {isBareReview} from 'src/domain/thread/timeline';
 import type {Comment} from 'src/domain/thread/types';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
 import {useCommentMenu} from 'src/navigation/conversation/CommentMenu';
+import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
 import {VERDICT_LOOKS} from 'src/navigation/conversation/verdictLook';
 
+import {BylineButton, ReactButton} from './BylineButtons';
 import {CommentPart} from './CommentRows';
 import {useRowContext} from './RowContext';
 import {Tag} from './Tag';
-import {useBubbleStyles} from './bubble';
+import {GAP, useBubbleStyles} from './bubble';
+
+const AVATAR = 24;
 
 const BADGES: Record<string, string> = {
   OWNER: 'Owner',
@@ -35,69 +39,85 @@ export function Byline({comment, isNew, isFolded}: Props): ReactElement {
   const isReply = comment.kind === 'reviewComment';
   const badge = author.isBot ? 'Bot' : BADGES[comment.association];
   const verdict = comment.verdict && VERDICT_LOOKS[comment.verdict];
+  const isBare = isBareReview(comment);
+  const endsBubble = !isReply && (isBare || isFolded);
   return (
     <CommentPart
       comment={comment}
       style={[
-        styles.byline,
-        isReply ? bubble.ruled : bubble.top,
-        isFolded && !isReply && bubble.bottom,
+        styles.part,
+        !isReply && bubble.top,
+        endsBubble && bubble.bottom,
       ]}>
-      <Avatar name={author.login} url={author.avatarUrl} size={24} />
-      <View style={styles.words}>
-        <Text
-          variant="label"
-          style={styles.login}
-          accessibilityActions={[{name: 'menu', label: 'Comment menu'}]}
-          onAccessibilityAction={openMenu}>
-          {author.login}
-        </Text>
-        {verdict && !isPending && (
-          <Text variant="small" color={verdict.color}>
-            {verdict.name}
+      <View style={[styles.line, !isReply && styles.raised]}>
+        <View style={styles.avatar}>
+          <Avatar name={author.login} url={author.avatarUrl} size={AVATAR} />
+        </View>
+        <View style={styles.words}>
+          <Text
+            variant="label"
+            style={styles.login}
+            accessibilityActions={[{name: 'menu', label: 'Comment menu'}]}
+            onAccessibilityAction={openMenu}>
+            {author.login}
           </Text>
+          {verdict && !isPending && (
+            <Text variant="small" color={verdict.color}>
+              {verdict.name}
+            </Text>
+          )}
+          <Text variant="small" color="secondary">
+            {shortAge(comment.createdAt, now)}
+            {comment.editedAt !== null && ' · edited'}
+          </Text>
+          {!!badge && !verdict && <Tag name={badge} />}
+          {isPending && <Tag name="Pending, not sent" color="warning" />}
+          {isNew && isReply && <Tag name="New" color="accentInk" />}
+          {hiddenReason !== undefined && (
+            <Tag name={hiddenReason ? `Hidden as ${hiddenReason}` : 'Hidden'} />
+          )}
+        </View>
+        {isFolded !== undefined && (
+          <BylineButton
+            label={isFolded ? 'Show hidden comment' : 'Fold hidden comment'}
+            icon={isFolded ? 'chevron-down' : 'chevron-up'}
+            onPress={() => setOpen(id, isFolded)}
+          />
         )}
-        <Text variant="small" color="secondary">
-          {shortAge(comment.createdAt, now)}
-          {comment.editedAt !== null && ' · edited'}
-        </Text>
-        {!!badge && !verdict && <Tag name={badge} />}
-        {isPending && <Tag name="Pending, not sent" color="warning" />}
-        {isNew && isReply && <Tag name="New" color="accentInk" />}
-        {hiddenReason !== undefined && (
-          <Tag name={hiddenReason ? `Hidden as ${hiddenReason}` : 'Hidden'} />
-        )}
-      </View>
-      {isFolded !== undefined && (
-        <IconButton
-          label={isFolded ? 'Show hidden comment' : 'Fold hidden comment'}
-          icon={isFolded ? 'chevron-down' : 'chevron-up'}
-          size={18}
-          color="secondary"
-          onPress={() => setOpen(id, isFolded)}
+        {!isFolded && <ReactButton subject={subject} comment={comment} />}
+        <BylineButton
+          label={`Menu for ${author.login}'s comment`}
+          icon="kebab-horizontal"
+          onPress={openMenu}
         />
+      </View>
+      {endsBubble && (
+        <View style={styles.end}>
+          {!isFolded && <ReactionBar subject={subject} comment={comment} />}
+        </View>
       )}
-      <IconButton
-        label={`Menu for ${author.login}'s comment`}
-        icon="ellipsis-horizontal"
-        size={18}
-        color="secondary"
-        onPress={openMenu}
-      />
     </CommentPart>
   );
 }
 
 const styles = StyleSheet.create({
-  byline: {flexDirection: 'row', alignItems: 'center', paddingRight: 0},
+  part: {paddingRight: 0},
+  line: {flexDirection: 'row', alignItems: 'flex-start'},
+  // The buttons reach into the gap above the bubble, and so keep their size.
+  raised: {marginTop: -GAP},
+  avatar: {marginTop: 2 * GAP},
   words: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: 6,
+    minHeight: AVATAR,
+    marginTop: 2 * GAP,
+    marginBottom: 4,
     paddingLeft: 8,
-    paddingVertical: 6,
   },
   login: {flexShrink: 1, fontWeight: '600'},
+  end: {minHeight: 4},
 });

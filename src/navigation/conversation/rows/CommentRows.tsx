@@ -1,5 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Pressable, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {hapticTick} from 'src/device/haptics';
@@ -56,19 +61,22 @@ export function BodyRow({comment, cell}: Props & {cell: Cell}): ReactElement {
 export function ReactionsRow({comment}: Props): ReactElement {
   const bubble = useBubbleStyles();
   const {subject} = useRowContext();
-  const {kind} = comment;
-  const isBlank = !comment.body.trim();
+  const {kind, body} = comment;
   return (
     <CommentPart
       comment={comment}
-      style={[bubble.padded, kind !== 'reviewComment' && bubble.bottom]}>
-      {isBlank && kind === 'opening' && (
-        <Text color="secondary">No description.</Text>
+      style={kind === 'reviewComment' ? styles.betweenReplies : bubble.bottom}>
+      {kind === 'opening' && !body.trim() && (
+        <Text color="secondary" style={styles.blank}>
+          No description.
+        </Text>
       )}
-      {/* A bare verdict has no words to react to. */}
-      {!(isBlank && kind === 'review') && (
-        <ReactionBar subject={subject} comment={comment} />
-      )}
+      <ReactionBar subject={subject} comment={comment} />
     </CommentPart>
   );
 }
+
+const styles = StyleSheet.create({
+  betweenReplies: {minHeight: 2},
+  blank: {paddingBottom: 10},
+});

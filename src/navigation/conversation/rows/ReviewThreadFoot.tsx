@@ -1,24 +1,29 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {ReviewThread} from 'src/domain/thread/types';
+import type {Comment, ReviewThread} from 'src/domain/thread/types';
+import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
 import {ReplyButton} from 'src/navigation/screens/composer/entries/ReplyButton';
 
 import {useRowContext} from './RowContext';
 import {useBubbleStyles} from './bubble';
 
-export function ReviewThreadFoot({
-  thread,
-}: {
-  thread: ReviewThread;
-}): ReactElement {
+type Props = {thread: ReviewThread; comment?: Comment};
+
+export function ReviewThreadFoot({thread, comment}: Props): ReactElement {
   const bubble = useBubbleStyles();
   const {subject} = useRowContext();
   return (
     <View style={[bubble.part, bubble.bottom, styles.foot]}>
+      <View style={styles.reactions}>
+        {comment && <ReactionBar subject={subject} comment={comment} />}
+      </View>
       <ReplyButton subject={subject} reviewThread={thread} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({foot: {minHeight: 12, paddingRight: 0}});
+const styles = StyleSheet.create({
+  foot: {flexDirection: 'row', paddingRight: 0},
+  reactions: {flex: 1},
+});

@@ -100,7 +100,6 @@ const useStyles = themedStyles(colors => ({
   },
   place: {flexGrow: 1, flexShrink: 1},
   hunk: {
-    marginBottom: 12,
     overflow: 'hidden',
     borderRadius: 8,
     borderWidth: 1,

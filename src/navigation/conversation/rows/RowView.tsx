@@ -29,7 +29,7 @@ export const RowView = memo(function RowView({
     case 'threadHead':
       return <ReviewThreadHead thread={row.thread} isFolded={row.isFolded} />;
     case 'threadFoot':
-      return <ReviewThreadFoot thread={row.thread} />;
+      return <ReviewThreadFoot thread={row.thread} comment={row.comment} />;
     case 'byline':
       return (
         <Byline

@@ -1,10 +1,10 @@
-import {StyleSheet} from 'react-native';
-
 import {themedStyles} from 'src/theme/useColors';
 
 export const MARGIN = 12;
-export const PADDING = 14;
-const RADIUS = 15;
+export const PADDING = 12;
+/** The space above a bubble. */
+export const GAP = 8;
+const RADIUS = 12;
 
 /** A bubble is a stack of rows, of which the first and last draw its corners. */
 export const useBubbleStyles = themedStyles(colors => ({
@@ -13,15 +13,11 @@ export const useBubbleStyles = themedStyles(colors => ({
     paddingHorizontal: PADDING,
     backgroundColor: colors.card,
   },
-  top: {marginTop: 5, borderTopRightRadius: RADIUS},
+  top: {marginTop: GAP, borderTopRightRadius: RADIUS},
   bottom: {
-    marginBottom: 5,
+    minHeight: RADIUS,
+    marginBottom: 2,
     borderBottomLeftRadius: RADIUS,
     borderBottomRightRadius: RADIUS,
   },
-  ruled: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.border,
-  },
-  padded: {paddingBottom: 12},
 }));
