@@ -15,10 +15,14 @@ import {GUTTER, TAB_BAR_HEIGHT} from 'src/theme/metrics';
 
 const SHOWN_MS = 5000;
 
-const ToastContext = createContext<(message: string) => void>(() => {});
+type ToastAction = {label: string; onPress: () => void};
+type ShowToast = (message: string, action?: ToastAction) => void;
+type Shown = {message: string; action?: ToastAction};
+
+const ToastContext = createContext<ShowToast>(() => {});
 
 /** Returns a function that shows a message for a few seconds. */
-export function useToast(): (message: string) => void {
+export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
@@ -41,8 +45,14 @@ type Props = {
 export function ToastHost({children, persistentToast}: Props): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   const [isAtTop, setIsAtTop] = useState(false);
-  const [toast, setToast] = useState<{message: string} | null>(null);
-  const show = useCallback((message: string) => setToast({message}), []);
+  const [toast, setToast] = useState<Shown | null>(null);
+  const show = useCallback<ShowToast>((message, action) => {
+    function onPress(): void {
+      setToast(null);
+      action?.onPress();
+    }
+    setToast({message, action: action && {...action, onPress}});
+  }, []);
   useEffect(() => {
     if (!toast) return;
     const timer = setTimeout(() => setToast(null), SHOWN_MS);
@@ -57,7 +67,7 @@ export function ToastHost({children, persistentToast}: Props): ReactElement {
           styles.area,
           isAtTop ? {top: top + 8} : {bottom: bottom + TAB_BAR_HEIGHT + GUTTER},
         ]}>
-        {toast && <Toast message={toast.message} />}
+        {toast && <Toast {...toast} />}
         {persistentToast}
       </View>
     </ToastContext>

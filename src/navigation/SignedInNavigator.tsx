@@ -6,6 +6,7 @@ import {ToastHost} from 'src/contexts/ToastHost';
 import {TabNavigator} from './TabNavigator';
 import {SignInWarning} from './components/SignInWarning';
 import {lazyScreen} from './lazyScreen';
+import {DraftsScreen} from './screens/drafts/DraftsScreen';
 import {NoticeScreen} from './screens/inbox/NoticeScreen';
 import {QueueToast} from './screens/inbox/components/QueueToast';
 import {SignInScreen} from './screens/signIn/SignInScreen';
@@ -43,6 +44,7 @@ export function SignedInNavigator(): ReactElement {
             component={Composer}
             options={NO_HEADER}
           />
+          <Stack.Screen name="Drafts" component={DraftsScreen} />
           <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="FileDiff" component={FileDiff} />
           <Stack.Screen name="Thread" component={Thread} />

@@ -25,6 +25,7 @@ export type ThreadOrigin = {
 export type Routes = {
   SignIn: undefined;
   Composer: ComposerTarget;
+  Drafts: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** What "Next" shows for a row that has no thread screen. */
   Notice: {row: Notification};

@@ -15,9 +15,9 @@ export function commentOn(
   thread: ThreadHeader,
   quote?: string,
 ): ComposerTarget | null {
-  const {id, isArchived, locked} = thread;
+  const {id, title: threadTitle, isArchived, locked} = thread;
   if (isArchived || (locked && !isWriter(thread))) return null;
-  return {...refOf(thread), kind: 'comment', subjectId: id, quote};
+  return {...refOf(thread), kind: 'comment', subjectId: id, threadTitle, quote};
 }
 
 export function replyTo(
@@ -36,6 +36,7 @@ export function replyTo(
     number,
     reviewThreadId: id,
     firstCommentId,
+    threadTitle: thread.title,
     quote,
   };
 }
@@ -60,5 +61,6 @@ export function editOf(
   if (thread.isArchived || !viewerDidAuthor || !viewerCanUpdate) return null;
   const opening = isIssueOrPull(thread) ? thread.type : null;
   const post = kind === 'opening' ? opening : kind;
-  return post && {...refOf(thread), kind: 'edit', post, id, body};
+  const threadTitle = thread.title;
+  return post && {...refOf(thread), kind: 'edit', post, id, body, threadTitle};
 }

@@ -9,8 +9,13 @@ export type Writing = {title: string; body: string};
 export type Baseline = {id: string | null; createdAt: number};
 
 export type Draft = Writing & {
+  /** Missing from what version 0.1.0 stored, until GitHub has been asked. */
+  target?: ComposerTarget;
+  savedAt?: number;
   /** Set from the start of a send until the host says whether it was made. */
   unconfirmed?: Baseline;
+  /** The text is gone, and the entry stays only to remember `unconfirmed`. */
+  isDiscarded?: boolean;
 };
 
 export const MAX_BODY = 65_536;
@@ -48,12 +53,13 @@ export function initialWriting(target: ComposerTarget): Writing {
   return {title: '', body};
 }
 
-export function sizeOf({title, body}: Writing): number {
-  return title.length + body.length;
+export function sizeOf({title, body, target}: Draft): number {
+  const original = target?.kind === 'edit' ? target.body : '';
+  return title.length + body.length + original.length;
 }
 
 /** How large a draft may grow, given the other drafts. */
-export function maxDraftSize(others: Writing[]): number {
+export function maxDraftSize(others: Draft[]): number {
   return clamp(
     DRAFT_SIZE.total - sumBy(others, sizeOf),
     DRAFT_SIZE.min,

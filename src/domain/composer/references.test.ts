@@ -9,6 +9,12 @@ test.each([
   ['see #1', '1'],
   ['(#crash', 'crash'],
   ['見て#設定', '設定'],
+  ['#crash on', 'crash on'],
+  ['#crash\u00a0 on ', 'crash on'],
+  ['#crash\non', null],
+  ['#12 ', null],
+  ['#12, and', null],
+  ['#fff is the colour that we use here', null],
   ['#', null],
   ['# Heading', null],
   ['##a', null],
@@ -40,6 +46,11 @@ test('numbers match by prefix, the exact one first, ten at most', () => {
 test('text matches titles in any case, then what the host found', () => {
   const recent = [issue(1, 'ÜBERSETZUNG fehlt'), issue(2, 'Other')];
   expect(numbers(matchReferences('über', recent, [issue(7)]))).toEqual([1, 7]);
+});
+
+test('several words match a title in any order, the last one in part', () => {
+  const recent = [issue(1, 'On start, a crash'), issue(2, 'Crash report')];
+  expect(numbers(matchReferences('crash sta', recent, []))).toEqual([1]);
 });
 
 test('no number is asked for that GraphQL would refuse', () => {

@@ -12,13 +12,14 @@ export type Reference = {
   type: IssueOrPullRef['type'];
 };
 
-const MAX_MATCHES = 10;
+export const MAX_MATCHES = 10;
 const LONGEST_TERM = 60;
+const MAX_WORDS = 6;
 /** The largest number that GraphQL's `Int` holds. */
 const MAX_NUMBER = 2 ** 31 - 1;
 
 // Not a heading, a link's fragment, an entity or another repository's issue.
-const TYPED = /(?:^|[^\w&/#])#([^\s#]+)$/;
+const TYPED = /(?:^|[^\w&/#])#([^\s#][^\n#]*)$/;
 
 /** What has been typed between a "#" and the cursor. */
 export function termAt({text, start, end}: Editing): string | null {
@@ -26,10 +27,11 @@ export function termAt({text, start, end}: Editing): string | null {
   const term = text
     .slice(Math.max(0, end - LONGEST_TERM - 2), end)
     .match(TYPED)?.[1];
-  // Punctuation after a number ends the reference.
-  if (!term || term.length > LONGEST_TERM || /^\d+[.,;:!?)]+$/.test(term))
-    return null;
-  return term;
+  if (!term || term.length > LONGEST_TERM) return null;
+  // A space or punctuation after a number ends the reference.
+  if (/^\d+[.,;:!?)]*(\s|[.,;:!?)]$)/.test(folded(term))) return null;
+  const words = term.trim().split(/\s+/);
+  return words.length > MAX_WORDS ? null : words.join(' ');
 }
 
 export function withReference(editing: Editing, number: number): Editing {
@@ -40,7 +42,7 @@ export function withReference(editing: Editing, number: number): Editing {
 }
 
 /** Without case, and with full-width digits and letters as plain ones. */
-function folded(text: string): string {
+export function folded(text: string): string {
   return text.normalize('NFKC').toLowerCase();
 }
 
@@ -65,7 +67,9 @@ export function matchReferences(
         .filter(({number}) => String(number).startsWith(wanted))
         .sort((a, b) => a.number - b.number)
     : [
-        ...recent.filter(({title}) => folded(title).includes(wanted)),
+        ...recent.filter(({title}) =>
+          wanted.split(' ').every(word => folded(title).includes(word)),
+        ),
         ...searched,
       ];
   return uniqBy(matches, ({number}) => number).slice(0, MAX_MATCHES);

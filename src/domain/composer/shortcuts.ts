@@ -42,6 +42,60 @@ function wrap(editing: Editing, open: string, close = open): Editing {
   return replaced(editing, open, selected, close);
 }
 
+/** Whether the cursor's line has opened `mark` and not yet closed it. */
+function isInsideMark({text, start}: Editing, mark: string): boolean {
+  const line = text
+    .slice(text.slice(0, start).lastIndexOf('\n') + 1, start)
+    // The underscores in snake_case are not marks.
+    .replace(/([^\W_])_+(?=[^\W_])/g, '$1');
+  return line.split(mark).length % 2 === 0;
+}
+
+/** Moves a cursor past the closing mark that follows it, if one does. */
+function stepOut(editing: Editing, mark: string): Editing | null {
+  const {text, start, end} = editing;
+  const closers = /^[*_`]*/.exec(text.slice(end))?.[0] ?? '';
+  const isClosing = closers.includes(mark) && isInsideMark(editing, mark);
+  if (start < end || !isClosing || text.endsWith(mark, start)) return null;
+  const passed = closers.slice(0, closers.indexOf(mark) + mark.length);
+  const wordEnd = text.slice(0, start).trimEnd().length;
+  return replaced(
+    {text, start: wordEnd, end: end + passed.length},
+    passed + text.slice(wordEnd, start),
+  );
+}
+
+// A line's words, after any marker of a quote, a list, a task or a heading.
+const LINE_WORDS = /^((?:[ \t>]|[-*+] (?:\[[ xX]\] )?|\d+[.)] |#+ )*)(.*\S)?/gm;
+
+/** Emphasis cannot span paragraphs or list items, so each line has its own. */
+function wrapEachLine(editing: Editing, mark: string): Editing {
+  const selected = selectedIn(editing);
+  const isMarked = (words: string): boolean =>
+    words.length > 2 * mark.length &&
+    words.startsWith(mark) &&
+    words.endsWith(mark);
+  const areAllMarked = [...selected.matchAll(LINE_WORDS)].every(
+    ([, , words]) => !words || isMarked(words),
+  );
+  const changed = selected.replace(
+    LINE_WORDS,
+    (line, marker: string, words?: string) => {
+      if (!words) return line;
+      if (areAllMarked) return marker + words.slice(mark.length, -mark.length);
+      return isMarked(words) ? line : marker + mark + words + mark;
+    },
+  );
+  return replaced(editing, '', changed);
+}
+
+function emphasize(editing: Editing, mark: string): Editing {
+  const inline = withoutEdgeSpace(editing);
+  return selectedIn(inline).includes('\n')
+    ? wrapEachLine(inline, mark)
+    : (stepOut(inline, mark) ?? wrap(inline, mark));
+}
+
 function wholeLines({text, start, end}: Editing): Editing {
   // A selection that ends with a line break does not reach the next line.
   const last = end > start && text[end - 1] === '\n' ? end - 1 : end;
@@ -70,7 +124,7 @@ function code(editing: Editing): Editing {
   const inline = withoutEdgeSpace(editing);
   return selectedIn(inline).includes('\n')
     ? wrap(wholeLines(inline), '```\n', '\n```')
-    : wrap(inline, '`');
+    : (stepOut(inline, '`') ?? wrap(inline, '`'));
 }
 
 function link(editing: Editing): Editing {
@@ -92,8 +146,8 @@ export type Shortcut =
   'bold' | 'italic' | 'code' | 'link' | 'list' | 'quote' | 'mention';
 
 export const SHORTCUTS: Record<Shortcut, (editing: Editing) => Editing> = {
-  bold: editing => wrap(withoutEdgeSpace(editing), '**'),
-  italic: editing => wrap(withoutEdgeSpace(editing), '_'),
+  bold: editing => emphasize(editing, '**'),
+  italic: editing => emphasize(editing, '_'),
   code,
   link,
   list: editing => prefixLines(editing, '- '),

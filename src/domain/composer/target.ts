@@ -3,6 +3,7 @@ import {
   type PullRef,
   type SubjectRef,
   subjectKey,
+  subjectLabel,
 } from 'src/domain/subject';
 
 /** What can be edited. An opening post goes by its subject's type. */
@@ -12,6 +13,7 @@ export type EditTarget = SubjectRef & {
   kind: 'edit';
   post: PostKind;
   id: string;
+  /** The text that the edit began from. */
   body: string;
 };
 
@@ -26,8 +28,24 @@ export type NewPostTarget =
       quote?: string;
     });
 
-/** Where the composer's text will go. */
-export type ComposerTarget = NewPostTarget | EditTarget;
+/** Where the composer's text will go. The title names its thread in Drafts. */
+export type ComposerTarget = (NewPostTarget | EditTarget) & {
+  threadTitle?: string;
+};
+
+export const TARGET_NAMES: Record<ComposerTarget['kind'], string> = {
+  issue: 'New issue',
+  comment: 'New comment',
+  reply: 'Reply',
+  edit: 'Edit',
+};
+
+/** Such as "owner/name #12". */
+export function targetPlace(target: ComposerTarget): string {
+  return target.kind === 'issue'
+    ? target.repo
+    : `${target.repo} ${subjectLabel(target)}`;
+}
 
 export function draftKey(target: ComposerTarget): string {
   switch (target.kind) {
@@ -41,4 +59,11 @@ export function draftKey(target: ComposerTarget): string {
     case 'edit':
       return `edit:${target.id}`;
   }
+}
+
+/** Like `draftKey`, but a subject's id outlasts a rename of its repository. */
+export function targetId(target: ComposerTarget): string {
+  return 'subjectId' in target
+    ? `${target.kind}:${target.subjectId}`
+    : draftKey(target);
 }

@@ -1,4 +1,4 @@
-import {saveEdit} from 'src/apis/github/composer/edits';
+import {fetchBody, saveEdit} from 'src/apis/github/composer/edits';
 import {
   fetchBaseline,
   fetchOwnPostsSince,
@@ -11,8 +11,9 @@ import {
 } from 'src/domain/composer/draft';
 import {
   type ComposerTarget,
+  type EditTarget,
   type NewPostTarget,
-  draftKey,
+  targetId,
 } from 'src/domain/composer/target';
 import {RequestError, mayHaveLanded, toFailure} from 'src/domain/failure';
 import type {ThreadEdit} from 'src/domain/thread/edits';
@@ -20,12 +21,23 @@ import {fromThunk, githubApi, tagsAfterWrite} from 'src/redux/api/githubApi';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 import {editThread} from 'src/redux/thread/editing';
 
-import {selectDraft, storeDraft} from './drafts';
+import {selectDraft, selectDraftKey, storeDraft} from './drafts';
 import {draftCleared, unconfirmedSendChanged} from './draftsSlice';
 
-type SendRequest = {target: ComposerTarget; writing: Writing};
+type SendRequest = {
+  target: ComposerTarget;
+  writing: Writing;
+  /** The newer text on GitHub that the user has seen, and chosen to replace. */
+  replaces?: string;
+};
 
-function addToThread(target: NewPostTarget, {comment}: Posted): AccountThunk {
+/** With `newerBody`, an edit was not saved, since GitHub now has that text. */
+type SendResult = Posted & {newerBody?: string};
+
+export function addToThread(
+  target: NewPostTarget,
+  {comment}: Posted,
+): AccountThunk {
   return dispatch => {
     if (target.kind === 'issue' || !comment) return;
     const edit: ThreadEdit =
@@ -53,7 +65,7 @@ function postOnce(
   writing: Writing,
 ): AccountThunk<Promise<Posted>> {
   return async (dispatch, getState, {github, account, flushStorage}) => {
-    const key = draftKey(target);
+    const key = selectDraftKey(getState(), target);
     const location = {target, author: account().login};
     const unconfirmedSend = selectDraft(getState(), target)?.unconfirmed;
     if (unconfirmedSend) {
@@ -81,56 +93,80 @@ function postOnce(
   };
 }
 
+/** GitHub has no conditional edit, so the text is read just before. */
+function saveUnlessChanged(
+  target: EditTarget,
+  {body}: Writing,
+  replaces?: string,
+): AccountThunk<Promise<SendResult>> {
+  return async (dispatch, getState, {github}) => {
+    const stored = selectDraft(getState(), target)?.target;
+    const original = (stored?.kind === 'edit' ? stored : target).body;
+    const current = await fetchBody(github, target.id);
+    const isKnown = [replaces ?? original, body].some(known =>
+      isSameWriting({title: '', body: known}, {title: '', body: current}),
+    );
+    if (!isKnown) return {newerBody: current};
+    const patch = await saveEdit(github, target, body);
+    const edit: ThreadEdit = {type: 'patchComment', id: target.id, patch};
+    dispatch(editThread(target, edit, {willRefetch: true}));
+    return {};
+  };
+}
+
 /** The draft is cleared only once GitHub has the text. */
 function deliver({
   target,
   writing,
-}: SendRequest): AccountThunk<Promise<Posted>> {
-  return async (dispatch, _getState, {github}) => {
+  replaces,
+}: SendRequest): AccountThunk<Promise<SendResult>> {
+  return async (dispatch, getState) => {
     dispatch(storeDraft(target, writing));
     const normalized = normalizeWriting(writing);
-    let posted: Posted = {};
+    let result: SendResult;
     if (target.kind === 'edit') {
-      const patch = await saveEdit(github, target, normalized.body);
-      const edit: ThreadEdit = {type: 'patchComment', id: target.id, patch};
-      dispatch(editThread(target, edit, {willRefetch: true}));
+      result = await dispatch(saveUnlessChanged(target, normalized, replaces));
     } else {
-      posted = await dispatch(postOnce(target, normalized));
-      dispatch(addToThread(target, posted));
+      result = await dispatch(postOnce(target, normalized));
+      dispatch(addToThread(target, result));
     }
-    dispatch(draftCleared({key: draftKey(target)}));
-    return posted;
+    if (result.newerBody === undefined)
+      dispatch(draftCleared({key: selectDraftKey(getState(), target)}));
+    return result;
   };
 }
 
 const sendApi = githubApi.injectEndpoints({
   endpoints: build => ({
-    send: build.mutation<Posted, SendRequest>({
+    send: build.mutation<SendResult, SendRequest>({
       query: fromThunk(deliver),
       invalidatesTags: tagsAfterWrite,
     }),
   }),
 });
 
-/** Takes the draft's key as its `fixedCacheKey`. */
+/** Takes the target's id as its `fixedCacheKey`. */
 export const {useSendMutation} = sendApi;
 
-export type Sending = Promise<{data?: Posted; error?: unknown}>;
+export type Sending = Promise<{data?: SendResult; error?: unknown}>;
 
 /** A send outlives its screen, and a screen that opens meanwhile joins it. */
 export function runningSend(
   target: ComposerTarget,
 ): AccountThunk<Sending | undefined> {
-  return sendApi.util.getRunningMutationThunk('send', draftKey(target));
+  return sendApi.util.getRunningMutationThunk('send', targetId(target));
 }
 
 /** Starts a send, or joins the one that is under way for the same draft. */
 export function sendDraft(
   target: ComposerTarget,
   writing: Writing,
+  replaces?: string,
 ): AccountThunk<Sending> {
-  const options = {fixedCacheKey: draftKey(target)};
+  const options = {fixedCacheKey: targetId(target)};
   return dispatch =>
     dispatch(runningSend(target)) ??
-    dispatch(sendApi.endpoints.send.initiate({target, writing}, options));
+    dispatch(
+      sendApi.endpoints.send.initiate({target, writing, replaces}, options),
+    );
 }

@@ -55,6 +55,10 @@ test('what version 1 stored opens whole, with no answer from the host', async ()
   expect(titles).toEqual(['Crash on start', 'Faster start']);
 
   await renderApp(runtime);
+  await tap('Drafts · 1');
+  await shown('New comment · lantern/docs #7');
+  await shown('Half a thought 🙂');
+  await tap('Back');
   await shown(/Approved: A review comment/);
   await tap(/Faster start/);
   await shown('A first comment');

@@ -86,7 +86,14 @@ export const STORED_ENTRIES = {
     area: 'userData',
     label: 'drafts',
     schema: z.object({
-      byKey: z.record(text, z.object({title: text, body: text})),
+      byKey: z.record(
+        text,
+        z.object({
+          title: text,
+          body: text,
+          target: z.optional(z.object({kind: text, repo: text})),
+        }),
+      ),
     }),
   },
   bookmarks: {

@@ -46,3 +46,10 @@ mutation EditReviewComment($id: ID!, $body: String!) {
     }
   }
 }
+
+query CurrentBody($id: ID!) {
+  node(id: $id) {
+    __typename
+    ...EditedFields
+  }
+}

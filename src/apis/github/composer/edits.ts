@@ -2,8 +2,9 @@ import type {EditTarget} from 'src/domain/composer/target';
 import type {Comment} from 'src/domain/thread/types';
 
 import type {GitHubClient} from '../client';
-import {mutate} from '../graphql';
+import {mutate, query} from '../graphql';
 import {
+  CurrentBodyDocument,
   EditCommentDocument,
   EditIssueDocument,
   EditPullDocument,
@@ -18,6 +19,16 @@ const DOCUMENTS = {
   review: EditReviewDocument,
   reviewComment: EditReviewCommentDocument,
 };
+
+/** A post's text as GitHub has it now. */
+export async function fetchBody(
+  github: GitHubClient,
+  id: string,
+): Promise<string> {
+  const {data, required} = await query(github, CurrentBodyDocument, {id});
+  const node = required(data.node);
+  return required('body' in node ? node.body : null);
+}
 
 /** Resolves to what changed in the post. Safe to repeat. */
 export async function saveEdit(

@@ -1,18 +1,19 @@
 import {range} from 'es-toolkit';
 
 import {type Reference, numbersFor} from 'src/domain/composer/references';
-import {splitRepo} from 'src/domain/subject';
+import {type Actor, splitRepo} from 'src/domain/subject';
 
 import type {GitHubClient} from '../client';
 import {nodesOf, query} from '../graphql';
 import {
   type AnyReferenceFragment,
+  MentionableUsersDocument,
   NumberedReferencesDocument,
   type NumberedReferencesQueryVariables,
   RecentReferencesDocument,
   TitledReferencesDocument,
 } from '../operations.generated';
-import {toSubjectState} from '../subjects';
+import {toActor, toSubjectState} from '../subjects';
 
 const NUMBER_SLOTS = 11;
 
@@ -67,12 +68,23 @@ export async function searchReferences(
   const numbers = numbersFor(term);
   if (numbers) return fetchNumbered(github, repo, numbers);
   // In quotes, so that it cannot act as a qualifier or an operator.
-  const words = term.replace(/["\\]/g, ' ').trim();
+  const words = term.match(/[^\s"\\]+/g)?.map(word => `"${word}"`);
   if (!words) return [];
-  const search = `repo:${repo} in:title "${words}"`;
+  const search = `repo:${repo} in:title ${words.join(' ')}`;
   const {data} = await query(github, TitledReferencesDocument, {
     issues: `is:issue ${search}`,
     pulls: `is:pr ${search}`,
   });
   return toReferences([...nodesOf(data.issues), ...nodesOf(data.pulls)]);
+}
+
+export async function searchPeople(
+  github: GitHubClient,
+  {repo, term}: {repo: string; term: string},
+): Promise<Actor[]> {
+  const {data, required} = await query(github, MentionableUsersDocument, {
+    ...splitRepo(repo),
+    term,
+  });
+  return nodesOf(required(data.repository).mentionableUsers).map(toActor);
 }

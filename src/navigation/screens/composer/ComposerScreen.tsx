@@ -4,8 +4,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from 'src/components/buttons/Button';
 import {IconButton} from 'src/components/buttons/IconButton';
+import {Banner} from 'src/components/indicators/Banner';
 import {Field} from 'src/components/inputs/Field';
 import {useSheetHost} from 'src/contexts/SheetHost';
+import {answeredComment} from 'src/domain/composer/answering';
 import {
   initialWriting,
   isSameWriting,
@@ -15,30 +17,37 @@ import type {ScreenProps} from 'src/navigation/routes';
 import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
+import {Answering} from './components/Answering';
 import {BodyEditor} from './components/BodyEditor';
 import {ComposerHeader} from './components/ComposerHeader';
 import {Notices} from './components/Notices';
 import {Preview} from './components/Preview';
+import {SourceText} from './components/SourceText';
 import {useDraft} from './hooks/useDraft';
+import {useSelection} from './hooks/useSelection';
 import {useSend} from './hooks/useSend';
+import {useTargetThread} from './hooks/useTargetThread';
 
 export function ComposerScreen({
+  navigation,
   route: {params: target},
 }: ScreenProps<'Composer'>): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   const sheets = useSheetHost();
   const isOnline = useIsOnline();
   const {writing, isOverflowing, change, saveNow} = useDraft(target);
-  const {isSending, failure, send} = useSend(target);
+  const {isSending, failure, newerBody, send} = useSend(target);
+  const thread = useTargetThread(target);
+  const editor = useSelection(writing.body, body => change({body}));
   const [isPreviewing, setIsPreviewing] = useState(false);
   const {canSend, titleError, counter} = validateDraft(target, writing);
   const isIssue = target.kind === 'issue';
   const isEdit = target.kind === 'edit';
 
-  function submit(): void {
+  function submit(replaces?: string): void {
     // A save that came after the send would bring the draft back.
     saveNow();
-    send(writing);
+    send(writing, replaces);
   }
 
   function discard(): void {
@@ -47,8 +56,17 @@ export function ComposerScreen({
       message: 'The text goes back to what is on GitHub.',
       confirmLabel: 'Discard',
       isDestructive: true,
-      onConfirm: () => change(initialWriting(target)),
+      onConfirm() {
+        change(initialWriting(target));
+        // The thread has the newer text, and this screen has only the older.
+        if (newerBody !== undefined) navigation.goBack();
+      },
     });
+  }
+
+  function togglePreview(): void {
+    editor.restore();
+    setIsPreviewing(!isPreviewing);
   }
 
   return (
@@ -67,7 +85,7 @@ export function ComposerScreen({
           <IconButton
             label={isPreviewing ? 'Write' : 'Preview'}
             icon={isPreviewing ? 'create-outline' : 'eye-outline'}
-            onPress={() => setIsPreviewing(!isPreviewing)}
+            onPress={togglePreview}
           />
           <Button
             compact
@@ -75,14 +93,32 @@ export function ComposerScreen({
             disabled={!canSend || !isOnline}
             busy={isSending}
             style={styles.send}
-            onPress={submit}
+            onPress={() => submit()}
           />
         </ComposerHeader>
         <Notices
           isOverflowing={isOverflowing}
           failure={failure}
-          onRetry={canSend ? submit : undefined}
+          onRetry={canSend && !isSending ? () => submit() : undefined}
         />
+        {newerBody === undefined ? (
+          <Answering
+            title={thread?.title ?? target.threadTitle}
+            comment={thread ? answeredComment(thread, target) : undefined}
+          />
+        ) : (
+          <>
+            <Banner
+              message="Not saved: the text has changed on GitHub. That text is first, and yours is below it."
+              action={
+                canSend && isOnline
+                  ? {label: 'Replace it', onPress: () => submit(newerBody)}
+                  : undefined
+              }
+            />
+            <SourceText text={newerBody} />
+          </>
+        )}
         {isIssue && (
           <View style={styles.title}>
             <Field
@@ -104,11 +140,11 @@ export function ComposerScreen({
             repo={target.repo}
             label={isIssue ? 'Description' : 'Comment'}
             placeholder={isIssue ? 'Describe the issue' : 'Write a comment'}
-            text={writing.body}
+            thread={thread}
+            editor={editor}
             counter={counter}
             autoFocus={!isIssue}
             readOnly={isSending}
-            onChange={body => change({body})}
           />
         )}
       </KeyboardAvoidingView>

@@ -107,6 +107,42 @@ test('an edit can be discarded, or saved', async () => {
   expect(pull.timeline[0].body).toBe('New words');
 });
 
+test('an edit shows newer text beside mine, and replaces it only when asked', async () => {
+  const {pull} = await openThread();
+  await press("Menu for ana's comment");
+  await press('Edit');
+  type('Mine');
+  pull.timeline[0].body = 'From my laptop';
+  await press('Save');
+  await screen.findByText(/Not saved/);
+  expect(screen.getByText('From my laptop')).toBeOnTheScreen();
+  expect(field()).toHaveDisplayValue('Mine');
+  expect(pull.timeline[0].body).toBe('From my laptop');
+  await press('Replace it');
+  await closed();
+  expect(pull.timeline[0].body).toBe('Mine');
+});
+
+test("a reply shows what it answers, and @ offers the thread's people first", async () => {
+  const {github} = await openThread();
+  github.world.addUser('aaron');
+  await press('Reply');
+  expect(screen.getByText('tomas: Why?')).toBeOnTheScreen();
+  type('cc @');
+  await screen.findByLabelText('@aaron');
+  expect(
+    screen
+      .getAllByLabelText(/^@/)
+      .map(one => one.props.accessibilityLabel)
+      .slice(0, 3),
+  ).toEqual(['@tomas', '@mira', '@aaron']);
+  type('cc @MI');
+  await press('@mira');
+  expect(field()).toHaveDisplayValue('cc @mira ');
+  type('me@');
+  expect(screen.queryByTestId('suggestions')).toBeNull();
+});
+
 test('a composer opened during a send joins it', async () => {
   const {pull, github, session} = await openThread();
   const {reached, release} = github.faults.hold({operation: 'PostComment'});

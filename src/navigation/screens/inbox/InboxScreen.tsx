@@ -2,6 +2,7 @@ import {type ReactElement, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {loadLazyScreens} from 'src/navigation/lazyScreen';
+import {DraftsLink} from 'src/navigation/screens/drafts/DraftsLink';
 import {useAccountSelector} from 'src/redux/store/hooks';
 
 import {FilterBar} from './components/FilterBar';
@@ -24,6 +25,7 @@ export function InboxScreen(): ReactElement {
     <View style={styles.screen}>
       <InboxHeader />
       <InboxBanners />
+      <DraftsLink />
       <FilterBar />
       <InboxList />
     </View>

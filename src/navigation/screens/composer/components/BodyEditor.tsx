@@ -3,25 +3,27 @@ import {TextInput, View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {MAX_BODY} from 'src/domain/composer/draft';
+import {mentionAt, withMention} from 'src/domain/composer/mentions';
 import {termAt, withReference} from 'src/domain/composer/references';
 import {type Editing, SHORTCUTS} from 'src/domain/composer/shortcuts';
+import type {Thread} from 'src/domain/thread/types';
 import {GUTTER} from 'src/theme/metrics';
 import {textStyles} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
-import {useSelection} from '../hooks/useSelection';
-import {Suggestions} from './Suggestions';
+import type {Editor} from '../hooks/useSelection';
+import {MentionSuggestions, ReferenceSuggestions} from './Suggestions';
 import {Toolbar} from './Toolbar';
 
 type Props = {
   repo: string;
   label: string;
   placeholder: string;
-  text: string;
+  thread: Thread | null;
+  editor: Editor;
   counter: number | null;
   autoFocus: boolean;
   readOnly: boolean;
-  onChange: (text: string) => void;
 };
 
 function Counter({length}: {length: number}): ReactElement {
@@ -41,15 +43,16 @@ function Counter({length}: {length: number}): ReactElement {
 export function BodyEditor({
   repo,
   label,
-  text,
+  thread,
+  editor: {editing, apply, inputProps},
   counter,
-  onChange,
   ...field
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const input = useRef<TextInput>(null);
-  const {editing, apply, inputProps} = useSelection(text, onChange);
+  const mention = field.readOnly ? null : mentionAt(editing);
+
   function edit(result: Editing): void {
     input.current?.focus();
     apply(result);
@@ -67,9 +70,17 @@ export function BodyEditor({
         {...inputProps}
       />
       {counter !== null && <Counter length={counter} />}
-      <Suggestions
+      {mention !== null && (
+        <MentionSuggestions
+          repo={repo}
+          thread={thread}
+          term={mention}
+          onChoose={login => edit(withMention(editing, login))}
+        />
+      )}
+      <ReferenceSuggestions
         repo={repo}
-        term={(!field.readOnly && termAt(editing)) || ''}
+        term={(!field.readOnly && mention === null && termAt(editing)) || ''}
         onChoose={number => edit(withReference(editing, number))}
       />
       <Toolbar

@@ -2,18 +2,14 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
-import type {ComposerTarget} from 'src/domain/composer/target';
-import {subjectLabel} from 'src/domain/subject';
+import {
+  type ComposerTarget,
+  TARGET_NAMES,
+  targetPlace,
+} from 'src/domain/composer/target';
 import {BackButton} from 'src/navigation/stack';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
-
-const TITLES: Record<ComposerTarget['kind'], string> = {
-  issue: 'New issue',
-  comment: 'New comment',
-  reply: 'Reply',
-  edit: 'Edit',
-};
 
 type Props = {target: ComposerTarget; children: ReactNode};
 
@@ -29,7 +25,7 @@ export function ComposerHeader({target, children}: Props): ReactElement {
           variant="strong"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           numberOfLines={1}>
-          {TITLES[target.kind]}
+          {TARGET_NAMES[target.kind]}
         </Text>
         <Text
           variant="caption"
@@ -37,8 +33,7 @@ export function ComposerHeader({target, children}: Props): ReactElement {
           color="secondary"
           numberOfLines={1}
           ellipsizeMode="head">
-          {target.repo}
-          {target.kind !== 'issue' && ` ${subjectLabel(target)}`}
+          {targetPlace(target)}
         </Text>
       </View>
       {children}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {type Failure, mayHaveLanded} from 'src/domain/failure';
@@ -21,6 +21,8 @@ export function Notices({
   const isOnline = useIsOnline();
   const isStorageFull = useAppSelector(selectIsStorageFull);
   const openLink = useOpenLink();
+  const [wasOffline, setWasOffline] = useState(false);
+  if (!isOnline && !wasOffline) setWasOffline(true);
   if (isOverflowing) {
     return (
       <Banner message="That is more text than a draft can hold, so it was not added." />
@@ -31,10 +33,14 @@ export function Notices({
   }
   if (!isOnline) {
     return (
-      <Banner message="You are offline. Your draft is kept, to send when you reconnect." />
+      <Banner message="You are offline. Your draft is kept under Drafts until you send it yourself." />
     );
   }
-  if (!failure) return null;
+  if (!failure) {
+    return wasOffline && onRetry ? (
+      <Banner message="Back online. Your draft has not been sent yet." />
+    ) : null;
+  }
   const {message, helpUrl} = failure;
   const retry =
     mayHaveLanded(failure) && onRetry

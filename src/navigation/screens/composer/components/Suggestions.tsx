@@ -1,35 +1,52 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
+import {Avatar} from 'src/components/labels/Avatar';
 import {Octicon} from 'src/components/labels/Icon';
 import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {stateLook} from 'src/components/labels/stateLook';
+import {matchPeople, peopleIn} from 'src/domain/composer/mentions';
 import {matchReferences} from 'src/domain/composer/references';
 import {toFailure} from 'src/domain/failure';
+import type {Thread} from 'src/domain/thread/types';
 import {useDebounced} from 'src/hooks/useDebounced';
 import {
   useRecentReferencesQuery,
+  useSearchedPeopleQuery,
   useSearchedReferencesQuery,
 } from 'src/redux/composer/referencesApi';
+import {useSession} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
 const DEBOUNCE_MS = 300;
 
-type Props = {
+function SuggestionList({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      testID="suggestions"
+      keyboardShouldPersistTaps="always"
+      style={styles.list}>
+      {children}
+    </ScrollView>
+  );
+}
+
+type ReferenceProps = {
   repo: string;
   /** What follows the "#" at the cursor; empty when there is none. */
   term: string;
   onChoose: (number: number) => void;
 };
 
-export function Suggestions({
+export function ReferenceSuggestions({
   repo,
   term,
   onChoose,
-}: Props): ReactElement | null {
+}: ReferenceProps): ReactElement | null {
   const styles = useStyles();
   const settled = useDebounced(term, DEBOUNCE_MS);
   const recent = useRecentReferencesQuery(repo, {skip: !settled});
@@ -52,10 +69,7 @@ export function Suggestions({
     ) : null;
   }
   return (
-    <ScrollView
-      testID="suggestions"
-      keyboardShouldPersistTaps="always"
-      style={styles.list}>
+    <SuggestionList>
       {matches.map(({number, title, state, type}) => {
         const {name, icon, color} = stateLook(state, type);
         return (
@@ -75,7 +89,50 @@ export function Suggestions({
           </Touchable>
         );
       })}
-    </ScrollView>
+    </SuggestionList>
+  );
+}
+
+type MentionProps = {
+  repo: string;
+  thread: Thread | null;
+  /** What follows the "@" at the cursor. */
+  term: string;
+  onChoose: (login: string) => void;
+};
+
+export function MentionSuggestions({
+  repo,
+  thread,
+  term,
+  onChoose,
+}: MentionProps): ReactElement | null {
+  const styles = useStyles();
+  const viewer = useSession().account().login;
+  const isSettled = useDebounced(term, DEBOUNCE_MS) === term;
+  const searched = useSearchedPeopleQuery({repo, term}, {skip: !isSettled});
+  const matches = matchPeople(
+    term,
+    thread ? peopleIn(thread) : [],
+    searched.currentData ?? [],
+    viewer,
+  );
+  if (!matches.length) return null;
+  return (
+    <SuggestionList>
+      {matches.map(({login, avatarUrl}) => (
+        <Touchable
+          key={login}
+          label={`@${login}`}
+          style={styles.row}
+          onPress={() => onChoose(login)}>
+          <Avatar name={login} url={avatarUrl} size={24} />
+          <Text numberOfLines={1} style={styles.title}>
+            {login}
+          </Text>
+        </Touchable>
+      ))}
+    </SuggestionList>
   );
 }
 

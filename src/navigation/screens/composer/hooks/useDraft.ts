@@ -15,6 +15,7 @@ import {
   selectMaxDraftSize,
   storeDraft,
 } from 'src/redux/composer/drafts';
+import {composerClosed, composerOpened} from 'src/redux/composer/draftsSlice';
 import {useSession} from 'src/redux/store/hooks';
 
 const SAVE_AFTER_MS = 1000;
@@ -30,11 +31,11 @@ type DraftEditor = {
 /** Keeps the text in the screen while it is typed, and stores it in pauses. */
 export function useDraft(target: ComposerTarget): DraftEditor {
   const session = useSession();
-  const stored = useCallback(
-    (): Writing =>
-      selectDraft(session.store.getState(), target) ?? initialWriting(target),
-    [session, target],
-  );
+  const stored = useCallback((): Writing => {
+    const {title, body} =
+      selectDraft(session.store.getState(), target) ?? initialWriting(target);
+    return {title, body};
+  }, [session, target]);
   const save = useMemo(
     () =>
       debounce(
@@ -54,6 +55,11 @@ export function useDraft(target: ComposerTarget): DraftEditor {
   useEffect(() => {
     if (quoted) session.store.dispatch(storeDraft(target, quoted));
   }, [session, target, quoted]);
+
+  useEffect(() => {
+    session.store.dispatch(composerOpened());
+    return () => void session.store.dispatch(composerClosed());
+  }, [session]);
 
   useFocusEffect(
     useCallback(() => {

@@ -3,9 +3,11 @@ import type {TextInputProps} from 'react-native';
 
 import type {Editing, Selection} from 'src/domain/composer/shortcuts';
 
-type Editor = {
+export type Editor = {
   editing: Editing;
   apply(edit: Editing): void;
+  /** Puts the cursor back where it was, for a field that is drawn anew. */
+  restore(): void;
   inputProps: TextInputProps;
 };
 
@@ -30,6 +32,7 @@ export function useSelection(
       setSelection({start: edit.start, end: edit.end});
       setIsImposed(true);
     },
+    restore: () => setIsImposed(true),
     inputProps: {
       value: text,
       selection: isImposed ? selection : undefined,

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 
 import {useToast} from 'src/contexts/ToastHost';
 import type {Writing} from 'src/domain/composer/draft';
-import {type ComposerTarget, draftKey} from 'src/domain/composer/target';
+import {type ComposerTarget, targetId} from 'src/domain/composer/target';
 import {type Failure, toFailure} from 'src/domain/failure';
 import {
   runningSend,
@@ -12,10 +12,14 @@ import {
 } from 'src/redux/composer/sendApi';
 import {useAccountDispatch} from 'src/redux/store/hooks';
 
+const CHANGED_ON_GITHUB = 'The text has changed on GitHub.';
+
 type Sender = {
   isSending: boolean;
   failure: Failure | null;
-  send(writing: Writing): void;
+  /** The text on GitHub that stopped an edit from being saved. */
+  newerBody?: string;
+  send(writing: Writing, replaces?: string): void;
 };
 
 /** Success leaves the composer. If the user left first, a toast gives the result. */
@@ -23,15 +27,19 @@ export function useSend(target: ComposerTarget): Sender {
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
   const toast = useToast();
-  const [, {error}] = useSendMutation({fixedCacheKey: draftKey(target)});
+  const [, {data: result, error}] = useSendMutation({
+    fixedCacheKey: targetId(target),
+  });
   // The send that this screen started or joined. Earlier results are not its own.
   const [sending, setSending] = useState(() => dispatch(runningSend(target)));
 
   useEffect(() => {
     let hasLeft = false;
     void sending?.then(({data, error: refusal}) => {
+      const isSent = !!data && data.newerBody === undefined;
       if (hasLeft || !navigation.isFocused()) {
-        toast(data ? 'Sent' : `Kept as a draft. ${toFailure(refusal).message}`);
+        const reason = data ? CHANGED_ON_GITHUB : toFailure(refusal).message;
+        toast(isSent ? 'Sent' : `Kept as a draft. ${reason}`);
         setSending(undefined);
       } else if (data?.issueNumber) {
         const issue = {
@@ -40,16 +48,19 @@ export function useSend(target: ComposerTarget): Sender {
           number: data.issueNumber,
         };
         navigation.dispatch(StackActions.replace('Thread', issue));
-      } else if (data) navigation.goBack();
+      } else if (isSent) navigation.goBack();
     });
     return () => {
       hasLeft = true;
     };
   }, [sending, navigation, toast, target]);
 
+  const newerBody = sending && result?.newerBody;
   return {
-    isSending: !!sending && !error,
+    isSending: !!sending && !error && newerBody === undefined,
+    newerBody,
     failure: sending && error ? toFailure(error) : null,
-    send: writing => setSending(dispatch(sendDraft(target, writing))),
+    send: (writing, replaces) =>
+      setSending(dispatch(sendDraft(target, writing, replaces))),
   };
 }

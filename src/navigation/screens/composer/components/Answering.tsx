@@ -1,0 +1,79 @@
+import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+
+import {Touchable} from 'src/components/buttons/Touchable';
+import {Icon} from 'src/components/labels/Icon';
+import {Text} from 'src/components/labels/Text';
+import type {Comment} from 'src/domain/thread/types';
+import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
+import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
+import {themedStyles} from 'src/theme/useColors';
+
+import {SourceText} from './SourceText';
+
+const EXCERPT_LENGTH = 300;
+
+type Props = {title?: string; comment?: Comment};
+
+/** The thread and the post that the text answers. A tap shows all of the post. */
+export function Answering({title, comment}: Props): ReactElement | null {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!title) return null;
+  const heading = (
+    <Text
+      variant="label"
+      numberOfLines={1}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      {title}
+    </Text>
+  );
+  if (!comment) return <View style={styles.row}>{heading}</View>;
+
+  // Templates are full of HTML comments, which GitHub does not show.
+  const body = comment.body.replace(/<!--[^]*?(-->|$)/g, '').trim();
+  const text = `${comment.author.login}: ${body}`;
+  const excerpt = text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  return (
+    <>
+      <Touchable
+        testID="answering"
+        label={`Answering ${excerpt}`}
+        aria-expanded={isExpanded}
+        style={styles.row}
+        onPress={() => setIsExpanded(!isExpanded)}>
+        <View style={styles.words}>
+          {heading}
+          {!isExpanded && (
+            <Text
+              variant="small"
+              color="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              {excerpt}
+            </Text>
+          )}
+        </View>
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={18}
+          color="secondary"
+        />
+      </Touchable>
+      {isExpanded && <SourceText text={text} />}
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: 6,
+    paddingHorizontal: GUTTER,
+    backgroundColor: colors.chip,
+  },
+  words: {flex: 1},
+}));

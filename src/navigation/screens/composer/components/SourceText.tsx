@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+
+import {Text} from 'src/components/labels/Text';
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
+import {GUTTER} from 'src/theme/metrics';
+import {themedStyles} from 'src/theme/useColors';
+
+/** A post's Markdown source above the editor, to read and to copy from. */
+export function SourceText({text}: {text: string}): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      {...STILL_ON_TAP}
+      tabIndex={0}
+      keyboardShouldPersistTaps="always"
+      style={styles.box}>
+      <Text selectable variant="small" style={styles.text}>
+        {text}
+      </Text>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  box: {flexGrow: 0, maxHeight: '30%', backgroundColor: colors.chip},
+  text: {paddingHorizontal: GUTTER, paddingVertical: 8},
+}));
