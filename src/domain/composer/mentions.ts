@@ -27,7 +27,8 @@ export function withMention({text, end}: Editing, login: string): Editing {
 export function peopleIn(thread: Thread): Actor[] {
   return [
     ...commentsOf(thread)
-      .sort((a, b) => b.createdAt - a.createdAt)
+      .sort((a, b) => a.createdAt - b.createdAt)
+      .reverse()
       .map(({author}) => author),
     ...thread.assignees,
     ...(pullOf(thread)?.reviewers ?? []),

@@ -28,8 +28,9 @@ async function setUp(repoOptions = {}, author = 'ana') {
   const thread = pull.reviewThreads[0]!;
   const first = thread.comments[0]!;
   const ref = {type: 'PullRequest', repo: 'o/n', number: pull.number};
-  const edit = (post, record, operation) => ({
-    target: {...ref, kind: 'edit', post, id: record.id, body: record.body},
+  const issueRef = {...ref, type: 'Issue', number: issue.number};
+  const edit = (post, record, operation, home = ref) => ({
+    target: {...home, kind: 'edit', post, id: record.id, body: record.body},
     write: {operation},
     read: () => [record.body],
     record,
@@ -37,9 +38,7 @@ async function setUp(repoOptions = {}, author = 'ana') {
   const writes = {
     comment: {
       target: {
-        ...ref,
-        type: 'Issue',
-        number: issue.number,
+        ...issueRef,
         kind: 'comment',
         subjectId: issue.id,
       },
@@ -62,9 +61,9 @@ async function setUp(repoOptions = {}, author = 'ana') {
       read: () =>
         bodies([...repo.topics.values()].filter(topic => topic !== pull)),
     },
-    'issue edit': edit('Issue', issue, 'EditIssue'),
+    'issue edit': edit('Issue', issue, 'EditIssue', issueRef),
     'pull edit': edit('PullRequest', pull, 'EditPull'),
-    'comment edit': edit('comment', comment, 'EditComment'),
+    'comment edit': edit('comment', comment, 'EditComment', issueRef),
     'review edit': edit('review', review, 'EditReview'),
     'review comment edit': edit('reviewComment', first, 'EditReviewComment'),
   } as Record<
