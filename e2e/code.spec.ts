@@ -54,3 +54,29 @@ test('a link to a line opens the file there', async ({page, github}) => {
   await page.getByRole('link', {name: 'The bug'}).click();
   await expect(page.getByText('entry 700')).toBeInViewport();
 });
+
+test('a line with no spaces wraps, so its end can be read', async ({
+  page,
+  github,
+}) => {
+  github.world.addRepo('acme/app', {contents: {'a.txt': 'x'.repeat(300)}});
+  await openRepository(page, 'acme/app', 'Code');
+  await button(page, 'a.txt').click();
+  await expect(page.getByText('x'.repeat(300))).toBeInViewport({ratio: 1});
+});
+
+test("a README's link opens a Markdown file at its heading", async ({
+  page,
+  github,
+}) => {
+  const filler = 'Words.\n\n'.repeat(200);
+  github.world.addRepo('acme/app', {
+    contents: {
+      'README.md': '[Guide](docs/guide.md#set-up)',
+      'docs/guide.md': `${filler}## Set up\n\n${filler}`,
+    },
+  });
+  await openRepository(page, 'acme/app');
+  await page.getByRole('link', {name: 'Guide'}).click();
+  await expect(page.getByRole('heading', {name: 'Set up'})).toBeInViewport();
+});

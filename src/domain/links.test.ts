@@ -6,6 +6,7 @@ const thread = {
   repo: 'harbor/engine',
   number: 12,
 };
+const file = {kind: 'code', repo: 'a/b', ref: 'v1', path: 'a'};
 const pull = {...thread, type: 'PullRequest'};
 
 test.each([
@@ -26,8 +27,25 @@ test.each([
   ],
   [
     'https://github.com/a/b/blob/v1/C%23/100%25.md?plain=1#L7-L9',
-    {kind: 'code', repo: 'a/b', ref: 'v1', path: 'C#/100%.md', line: 7},
+    {
+      kind: 'code',
+      repo: 'a/b',
+      ref: 'v1',
+      path: 'C#/100%.md',
+      lines: {first: 7, last: 9},
+      isSource: true,
+    },
   ],
+  [
+    'https://github.com/a/b/blob/v1/a#L9C2-L7C14',
+    {...file, lines: {first: 7, last: 9}, isSource: true},
+  ],
+  [
+    'https://github.com/a/b/blob/v1/a#L3',
+    {...file, lines: {first: 3, last: 3}, isSource: true},
+  ],
+  ['https://github.com/a/b/blob/v1/a?plain=1', {...file, isSource: true}],
+  ['https://github.com/a/b/blob/v1/a#L2-cache', {...file, anchor: 'L2-cache'}],
   [
     'https://github.com/a/b/tree/refs/heads/main/50%/',
     {kind: 'code', repo: 'a/b', ref: 'main', path: '50%'},

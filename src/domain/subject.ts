@@ -77,6 +77,14 @@ export function subjectLabel(subject: SubjectRef): string {
   return addressOf(subject.type)!.label(subject);
 }
 
+/** The subject's page on GitHub. */
+export function subjectUrl(webUrl: string, subject: SubjectRef): string {
+  const {itemPath, listPath} = describeType(subject.type);
+  const [field] = addressOf(subject.type)!.fields;
+  const path = itemPath ? `${itemPath}/${subject[field!]}` : listPath;
+  return `${webUrl}/${subject.repo}/${path}`;
+}
+
 export function isIssueOrPull<Ref extends SubjectRef>(
   subject: Ref,
 ): subject is Ref & IssueOrPullRef {

@@ -1,8 +1,10 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {Platform} from 'react-native';
 
+import type {CodeLocation} from 'src/domain/repository/contents';
 import {renderedImageAddress} from 'src/markdown/images/renderedImages';
 import type {MarkdownOptions} from 'src/markdown/options';
+import {repositoryEndpoints} from 'src/redux/repository/repositoryApi';
 import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
 import {fetchRenderedBody} from 'src/redux/thread/renderedBodyApi';
 
@@ -26,6 +28,13 @@ export function useMarkdownOptions({
   const dispatch = useAccountDispatch();
   const onLink = useOpenLink();
   const {webUrl} = useSession().github.host;
+  const loadFile = useCallback(
+    (place: CodeLocation) =>
+      dispatch(
+        repositoryEndpoints.fileText.initiate(place, {subscribe: false}),
+      ).unwrap(),
+    [dispatch],
+  );
   return useMemo(
     () => ({
       mode: 'comment',
@@ -36,6 +45,7 @@ export function useMarkdownOptions({
       isSelectable: !commentId || Platform.OS === 'web',
       onLink,
       onJump,
+      loadFile,
       async resolveImage(src) {
         if (!commentId) return null;
         const find = async (maxAgeSeconds?: number): Promise<string | null> =>
@@ -47,6 +57,6 @@ export function useMarkdownOptions({
         return (await find()) ?? find(1);
       },
     }),
-    [commentId, dispatch, onJump, onLink, pageUrl, repo, webUrl],
+    [commentId, dispatch, loadFile, onJump, onLink, pageUrl, repo, webUrl],
   );
 }

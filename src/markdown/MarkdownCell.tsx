@@ -8,7 +8,7 @@ import {currentFolds, useFoldsOf} from './folds';
 import {layoutCell} from './layout/layoutCell';
 import {absoluteUrl} from './links';
 import type {MarkdownOptions} from './options';
-import {anchorPosition} from './parse/find';
+import {anchorIndex} from './parse/find';
 import {CellContext, type CellContextValue} from './views/CellContext';
 import {renderLayout} from './views/renderer';
 
@@ -19,15 +19,10 @@ function openHref(
   {id, text}: CellContextValue['cell'],
   options: MarkdownOptions,
 ): void {
-  const position =
-    href.startsWith('#') && options.onJump
-      ? anchorPosition(text, href)
-      : undefined;
-  if (position !== undefined) {
-    const target = markdownCells(id, text, currentFolds()).find(
-      ({to, last}) => position < to || last,
-    );
-    return options.onJump?.(target!.key);
+  if (href.startsWith('#') && options.onJump) {
+    const cells = markdownCells(id, text, currentFolds());
+    const target = cells[anchorIndex(cells, href)];
+    if (target) return options.onJump(target.key);
   }
   const url = absoluteUrl(href, options);
   if (url) options.onLink(url.href);

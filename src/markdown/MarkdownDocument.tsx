@@ -3,7 +3,7 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import {type ReactElement, useMemo, useRef} from 'react';
+import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import {MarkdownCell} from './MarkdownCell';
 import {type Cell, markdownCells} from './cells';
 import {useFolds} from './folds';
 import type {MarkdownOptions} from './options';
+import {anchorIndex} from './parse/find';
 
 type Props = Pick<
   FlashListProps<Cell>,
@@ -23,6 +24,8 @@ type Props = Pick<
   body: string;
   options: MarkdownOptions;
   header?: ReactElement;
+  /** The heading to open at. */
+  anchor?: string;
 };
 
 /** A whole text as a virtualised list that fills its parent. */
@@ -31,6 +34,7 @@ export function MarkdownDocument({
   body,
   options,
   header,
+  anchor,
   ...rest
 }: Props): ReactElement {
   const list = useRef<FlashListRef<Cell>>(null);
@@ -39,6 +43,9 @@ export function MarkdownDocument({
   const cells = useMemo(
     () => markdownCells(id, body, folds),
     [id, body, folds],
+  );
+  const [start] = useState(() =>
+    anchor ? anchorIndex(cells, `#${anchor}`) : 0,
   );
   const withJump = useMemo(
     (): MarkdownOptions => ({
@@ -55,6 +62,7 @@ export function MarkdownDocument({
       ref={list}
       {...STILL_ON_TAP}
       data={cells}
+      initialScrollIndex={start > 0 ? start : undefined}
       extraData={withJump}
       keyExtractor={cell => cell.key}
       ListHeaderComponent={header}

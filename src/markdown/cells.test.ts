@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {place} from 'test/markdown';
+import {BASE_OPTIONS} from 'test/markdown';
 
 import {markdownCells} from './cells';
 import {layoutCell} from './layout/layoutCell';
@@ -47,7 +47,9 @@ test('a blank body has no cell, and a short one has one', () => {
 });
 
 test.each(Object.entries(LONG))('a long %s is spread over cells', (_, body) => {
-  const drawn = markdownCells('a', body).map(cell => layoutCell(cell, place));
+  const drawn = markdownCells('a', body).map(cell =>
+    layoutCell(cell, BASE_OPTIONS),
+  );
   const whole = squeezed(drawn);
   expect(Math.max(...drawn.map(node => squeezed([node]).length))).toBeLessThan(
     whole.length / 2,
@@ -64,9 +66,11 @@ test('cells together show what the whole shows, with CRLF or LF', () => {
     fc.property(body, parts => {
       const text = parts.join('\n\n');
       const cells = markdownCells('a', text.replace(/\n/g, '\r\n'));
-      const inCells = squeezed(cells.map(cell => layoutCell(cell, place)));
+      const inCells = squeezed(
+        cells.map(cell => layoutCell(cell, BASE_OPTIONS)),
+      );
       expect(inCells).toBe(
-        squeezed([layoutCell({text, from: 0, to: text.length}, place)]),
+        squeezed([layoutCell({text, from: 0, to: text.length}, BASE_OPTIONS)]),
       );
     }),
     {seed: 3, numRuns: 40},
@@ -78,17 +82,29 @@ test('the first cell finds a link that is defined far below', () => {
     'a',
     `[badge][b]\n\n${'text\n\n'.repeat(9000)}[b]: https://b.dev`,
   );
-  expect(layoutCell(first, place).children[0].children[0].format.href).toBe(
-    'https://b.dev',
-  );
+  expect(
+    layoutCell(first, BASE_OPTIONS).children[0].children[0].format.href,
+  ).toBe('https://b.dev');
 });
 
 test('every part of a long table has the same columns', () => {
   const body = `|a|b|\n|-|-|\n${lines(3000, n => `|${'x'.repeat(n / 100)}|y|`)}`;
   const widths = markdownCells('a', body).map(cell =>
-    layoutCell(cell, place)
+    layoutCell(cell, BASE_OPTIONS)
       .children[0].children[0].children.map(({width}) => width)
       .join(),
   );
   expect(new Set(widths).size).toBe(1);
+});
+
+test.each([
+  [':white_check_mark:', '✅'],
+  ['https://github.com/harbor/engine/issues/12', '#12'],
+])('a column of %s is as wide as one of %s', (source, shown) => {
+  const widthOf = text => {
+    const [cell] = markdownCells('a', `|a|\n|-|\n|${text}|`);
+    return layoutCell(cell, BASE_OPTIONS).children[0].children[0].children[0]
+      .width;
+  };
+  expect(widthOf(source)).toBe(widthOf(shown));
 });

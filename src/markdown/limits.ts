@@ -5,6 +5,9 @@ export const MAX_NESTING = 32;
 /** Levels of Markdown and HTML elements together. */
 export const MAX_ELEMENT_DEPTH = 64;
 export const MAX_COLUMNS = 50;
+/** Phones cannot draw text of any width. */
+export const MAX_CODE_COLUMNS = 240;
+export const MAX_SNIPPET_LINES = 12;
 /** About one phone screen of source text. */
 export const CELL_CHARACTERS = 1200;
 export const CELL_LINES = 20;

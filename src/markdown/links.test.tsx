@@ -28,6 +28,8 @@ test.each([
   ['[#12 @mira](HTTPS://Example.com)', ['https://example.com/']],
   ['[up](../pull/3)', [`${REPO}/pull/3`]],
   ['`#12 @mira` C#1 #12px #0 1234567 defaced README.md a/@b', []],
+  ['#123456 #000000 #12345678 #1a2b3c #1a2b3c4d', []],
+  ['GH-123456', [`${REPO}/issues/123456`]],
   ['123e4567-e89b-12d3-a456-426614174000', []],
 ])('links in %j', (body, links) => {
   expect(linksIn(body)).toEqual(links);
@@ -49,6 +51,38 @@ test('shortens hashes and pasted links to issues', () => {
     `${HASH}! ${REPO}/pull/3#issuecomment-9 https://github.com/a/b/issues/4`,
   );
   expect(visibleText()).toBe('0a1b2c3! #3 (comment) a/b#4');
+});
+
+test('six digits are a reference where the numbers are that high', () => {
+  expect(linksIn('#123456', {pageUrl: `${REPO}/pull/98000`})).toEqual([
+    `${REPO}/issues/123456`,
+  ]);
+});
+
+test.each([
+  [`${REPO}/issues/3?from=mail#event-5`, '#3 (comment)'],
+  [`${REPO}/pull/3#pullrequestreview-5`, '#3 (review)'],
+  [`${REPO}/pull/3/files#r5`, '#3 (comment)'],
+  ['http://www.github.com/Harbor/Engine/discussions/9/', '#9'],
+  [`${REPO}/commit/${HASH}`, '0a1b2c3'],
+  [`${REPO}/pull/3/commits/${HASH}`, '0a1b2c3'],
+  [
+    `https://github.com/a/b/commit/${HASH}#commitcomment-1`,
+    'a/b@0a1b2c3 (comment)',
+  ],
+  [`https://github.com/a/b/compare/v1...${HASH}`, 'a/b@v1...0a1b2c3'],
+  ['https://github.com/advisories/GHSA-2222-3333-4444', 'GHSA-2222-3333-4444'],
+  ['https://github.com/user-attachments/assets/0a1b-2c3d', 'Video'],
+  ['https://user-images.githubusercontent.com/1/2-a.MOV', 'Video'],
+  [`[these lines](${REPO}/blob/${HASH}/a.js#L2)`, 'these lines'],
+  ...[
+    `${REPO}/pull/3/files`,
+    `${REPO}/blob/main/a.js#L2`,
+    'https://example.com/a/b/issues/3',
+  ].map(url => [url, url]),
+])('%s reads %s', (body, words) => {
+  drawMarkdown(body);
+  expect(screen.getByRole('link')).toHaveTextContent(words);
 });
 
 test('a README resolves links against its file, and has no references', () => {

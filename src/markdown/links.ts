@@ -5,8 +5,12 @@ type UrlBase = Pick<
   'webUrl' | 'repository' | 'file' | 'pageUrl'
 >;
 
+/** In an e-mailed reply. Opening it would unsubscribe the reply's author. */
+const UNSUBSCRIBE = /\/notifications\/unsubscribe(?:-auth)?\//;
+
 /** A quick check for drawing: the address is relative, or http, https or mailto. */
 export function isFollowable(href: string): boolean {
+  if (UNSUBSCRIBE.test(href)) return false;
   return /^(?:https?|mailto):/i.test(href) || !/^[^/?#]*:/.test(href);
 }
 

@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 
 import {light} from 'src/theme/colors';
 import {
@@ -58,6 +59,24 @@ test('keeps line breaks in a comment, and not in a README', () => {
   expect(screen.getByText('one\ntwo', exact).props.selectable).toBe(true);
   drawMarkdown('one\ntwo', {mode: 'readme'});
   expect(screen.getByText('one two', exact)).toBeOnTheScreen();
+});
+
+test('lays right-to-left text out from the right, with its markers and bars', () => {
+  drawMarkdown(
+    ':tada: 1 <b>שלום</b> all\n\nHello שלום\n\n- مرحبا\n- npm\n\n> [سلام](/a)',
+  );
+  const rtl = {writingDirection: 'rtl', textAlign: 'right'};
+  expect(screen.getByText('🎉 1 שלום all')).toHaveStyle(rtl);
+  expect(screen.getByText('npm')).toHaveStyle(rtl);
+  expect(screen.getByText('Hello שלום')).not.toHaveStyle(rtl);
+  const views = screen.root
+    .findAll(node => node.type === 'View')
+    .map(view => StyleSheet.flatten(view.props.style) ?? {});
+  expect(
+    views.filter(style => style.flexDirection === 'row-reverse'),
+  ).toHaveLength(4);
+  expect(views.filter(style => style.borderRightWidth)).toHaveLength(1);
+  expect(views.filter(style => style.borderLeftWidth)).toEqual([]);
 });
 
 test('shows tasks as read-only boxes', () => {

@@ -1,3 +1,5 @@
+import type {CodeLocation} from 'src/domain/repository/contents';
+
 /** What the renderer needs to know about where a text is shown. */
 export type MarkdownOptions = {
   /** A comment keeps its line breaks and links references; a README does not. */
@@ -19,6 +21,8 @@ export type MarkdownOptions = {
   onLink: (url: string) => void;
   /** Gives GitHub's signed or proxied address for an image, if it has one. */
   resolveImage?: (src: string) => Promise<string | null>;
+  /** Gives a file's text for a permalink, or null if it has none. Rejects if a retry may help. */
+  loadFile?: (place: CodeLocation) => Promise<string | null>;
   /** Scrolls to the cell that holds an in-page anchor or a footnote. */
   onJump?: (cellKey: string) => void;
 };

@@ -5,7 +5,7 @@ import type {ComposerTarget} from 'src/domain/composer/target';
 import type {FileChange} from 'src/domain/files/fileChange';
 import type {DiffSource} from 'src/domain/files/source';
 import type {Notification} from 'src/domain/inbox/notification';
-import type {CodeLocation} from 'src/domain/repository/contents';
+import type {CodeLocation, FileFocus} from 'src/domain/repository/contents';
 import type {PullRef, SubjectRef} from 'src/domain/subject';
 
 export type TabRoutes = {
@@ -50,7 +50,7 @@ export type Routes = {
 
   Repository: {repo: string};
   /** `size` is from the folder's listing, and spares a request for a large file. */
-  Code: CodeLocation & {size?: number; line?: number};
+  Code: CodeLocation & FileFocus & {size?: number};
 };
 
 export type ScreenProps<Name extends keyof Routes> = StackScreenProps<

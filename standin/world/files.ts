@@ -48,11 +48,13 @@ export function entryAt(repo: Repo, path: string): GitEntry | null {
 
 export const headOid = (repo: Repo): string => sha(repo.id);
 
-/** A repository here has one branch. */
 export const hasRef = (repo: Repo, ref: string): boolean =>
-  ['HEAD', repo.defaultBranch, headOid(repo)].includes(
-    ref.replace('refs/heads/', ''),
-  );
+  [
+    'HEAD',
+    repo.defaultBranch,
+    headOid(repo),
+    ...(repo.otherRefs ?? []),
+  ].includes(ref.replace('refs/heads/', ''));
 
 export const lineCounts = ({
   patch = '',

@@ -140,6 +140,30 @@ export function addCommit(
   });
 }
 
+/** Comments on a pull request's commit, or on one file of it. */
+export function commentOnCommit(
+  store: WorldState,
+  commit: Commit,
+  seeds: PostSeed[],
+  path: string | null = null,
+): TimelineEvent {
+  const comments = seeds.map(seed =>
+    register(store, 'CommitComment', {
+      ...postFields(store, commit.repository, seed),
+      topic: commit.pull!,
+      commit,
+      path,
+    }),
+  );
+  return addEvent(store, commit.pull!, 'PullRequestCommitCommentThread', {
+    actor: seeds[0]?.author,
+    at: seeds[0]?.at,
+    commit,
+    path,
+    comments,
+  });
+}
+
 /** Pushes a commit, which moves the pull request's head. */
 export function push(
   store: WorldState,

@@ -67,6 +67,8 @@ export type Repo = GraphNode<'Repository'> & {
   permission: Permission | null;
   permissions: Record<string, Permission | null>;
   contents: Record<string, Content>;
+  /** More branches, tags or commit ids. All have the same contents. */
+  otherRefs?: string[];
   labels: Label[];
   milestones: Milestone[];
   topics: Map<number, Topic>;

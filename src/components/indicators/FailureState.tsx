@@ -1,6 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 
 import {Button} from 'src/components/buttons/Button';
+import {OpenOnGitHubButton} from 'src/components/buttons/OpenOnGitHubButton';
 import type {IconName} from 'src/components/labels/Icon';
 import {openOutside} from 'src/device/browser';
 import type {Failure, FailureKind} from 'src/domain/failure';
@@ -15,13 +16,14 @@ const PICTURES: Partial<Record<FailureKind, IconName>> = {
   notFound: 'help-circle-outline',
 };
 
-type Props = {failure: Failure; onRetry: () => void; children?: ReactNode};
+type Props = {
+  failure: Failure;
+  onRetry: () => void;
+  /** GitHub's page for what was asked for, offered if the app cannot find it. */
+  pageUrl?: string;
+};
 
-export function FailureState({
-  failure,
-  onRetry,
-  children,
-}: Props): ReactElement {
+export function FailureState({failure, onRetry, pageUrl}: Props): ReactElement {
   const {kind, message, helpUrl} = failure;
   return (
     <EmptyState
@@ -36,7 +38,7 @@ export function FailureState({
           onPress={() => void openOutside(helpUrl)}
         />
       )}
-      {children}
+      {kind === 'notFound' && !!pageUrl && <OpenOnGitHubButton url={pageUrl} />}
     </EmptyState>
   );
 }

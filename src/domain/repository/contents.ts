@@ -1,6 +1,18 @@
 /** A file or folder. The top folder's path is empty. */
 export type CodeLocation = {repo: string; ref: string; path: string};
 
+/** Both ends are included. */
+export type LineRange = {first: number; last: number};
+
+/** What a link points at within a file. */
+export type FileFocus = {
+  lines?: LineRange;
+  /** A heading of a Markdown file. */
+  anchor?: string;
+  /** Shows a Markdown file's source, and not its rendering. */
+  isSource?: boolean;
+};
+
 export type FolderEntry = {
   kind: 'folder' | 'file' | 'symlink' | 'submodule';
   name: string;
@@ -11,16 +23,39 @@ export type FolderEntry = {
 /** `path` is the file's own, where a symbolic link led to it. */
 export type FileContents = {path: string} & (
   | {kind: 'text'; text: string}
-  | {kind: 'tooLarge' | 'binary'}
+  | {kind: 'tooLarge' | 'binary' | 'truncated'}
   | {kind: 'symlink'; target: string}
   | {kind: 'submodule'; gitUrl: string; commit: string}
 );
 
-export type Contents = FileContents | {kind: 'folder'; entries: FolderEntry[]};
+/** `ref` and `path` differ from those asked for when a branch's name holds a slash. */
+export type Contents = {ref: string} & (
+  FileContents | {kind: 'folder'; path: string; entries: FolderEntry[]}
+);
 
 /** Names the default branch, whatever it is called. */
 export const DEFAULT_REF = 'HEAD';
 export const MAX_FILE_BYTES = 1024 * 1024;
+
+const MAX_SLASHES_IN_REF = 6;
+
+export const isCommitId = (ref: string): boolean => /^[\da-f]{7,40}$/.test(ref);
+
+/**
+ * An address does not say where the branch's name ends and the path starts.
+ * This is the reading that gives the branch one more segment, if there is one.
+ */
+export function withLongerRef({
+  repo,
+  ref,
+  path,
+}: CodeLocation): CodeLocation | null {
+  const isWhole = ref === DEFAULT_REF || /^[\da-f]{40}$/.test(ref);
+  if (!path || isWhole || ref.split('/').length > MAX_SLASHES_IN_REF)
+    return null;
+  const [segment, ...rest] = path.split('/');
+  return {repo, ref: `${ref}/${segment}`, path: rest.join('/')};
+}
 
 export const isMarkdown = (path: string): boolean =>
   /\.(?:md|markdown|mdown|mkdn?)$/i.test(path);

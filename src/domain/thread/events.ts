@@ -42,6 +42,11 @@ const PHRASES = {
   transferred: repo => `transferred this${after('from', repo)}`,
   branchDeleted: name => `deleted the ${name} branch`,
   branchRestored: () => 'restored the branch',
+  deployed: environment => `deployed this${after('to', environment)}`,
+  pinned: () => 'pinned this',
+  unpinned: () => 'unpinned this',
+  commentPinned: () => 'pinned a comment',
+  commentUnpinned: () => 'unpinned a comment',
 } satisfies Record<string, Phrase>;
 
 export type EventType = keyof typeof PHRASES;

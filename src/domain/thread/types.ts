@@ -34,6 +34,8 @@ export type Comment = Reactions & {
   hiddenReason?: string;
   /** Part of the viewer's own review, not yet submitted. */
   isPending?: boolean;
+  /** For a comment on a commit, such as "pool.js in 0a1b2c3". */
+  commentedOn?: string;
   /** Only a review has one. */
   verdict?: Verdict;
   viewerDidAuthor: boolean;

@@ -9,7 +9,7 @@ export type CodeToken = {text: string; color?: ColorName};
  * Longer lines are minified code or data, and would need hundreds of `Text`
  * views.
  */
-const MAX_COLORED_LINE = 1000;
+export const MAX_COLORED_LINE = 1000;
 
 const COLORS: Partial<Record<TokenType, ColorName>> = {
   keyword: 'syntaxKeyword',

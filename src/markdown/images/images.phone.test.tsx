@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 import {Modal, Platform} from 'react-native';
 
-import {drawMarkdown, place, visibleText} from 'test/markdown';
+import {BASE_OPTIONS, drawMarkdown, visibleText} from 'test/markdown';
 
 import {imageRoute} from './imageRoute';
 import {renderedImageAddress} from './renderedImages';
@@ -44,7 +44,7 @@ test.each([
   ['https://github.com/a/b/issues/1', 'foreign'],
   ['file:///a.png', undefined],
 ])('%s is %s', (src, kind) => {
-  expect(imageRoute(src, place)?.kind).toBe(kind);
+  expect(imageRoute(src, BASE_OPTIONS)?.kind).toBe(kind);
 });
 
 test('loads signed and proxied addresses', async () => {

@@ -6,8 +6,9 @@ import {
   type TextFormat,
   node,
 } from './nodes';
-import {linkLabel, splitAtLinks} from './references';
+import {splitAtLinks} from './references';
 import type {LayoutScope} from './scope';
+import {linkLabel} from './siteLinks';
 
 type Inline = LayoutNode<'text' | 'image'>;
 

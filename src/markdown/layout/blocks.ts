@@ -7,6 +7,7 @@ import {codeOf, imageOf} from './leaves';
 import {markerOf} from './listMarkers';
 import {type LayoutNode, node} from './nodes';
 import type {LayoutScope} from './scope';
+import {permalinkOf} from './siteLinks';
 import {tableOf} from './table';
 
 const isContinued = (element: SourceElement, scope: LayoutScope): boolean =>
@@ -73,6 +74,7 @@ function blockOf(
 ): LayoutNode[] {
   const continued = isContinued(element, scope);
   const {depth} = scope;
+  const {isRtl} = scope.format;
   switch (element.tag) {
     case 'hr':
       return [node('rule', {})];
@@ -87,19 +89,23 @@ function blockOf(
     case 'blockquote': {
       const alert = element.attributes[' alert'];
       const content = contentOf(element, indentedScope(scope, !alert));
-      return [node('quote', {alert, depth, continued}, [content])];
+      return [node('quote', {alert, depth, isRtl, continued}, [content])];
     }
     case 'ul':
     case 'ol':
     case 'dl':
-      return [{...contentOf(element, scope, true), continued}];
+      return [
+        {...contentOf(element, {...scope, isInList: true}, true), continued},
+      ];
     case 'li':
     case 'dd': {
       const content = contentOf(element, indentedScope(scope), true);
       return [
-        node('item', {...markerOf(element, parent, depth), depth, continued}, [
-          content,
-        ]),
+        node(
+          'item',
+          {...markerOf(element, parent, depth), depth, isRtl, continued},
+          [content],
+        ),
       ];
     }
     default:
@@ -123,7 +129,15 @@ function blocksOf(container: SourceElement, outer: LayoutScope): LayoutNode[] {
   function visit(parent: SourceElement, scope: LayoutScope): void {
     for (const child of childrenIn(parent, scope.range)) {
       const {tag} = child;
-      if (tag === '#text') inline.addText(child.text, scope);
+      const {href} = child.attributes;
+      const permalink =
+        href &&
+        href === child.children[0]?.text &&
+        permalinkOf(href, scope.options);
+      if (permalink) {
+        flushInline();
+        blocks.push(node('snippet', permalink));
+      } else if (tag === '#text') inline.addText(child.text, scope);
       else if (tag === '#inline')
         visit(expandInline(child, scope.definitions), scope);
       else if (tag === '#softbreak' && scope.options.mode === 'readme')

@@ -1,6 +1,7 @@
 import {isFollowable} from 'src/markdown/links';
-import type {SourceElement} from 'src/markdown/parse/element';
+import {BLOCK_TAGS, type SourceElement} from 'src/markdown/parse/element';
 
+import {directionOf} from './direction';
 import type {TextFormat} from './nodes';
 import type {LayoutScope} from './scope';
 
@@ -24,17 +25,23 @@ const TAG_FORMATS = new Map(
  * The scope for an element's children. Tags that are not listed change nothing.
  */
 export function childScope(
-  {tag, attributes}: SourceElement,
+  element: SourceElement,
   scope: LayoutScope,
 ): LayoutScope {
+  const {tag, attributes} = element;
+  const direction =
+    BLOCK_TAGS.has(tag) && !scope.isInList && directionOf(element);
+  const turns = direction === (scope.format.isRtl ? 'ltr' : 'rtl');
   const align = attributes.align?.toLowerCase();
   const href =
     tag === '#math'
       ? scope.options.pageUrl
       : tag === 'a' && attributes.href?.trim();
   const heading = /^h\d$/.test(tag);
-  if (!TAG_FORMATS.has(tag) && !heading && !align && !href) return scope;
+  if (!TAG_FORMATS.has(tag) && !heading && !align && !href && !turns)
+    return scope;
   const format = {...scope.format, ...TAG_FORMATS.get(tag)};
+  if (turns) format.isRtl = direction === 'rtl';
   if (heading) format.heading = Number(tag[1]);
   if (align === 'left' || align === 'center' || align === 'right')
     format.align = align;

@@ -1,3 +1,5 @@
+import type {CodeLocation, LineRange} from 'src/domain/repository/contents';
+
 import type {Fold} from '../folds';
 
 type Align = 'left' | 'center' | 'right';
@@ -15,6 +17,7 @@ export type TextFormat = {
   heading?: number;
   align?: Align;
   muted?: boolean;
+  isRtl?: boolean;
 };
 
 export type ImageSource = {
@@ -28,6 +31,8 @@ export type ImageSource = {
   href?: string;
 };
 
+export type Permalink = {href: string; place: CodeLocation; lines: LineRange};
+
 type Fields = {
   text: {content: string; format: TextFormat};
   image: {image: ImageSource};
@@ -36,8 +41,8 @@ type Fields = {
   flow: {format: TextFormat};
   /** A column of blocks. `spaced` also puts a gap above the first. */
   stack: {spaced: boolean; tight: boolean};
-  quote: {alert?: string; depth: number};
-  item: {marker: string; checked?: boolean; depth: number};
+  quote: {alert?: string; depth: number; isRtl?: boolean};
+  item: {marker: string; checked?: boolean; depth: number; isRtl?: boolean};
   details: Fold & {open: boolean};
   code: {
     id: string;
@@ -46,6 +51,7 @@ type Fields = {
     columns: number;
     last: boolean;
   };
+  snippet: Permalink;
   table: {id: string};
   row: {header: boolean};
   /**

@@ -1,7 +1,6 @@
-import {withEmoji} from 'src/domain/inlineText';
-
 import {withoutTrailingPunctuation} from '../parse/inlineRules';
 import type {LayoutOptions} from './scope';
+import {SHORT_HASH} from './siteLinks';
 
 /**
  * `length` is the length of the source text, where it differs from that of
@@ -18,8 +17,17 @@ type AutolinkRule = {
 
 const LOGIN = '[a-z\\d][\\w-]{0,38}';
 const REPOSITORY = `${LOGIN}/[\\w.-]{1,100}`;
-const SHORT_HASH = 7;
 const HASH = '[\\da-f]{7,40}(?![\\w-])';
+
+/** How far past a thread's own number its comments are taken to refer. */
+const MAX_NUMBER_RATIO = 20;
+
+/** `#123456` is a colour, unless the repository has numbers near that size. */
+function isColor(text: string, pageUrl: string): boolean {
+  if (!/^#\d{6}(?:\d\d)?$/.test(text)) return false;
+  const own = /\/(?:issues|pull|discussions)\/(\d+)/.exec(pageUrl)?.[1];
+  return Number(text.slice(1)) > MAX_NUMBER_RATIO * Number(own ?? 0);
+}
 
 const RULES: AutolinkRule[] = [
   {
@@ -32,7 +40,8 @@ const RULES: AutolinkRule[] = [
   {
     pattern: `(?:${REPOSITORY}#|#|GH-)[1-9]\\d{0,8}(?!\\w)`,
     commentsOnly: true,
-    read(text, {webUrl, repository}) {
+    read(text, {webUrl, repository, pageUrl}) {
+      if (isColor(text, pageUrl)) return undefined;
       const [named, number] = text.replace(/^GH-/i, '#').split('#');
       return {text, href: `${webUrl}/${named || repository}/issues/${number}`};
     },
@@ -70,32 +79,12 @@ const RULES: AutolinkRule[] = [
   },
 ];
 
-// A match starts at a word boundary, never in the middle of a path or an id.
+// A match starts at a word boundary, never in the middle of a path, an id or a colour.
 const LINKABLE = new RegExp(
-  `(^|[^\\w/@&-])(?:${RULES.map(rule => `(${rule.pattern})`).join('|')})`,
+  `(^|[^\\w/@&#-])(?:${RULES.map(rule => `(${rule.pattern})`).join('|')})`,
   'gi',
 );
 const MAY_LINK = /[@#]|www\.|gh-|[\da-f]{7}/i;
-
-const THREAD_PATH =
-  /^([^/]+\/[^/]+)\/(?:issues|pull)\/(\d+)\/?(#(?:issuecomment-|discussion_r)\d+)?$/;
-
-/** In a comment, a pasted link to an issue reads as its reference, as on GitHub. */
-export function linkLabel(
-  text: string,
-  href: string,
-  {mode, webUrl, repository}: LayoutOptions,
-): string {
-  if (text !== href) return withEmoji(text);
-  const thread =
-    mode === 'comment' &&
-    href.startsWith(`${webUrl}/`) &&
-    THREAD_PATH.exec(href.slice(webUrl.length + 1));
-  if (!thread) return text;
-  const [, named = '', number, comment] = thread;
-  const here = named.toLowerCase() === repository.toLowerCase();
-  return `${here ? '' : named}#${number}${comment ? ' (comment)' : ''}`;
-}
 
 /** Splits plain text at its mentions, references, hashes and bare addresses. */
 export function splitAtLinks(

@@ -18,4 +18,6 @@ export type LayoutScope = {
   format: TextFormat;
   /** The number of enclosing quotes and lists. */
   depth: number;
+  /** A list's items all take the list's direction. */
+  isInList?: boolean;
 };

@@ -1,5 +1,7 @@
 import {clamp, sum} from 'es-toolkit';
 
+import {withEmoji} from 'src/domain/inlineText';
+
 import {CELL_CHARACTERS, MAX_COLUMNS, TOO_WIDE} from '../limits';
 import {
   CELL_TAGS,
@@ -10,7 +12,8 @@ import {
 } from '../parse/element';
 import {childScope} from './childScope';
 import {type LayoutNode, node} from './nodes';
-import type {LayoutScope} from './scope';
+import type {LayoutOptions, LayoutScope} from './scope';
+import {linkLabel} from './siteLinks';
 
 const CHARACTER_WIDTH = 8.2;
 /** Padding, and room for a short word of wide letters. */
@@ -59,18 +62,16 @@ function grid(rows: SourceElement[]): Slot[][] {
 }
 
 /** A guess from the source, since no cell can be measured before it is drawn. */
-function contentWidth({
-  tag,
-  text,
-  attributes,
-  children,
-}: SourceElement): number {
+function contentWidth(
+  {tag, text, attributes, children}: SourceElement,
+  options: LayoutOptions,
+): number {
   if (tag === 'img') return Number(attributes.width) || IMAGE_WIDTH;
   if (tag === 'pre' || tag === 'table') return MAX_COLUMN_WIDTH;
   const images = text.match(/!\[|<img/g)?.length ?? 0;
-  const shown = text
-    .slice(0, SAMPLE_LENGTH)
+  const shown = withEmoji(text.slice(0, SAMPLE_LENGTH))
     .replace(/!\[[^\]]*\]|\]\([^\s)]*\)?|<[^<>]*>?|[*`[]/g, '')
+    .replace(/https?:\/\/\S+/g, url => linkLabel(url, url, options))
     .trim();
   // Capitals, East Asian scripts and emoji run wider.
   const wide = shown.match(/[\u2190-\uD7FF]/g)?.length ?? 0;
@@ -78,7 +79,7 @@ function contentWidth({
   return (
     images * IMAGE_WIDTH +
     (shown.length + wide + capitals / 3) * CHARACTER_WIDTH +
-    sum(children.map(contentWidth))
+    sum(children.map(child => contentWidth(child, options)))
   );
 }
 
@@ -86,7 +87,7 @@ function contentWidth({
  * Measured from the first rows only, so that all parts of a long table get the
  * same widths.
  */
-function columnWidths(table: SourceElement): number[] {
+function columnWidths(table: SourceElement, options: LayoutOptions): number[] {
   const opening = partsIn(table, {
     from: table.start,
     to: table.start + CELL_CHARACTERS,
@@ -95,7 +96,7 @@ function columnWidths(table: SourceElement): number[] {
   for (const {column, span, cell} of grid(
     opening.filter(({tag}) => tag === 'tr'),
   ).flat()) {
-    const width = cell ? contentWidth(cell) / span + CELL_PADDING : 0;
+    const width = cell ? contentWidth(cell, options) / span + CELL_PADDING : 0;
     for (let at = column; at < column + span; at++) {
       widths[at] = clamp(
         Math.ceil(width),
@@ -123,7 +124,7 @@ export function tableOf(
   scope: LayoutScope,
   contentOf: (element: SourceElement, scope: LayoutScope) => LayoutNode,
 ): LayoutNode[] {
-  const widths = columnWidths(table);
+  const widths = columnWidths(table, scope.options);
   const parts = partsIn(table, scope.range);
   const rows = parts.filter(({tag}) => tag === 'tr');
   const plain = {...scope, format: {...scope.format, align: undefined}};

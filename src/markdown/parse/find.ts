@@ -1,3 +1,4 @@
+import type {Cell} from '../cells';
 import {type ParsedDocument, wholeDocument} from './document';
 import type {SourceElement} from './element';
 import {expandInline, textOf} from './inline';
@@ -23,7 +24,7 @@ function slug(heading: string): string {
 }
 
 /** The source position of a heading's slug, a footnote, or an element's id or name. */
-export function anchorPosition(text: string, hash: string): number | undefined {
+function anchorPosition(text: string, hash: string): number | undefined {
   const document = wholeDocument(text);
   // URLSearchParams decodes without throwing on a stray percent sign.
   const decoded = new URLSearchParams(`name=${hash.slice(1)}`).get('name');
@@ -41,6 +42,13 @@ export function anchorPosition(text: string, hash: string): number | undefined {
     if (names.includes(wanted)) return element.start;
   }
   return !wanted || wanted === 'top' || wanted === 'readme' ? 0 : undefined;
+}
+
+/** The index of the cell that holds an anchor such as `#setup`, or -1. */
+export function anchorIndex(cells: Cell[], hash: string): number {
+  const position = cells[0] && anchorPosition(cells[0].text, hash);
+  if (position === undefined) return -1;
+  return cells.findIndex(({to, last}) => position < to || last);
 }
 
 /** The whole of a code block, of which a cell may show only a part. */

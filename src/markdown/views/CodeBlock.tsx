@@ -11,13 +11,12 @@ import {themedStyles} from 'src/theme/useColors';
 import {ColoredCode} from '../code/ColoredCode';
 import {languageOf} from '../code/colorLines';
 import type {LayoutNode} from '../layout/nodes';
+import {MAX_CODE_COLUMNS} from '../limits';
 import {wholeCode} from '../parse/find';
 import {useCell} from './CellContext';
 import {SyncedScrollView} from './SyncedScrollView';
 import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
 
-/** Longer lines wrap: phones cannot draw text of any width. */
-const WRAP_COLUMN = 240;
 const COLUMN_WIDTH = textStyles.code.fontSize * 0.61;
 const FEEDBACK_MS = 2000;
 
@@ -79,8 +78,8 @@ export function CodeBlock({node}: {node: LayoutNode<'code'>}): ReactElement {
               code={content}
               language={languageOf(label)}
               style={{
-                minWidth: Math.min(columns, WRAP_COLUMN) * column,
-                maxWidth: WRAP_COLUMN * column,
+                minWidth: Math.min(columns, MAX_CODE_COLUMNS) * column,
+                maxWidth: MAX_CODE_COLUMNS * column,
               }}
             />
           </View>

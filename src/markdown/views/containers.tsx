@@ -31,15 +31,18 @@ export function Quote({node, children}: NodeProps<'quote'>): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const alert = ALERTS[node.alert ?? ''];
+  const [bar, indent] = node.depth < FULL_INDENT_DEPTH ? [3, 10] : [1, 2];
   return (
     <View
       style={[
         styles.quote,
-        node.depth >= FULL_INDENT_DEPTH && styles.deepQuote,
+        node.isRtl
+          ? {borderRightWidth: bar, paddingRight: indent}
+          : {borderLeftWidth: bar, paddingLeft: indent},
         alert && {borderColor: colors[alert.color]},
       ]}>
       {alert && !node.continued && (
-        <View style={styles.alert}>
+        <View style={[styles.alert, node.isRtl && styles.reversed]}>
           <Octicon name={alert.icon} color={alert.color} />
           <Text variant="label" color={alert.color}>
             {alert.title}
@@ -53,19 +56,26 @@ export function Quote({node, children}: NodeProps<'quote'>): ReactElement {
 
 export function Item({node, children}: NodeProps<'item'>): ReactElement {
   const styles = useStyles();
-  const {marker, checked, continued, depth} = node;
+  const {marker, checked, continued, depth, isRtl} = node;
+  const isDeep = depth >= FULL_INDENT_DEPTH;
   return (
-    <View style={styles.item}>
+    <View
+      style={[
+        styles.item,
+        isDeep && styles.deepItem,
+        isRtl && styles.reversed,
+      ]}>
       <View
         testID="marker"
         aria-hidden={continued}
         style={[
           styles.marker,
-          depth >= FULL_INDENT_DEPTH && styles.deepMarker,
+          isDeep && styles.deepMarker,
+          isRtl && styles.reversed,
           continued && styles.unseen,
         ]}>
         {marker !== '' && (
-          <Text color="secondary" style={styles.number}>
+          <Text color="secondary" style={[styles.number, isRtl && styles.rtl]}>
             {marker}
           </Text>
         )}
@@ -122,22 +132,19 @@ export function Details({node, children}: NodeProps<'details'>): ReactElement {
 }
 
 const useStyles = themedStyles(colors => ({
-  quote: {
-    borderLeftWidth: 3,
-    borderColor: colors.capsuleBorder,
-    paddingLeft: 10,
-  },
-  deepQuote: {borderLeftWidth: 1, paddingLeft: 2},
+  quote: {borderColor: colors.capsuleBorder},
+  reversed: {flexDirection: 'row-reverse'},
+  rtl: {writingDirection: 'rtl'},
   alert: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: 4},
-  item: {flexDirection: 'row', alignItems: 'flex-start'},
+  item: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
+  deepItem: {gap: 3},
   marker: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
     gap: 4,
-    minWidth: 22,
-    paddingRight: 6,
+    minWidth: 16,
   },
-  deepMarker: {minWidth: 0, paddingRight: 3},
+  deepMarker: {minWidth: 0},
   unseen: {opacity: 0},
   number: {lineHeight: 22, fontVariant: ['tabular-nums']},
   box: {minHeight: 22, justifyContent: 'center'},

@@ -7,6 +7,7 @@ import {useColors} from 'src/theme/useColors';
 import {MarkdownImage} from '../images/MarkdownImage';
 import type {LayoutNode, NodeType} from '../layout/nodes';
 import {CodeBlock} from './CodeBlock';
+import {Snippet} from './Snippet';
 import {Row, Table, TableCell} from './Table';
 import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
 import {Details, Item, Quote} from './containers';
@@ -14,6 +15,7 @@ import {Paragraph, Span, isPlain} from './text';
 
 const GAP = 10;
 const TIGHT_GAP = 4;
+const MIRRORED = {left: 'right', center: 'center', right: 'left'} as const;
 
 function Rule(): ReactElement {
   return (
@@ -45,7 +47,14 @@ const rules: {
     </Paragraph>
   ),
   flow: ({key, format}, children) => (
-    <View key={key} style={[styles.flow, format.align && styles[format.align]]}>
+    <View
+      key={key}
+      style={[
+        styles.flow,
+        format.isRtl && styles.reversed,
+        format.align &&
+          styles[format.isRtl ? MIRRORED[format.align] : format.align],
+      ]}>
       {children}
     </View>
   ),
@@ -75,6 +84,7 @@ const rules: {
     </Details>
   ),
   code: node => <CodeBlock key={node.key} node={node} />,
+  snippet: node => <Snippet key={node.key} permalink={node} />,
   table: (node, rows) => (
     <Table key={node.key} node={node}>
       {rows}
@@ -107,6 +117,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     rowGap: 4,
   },
+  reversed: {flexDirection: 'row-reverse'},
   left: {justifyContent: 'flex-start'},
   center: {justifyContent: 'center'},
   right: {justifyContent: 'flex-end'},

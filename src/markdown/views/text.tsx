@@ -60,7 +60,7 @@ export function Paragraph({
   role,
   style,
 }: Props & Pick<TextProps, 'role' | 'style'>): ReactElement {
-  const {heading, align, muted} = format;
+  const {heading, align, muted, isRtl} = format;
   const {isSelectable = true} = useCell().options;
   return (
     <Text
@@ -71,6 +71,7 @@ export function Paragraph({
       style={[
         sizes.body,
         !!heading && HEADINGS[Math.min(heading, 4) - 1],
+        isRtl && sizes.rtl,
         align && sizes[align],
         style,
       ]}>
@@ -85,6 +86,7 @@ const sizes = StyleSheet.create({
   h2: {fontSize: 19, lineHeight: 25, fontWeight: '600', paddingTop: 4},
   h3: {fontSize: 17, lineHeight: 23, fontWeight: '600', paddingTop: 2},
   h4: {fontWeight: '600'},
+  rtl: {writingDirection: 'rtl', textAlign: 'right'},
   left: {textAlign: 'left'},
   center: {textAlign: 'center'},
   right: {textAlign: 'right'},

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {FailureState} from 'src/components/indicators/FailureState';
@@ -21,18 +21,16 @@ const OFFLINE: Failure = {
 /** Shown in place of a query's data while it is loading, offline or failed. */
 export function QueryState({
   query,
-  children,
+  pageUrl,
 }: {
   query: QueryStatus;
-  children?: ReactNode;
+  pageUrl?: string;
 }): ReactElement {
   const isOnline = useIsOnline();
   if (!query.isError) return <Spinner />;
   const failure = isOnline ? toFailure(query.error) : OFFLINE;
   return (
-    <FailureState failure={failure} onRetry={query.refetch}>
-      {children}
-    </FailureState>
+    <FailureState failure={failure} onRetry={query.refetch} pageUrl={pageUrl} />
   );
 }
 

@@ -1,14 +1,14 @@
 import {
   fetchDownloadUrls,
-  fetchReadmeHtml,
+  fetchFileHtml,
 } from 'src/apis/github/repository/contents';
 import type {CodeLocation} from 'src/domain/repository/contents';
 import {githubApi} from 'src/redux/api/githubApi';
 
 export const {endpoints: readmeImages} = githubApi.injectEndpoints({
   endpoints: build => ({
-    readmeHtml: build.query<string, string>({
-      query: repo => github => fetchReadmeHtml(github, repo),
+    fileHtml: build.query<string, CodeLocation>({
+      query: file => github => fetchFileHtml(github, file),
     }),
     downloadUrls: build.query<Record<string, string | null>, CodeLocation>({
       query: folder => github => fetchDownloadUrls(github, folder),

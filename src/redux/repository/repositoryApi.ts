@@ -1,4 +1,8 @@
-import {fetchContents, fetchReadme} from 'src/apis/github/repository/contents';
+import {
+  fetchContents,
+  fetchFileText,
+  fetchReadme,
+} from 'src/apis/github/repository/contents';
 import {fetchRepository} from 'src/apis/github/repository/repository';
 import {fetchSubjects} from 'src/apis/github/repository/subjectLists';
 import type {Page} from 'src/domain/page';
@@ -16,6 +20,7 @@ import {githubApi} from 'src/redux/api/githubApi';
 import {infiniteQueryOptions} from 'src/redux/api/paging';
 
 export const {
+  endpoints: repositoryEndpoints,
   useRepositoryQuery,
   useReadmeQuery,
   useContentsQuery,
@@ -30,6 +35,9 @@ export const {
     }),
     contents: build.query<Contents, CodeLocation>({
       query: place => github => fetchContents(github, place),
+    }),
+    fileText: build.query<string | null, CodeLocation>({
+      query: place => github => fetchFileText(github, place),
     }),
     subjects: build.infiniteQuery<
       Page<ListedSubject>,

@@ -1,3 +1,4 @@
+import {isUtf8} from 'node:buffer';
 import {extname} from 'node:path';
 
 import {avatarUrl, repoUrl, withAddresses} from '../../addresses';
@@ -35,8 +36,18 @@ export const headCommit = (repository: world.Repo): world.Commit => ({
 });
 
 const abbreviatedOid = ({oid}: {oid: string}): string => oid.slice(0, 7);
+const isUtf16 = (bytes: Buffer): boolean =>
+  bytes[0] === 0xff && bytes[1] === 0xfe;
+
+/** Like GitHub, it knows some formats by their first bytes. */
 const isBinary = ({bytes}: GitEntry): boolean =>
-  bytes.subarray(0, 8000).includes(0);
+  bytes.toString('latin1', 0, 5) === '%PDF-' ||
+  (!isUtf16(bytes) && bytes.subarray(0, 8000).includes(0));
+
+function blobText({bytes}: GitEntry): string {
+  if (isUtf16(bytes)) return bytes.toString('utf16le', 2, MAX_BYTES);
+  return bytes.toString(isUtf8(bytes) ? 'utf8' : 'latin1', 0, MAX_BYTES);
+}
 
 export const Tree: Resolvers<GitEntry> = {
   abbreviatedOid,
@@ -61,9 +72,7 @@ export const Blob: Resolvers<GitEntry> = {
   byteSize: ({bytes}) => bytes.length,
   isTruncated: ({bytes}) => bytes.length > MAX_BYTES,
   text: (entry, call) =>
-    isBinary(entry)
-      ? null
-      : withAddresses(call, entry.bytes.toString('utf8', 0, MAX_BYTES)),
+    isBinary(entry) ? null : withAddresses(call, blobText(entry)),
 };
 
 const gitActor: Resolvers<world.Commit>[string] = (commit, call) => ({

@@ -3,7 +3,7 @@ import type {Resolvers} from '../resolvers';
 import {StatusCheckRollup} from './checks';
 import {Blob, Commit, Tree, TreeEntry} from './git';
 import {Actor, Team} from './people';
-import {IssueComment} from './post';
+import {CommitComment, IssueComment} from './post';
 import {PullRequest} from './pull';
 import {Query} from './query';
 import {Repository} from './repository';
@@ -30,6 +30,7 @@ export const resolversByType: Record<string, Resolvers<never>> = {
   PullRequestReviewThread,
   StatusCheckRollup,
   Commit,
+  CommitComment,
   Tree,
   TreeEntry,
   Blob,

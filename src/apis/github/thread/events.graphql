@@ -269,4 +269,46 @@ fragment EventFields on PullRequestTimelineItems {
       ...ActorFields
     }
   }
+  ... on PinnedEvent {
+    createdAt
+    actor {
+      ...ActorFields
+    }
+  }
+  ... on UnpinnedEvent {
+    createdAt
+    actor {
+      ...ActorFields
+    }
+  }
+  ... on IssueCommentPinnedEvent {
+    createdAt
+    actor {
+      ...ActorFields
+    }
+  }
+  ... on IssueCommentUnpinnedEvent {
+    createdAt
+    actor {
+      ...ActorFields
+    }
+  }
+  ... on DeployedEvent {
+    createdAt
+    actor {
+      ...ActorFields
+    }
+    deployment {
+      environment
+    }
+  }
+  ... on DeploymentEnvironmentChangedEvent {
+    createdAt
+    actor {
+      ...ActorFields
+    }
+    deploymentStatus {
+      environment
+    }
+  }
 }

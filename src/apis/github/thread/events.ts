@@ -35,6 +35,10 @@ const WITHOUT_DETAIL: Record<string, EventType> = {
   AddedToMergeQueueEvent: 'queued',
   RemovedFromMergeQueueEvent: 'dequeued',
   HeadRefRestoredEvent: 'branchRestored',
+  PinnedEvent: 'pinned',
+  UnpinnedEvent: 'unpinned',
+  IssueCommentPinnedEvent: 'commentPinned',
+  IssueCommentUnpinnedEvent: 'commentUnpinned',
 };
 
 function summarize(
@@ -90,6 +94,10 @@ function summarize(
       return ['transferred', node.fromRepository?.nameWithOwner];
     case 'HeadRefDeletedEvent':
       return ['branchDeleted', node.headRefName];
+    case 'DeployedEvent':
+      return ['deployed', node.deployment.environment];
+    case 'DeploymentEnvironmentChangedEvent':
+      return ['deployed', node.deploymentStatus.environment];
     default: {
       const type = WITHOUT_DETAIL[node.__typename];
       return type && [type];

@@ -3,6 +3,7 @@ fragment TimelineNode on PullRequestTimelineItems {
   ...CommentFields
   ...ReviewFields
   ...ReactionFields
+  ...CommitCommentThreadFields
 }
 
 # Only the types that are drawn are asked for, so that a gap's count is true.
@@ -29,6 +30,10 @@ fragment IssueTimeline on Issue {
       LOCKED_EVENT
       UNLOCKED_EVENT
       TRANSFERRED_EVENT
+      PINNED_EVENT
+      UNPINNED_EVENT
+      ISSUE_COMMENT_PINNED_EVENT
+      ISSUE_COMMENT_UNPINNED_EVENT
     ]
   ) {
     filteredCount
@@ -83,6 +88,9 @@ fragment PullTimeline on PullRequest {
       MERGED_EVENT
       HEAD_REF_DELETED_EVENT
       HEAD_REF_RESTORED_EVENT
+      DEPLOYED_EVENT
+      DEPLOYMENT_ENVIRONMENT_CHANGED_EVENT
+      PULL_REQUEST_COMMIT_COMMENT_THREAD
     ]
   ) {
     filteredCount

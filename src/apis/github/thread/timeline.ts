@@ -10,6 +10,7 @@ import {
   TimelinePageDocument,
 } from '../operations.generated';
 import {toComment} from './comments';
+import {toCommitComments} from './commitComments';
 import {toEvent} from './events';
 import {FULL_PAGE, withSmallerRetry} from './paging';
 import {type PartOptions, queryPart} from './parts';
@@ -23,8 +24,11 @@ export function toTimelinePage(
   const isPull = 'pullItems' in subject;
   const page = isPull ? subject.pullItems : subject.issueItems;
   const items = nodesOf<TimelineNodeFragment>(page).flatMap(
-    (node): TimelineItem | [] =>
-      'body' in node ? toComment(node) : (toEvent(node, isPull) ?? []),
+    (node): TimelineItem | TimelineItem[] => {
+      if (node.__typename === 'PullRequestCommitCommentThread')
+        return toCommitComments(node);
+      return 'body' in node ? toComment(node) : (toEvent(node, isPull) ?? []);
+    },
   );
   const {hasNextPage, hasPreviousPage, startCursor, endCursor} = page.pageInfo;
   const size = page.nodes?.length ?? 0;

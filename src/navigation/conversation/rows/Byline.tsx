@@ -71,6 +71,7 @@ export function Byline({comment, isNew, isFolded}: Props): ReactElement {
             {comment.editedAt !== null && ' · edited'}
           </Text>
           {!!badge && !verdict && <Tag name={badge} />}
+          {!!comment.commentedOn && <Tag name={`On ${comment.commentedOn}`} />}
           {isPending && <Tag name="Pending, not sent" color="warning" />}
           {isNew && isReply && <Tag name="New" color="accentInk" />}
           {hiddenReason !== undefined && (

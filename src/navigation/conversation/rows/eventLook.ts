@@ -26,6 +26,11 @@ const ICONS: Partial<Record<EventType, OcticonName>> = {
   baseChanged: 'git-branch',
   branchDeleted: 'git-branch',
   branchRestored: 'git-branch',
+  deployed: 'rocket',
+  pinned: 'pin',
+  unpinned: 'pin',
+  commentPinned: 'pin',
+  commentUnpinned: 'pin',
 };
 
 export function eventLook({type, detail}: TimelineEvent): Omit<Look, 'name'> {

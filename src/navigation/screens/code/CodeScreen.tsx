@@ -1,11 +1,19 @@
 import {type ReactElement, useLayoutEffect} from 'react';
 import {ScrollView, View} from 'react-native';
 
+import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/labels/Text';
-import {DEFAULT_REF, baseName, parentOf} from 'src/domain/repository/contents';
+import {
+  DEFAULT_REF,
+  baseName,
+  isMarkdown,
+  pageUrlOf,
+  parentOf,
+} from 'src/domain/repository/contents';
 import {QueryState} from 'src/navigation/components/QueryState';
 import type {ScreenProps} from 'src/navigation/routes';
 import {useRepositoryQuery} from 'src/redux/repository/repositoryApi';
+import {useSession} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -15,16 +23,27 @@ export function CodeScreen({
   navigation,
   route,
 }: ScreenProps<'Code'>): ReactElement {
-  const {path, ref, size, line} = route.params;
+  const {path, ref, size, lines, anchor, isSource} = route.params;
   const styles = useStyles();
+  const {webUrl} = useSession().github.host;
   // A link may use a former name.
   const query = useRepositoryQuery(route.params.repo, {
     refetchOnMountOrArgChange: false,
   });
   const repo = query.data?.repo ?? route.params.repo;
   useLayoutEffect(() => {
-    navigation.setOptions({title: baseName(path) || repo});
-  }, [navigation, path, repo]);
+    navigation.setOptions({
+      title: baseName(path) || repo,
+      headerRight: () =>
+        isMarkdown(path) && (
+          <IconButton
+            label={isSource ? 'Show formatted' : 'Show source'}
+            icon={isSource ? 'document-text-outline' : 'code-slash'}
+            onPress={() => navigation.setParams({isSource: !isSource})}
+          />
+        ),
+    });
+  }, [navigation, path, repo, isSource]);
 
   const where = [ref === DEFAULT_REF ? repo : `${repo}@${ref}`, parentOf(path)];
   return (
@@ -37,10 +56,16 @@ export function CodeScreen({
         {where.filter(Boolean).join('/')}
       </Text>
       {query.data ? (
-        <ContentsView place={{repo, ref, path}} size={size} line={line} />
+        <ContentsView
+          place={{repo, ref, path}}
+          size={size}
+          lines={lines}
+          anchor={anchor}
+          isSource={isSource}
+        />
       ) : (
         <ScrollView>
-          <QueryState query={query} />
+          <QueryState query={query} pageUrl={pageUrlOf(webUrl, route.params)} />
         </ScrollView>
       )}
     </View>

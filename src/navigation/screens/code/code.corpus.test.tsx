@@ -29,7 +29,11 @@ test.each<any>(recordings)(
     const path = decodeURIComponent(/contents\/([^?]*)/.exec(url)?.[1] ?? '');
     const name = operationId === 'repos/get-readme' ? 'Repository' : 'Code';
     await openScreen(name, {repo, ref: 'HEAD', path}, ({world, faults}) => {
-      world.addRepo(repo);
+      // A file's text comes from GraphQL, which the recordings do not cover.
+      const {path: file, content = ''} = JSON.parse(body);
+      world.addRepo(repo, {
+        contents: file ? {[file]: Buffer.from(content, 'base64')} : {},
+      });
       faults.on(
         {where: call => call.path.startsWith('/repos/')},
         {status, body, headers},

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {light} from 'src/theme/colors';
 import {openScreen} from 'test/openScreen';
 
 const MEGABYTE = 1024 * 1024;
@@ -38,6 +39,14 @@ test('a file over 1 MB is refused from its listing, with no request', async () =
 test.each([
   ['over 1 MB', 'x'.repeat(MEGABYTE + 1), 'Too large to display'],
   ['binary', Buffer.from([0x89, 0x50, 0, 0xff]), 'Too large to display'],
+  ['a PDF', '%PDF-1.4\n1 0 obj', 'This is a binary file.'],
+  ['UTF-16', Buffer.from('\uFEFFGrüße', 'utf16le'), 'Grüße'],
+  ['Latin-1', Buffer.from('café', 'latin1'), 'café'],
+  [
+    'long Latin-1',
+    Buffer.from('café'.repeat(200_000), 'latin1'),
+    /only part of this file/,
+  ],
   ['empty', '', 'This file is empty'],
   ['a submodule', {submodule: 'git@example.com:x/y.git'}, 'Open repository'],
   [
@@ -103,4 +112,40 @@ test('a long folder mounts a few screens of rows, with folders past the 1,000th 
   await screen.findByText('zoo');
   expect(rowNames()[0]).toBe('zoo');
   expect(rowNames().length).toBeLessThan(30);
+});
+
+test('a Markdown file is formatted, and its source is a tap away', async () => {
+  await open(
+    {'README.md': '[Guide](docs/guide.md)', 'docs/guide.md': '# Set up'},
+    'README.md',
+  );
+  fireEvent.press(await screen.findByRole('link', {name: 'Guide'}));
+  await screen.findByRole('heading', {name: 'Set up'});
+  await press('Show source');
+  await screen.findByText('# Set up');
+});
+
+test('a branch with slashes is told from the path, and kept on the way down', async () => {
+  const place = {repo: 'acme/app', ref: 'fix', path: 'ui/menu/docs'};
+  const {github} = await openScreen('Code', place, ({world}) =>
+    world.addRepo('acme/app', {
+      contents: {'docs/a.txt': 'Found'},
+      otherRefs: ['fix/ui/menu'],
+    }),
+  );
+  await press('a.txt');
+  await screen.findByText('Found');
+  expect(github.requests.all.filter(({status}) => status === 404)).toHaveLength(
+    2,
+  );
+});
+
+test('colouring carries on through a block comment', async () => {
+  await open({'a.js': '/*\nreturn it\n*/\nconst a = 1;'}, 'a.js');
+  expect(await screen.findByText('const')).toHaveStyle({
+    color: light.syntaxKeyword,
+  });
+  expect(screen.getByText('return it')).toHaveStyle({
+    color: light.syntaxComment,
+  });
 });

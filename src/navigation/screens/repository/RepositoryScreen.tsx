@@ -9,6 +9,7 @@ import {QueryState} from 'src/navigation/components/QueryState';
 import type {ScreenProps} from 'src/navigation/routes';
 import {ContentsView} from 'src/navigation/screens/code/components/ContentsView';
 import {useRepositoryQuery} from 'src/redux/repository/repositoryApi';
+import {useSession} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 
 import {HeaderActions} from './components/HeaderActions';
@@ -55,6 +56,7 @@ export function RepositoryScreen({
 }: ScreenProps<'Repository'>): ReactElement {
   const query = useRepositoryQuery(route.params.repo);
   const repository = query.currentData;
+  const {webUrl} = useSession().github.host;
   const title = repository?.repo ?? route.params.repo;
   const [tab, setTab] = useState<Tab>('readme');
   // The header leaves room for one button a side, and this one has two.
@@ -71,7 +73,7 @@ export function RepositoryScreen({
   if (!repository) {
     return (
       <ScrollView>
-        <QueryState query={query} />
+        <QueryState query={query} pageUrl={`${webUrl}/${route.params.repo}`} />
       </ScrollView>
     );
   }

@@ -5,8 +5,9 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {TopTabs} from 'src/components/layout/TopTabs';
-import {subjectKey, subjectLabel} from 'src/domain/subject';
+import {subjectKey, subjectLabel, subjectUrl} from 'src/domain/subject';
 import type {ScreenProps} from 'src/navigation/routes';
+import {useSession} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
 
 import {ActionsButton} from './actions/ActionsSheet';
@@ -20,6 +21,7 @@ import {useThread} from './hooks/useThread';
 function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
   const {origin, anchor} = route.params;
   const colors = useColors();
+  const {webUrl} = useSession().github.host;
   const [tab, setTab] = useState(route.params.tab ?? 'conversation');
   const open = useThread(route.params);
   const {subject, thread, failure, refresh} = open;
@@ -39,7 +41,11 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
       <View style={styles.fill}>
         <ScrollView>
           {failure ? (
-            <FailureState failure={failure} onRetry={refresh} />
+            <FailureState
+              failure={failure}
+              onRetry={refresh}
+              pageUrl={subjectUrl(webUrl, subject)}
+            />
           ) : (
             <Spinner />
           )}

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {OpenOnGitHubButton} from 'src/components/buttons/OpenOnGitHubButton';
 import {EmptyState} from 'src/components/indicators/EmptyState';
-import {openOutside} from 'src/device/browser';
 import {
   type CodeLocation,
-  type Contents,
+  type FileContents,
   linkedPath,
   pageUrlOf,
   submoduleUrl,
@@ -18,22 +18,11 @@ import {useSession} from 'src/redux/store/hooks';
 const REASONS = {
   tooLarge: 'This file is over 1 MB.',
   binary: 'This is a binary file.',
+  truncated: 'GitHub sends only part of this file as text.',
 };
 
-export function OpenOnGitHub({place}: {place: CodeLocation}): ReactElement {
-  const {webUrl} = useSession().github.host;
-  return (
-    <Button
-      compact
-      kind="outline"
-      label="Open on GitHub"
-      onPress={() => void openOutside(pageUrlOf(webUrl, place))}
-    />
-  );
-}
-
 type Props = {
-  contents: Exclude<Contents, {kind: 'folder' | 'text'}>;
+  contents: Exclude<FileContents, {kind: 'text'}>;
   place: CodeLocation;
 };
 
@@ -79,7 +68,7 @@ function Explanation({contents, place}: Props): ReactElement {
       picture="document-outline"
       title="Too large to display"
       subtitle={REASONS[contents.kind]}>
-      <OpenOnGitHub place={place} />
+      <OpenOnGitHubButton url={pageUrlOf(webUrl, place)} />
     </EmptyState>
   );
 }

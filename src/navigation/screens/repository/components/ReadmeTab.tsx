@@ -4,11 +4,11 @@ import {ScrollView} from 'react-native';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {DEFAULT_REF, isMarkdown} from 'src/domain/repository/contents';
 import type {Repository} from 'src/domain/repository/types';
+import {useMarkdownFileOptions} from 'src/hooks/useMarkdownFileOptions';
 import {MarkdownDocument} from 'src/markdown/MarkdownDocument';
 import {QueryState, StaleBanner} from 'src/navigation/components/QueryState';
 import {FileView} from 'src/navigation/screens/code/components/FileView';
 import {UnsupportedFile} from 'src/navigation/screens/code/components/UnsupportedFile';
-import {useReadmeOptions} from 'src/navigation/screens/repository/hooks/useReadmeOptions';
 import {useReadmeQuery} from 'src/redux/repository/repositoryApi';
 
 import {Summary} from './Summary';
@@ -30,7 +30,7 @@ export function ReadmeTab({
   const query = useReadmeQuery(repo);
   const readme = query.currentData;
   const path = readme?.path ?? '';
-  const options = useReadmeOptions(repo, path);
+  const options = useMarkdownFileOptions({repo, ref: DEFAULT_REF, path});
   const summary = <Summary repository={repository} />;
 
   if (!readme) {

@@ -1,7 +1,12 @@
 import {useMemo} from 'react';
 
 import {linkTarget} from 'src/domain/links';
-import {DEFAULT_REF, pageUrlOf, parentOf} from 'src/domain/repository/contents';
+import {
+  type CodeLocation,
+  baseName,
+  pageUrlOf,
+  parentOf,
+} from 'src/domain/repository/contents';
 import {useOpenLink} from 'src/hooks/useOpenLink';
 import {renderedImageAddress} from 'src/markdown/images/renderedImages';
 import type {MarkdownOptions} from 'src/markdown/options';
@@ -9,19 +14,24 @@ import {readmeImages} from 'src/redux/repository/readmeImagesApi';
 import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
 import {SIGNED_ADDRESSES} from 'src/redux/thread/renderedBodyApi';
 
-export function useReadmeOptions(repo: string, path: string): MarkdownOptions {
+/** Stable options for drawing a README or another Markdown file. */
+export function useMarkdownFileOptions({
+  repo,
+  ref,
+  path,
+}: CodeLocation): MarkdownOptions {
   const dispatch = useAccountDispatch();
   const onLink = useOpenLink();
   const {webUrl} = useSession().github.host;
   return useMemo(() => {
-    const {readmeHtml, downloadUrls} = readmeImages;
-    const file = {ref: DEFAULT_REF, path};
+    const {fileHtml, downloadUrls} = readmeImages;
+    const file = {ref, path};
 
     async function resolveImage(src: string): Promise<string | null> {
       const target = linkTarget(src, webUrl);
       if (target?.kind !== 'code') {
         const {data = ''} = await dispatch(
-          readmeHtml.initiate(repo, SIGNED_ADDRESSES),
+          fileHtml.initiate({repo, ...file}, SIGNED_ADDRESSES),
         );
         return renderedImageAddress(data, src);
       }
@@ -33,7 +43,7 @@ export function useReadmeOptions(repo: string, path: string): MarkdownOptions {
       const {data} = await dispatch(
         downloadUrls.initiate(folder, SIGNED_ADDRESSES),
       );
-      return data?.[target.path] ?? null;
+      return data?.[baseName(target.path)] ?? null;
     }
 
     const pageUrl = pageUrlOf(webUrl, {repo, ...file});
@@ -46,5 +56,5 @@ export function useReadmeOptions(repo: string, path: string): MarkdownOptions {
       onLink,
       resolveImage,
     };
-  }, [dispatch, onLink, path, repo, webUrl]);
+  }, [dispatch, onLink, path, ref, repo, webUrl]);
 }
