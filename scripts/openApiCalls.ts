@@ -61,6 +61,10 @@ export function sampleCalls(world: World): SampleCall[] {
       call(`GET ${REPO}/contents/{path}`, undefined, {path}),
     ),
     call(`GET ${PULL}/files`),
+    call(`GET ${REPO}/commits/{ref}`, undefined, {ref: pull.headRefOid}),
+    call(`GET ${REPO}/compare/{basehead}`, undefined, {
+      basehead: `${pull.headRefOid}~1...${pull.headRefOid}`,
+    }),
     call(`POST ${PULL}/comments/{comment_id}/replies`, {body: 'Done'}),
     call(`POST ${PULL}/requested_reviewers`, reviewers),
     call(`DELETE ${PULL}/requested_reviewers`, reviewers),

@@ -1,6 +1,28 @@
 import type {World} from '../world';
+import type {ChangedFile} from '../world/types';
 import {notifyAbout, passingChecks} from './common';
+import {
+  AWAIT_PATCH,
+  FINAL_UPLOAD_PATCH,
+  LOCK_FILE,
+  RESUME_PATCH,
+  RESUME_UPLOAD_PATCH,
+} from './patches';
 import {RETRY_PATCH, UPLOAD_PATCH} from './texts';
+
+const PICTURE = {filename: 'docs/retries.png', status: 'added'};
+const RESUME = {
+  filename: 'src/resume.ts',
+  status: 'added',
+  patch: RESUME_PATCH,
+};
+const RETRY = {filename: 'src/retry.ts', status: 'added', patch: RETRY_PATCH};
+const RENAME = {
+  filename: 'src/transport.ts',
+  status: 'renamed',
+  previous_filename: 'src/http.ts',
+};
+const UPLOAD = {filename: 'src/upload.ts', patch: UPLOAD_PATCH};
 
 /** A pull request in the middle of its review, with every kind of thread. */
 export function seedReview(world: World): void {
@@ -30,17 +52,21 @@ export function seedReview(world: World): void {
       },
     ],
     files: [
-      {filename: 'docs/retries.png', status: 'added'},
-      {filename: 'src/retry.ts', status: 'added', patch: RETRY_PATCH},
-      {
-        filename: 'src/transport.ts',
-        status: 'renamed',
-        previous_filename: 'src/http.ts',
-      },
-      {filename: 'src/upload.ts', patch: UPLOAD_PATCH},
+      PICTURE,
+      LOCK_FILE,
+      RESUME,
+      RETRY,
+      RENAME,
+      {...UPLOAD, patch: FINAL_UPLOAD_PATCH},
     ],
   });
-  world.push(pull, 'Retry a chunk when its connection drops', {at: ago('2d')});
+  world.push(pull, 'Retry a chunk when its connection drops', {
+    at: ago('2d'),
+    files: [
+      {...RETRY, patch: RETRY_PATCH.replace('await task', 'task')},
+      UPLOAD,
+    ],
+  });
   world.setLabels(pull, [world.addLabel(repo, 'bug')], {at: ago('47h')});
   const reviewers = ['demo', 'tomas', 'ines'].map(login =>
     world.addUser(login),
@@ -83,15 +109,26 @@ export function seedReview(world: World): void {
           {body: 'I would cap it at eight seconds.', at: ago('20m')},
         ],
       },
+      {
+        path: 'src/http.ts',
+        line: null,
+        body: 'This file does more than HTTP now. Worth a new name?',
+      },
     ],
   });
-  for (const message of [
-    'Await the task',
-    'Rename http to transport',
-    'Draw the retry timeline',
-  ]) {
-    world.push(pull, message, {at: ago('2h')});
-  }
+  const push = (
+    when: `${number}${'m' | 'h'}`,
+    message: string,
+    ...files: ChangedFile[]
+  ): unknown => world.push(pull, message, {at: ago(when), files});
+  push('2h', 'Await the task', {filename: RETRY.filename, patch: AWAIT_PATCH});
+  push('2h', 'Rename http to transport', RENAME);
+  push('2h', 'Draw the retry timeline', PICTURE);
+  push('80m', 'Resume from the last `offset`', RESUME, {
+    ...UPLOAD,
+    patch: RESUME_UPLOAD_PATCH,
+  });
+  push('80m', 'Update the lock file', LOCK_FILE);
   world.addReview(pull, {
     state: 'CHANGES_REQUESTED',
     at: ago('1h'),

@@ -3,6 +3,7 @@ import {type Context, Hono} from 'hono';
 
 import {ApiError, orNotFound} from '../apiError';
 import type {Env} from '../call';
+import {MAX_FILES} from '../world/files';
 import type {Actor, MergeMethod, Pull, Team} from '../world/types';
 import {
   changeReviewers,
@@ -12,8 +13,6 @@ import {
 } from '../writes';
 import {bodyOf, pageOf, repoOf} from './request';
 import {fileJson, pullJson, replyJson} from './shapes/pull';
-
-const MAX_FILES = 3000;
 
 function pullOf(c: Context<Env>): Pull {
   const topic = repoOf(c).topics.get(Number(c.req.param('number')));
@@ -95,7 +94,11 @@ export const pulls = new Hono<Env>()
   .get('/files', c => {
     const pull = pullOf(c);
     const page = pageOf(c, pull.files.slice(0, MAX_FILES));
-    return c.json(page.map(file => fileJson(c.var.call, pull, file)));
+    return c.json(
+      page.map(file =>
+        fileJson(c.var.call, pull.repository, pull.headRefOid, file),
+      ),
+    );
   })
   .post('/comments/:id/replies', reply)
   .put('/merge', merge)

@@ -1,6 +1,7 @@
 import {Hono, type MiddlewareHandler} from 'hono';
 
 import type {Env} from '../call';
+import {commits} from './commits';
 import {contents} from './contents';
 import {pulls} from './pulls';
 import {release} from './releases';
@@ -24,5 +25,6 @@ export const repos = new Hono<Env>()
   .get('/', c => c.json(fullRepoJson(c.var.call, repoOf(c))))
   .get('/releases/:id', release)
   .get('/rules/branches/*', c => c.json([]))
+  .route('/', commits)
   .route('/', contents)
   .route('/', pulls);

@@ -1,5 +1,5 @@
 import {sha} from './state';
-import type {ChangedFile, Content, Repo, ReviewThread} from './types';
+import type {ChangedFile, Commit, Content, Repo, ReviewThread} from './types';
 
 export type GitEntry = {
   repository: Repo;
@@ -68,3 +68,20 @@ export const lineCounts = ({
 /** The line of a review thread, counted from the start of its hunk. */
 export const positionOf = ({diffHunk}: ReviewThread): number =>
   diffHunk.split('\n').length - 1;
+
+export const headCommit = (repository: Repo): Commit => ({
+  __typename: 'Commit',
+  id: `C_${repository.id}`,
+  databaseId: repository.databaseId,
+  repository,
+  oid: headOid(repository),
+  message: 'Latest changes',
+  user: null,
+  committedDate: repository.createdAt,
+  pull: null,
+  parentOid: null,
+  files: [],
+});
+
+/** GitHub lists no more of a pull request's or a commit's files. */
+export const MAX_FILES = 3000;

@@ -1,4 +1,5 @@
 import * as changes from './changes';
+import * as history from './history';
 import * as notifications from './notifications';
 import * as people from './people';
 import * as populate from './populate';
@@ -13,6 +14,7 @@ const operations = {
   ...topics,
   ...reviews,
   ...changes,
+  ...history,
   ...notifications,
   ...populate,
 };

@@ -8,7 +8,7 @@ type ThreadSeed = PostSeed &
       ReviewThread,
       'path' | 'diffSide' | 'diffHunk' | 'isResolved' | 'isOutdated'
     >
-  > & {line?: number; replies?: PostSeed[]};
+  > & {line?: number | null; replies?: PostSeed[]};
 
 type ReviewSeed = PostSeed & {state?: Review['state']; threads?: ThreadSeed[]};
 
@@ -65,6 +65,7 @@ export function addReview(
       ...postFields(store, pull.repository, {author: 'tomas', ...seed}),
       topic: pull,
       state,
+      commitOid: pull.headRefOid,
       comments: [],
     }),
   );
@@ -82,7 +83,7 @@ export function addReview(
       diffSide,
       diffHunk:
         given.diffHunk ??
-        hunkUpTo(patch, line, diffSide) ??
+        (line === null ? '' : hunkUpTo(patch, line, diffSide)) ??
         `@@ -${line} +${line} @@\n-before\n+after`,
       isResolved: given.isResolved ?? false,
       isOutdated: given.isOutdated ?? false,

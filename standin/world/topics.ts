@@ -1,10 +1,12 @@
 import type {Time} from './clock';
+import {headOid} from './files';
 import {actorOf, addTeam, addUser} from './people';
 import {type PostSeed, append, postFields} from './post';
 import {addLabel, addMilestone, addRepo, findRepo} from './repos';
 import {type WorldState, register, sha} from './state';
 import type {
   ActorRef,
+  ChangedFile,
   Comment,
   Commit,
   Issue,
@@ -22,6 +24,9 @@ type TopicSeed<T extends Topic> = PostSeed &
 /** `reviewers` are logins, or teams as `organization/slug`. */
 export type PullSeed = TopicSeed<Pull> & {reviewers?: string[]};
 export type EventSeed = {actor?: ActorRef; at?: Time};
+
+/** `files` are the commit's own changes. */
+export type PushSeed = EventSeed & {files?: ChangedFile[]};
 
 function addTopic(
   store: WorldState,
@@ -76,6 +81,7 @@ export function addPull(
     mergedWith: null,
     reviewThreads: [],
     files: [],
+    viewed: {},
     checks: [],
     ...seed,
   }) as Pull;
@@ -137,6 +143,8 @@ export function addCommit(
     user: actorOf(store, actor),
     committedDate: at,
     pull: null,
+    parentOid: headOid(repo),
+    files: [],
   });
 }
 
@@ -169,11 +177,19 @@ export function push(
   store: WorldState,
   pull: Pull,
   message: string,
-  eventSeed: EventSeed = {},
+  {files = [], ...eventSeed}: PushSeed = {},
 ): Commit {
   const by = {actor: pull.author, ...eventSeed};
   const commit = addCommit(store, pull.repository, message, by);
-  commit.pull = pull;
+  Object.assign(commit, {pull, files});
+  if (pull.timeline.some(item => item.__typename === 'PullRequestCommit')) {
+    commit.parentOid = pull.headRefOid;
+  }
+  for (const states of Object.values(pull.viewed)) {
+    for (const {filename} of files) {
+      if (states.get(filename) === 'VIEWED') states.set(filename, 'DISMISSED');
+    }
+  }
   pull.headRefOid = commit.oid;
   addEvent(store, pull, 'PullRequestCommit', {...by, commit});
   return commit;

@@ -121,6 +121,8 @@ export type Pull = Post<'PullRequest'> &
     reviewers: (Actor | Team)[];
     reviewThreads: ReviewThread[];
     files: ChangedFile[];
+    /** Each login's `FileViewedState`, by path. */
+    viewed: Record<string, Map<string, string>>;
     checks: Check[];
   };
 
@@ -134,13 +136,16 @@ export type Review = Post<'PullRequestReview'> & {
   state:
     'APPROVED' | 'CHANGES_REQUESTED' | 'COMMENTED' | 'DISMISSED' | 'PENDING';
   comments: ReviewComment[];
+  /** The head when it was written. */
+  commitOid: string;
 };
 
 export type ReviewThread = GraphNode<'PullRequestReviewThread'> & {
   topic: Pull;
   repository: Repo;
   path: string;
-  originalLine: number;
+  /** Null for a remark on the whole file. */
+  originalLine: number | null;
   diffSide: 'LEFT' | 'RIGHT';
   diffHunk: string;
   isResolved: boolean;
@@ -172,6 +177,10 @@ export type Commit = GraphNode<'Commit'> & {
   user: Actor | null;
   committedDate: Time;
   pull: Pull | null;
+  parentOid: string | null;
+  /** A merge commit's second parent. */
+  mergedOid?: string;
+  files: ChangedFile[];
 };
 
 export type ChangedFile = {

@@ -2,7 +2,7 @@ import {isUtf8} from 'node:buffer';
 import {extname} from 'node:path';
 
 import {avatarUrl, repoUrl, withAddresses} from '../../addresses';
-import {type GitEntry, entriesIn, entryAt, headOid} from '../../world/files';
+import {type GitEntry, entriesIn, entryAt} from '../../world/files';
 import type * as world from '../../world/types';
 import type {Resolvers} from '../resolvers';
 import {rollupOf} from './checks';
@@ -22,18 +22,6 @@ export function gitObject(entry: GitEntry | null): object | null {
   const __typename = entry.kind === 'dir' ? 'Tree' : 'Blob';
   return {__typename, id: `G_${entry.oid}`, ...entry};
 }
-
-export const headCommit = (repository: world.Repo): world.Commit => ({
-  __typename: 'Commit',
-  id: `C_${repository.id}`,
-  databaseId: repository.databaseId,
-  repository,
-  oid: headOid(repository),
-  message: 'Latest changes',
-  user: null,
-  committedDate: repository.createdAt,
-  pull: null,
-});
 
 const abbreviatedOid = ({oid}: {oid: string}): string => oid.slice(0, 7);
 const isUtf16 = (bytes: Buffer): boolean =>

@@ -3,13 +3,12 @@ import {sumBy, uniqBy} from 'es-toolkit';
 import {postUrl} from '../../addresses';
 import type {ApiCall} from '../../call';
 import {can} from '../../permissions';
-import {headOid, lineCounts} from '../../world/files';
+import {MAX_FILES, headCommit, headOid, lineCounts} from '../../world/files';
 import {isComment, isReview} from '../../world/post';
 import type {MergeMethod, Pull, Review} from '../../world/types';
 import {mergeHeadline} from '../../writes';
 import type {Resolvers} from '../resolvers';
 import {rollupOf} from './checks';
-import {headCommit} from './git';
 import {shownComments} from './reviews';
 import {isShown, topicResolvers} from './topic';
 
@@ -63,10 +62,11 @@ export const PullRequest: Resolvers<Pull> = {
   additions: ({files}) => sumBy(files, file => lineCounts(file).additions),
   deletions: ({files}) => sumBy(files, file => lineCounts(file).deletions),
   changedFiles: ({files}) => files.length,
-  files: ({files}) =>
-    files.map(({status = 'modified', ...file}) => ({
+  files: ({files, viewed}, {viewer}) =>
+    files.slice(0, MAX_FILES).map(({status = 'modified', ...file}) => ({
       ...lineCounts(file),
       path: file.filename,
+      viewerViewedState: viewed[viewer.login]?.get(file.filename) ?? 'UNVIEWED',
       changeType: CHANGE_TYPES[status] ?? status.toUpperCase(),
     })),
 

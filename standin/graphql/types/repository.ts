@@ -2,10 +2,10 @@ import {repoUrl} from '../../addresses';
 import {orNotFound} from '../../apiError';
 import type {ApiCall} from '../../call';
 import {can, hasRole, permissionOf, requireAllowed} from '../../permissions';
-import {entryAt, hasRef} from '../../world/files';
+import {entryAt, hasRef, headCommit} from '../../world/files';
 import type {Actor, Permission, Repo, Topic} from '../../world/types';
 import {type Resolvers, matchesQuery} from '../resolvers';
-import {gitObject, headCommit} from './git';
+import {gitObject} from './git';
 
 type PickerArgs = {query?: string | null};
 type ListArgs = {

@@ -15,8 +15,13 @@ export const shownComments = (
 const lineOf = ({isOutdated, originalLine}: ReviewThread): number | null =>
   isOutdated ? null : originalLine;
 
+const subjectTypeOf = ({originalLine}: ReviewThread): string =>
+  originalLine === null ? 'FILE' : 'LINE';
+
 export const PullRequestReview: Resolvers<Review> = {
   ...postResolvers,
+  commit: ({repository, commitOid}, {world}) =>
+    world.findCommit(repository, commitOid),
   submittedAt: ({state, createdAt}) => (state === 'PENDING' ? null : createdAt),
   authorCanPushToRepository: ({author, repository}) =>
     !!author && hasRole(author, repository, 'WRITE'),
@@ -27,7 +32,7 @@ export const PullRequestReview: Resolvers<Review> = {
 export const PullRequestReviewThread: Resolvers<ReviewThread> = {
   comments: shownComments,
   line: lineOf,
-  subjectType: () => 'LINE',
+  subjectType: subjectTypeOf,
   pullRequest: ({topic}) => topic,
   isCollapsed: ({isResolved}) => isResolved,
   resolvedBy: ({isResolved, topic: {author}}) =>
@@ -47,7 +52,7 @@ export const PullRequestReviewComment: Resolvers<ReviewComment> = {
   originalLine: ({thread}) => thread.originalLine,
   originalPosition: ({thread}) => positionOf(thread),
   outdated: ({thread}) => thread.isOutdated,
-  subjectType: () => 'LINE',
+  subjectType: ({thread}) => subjectTypeOf(thread),
   draftedAt: ({createdAt}) => createdAt,
   state: ({pullRequestReview: {state}}) =>
     state === 'PENDING' ? state : 'SUBMITTED',

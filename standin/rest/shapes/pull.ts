@@ -9,6 +9,7 @@ import type {
   AnyPost,
   ChangedFile,
   Pull,
+  Repo,
   ReviewComment,
   Team,
 } from '../../world/types';
@@ -34,10 +35,10 @@ const postJson = (site: HostContext, post: AnyPost): object => ({
 
 export function fileJson(
   site: HostContext,
-  pull: Pull,
+  repository: Repo,
+  headRefOid: string,
   file: ChangedFile,
 ): object {
-  const {repository, headRefOid} = pull;
   const {additions, deletions} = lineCounts(file);
   const path = encodePath(file.filename);
   return {
