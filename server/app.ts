@@ -4,7 +4,7 @@ import {HTTPException} from 'hono/http-exception';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 
-import type {OAuthProvider} from './auth/provider';
+import {type OAuthProvider, ProviderRefusal} from './auth/provider';
 import {authRoutes} from './auth/routes';
 import {mountDemo} from './demo';
 import type {Settings} from './settings';
@@ -32,7 +32,8 @@ export function createApp(
   app.notFound(c => c.json({message: 'Not found.'}, 404));
   app.onError((error, c) => {
     if (error instanceof HTTPException) {
-      return c.json({message: error.message}, error.status);
+      const isFinal = error instanceof ProviderRefusal || undefined;
+      return c.json({message: error.message, isFinal}, error.status);
     }
     // The stack alone: an error's other fields may hold a request's secrets.
     console.error(error.stack);

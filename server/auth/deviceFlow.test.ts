@@ -60,7 +60,7 @@ test.each([
 ])('%s is explained, at the start and in a poll', async (error, words) => {
   const explained = {
     status: 502,
-    body: {message: expect.stringContaining(words)},
+    body: {message: expect.stringContaining(words), isFinal: true},
   };
   backend.github.faults.once('/login/device/code', {
     status: 400,

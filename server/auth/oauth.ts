@@ -4,7 +4,7 @@ import * as z from 'zod/mini';
 import type {Credentials} from 'src/domain/backendContract';
 import {SCOPES} from 'src/domain/config';
 
-import {type OAuthProvider, callProvider} from './provider';
+import {type OAuthProvider, ProviderRefusal, callProvider} from './provider';
 
 // GitHub reports an OAuth failure in the body, mostly with status 200.
 const failure = z.object({error: z.string(), interval: z.optional(z.number())});
@@ -37,8 +37,10 @@ const EXPLANATIONS = new Map([
 
 /** The error for an OAuth code that the user can do nothing about. */
 export function oauthError(code: string): HTTPException {
+  if (code === 'server_error' || code === 'temporarily_unavailable')
+    return new HTTPException(502, {message: 'GitHub has trouble. Try again.'});
   const cause = EXPLANATIONS.get(code) ?? `GitHub refused sign-in (${code}).`;
-  return new HTTPException(502, {message: `${cause} Use a token instead.`});
+  return new ProviderRefusal(`${cause} Use a token instead.`);
 }
 
 function post<Reply>(

@@ -19,6 +19,13 @@ export type OAuthProvider = {
 // message.
 const TIMEOUT_MS = 10_000;
 
+/** A refusal that asking again will not change. The app stops polling at it. */
+export class ProviderRefusal extends HTTPException {
+  constructor(message: string) {
+    super(502, {message});
+  }
+}
+
 /** Calls the provider; any failure becomes a 502 whose text suits a user. */
 export async function callProvider<Reply>(
   provider: OAuthProvider,
@@ -48,6 +55,11 @@ export async function callProvider<Reply>(
   }
   const {data} = schema.safeParse(await response.json().catch(() => null));
   if (data === undefined) {
+    if ([400, 401, 403, 404, 422].includes(response.status)) {
+      throw new ProviderRefusal(
+        `GitHub refused sign-in (${response.status}). Try again, or use a token.`,
+      );
+    }
     throw new HTTPException(502, {
       message:
         response.status === 429

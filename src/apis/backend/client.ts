@@ -41,9 +41,12 @@ export async function callBackend<T>(
     headers: {Authorization: `Bearer ${await secret}`},
   });
   if (status >= 300) {
-    const {message} = Object(body) as {message?: string};
+    const {message, isFinal} = Object(body) as {
+      message?: string;
+      isFinal?: boolean;
+    };
     throw new RequestError({
-      kind: status >= 500 ? 'server' : 'rejected',
+      kind: status >= 500 && !isFinal ? 'server' : 'rejected',
       message: message ?? `The sign-in server failed (error ${status}).`,
       status,
     });

@@ -28,10 +28,18 @@ test('outlasts polls that fail, and says when contact is lost', async () => {
 test.each([
   ['access_denied', 'denied'],
   ['expired_token', 'expired'],
+  ['device_flow_disabled', 'Device flow is off'],
+  ['unverified_user_email', 'unverified_user_email'],
 ])('ends on %s', async (reply, message) => {
   const {github} = await startBackend();
   github.world.device.replies = ['authorization_pending', reply];
   await expect(wait(await requestCode())).rejects.toThrow(message);
+});
+
+test('ends when GitHub refuses the token that it has just given', async () => {
+  const {github} = await startBackend();
+  github.faults.on('/user', 401);
+  await expect(wait(await requestCode())).rejects.toThrow('refused sign-in');
 });
 
 test('gives up at the expiry time when no poll is answered', async () => {

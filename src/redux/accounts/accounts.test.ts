@@ -8,6 +8,7 @@ import {config} from 'src/device/config';
 import {accountsReply} from 'src/domain/backendContract';
 import {clearRows} from 'src/redux/inbox/actions';
 import {selectUnread, selectUnreadCount} from 'src/redux/inbox/selectors';
+import {setDevice} from 'test/inbox';
 import {launch, restart, signIn, startBackend, startGitHub} from 'test/phone';
 
 import {accountChosen} from './accountsSlice';
@@ -113,6 +114,31 @@ test('a signed-out account keeps its queue, and sends it on its return', async (
   expect(github.world.unreadIds('ana')).toEqual([]);
   expect(runtime.app.getState().accounts.list).toHaveLength(1);
 });
+
+test.each(['a restart', 'reconnecting'])(
+  'an account removed offline leaves the backend after %s',
+  async event => {
+    const {runtime, session} = await signInByCode();
+    const {backendUrl} = config;
+    const broken = await startGitHub();
+    broken.faults.on('/accounts/*', 'drop');
+    config.backendUrl = broken.host.webUrl;
+    setDevice(runtime, {isOnline: false});
+    await runtime.removeAccount(session.account());
+    await waitFor(() =>
+      expect(broken.requests.find('/accounts/*')).toHaveLength(1),
+    );
+    config.backendUrl = backendUrl;
+    expect(await records()).toHaveLength(1);
+
+    const later = event === 'a restart' ? await restart(runtime) : runtime;
+    if (later === runtime) setDevice(runtime, {isOnline: true});
+    await waitFor(() =>
+      expect(later.app.getState().accounts.removedRecordIds).toEqual([]),
+    );
+    expect(await records()).toEqual([]);
+  },
+);
 
 test('removal wipes storage, keychain and record, and spares other accounts', async () => {
   const {github, runtime, session, token} = await signInByCode();

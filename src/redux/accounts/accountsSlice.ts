@@ -1,10 +1,13 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import {pull} from 'es-toolkit';
 
 import type {Account} from 'src/domain/account';
 
 type AccountsState = {
   list: Account[];
   activeId: string | null;
+  /** The backend's records of removed accounts, until it has deleted them. */
+  removedRecordIds?: string[];
   /** An account just signed in, whose warning has yet to be shown. */
   pendingWarningId?: string;
   /** An account that has just signed in through the OAuth app. It is not stored. */
@@ -21,6 +24,8 @@ export const accountsSlice = createSlice({
       const known = state.list.find(({id}) => id === payload.id);
       if (known) Object.assign(known, payload, {addedAt: known.addedAt});
       else state.list.push(payload);
+      // Signing in again takes up the same record.
+      pull(state.removedRecordIds ?? [], [payload.recordId]);
       state.activeId = payload.id;
       state.pendingWarningId = payload.id;
     },
@@ -37,7 +42,12 @@ export const accountsSlice = createSlice({
     accountChosen(state, {payload}: PayloadAction<string>) {
       state.activeId = payload;
     },
+    recordDeleted(state, {payload}: PayloadAction<string>) {
+      pull(state.removedRecordIds ?? [], [payload]);
+    },
     accountRemoved(state, {payload}: PayloadAction<string>) {
+      const recordId = state.list.find(({id}) => id === payload)?.recordId;
+      if (recordId) (state.removedRecordIds ??= []).push(recordId);
       state.list = state.list.filter(({id}) => id !== payload);
       if (state.activeId !== payload) return;
       const next = state.list.find(({isSignedOut}) => !isSignedOut);
@@ -58,5 +68,6 @@ export const {
   accountSignedOut,
   accountChosen,
   accountRemoved,
+  recordDeleted,
 } = accountsSlice.actions;
 export const {selectAccounts, selectActiveAccount} = accountsSlice.selectors;

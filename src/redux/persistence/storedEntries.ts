@@ -41,6 +41,7 @@ export const STORED_ENTRIES = {
         }),
       ),
       activeId: z.nullable(text),
+      removedRecordIds: z.optional(z.array(text)),
     }),
   },
   settings: {

@@ -1,4 +1,3 @@
-import {deleteAccountRecord} from 'src/apis/backend/accounts';
 import {openStorage} from 'src/device/storage';
 import {type Account, type Grant, accountIdOf} from 'src/domain/account';
 import {
@@ -8,6 +7,7 @@ import {
   selectAccounts,
   selectActiveAccount,
 } from 'src/redux/accounts/accountsSlice';
+import {deleteRemovedRecords} from 'src/redux/accounts/deleteRemovedRecords';
 import {githubApi} from 'src/redux/api/githubApi';
 import {startPersistence} from 'src/redux/persistence/persistence';
 import {
@@ -66,7 +66,11 @@ export function createRuntime(): Runtime {
   let isClosed = false;
   void persistence.loaded
     .then(() => activeSession()?.persistence.loaded)
-    .then(() => isClosed || allSessions());
+    .then(() => {
+      if (isClosed) return;
+      allSessions();
+      void deleteRemovedRecords(app);
+    });
 
   async function flush(): Promise<void> {
     const all = [...sessions.values()].map(session => session.persistence);
@@ -89,8 +93,12 @@ export function createRuntime(): Runtime {
     active = activeSession();
     device = app.getState().device;
     if (previous && previous !== active) void clearQueries(previous);
-    if (device.isOnline && !before.isOnline) {
+    const hasReconnected = device.isOnline && !before.isOnline;
+    if (hasReconnected) {
       active?.store.dispatch(githubApi.internalActions.onOnline());
+    }
+    if (hasReconnected || (device.isForeground && !before.isForeground)) {
+      void deleteRemovedRecords(app);
     }
   });
 
@@ -122,9 +130,7 @@ export function createRuntime(): Runtime {
       app.dispatch(accountRemoved(account.id));
       sessions.delete(account.id);
       // The record holds no secret, so a backend that is down blocks nothing.
-      if (account.recordId) {
-        deleteAccountRecord(account.recordId).catch(() => {});
-      }
+      void deleteRemovedRecords(app);
       await Promise.all([session.credentials.forget(), session.storage.wipe()]);
     },
     flush,

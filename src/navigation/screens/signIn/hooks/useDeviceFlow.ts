@@ -3,6 +3,8 @@ import {useEffect, useRef, useState} from 'react';
 import {awaitApproval, requestCode} from 'src/apis/backend/deviceFlow';
 import type {DeviceReply} from 'src/domain/backendContract';
 import {isUnanswered, toFailure} from 'src/domain/failure';
+import {deleteRemovedRecords} from 'src/redux/accounts/deleteRemovedRecords';
+import {useRuntime} from 'src/redux/store/hooks';
 
 import {useCompleteSignIn} from './useCompleteSignIn';
 
@@ -18,6 +20,7 @@ type DeviceFlow = {progress: SignInProgress; start(): void; cancel(): void};
 
 /** One device sign-in at a time. Leaving the screen ends it. */
 export function useDeviceFlow(): DeviceFlow {
+  const {app} = useRuntime();
   const completeSignIn = useCompleteSignIn();
   const [progress, setProgress] = useState<SignInProgress>({step: 'idle'});
   const running = useRef<AbortController>(null);
@@ -33,6 +36,8 @@ export function useDeviceFlow(): DeviceFlow {
       const wait = (isBackendReachable: boolean): void =>
         show({step: 'waiting', code, isBackendReachable});
       wait(true);
+      // A delete that came later could take the record that this sign-in gets.
+      await deleteRemovedRecords(app);
       const grant = await awaitApproval(code, signal, wait);
       if (!signal.aborted) await completeSignIn(grant);
     } catch (thrown) {
