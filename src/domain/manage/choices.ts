@@ -1,4 +1,4 @@
-import {differenceBy} from 'es-toolkit';
+import {differenceBy, unionBy} from 'es-toolkit';
 
 import {pullOf} from 'src/domain/thread/pull';
 import type {Assignee, ThreadHeader} from 'src/domain/thread/types';
@@ -66,22 +66,35 @@ export function toggled(
   return kind === 'milestone' ? [choice] : [...chosen, choice];
 }
 
-export function changeBetween(before: Choice[], after: Choice[]): ChoiceChange {
+/**
+ * `attempted` holds the choices of earlier saves, which may have been applied in
+ * part. So they count as changed even when they are back as they were.
+ */
+export function changeBetween(
+  before: Choice[],
+  after: Choice[],
+  attempted: Choice[],
+): ChoiceChange {
+  const idOf = ({id}: Choice): string => id;
   return {
-    added: differenceBy(after, before, ({id}) => id),
-    removed: differenceBy(before, after, ({id}) => id),
+    added: differenceBy(after, differenceBy(before, attempted, idOf), idOf),
+    removed: differenceBy(unionBy(before, attempted, idOf), after, idOf),
   };
 }
 
 /** The additions and removals that `current` does not reflect. */
-export function unappliedChoices(
-  change: ChoiceChange,
+export function unappliedChange(
+  {added, removed}: ChoiceChange,
   current: Choice[],
-): Choice[] {
-  return [
-    ...change.added.filter(choice => !isAmong(current, choice)),
-    ...change.removed.filter(choice => isAmong(current, choice)),
-  ];
+): ChoiceChange {
+  return {
+    added: added.filter(choice => !isAmong(current, choice)),
+    removed: removed.filter(choice => isAmong(current, choice)),
+  };
+}
+
+export function choicesIn({added, removed}: ChoiceChange): Choice[] {
+  return [...added, ...removed];
 }
 
 /** People type a login as they would mention it. */

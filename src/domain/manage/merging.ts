@@ -1,9 +1,13 @@
+import type {CheckState} from 'src/domain/subject';
+
 export type MergeMethod = 'merge' | 'squash' | 'rebase';
 
 export type Mergeability = {
   state: string;
   isDraft: boolean;
   headOid: string;
+  baseRef: string;
+  checks: CheckState | null;
   /** GitHub's `MergeableState`, which reports only conflicts. */
   mergeable: string;
   mergeStateStatus: string;
@@ -16,12 +20,13 @@ export type Mergeability = {
   titles: Partial<Record<MergeMethod, string>>;
 };
 
-export type MergeRequest = {
+/** The head commit and the base branch that the user saw. */
+type SeenPull = Pick<Mergeability, 'headOid' | 'baseRef'>;
+
+export type MergeRequest = SeenPull & {
   method: MergeMethod;
   /** Blank leaves the title to GitHub. */
   title: string;
-  /** The head commit that the user saw. */
-  headOid: string;
 };
 
 export const MERGE_BLOCKERS = {
@@ -33,6 +38,8 @@ export const MERGE_BLOCKERS = {
     'This branch uses a merge queue. Add the pull request to it on GitHub.',
   moved:
     'New commits were pushed since you looked. Close this sheet to review them.',
+  retargeted:
+    'The base branch was changed since you looked. Close this sheet to review it.',
   conflicts: 'This branch has conflicts that must be resolved first.',
   unknown: 'GitHub is still working out whether this can be merged.',
   blocked:
@@ -42,19 +49,31 @@ export const MERGE_BLOCKERS = {
 
 export type MergeBlocker = keyof typeof MERGE_BLOCKERS;
 
-/** Why a pull request, last seen at `seenOid`, cannot be merged from here. */
+/** Why a pull request cannot be merged from here. */
 export function findMergeBlocker(
   pull: Mergeability,
-  seenOid: string,
+  seen: SeenPull,
 ): MergeBlocker | null {
   const {mergeable, mergeStateStatus: status} = pull;
   if (pull.state !== 'OPEN') return 'finished';
   if (pull.isDraft) return 'draft';
   if (pull.isStacked) return 'stack';
   if (pull.hasQueue) return 'queue';
-  if (pull.headOid !== seenOid) return 'moved';
+  if (pull.headOid !== seen.headOid) return 'moved';
+  if (pull.baseRef !== seen.baseRef) return 'retargeted';
   if (mergeable === 'CONFLICTING' || status === 'DIRTY') return 'conflicts';
   if (mergeable !== 'MERGEABLE' || status === 'UNKNOWN') return 'unknown';
   if (status === 'BLOCKED') return 'blocked';
   return status === 'BEHIND' ? 'behind' : null;
+}
+
+/** What to know about checks that do not block the merge. */
+export function findMergeWarning({
+  checks,
+  mergeStateStatus,
+}: Mergeability): string | null {
+  if (checks === 'pending') return 'Some checks are still running.';
+  return checks === 'failing' || mergeStateStatus === 'UNSTABLE'
+    ? 'Some checks are failing, though they are not required.'
+    : null;
 }

@@ -26,6 +26,7 @@ const merging = t =>
     method: 'squash',
     title: '',
     headOid: t.shown().pull.headOid,
+    baseRef: t.shown().pull.baseRef,
   });
 const CLOSED = {state: 'CLOSED'};
 

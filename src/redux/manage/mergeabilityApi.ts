@@ -7,6 +7,8 @@ export const {useMergeabilityQuery} = githubApi.injectEndpoints({
   endpoints: build => ({
     mergeability: build.query<Mergeability, PullRef>({
       query: ref => github => fetchMergeability(github, ref),
+      // A refused merge invalidates it, so the sheet learns why.
+      providesTags: ['Thread'],
       // Any push, review or check can change it.
       keepUnusedDataFor: 0,
     }),

@@ -48,7 +48,14 @@ export function throwUnlessApplied(
   };
 }
 
+const NOT_CHECKED: Failure = {
+  kind: 'unreachable',
+  message: 'Could not read what GitHub has now, so nothing was changed.',
+};
+
 type ThreadWrite<Arg> = {
+  /** Gives `send` the thread as GitHub has it now, and not as it was shown. */
+  readsFirst?: boolean;
   isAllowed(thread: Thread, arg: Arg): boolean;
   /** Resolves to an edit that shows the change at once, if its result is certain. */
   send(
@@ -75,10 +82,15 @@ export function threadMutation<Arg extends {subject: SubjectRef}>(
   function run(arg: Arg): AccountThunk<Promise<IsRefetched>> {
     const {subject} = arg;
     return async (dispatch, getState, {github, app}) => {
-      const thread = selectThread(getState(), subject);
-      if (!thread || !write.isAllowed(thread, arg))
+      const shown = selectThread(getState(), subject);
+      if (!shown || !write.isAllowed(shown, arg))
         throw new RequestError(NOT_ALLOWED);
       if (!app.getState().device.isOnline) throw new RequestError(OFFLINE);
+      const thread = write.readsFirst
+        ? await dispatch(refreshThread(subject))
+        : shown;
+      if (!thread || (write.readsFirst && thread.missing === 'failed'))
+        throw new RequestError(NOT_CHECKED);
       try {
         const edit = await write.send(github, thread, arg);
         if (edit) dispatch(editThread(subject, edit, {willRefetch: true}));

@@ -69,12 +69,13 @@ it.each([
   [{isMergeQueueEnabled: true}, 'queue'],
   [{stack: {id: 'S_1', number: 1, size: 2}}, 'stack'],
   [{headRefOid: 'f'.repeat(40)}, 'moved'],
+  [{baseRefName: 'release'}, 'retargeted'],
   [{state: 'MERGED'}, 'finished'],
 ])('the blocker to merging with %j is %s', async (facts, expected) => {
   const t = await openedThreads();
   Object.assign(t.pull, facts);
   const pull = await fetchMergeability(t.session.github, PULL);
-  expect(findMergeBlocker(pull, t.shown().pull.headOid)).toBe(expected);
+  expect(findMergeBlocker(pull, t.shown().pull)).toBe(expected);
 });
 
 it.each([
@@ -86,7 +87,15 @@ it.each([
   async (method, title, sent) => {
     const t = await openedThreads();
     const headOid = t.pull.headRefOid;
-    await t.write(mergePull.initiate({subject: PULL, method, title, headOid}));
+    await t.write(
+      mergePull.initiate({
+        subject: PULL,
+        method,
+        title,
+        headOid,
+        baseRef: 'main',
+      }),
+    );
     expect(t.shown().state).toBe('merged');
     expect(offered(t.shown())).toBe(
       'lock labels assignees milestone reviewers',

@@ -1,12 +1,15 @@
 import {sendDeletion, sendStateAction} from 'src/apis/github/manage/changes';
-import {sendMerge} from 'src/apis/github/manage/merge';
+import {fetchMergeability, sendMerge} from 'src/apis/github/manage/merge';
 import {sendChoices} from 'src/apis/github/manage/saveChoices';
+import {RequestError} from 'src/domain/failure';
 import {
   type Choice,
   type ChoiceChange,
   type PickerKind,
+  choicesIn,
   chosenIn,
-  unappliedChoices,
+  isAmong,
+  unappliedChange,
 } from 'src/domain/manage/choices';
 import type {MergeRequest} from 'src/domain/manage/merging';
 import {type StateAction, canDelete, canDo} from 'src/domain/manage/rights';
@@ -31,7 +34,7 @@ const IS_APPLIED: Record<StateAction, (thread: Thread) => boolean> = {
 };
 
 function unapplied(thread: Thread, {kind, change}: ChoicesWrite): Choice[] {
-  return unappliedChoices(change, chosenIn(thread, kind));
+  return choicesIn(unappliedChange(change, chosenIn(thread, kind)));
 }
 
 export const {changeState, deleteComment, mergePull, saveChoices} =
@@ -64,7 +67,14 @@ export const {changeState, deleteComment, mergePull, saveChoices} =
         threadMutation<{subject: PullRef} & MergeRequest>({
           isAllowed: thread => canDo(thread, 'merge'),
           async send(github, {repo}, {subject, ...request}) {
-            await sendMerge(github, {...subject, repo}, request);
+            const pull = {...subject, repo};
+            // GitHub checks the head commit, but has no such check for the base.
+            const {baseRef} = await fetchMergeability(github, pull);
+            if (baseRef !== request.baseRef) {
+              const message = `Not merged: the base branch is now ${baseRef}.`;
+              throw new RequestError({kind: 'rejected', message});
+            }
+            await sendMerge(github, pull, request);
             return {type: 'patchHeader', patch: {state: 'merged'}};
           },
           isApplied: ({state}) => state === 'merged',
@@ -74,8 +84,19 @@ export const {changeState, deleteComment, mergePull, saveChoices} =
       saveChoices: build.mutation(
         threadMutation<ChoicesWrite>({
           isAllowed: (thread, {kind}) => canDo(thread, kind),
-          send: (github, thread, {kind, change}) =>
-            sendChoices(github, thread, kind, change),
+          readsFirst: true,
+          async send(github, thread, {kind, change}) {
+            const current = chosenIn(thread, kind);
+            // There is only one, so any change would replace someone else's.
+            const [milestone] = kind === 'milestone' ? current : [];
+            if (milestone && !isAmong(choicesIn(change), milestone)) {
+              const message = `Not saved: someone has set the milestone to ${milestone.name}.`;
+              throw new RequestError({kind: 'rejected', message});
+            }
+            const rest = unappliedChange(change, current);
+            if (choicesIn(rest).length)
+              await sendChoices(github, thread, kind, rest);
+          },
           isApplied: (thread, write) => !unapplied(thread, write).length,
           // GitHub silently leaves out someone who cannot be assigned.
           verify(thread, write) {

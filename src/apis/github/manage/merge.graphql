@@ -8,6 +8,10 @@ query Mergeability($owner: String!, $name: String!, $number: Int!) {
       state
       isDraft
       headRefOid
+      baseRefName
+      statusCheckRollup {
+        state
+      }
       mergeable
       mergeStateStatus
       isMergeQueueEnabled

@@ -9,6 +9,7 @@ import {apiPath} from '../apiPath';
 import type {GitHubClient} from '../client';
 import {query} from '../graphql';
 import {MergeabilityDocument} from '../operations.generated';
+import {toCheckState} from '../subjects';
 
 const METHODS: MergeMethod[] = ['merge', 'squash', 'rebase'];
 
@@ -32,6 +33,9 @@ export async function fetchMergeability(
     state: pull.state,
     isDraft: pull.isDraft,
     headOid: pull.headRefOid,
+    baseRef: pull.baseRefName,
+    checks:
+      pull.statusCheckRollup && toCheckState(pull.statusCheckRollup.state),
     mergeable: pull.mergeable,
     mergeStateStatus: pull.mergeStateStatus,
     hasQueue: pull.isMergeQueueEnabled,

@@ -13,6 +13,7 @@ type Props = {
   choice: Choice;
   isOn: boolean;
   isSingle: boolean;
+  disabled: boolean;
   onPress: () => void;
 };
 
@@ -20,6 +21,7 @@ export function ChoiceRow({
   choice,
   isOn,
   isSingle,
+  disabled,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -37,6 +39,7 @@ export function ChoiceRow({
       detail={withEmoji(detail ?? '') || undefined}
       icon={isSingle ? undefined : picture}
       trailing={<ChoiceMark isOn={isOn} isSingle={isSingle} />}
+      disabled={disabled}
       onPress={onPress}
     />
   );

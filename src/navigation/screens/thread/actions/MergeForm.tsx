@@ -3,10 +3,18 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {MenuRow} from 'src/components/buttons/MenuRow';
+import {AlertText} from 'src/components/indicators/AlertText';
 import {Field} from 'src/components/inputs/Field';
 import {SheetInput} from 'src/components/inputs/SheetInput';
 import {Text} from 'src/components/labels/Text';
-import type {MergeMethod, Mergeability} from 'src/domain/manage/merging';
+import {toFailure} from 'src/domain/failure';
+import {
+  MERGE_BLOCKERS,
+  type MergeMethod,
+  type Mergeability,
+  findMergeBlocker,
+  findMergeWarning,
+} from 'src/domain/manage/merging';
 import type {PullThread} from 'src/domain/thread/types';
 import {mergePull} from 'src/redux/manage/writesApi';
 import {useIsOnline} from 'src/redux/store/hooks';
@@ -22,13 +30,18 @@ const WORDS: Record<MergeMethod, {label: string; detail: string}> = {
   rebase: {label: 'Rebase', detail: 'Replays each commit on the base branch'},
 };
 
-type Props = {thread: PullThread; options: Mergeability};
+type Props = {thread: PullThread; options: Mergeability; isChecking: boolean};
 
-export function MergeForm({thread, options}: Props): ReactElement {
+export function MergeForm({thread, options, isChecking}: Props): ReactElement {
   const {type, repo, number, pull} = thread;
   const {headOid, headRef, baseRef} = pull;
   const isOnline = useIsOnline();
-  const {run, isBusy, error} = useSheetMutation(mergePull.useMutation());
+  const mutation = mergePull.useMutation();
+  const {run, isBusy, error} = useSheetMutation(mutation);
+  // A 409 says that the head has moved, even while reads still lag behind.
+  const hasMoved = toFailure(mutation[1].error).status === 409;
+  const blocker = hasMoved ? 'moved' : findMergeBlocker(options, pull);
+  const note = blocker ? MERGE_BLOCKERS[blocker] : findMergeWarning(options);
   const [method, setMethod] = useState(options.defaultMethod);
   // Until the user types, the title follows the method.
   const [typed, setTyped] = useState<string | null>(null);
@@ -66,13 +79,24 @@ export function MergeForm({thread, options}: Props): ReactElement {
       )}
       <View style={styles.foot}>
         <SheetNote error={error} />
+        {note && (
+          <AlertText variant="small" color="warning" style={styles.summary}>
+            {note}
+          </AlertText>
+        )}
         <Button
           label="Confirm merge"
           busy={isBusy}
-          disabled={!isOnline}
+          disabled={!isOnline || isChecking || !!blocker}
           style={styles.confirm}
           onPress={() =>
-            void run({subject: {type, repo, number}, method, title, headOid})
+            void run({
+              subject: {type, repo, number},
+              method,
+              title,
+              headOid,
+              baseRef,
+            })
           }
         />
       </View>

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
@@ -29,9 +29,13 @@ export function MergeSheet({thread}: Props): ReactElement {
     repo,
     number,
   });
-  const blocker = data && findMergeBlocker(data, pull.headOid);
+  const blocker = data && findMergeBlocker(data, pull);
   const isWaiting = blocker === 'unknown' && !isFetching && !error;
-  const isOutdated = blocker === 'moved' || blocker === 'finished';
+  const isOutdated =
+    blocker === 'moved' || blocker === 'retargeted' || blocker === 'finished';
+  // Once shown, the form stays, with its title and the reason for a refusal.
+  const [hasForm, setHasForm] = useState(false);
+  if (blocker === null && !hasForm) setHasForm(true);
 
   useEffect(() => {
     if (!isWaiting) return;
@@ -42,11 +46,13 @@ export function MergeSheet({thread}: Props): ReactElement {
     if (isOutdated) void dispatch(refreshThread({type, repo, number}));
   }, [isOutdated, dispatch, type, repo, number]);
 
-  if (error && !isFetching && blocker !== null) {
+  if (data && hasForm && !(error && blocker === 'unknown')) {
+    return <MergeForm thread={thread} options={data} isChecking={isFetching} />;
+  }
+  if (error && !isFetching) {
     return <FailureState failure={toFailure(error)} onRetry={refetch} />;
   }
-  if (!data) return <Spinner />;
-  if (!blocker) return <MergeForm thread={thread} options={data} />;
+  if (!blocker) return <Spinner />;
   return (
     <View style={styles.body}>
       <AlertText>{MERGE_BLOCKERS[blocker]}</AlertText>

@@ -11,6 +11,7 @@ import {
   MAX_CHOSEN,
   type PickerKind,
   changeBetween,
+  choicesIn,
   chosenIn,
   isAmong,
   searchTextFor,
@@ -22,7 +23,8 @@ import {useDebounced} from 'src/hooks/useDebounced';
 import {QueryList} from 'src/navigation/components/QueryList';
 import {useChoicesInfiniteQuery} from 'src/redux/manage/choicesApi';
 import {saveChoices} from 'src/redux/manage/writesApi';
-import {useIsOnline} from 'src/redux/store/hooks';
+import {useIsOnline, useSession} from 'src/redux/store/hooks';
+import {selectThread} from 'src/redux/thread/threadApi';
 import {GUTTER} from 'src/theme/metrics';
 
 import {ChoiceRow} from './ChoiceRow';
@@ -31,6 +33,7 @@ import {PICKERS} from './pickerLook';
 import {useSheetMutation} from './useSheetMutation';
 
 const PAUSE_MS = 300;
+const NONE: Choice = {id: '', name: 'None'};
 const idOf = ({id}: Choice): string => id;
 
 /** `thread` is as it was when the sheet opened, and changes count from that. */
@@ -40,7 +43,9 @@ export function PickerSheet({thread, kind}: Props): ReactElement {
   const {plural, icon} = PICKERS[kind];
   const isOnline = useIsOnline();
   const {run, isBusy, error} = useSheetMutation(saveChoices.useMutation());
-  const before = chosenIn(thread, kind);
+  const {store} = useSession();
+  const [before, setBefore] = useState(() => chosenIn(thread, kind));
+  const [attempted, setAttempted] = useState<Choice[]>([]);
   const [chosen, setChosen] = useState(before);
   // Listed first, since the host's pages may hold them late or not at all.
   const [pinned, setPinned] = useState(before);
@@ -64,8 +69,23 @@ export function PickerSheet({thread, kind}: Props): ReactElement {
     return unionBy(first, offered, idOf);
   }
 
-  const change = changeBetween(before, chosen);
-  const isChanged = !!(change.added.length + change.removed.length);
+  const change = changeBetween(before, chosen, attempted);
+
+  async function save(): Promise<void> {
+    const changed = choicesIn(change);
+    setAttempted(changed);
+    if (await run({subject: refOf(thread), kind, change})) return;
+    const now = kind === 'milestone' && selectThread(store.getState(), thread);
+    const current = now ? chosenIn(now, kind) : [];
+    if (current.every(one => isAmong(changed, one))) return;
+    // Someone else has set a milestone, so the choice starts again from theirs.
+    setBefore(current);
+    setChosen(current);
+    setPinned(current);
+    setAttempted([]);
+  }
+
+  const isChanged = choicesIn(change).length > 0;
   const most = MAX_CHOSEN[kind];
   const excess =
     chosen.length > most ? `GitHub allows ${most} ${kind} at most.` : null;
@@ -84,13 +104,25 @@ export function PickerSheet({thread, kind}: Props): ReactElement {
         query={query}
         keyExtractor={idOf}
         arrange={arrange}
-        extraData={chosen}
+        extraData={[chosen, isBusy]}
+        ListHeaderComponent={
+          kind === 'milestone' && !text ? (
+            <ChoiceRow
+              isSingle
+              choice={NONE}
+              isOn={!chosen.length}
+              disabled={isBusy}
+              onPress={() => setChosen([])}
+            />
+          ) : null
+        }
         empty={<EmptyState picture={icon} title={`No ${plural} found`} />}
         renderItem={({item}) => (
           <ChoiceRow
             choice={item}
             isOn={isAmong(chosen, item)}
             isSingle={most === 1}
+            disabled={isBusy}
             onPress={() => setChosen(now => toggled(kind, now, item))}
           />
         )}
@@ -101,7 +133,7 @@ export function PickerSheet({thread, kind}: Props): ReactElement {
         busy={isBusy}
         disabled={!isOnline || !isChanged || !!excess}
         style={styles.save}
-        onPress={() => void run({subject: refOf(thread), kind, change})}
+        onPress={() => void save()}
       />
     </>
   );

@@ -54,3 +54,68 @@ it('refuses an eleventh assignee, and keeps the choice when a save fails', async
     'ana',
   ]);
 });
+
+const closed = () =>
+  waitFor(() => expect(screen.queryAllByTestId('choices').length).toBe(0));
+
+it.each([
+  ['Labels', 'docs', 'bug', {operation: 'AddLabels'}],
+  [
+    'Reviewers',
+    'cy',
+    'ana',
+    {method: 'POST', path: '/repos/o/r/pulls/7/requested_reviewers'},
+  ],
+])(
+  '%s: one that a failed save removed is put back',
+  async (picker, old, other, adding) => {
+    const {github, pull} = await openPull({labels: ['docs', 'perf']});
+    github.world.addLabel(pull.repository, 'bug');
+    const held = () =>
+      pull[picker.toLowerCase()].map(one => one.login ?? one.name);
+    const row = name => screen.findByRole('checkbox', {name});
+    await press('Actions');
+    await press(picker);
+    fireEvent.press(await row(old));
+    fireEvent.press(await row(other));
+    github.faults.once(adding, {status: 422, message: 'No'});
+    await press('Save');
+    expect(await row(old)).toBeDisabled();
+    await screen.findByText('No');
+    expect(held()).not.toContain(old);
+    fireEvent.press(await row(old));
+    await press('Save');
+    await closed();
+    expect(held()).toEqual(expect.arrayContaining([old, other]));
+  },
+);
+
+it('leaves a newer milestone, and clears it only when asked again', async () => {
+  const {github, pull} = await openPull({milestone: 'v1'});
+  await press('Actions');
+  await press('Milestone');
+  await press('None');
+  pull.milestone = github.world.addMilestone(pull.repository, 'v3');
+  await press('Save');
+  await screen.findByText('Not saved: someone has set the milestone to v3.');
+  expect(pull.milestone.title).toBe('v3');
+  await screen.findByRole('radio', {name: 'v3', checked: true});
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+  await press('None');
+  await press('Save');
+  await closed();
+  expect(pull.milestone).toBeNull();
+});
+
+it('mentions failing checks, and does not merge into a branch unseen', async () => {
+  const {pull} = await openPull({mergeStateStatus: 'UNSTABLE'});
+  await press('Actions');
+  await press('Merge');
+  await screen.findByText(/checks are failing/);
+  pull.baseRefName = 'release';
+  await press('Confirm merge');
+  await screen.findByText('Not merged: the base branch is now release.');
+  await screen.findByText(/base branch was changed/);
+  expect(screen.getByLabelText('Confirm merge')).toBeDisabled();
+  expect(pull.state).toBe('OPEN');
+});
