@@ -97,14 +97,16 @@ test('a review shows its threads, and an old one with a new reply counts as new'
   );
 
   await expect(text(page, '1 new')).toBeInViewport();
-  await expect(text(page, '+ after')).toBeInViewport();
+  await expect(
+    page.getByTestId('diff-line').filter({hasText: 'after'}),
+  ).toBeInViewport();
   await expect(text(page, 'Late answer')).toBeInViewport();
   await expect(text(page, 'Settled point')).toHaveCount(0);
-  await button(page, 'Resolved thread on a.ts:1').click();
+  await button(page, 'Resolved thread on a.ts, line 1').click();
   await expect(text(page, 'Settled point')).toBeVisible();
 
   await button(page, 'Checks fail').last().click();
-  await expect(page.getByRole('dialog').getByRole('link')).toHaveText([
+  await expect(page.getByRole('dialog').getByText(/^CI \//)).toHaveText([
     /test/,
     /lint/,
   ]);

@@ -126,6 +126,13 @@ const SECTIONS = {
     await stop('inbox-zero', 'Inbox zero');
   },
 
+  async 'a failing check'({tap, stop, enter, open}: TourHelpers) {
+    await enter();
+    await open(/^Rewrite the install guide/);
+    await tap('Checks fail');
+    await stop('failing-check', /^Failed step/);
+  },
+
   async 'a pull request'({page, control, tap, stop, enter, open}: TourHelpers) {
     await enter();
     await open(/^Retry uploads/);

@@ -15,8 +15,7 @@ type CommentSource = {
   pageUrl: string;
   /** Absent in a preview, where other sites' pictures load only on a tap. */
   commentId?: string;
-  onJump?: MarkdownOptions['onJump'];
-};
+} & Pick<MarkdownOptions, 'onJump' | 'suggestionBase'>;
 
 /** Stable options for drawing a comment, or a preview of one. */
 export function useMarkdownOptions({
@@ -24,6 +23,7 @@ export function useMarkdownOptions({
   pageUrl,
   commentId,
   onJump,
+  suggestionBase,
 }: CommentSource): MarkdownOptions {
   const dispatch = useAccountDispatch();
   const onLink = useOpenLink();
@@ -46,6 +46,7 @@ export function useMarkdownOptions({
       onLink,
       onJump,
       loadFile,
+      suggestionBase,
       async resolveImage(src) {
         if (!commentId) return null;
         const find = async (maxAgeSeconds?: number): Promise<string | null> =>
@@ -57,6 +58,16 @@ export function useMarkdownOptions({
         return (await find()) ?? find(1);
       },
     }),
-    [commentId, dispatch, loadFile, onJump, onLink, pageUrl, repo, webUrl],
+    [
+      commentId,
+      dispatch,
+      loadFile,
+      onJump,
+      onLink,
+      pageUrl,
+      repo,
+      suggestionBase,
+      webUrl,
+    ],
   );
 }

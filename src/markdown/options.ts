@@ -1,4 +1,5 @@
 import type {CodeLocation} from 'src/domain/repository/contents';
+import type {SuggestionBase} from 'src/domain/thread/excerpt';
 
 /** What the renderer needs to know about where a text is shown. */
 export type MarkdownOptions = {
@@ -17,6 +18,8 @@ export type MarkdownOptions = {
    * selection.
    */
   isSelectable?: boolean;
+  /** The lines that a review comment is on, which its suggestions replace. */
+  suggestionBase?: SuggestionBase;
   /** Gets an absolute http, https or mailto address. */
   onLink: (url: string) => void;
   /** Gives GitHub's signed or proxied address for an image, if it has one. */

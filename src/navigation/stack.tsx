@@ -9,7 +9,7 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Spinner} from 'src/components/indicators/Spinner';
-import {Text} from 'src/components/labels/Text';
+import {ShortenedText, splitEnding} from 'src/components/labels/ShortenedText';
 import {AppErrorBoundary} from 'src/components/layout/AppErrorBoundary';
 import {inertIf} from 'src/components/layout/inertIf';
 import {TOUCH_TARGET} from 'src/theme/metrics';
@@ -26,19 +26,17 @@ export function BackButton(): ReactElement {
   );
 }
 
-// The ellipsis is in the middle, since most titles end in a number or an
-// extension.
 function Title({children}: {children: string}): ReactElement {
   return (
-    <Text
+    <ShortenedText
       role="heading"
       variant="large"
       numberOfLines={1}
       ellipsizeMode="middle"
       maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      style={styles.title}>
-      {children}
-    </Text>
+      style={styles.title}
+      {...splitEnding(children)}
+    />
   );
 }
 

@@ -58,6 +58,25 @@ export const OPEN_THREADS: ShortThread[] = [
           name: 'links',
           state: 'FAILURE',
           description: '2 broken links',
+          summary: 'Checked **214** links in 31 pages. Two lead nowhere.',
+          steps: {
+            'Build the site': 'SUCCESS',
+            'Check links': 'FAILURE',
+            'Upload the report': 'SKIPPED',
+          },
+          annotations: [
+            {level: 'WARNING', message: 'The link cache was not restored.'},
+            {
+              title: 'Broken link',
+              message: '404 for /downloads/latest',
+              path: 'guide/install.md',
+            },
+            {
+              title: 'Broken link',
+              message: 'No heading matches #requirements',
+              path: 'guide/install.md',
+            },
+          ],
           isRequired: true,
         },
         {

@@ -37,6 +37,7 @@ export function seedReview(world: World): void {
     milestone: '2.4',
     assignees: ['mira'],
     checks: [
+      {name: 'test (windows)', state: 'FAILURE', startedAt: ago('3d')},
       ...passingChecks(
         'lint',
         'types',
@@ -102,6 +103,11 @@ export function seedReview(world: World): void {
       },
       {
         path: 'src/retry.ts',
+        line: 3,
+        body: 'The name says this already.\n\n```suggestion\n```',
+      },
+      {
+        path: 'src/retry.ts',
         line: 10,
         body: 'Doubling is kinder to a busy server:\n\n```suggestion\n      await sleep(250 * 2 ** attempt);\n```',
         replies: [
@@ -135,8 +141,9 @@ export function seedReview(world: World): void {
     threads: [
       {
         path: 'src/upload.ts',
+        startLine: 8,
         line: 9,
-        body: 'This can send a chunk twice. Could `retry` check the offset first?',
+        body: 'This can send a chunk twice. Could `retry` check the offset first?\n\n```suggestion\n    const chunk = file.slice(offset, offset + chunkSize);\n    await resume(() => send(chunk));\n```',
         reactions: {THUMBS_UP: ['demo', 'ines'], EYES: ['kenji']},
       },
     ],

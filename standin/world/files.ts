@@ -54,7 +54,11 @@ export const hasRef = (repo: Repo, ref: string): boolean =>
     repo.defaultBranch,
     headOid(repo),
     ...(repo.otherRefs ?? []),
-  ].includes(ref.replace('refs/heads/', ''));
+  ].includes(ref.replace('refs/heads/', '')) ||
+  // Only one tree is modelled, so a pull request's head shows the default branch.
+  [...repo.topics.values()].some(
+    topic => 'headRefOid' in topic && topic.headRefOid === ref,
+  );
 
 export const lineCounts = ({
   patch = '',

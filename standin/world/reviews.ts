@@ -6,9 +6,15 @@ type ThreadSeed = PostSeed &
   Partial<
     Pick<
       ReviewThread,
-      'path' | 'diffSide' | 'diffHunk' | 'isResolved' | 'isOutdated'
+      | 'path'
+      | 'diffSide'
+      | 'startDiffSide'
+      | 'movedBy'
+      | 'diffHunk'
+      | 'isResolved'
+      | 'isOutdated'
     >
-  > & {line?: number | null; replies?: PostSeed[]};
+  > & {line?: number | null; startLine?: number; replies?: PostSeed[]};
 
 type ReviewSeed = PostSeed & {state?: Review['state']; threads?: ThreadSeed[]};
 
@@ -81,6 +87,9 @@ export function addReview(
       path,
       originalLine: line,
       diffSide,
+      originalStartLine: given.startLine ?? null,
+      startDiffSide: given.startLine ? (given.startDiffSide ?? diffSide) : null,
+      movedBy: given.movedBy ?? 0,
       diffHunk:
         given.diffHunk ??
         (line === null ? '' : hunkUpTo(patch, line, diffSide)) ??

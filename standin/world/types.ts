@@ -147,6 +147,10 @@ export type ReviewThread = GraphNode<'PullRequestReviewThread'> & {
   /** Null for a remark on the whole file. */
   originalLine: number | null;
   diffSide: 'LEFT' | 'RIGHT';
+  originalStartLine: number | null;
+  startDiffSide: 'LEFT' | 'RIGHT' | null;
+  /** How far later commits have moved its lines down. */
+  movedBy: number;
   diffHunk: string;
   isResolved: boolean;
   isOutdated: boolean;
@@ -201,6 +205,23 @@ export type Check = {
   isStatus?: boolean;
   isRequired?: boolean;
   description?: string;
+  /** Of two runs with one name, workflow and event, the later replaces the other. */
+  startedAt?: Time | null;
+  workflow?: string;
+  event?: string;
+  summary?: string;
+  /** Each step's conclusion, by its name. */
+  steps?: Record<string, string>;
+  annotations?: CheckAnnotation[];
+};
+
+export type CheckAnnotation = {
+  message: string;
+  level?: 'FAILURE' | 'WARNING' | 'NOTICE';
+  title?: string;
+  path?: string;
+  line?: number;
+  endLine?: number;
 };
 
 export type Notification = {

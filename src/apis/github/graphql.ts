@@ -1,4 +1,4 @@
-import {FAILURES, RequestError} from 'src/domain/failure';
+import {FAILURES, RequestError, isTooHeavy} from 'src/domain/failure';
 
 import type {Call, GitHubClient} from './client';
 import {type GraphqlError, graphqlFailure} from './failures';
@@ -52,6 +52,14 @@ export async function query<Data, Variables extends object>(
   }
   return {data: required(body.data), errors, required};
 }
+
+/** As `query`, but throws if GitHub gave up on a part. One that is withheld is still null. */
+export const queryWhole: typeof query = async (...request) => {
+  const result = await query(...request);
+  const faults = result.errors.filter(one => isTooHeavy(graphqlFailure([one])));
+  if (faults.length) throw new RequestError(graphqlFailure(faults));
+  return result;
+};
 
 /** Throws the host's reason unless the mutation was made. */
 export async function mutate<Data extends object, Variables extends object>(

@@ -33,6 +33,8 @@ export type RowDetails = {
   asOf: number;
   state: SubjectState;
   checks: CheckState | null;
+  /** Set until a second query has found which runs of its checks are the latest. */
+  uncheckedPullId?: string;
   /** A bot opened it, and the latest word in it is not a person's. */
   isBotsAlone: boolean;
   actor: string;

@@ -79,7 +79,12 @@ export type ReviewThread = {
   line: number | null;
   originalLine: number | null;
   side: 'LEFT' | 'RIGHT';
-  /** The last lines of its diff hunk, each with its "+", "-" or space. */
+  /**
+   * Where a remark on several lines starts. It is numbered as `line` is, or as
+   * `originalLine` if that is null. Copies stored by 0.1.0 do not have it.
+   */
+  start?: {line: number; side: ReviewThread['side']} | null;
+  /** The end of its diff hunk, each line with its "+", "-" or space. */
   hunk: string[];
   isResolved: boolean;
   isOutdated: boolean;
@@ -105,6 +110,8 @@ export type Check = {
   state: CheckState | 'skipped';
   summary: string;
   url: string | null;
+  /** A commit status has no steps or annotations. */
+  isStatus: boolean;
 };
 
 export type CheckList = {checks: Check[]; isPartial: boolean};

@@ -51,12 +51,13 @@ export function anchorIndex(cells: Cell[], hash: string): number {
   return cells.findIndex(({to, last}) => position < to || last);
 }
 
-/** The whole of a code block, of which a cell may show only a part. */
-export function wholeCode(text: string, id: string): string {
+/** Every line of a code block, of which a cell may show only a part. */
+export function wholeCodeLines(text: string, id: string): string[] {
   const document = wholeDocument(text);
   for (const element of elementsOf(document.root, document)) {
-    if (element.id === id)
-      return textOf(element, document.definitions).replace(/\n$/, '');
+    if (element.id !== id) continue;
+    const code = textOf(element, document.definitions);
+    return code ? code.replace(/\n$/, '').split('\n') : [];
   }
-  return '';
+  return [];
 }

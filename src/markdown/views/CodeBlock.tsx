@@ -2,7 +2,6 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {AccessibilityInfo, View, useWindowDimensions} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
-import {Text} from 'src/components/labels/Text';
 import {copyText} from 'src/device/clipboard';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {textStyles} from 'src/theme/type';
@@ -12,8 +11,9 @@ import {ColoredCode} from '../code/ColoredCode';
 import {languageOf} from '../code/colorLines';
 import type {LayoutNode} from '../layout/nodes';
 import {MAX_CODE_COLUMNS} from '../limits';
-import {wholeCode} from '../parse/find';
+import {wholeCodeLines} from '../parse/find';
 import {useCell} from './CellContext';
+import {Suggestion} from './Suggestion';
 import {SyncedScrollView} from './SyncedScrollView';
 import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
 
@@ -48,29 +48,32 @@ function CopyButton({id}: {id: string}): ReactElement {
     return () => clearTimeout(timer);
   }, [state]);
   async function copy(): Promise<void> {
-    setState((await copyText(wholeCode(cell.text, id))) ? 'copied' : 'failed');
+    const code = wholeCodeLines(cell.text, id).join('\n');
+    setState((await copyText(code)) ? 'copied' : 'failed');
   }
   return <IconButton {...COPY_STATES[state]} size={17} onPress={copy} />;
 }
 
-export function CodeBlock({node}: {node: LayoutNode<'code'>}): ReactElement {
+export function CodeBlock({
+  node,
+}: {
+  node: LayoutNode<'code'>;
+}): ReactElement | null {
   const {id, content, label = '', columns, continued, last} = node;
   const styles = useStyles();
   const {isSelectable = true} = useCell().options;
   const column = COLUMN_WIDTH * useWindowDimensions().fontScale;
-  const suggestion = label === 'suggestion';
   const drawing = DRAWN_BY_GITHUB.get(label);
-  const ground = suggestion ? styles.added : styles.ground;
+  // Its first cell draws all of a suggestion, since lines pair up across cells.
+  if (label === 'suggestion') return continued ? null : <Suggestion id={id} />;
   return (
     <View>
-      <View style={[ground, !continued && styles.top, last && styles.bottom]}>
-        {suggestion && !continued && (
-          <Text variant="caption" color="secondary" style={styles.title}>
-            {content
-              ? 'Suggested change'
-              : 'Suggested change: remove these lines'}
-          </Text>
-        )}
+      <View
+        style={[
+          styles.ground,
+          !continued && styles.top,
+          last && styles.bottom,
+        ]}>
         <SyncedScrollView id={id}>
           <View style={styles.lines}>
             <ColoredCode
@@ -86,7 +89,7 @@ export function CodeBlock({node}: {node: LayoutNode<'code'>}): ReactElement {
         </SyncedScrollView>
         {!continued && (
           <View style={styles.copy}>
-            <View style={[ground, styles.copyGround]} />
+            <View style={[styles.ground, styles.copyGround]} />
             <CopyButton id={id} />
           </View>
         )}
@@ -98,7 +101,6 @@ export function CodeBlock({node}: {node: LayoutNode<'code'>}): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   ground: {backgroundColor: colors.code},
-  added: {backgroundColor: colors.added},
   top: {
     minHeight: TOUCH_TARGET,
     paddingTop: 12,
@@ -110,7 +112,6 @@ const useStyles = themedStyles(colors => ({
     borderBottomLeftRadius: 8,
     borderBottomRightRadius: 8,
   },
-  title: {paddingLeft: 12, paddingRight: TOUCH_TARGET, paddingBottom: 8},
   lines: {paddingLeft: 12, paddingRight: TOUCH_TARGET},
   copy: {position: 'absolute', top: 0, right: 0},
   copyGround: {position: 'absolute', top: 6, right: 0, width: 38, height: 26},

@@ -5,7 +5,7 @@ import type {Task} from 'src/domain/inbox/tasks';
 import {TIMING, timeLeft} from 'src/domain/inbox/timing';
 import type {AccountState} from 'src/redux/store/accountStore';
 
-import {selectRowsDue} from './details/loadDetails';
+import {selectIsDetailsQueryDue} from './details/loadDetails';
 import {selectTasks} from './queue/selectors';
 
 // How many milliseconds each of the sync's jobs must wait, given the state.
@@ -72,7 +72,7 @@ export function detailsWait(
   const {runningCount, failureCount, expectedMs, delay} = state.detailsLoading;
   const most = failureCount ? 1 : MAX_DETAILS_QUERIES;
   if (!isOnline || !isOnScreen || runningCount >= most) return Infinity;
-  if (!selectRowsDue(state).length) return Infinity;
+  if (!selectIsDetailsQueryDue(state)) return Infinity;
   return Math.max(
     timeLeft(delay, now),
     state.connection.blockedUntil.graphql - now,

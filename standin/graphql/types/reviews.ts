@@ -12,8 +12,14 @@ export const shownComments = (
 ): ReviewComment[] =>
   thread.comments.filter(comment => isShown(comment.pullRequestReview, call));
 
-const lineOf = ({isOutdated, originalLine}: ReviewThread): number | null =>
-  isOutdated ? null : originalLine;
+const currentLine = (
+  {isOutdated, movedBy}: ReviewThread,
+  original: number | null,
+): number | null =>
+  isOutdated || original === null ? null : original + movedBy;
+
+const lineOf = (thread: ReviewThread): number | null =>
+  currentLine(thread, thread.originalLine);
 
 const subjectTypeOf = ({originalLine}: ReviewThread): string =>
   originalLine === null ? 'FILE' : 'LINE';
@@ -32,6 +38,9 @@ export const PullRequestReview: Resolvers<Review> = {
 export const PullRequestReviewThread: Resolvers<ReviewThread> = {
   comments: shownComments,
   line: lineOf,
+  // The schema does not say that `startLine` is null for a thread on one line.
+  startLine: thread =>
+    currentLine(thread, thread.originalStartLine ?? thread.originalLine),
   subjectType: subjectTypeOf,
   pullRequest: ({topic}) => topic,
   isCollapsed: ({isResolved}) => isResolved,

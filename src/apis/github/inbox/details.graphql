@@ -39,6 +39,7 @@ fragment RowSubject on IssueOrPullRequest {
     }
   }
   ... on PullRequest {
+    id
     pullState: state
     isDraft
     baseRefName

@@ -6,6 +6,7 @@ import type {
   RowWordsFragment,
 } from 'src/apis/github/operations.generated';
 import {toCheckState, toLogin, toSubjectState} from 'src/apis/github/subjects';
+import {isRollupReliable} from 'src/apis/github/thread/checkStates';
 import type {RowDetails} from 'src/domain/inbox/notification';
 
 type Happening = {
@@ -118,7 +119,9 @@ export function toRowDetails(
   return {
     asOf,
     state: toSubjectState(subject),
-    checks: rollup ? toCheckState(rollup.state) : null,
+    ...(rollup && !isRollupReliable(rollup)
+      ? {checks: null, uncheckedPullId: subject.id}
+      : {checks: rollup ? toCheckState(rollup.state) : null}),
     isBotsAlone: !isPartial && !!opening.isBot && !!word.isBot,
     actor: toLogin(latest.actor),
     line: latest.line,

@@ -1,9 +1,14 @@
 import {sortBy} from 'es-toolkit';
 
+import {type CheckRun, latestRuns} from 'src/domain/thread/checks';
 import type {Check, CheckList} from 'src/domain/thread/types';
 
-import type {GitHubClient} from '../client';
-import {ChecksDocument, type ChecksQuery} from '../operations.generated';
+import type {Call, GitHubClient} from '../client';
+import {
+  ChecksDocument,
+  type ChecksQuery,
+  type RunFieldsFragment,
+} from '../operations.generated';
 import {toCheckState} from '../subjects';
 import {type Connection, FULL_PAGE, allNodes} from './paging';
 import {queryPart} from './parts';
@@ -25,31 +30,58 @@ function summarise(state: string, description: string | null): string {
   return description ? `${words} · ${description}` : words;
 }
 
-function toCheck(node: Node): Check {
+export function toConclusion(conclusion: string | null): Check['state'] {
+  return conclusion ? (CONCLUSIONS[conclusion] ?? 'failing') : 'pending';
+}
+
+export function toRun(node: RunFieldsFragment): CheckRun {
+  if (node.__typename === 'StatusContext') {
+    return {
+      checkKey: JSON.stringify([node.context]),
+      startedAt: Date.parse(node.createdAt),
+      state: toCheckState(node.state),
+    };
+  }
+  const {name, conclusion, startedAt, checkSuite} = node;
+  const {app, workflowRun: run, createdAt} = checkSuite;
+  // A run can be cancelled before it starts.
+  const time = startedAt ?? (conclusion && createdAt);
+  return {
+    checkKey: JSON.stringify([name, app?.id, run?.workflow.id, run?.event]),
+    startedAt: time ? Date.parse(time) : Infinity,
+    state: toConclusion(conclusion),
+  };
+}
+
+function toCheck(node: Node, state: Check['state']): Check {
   if (node.__typename === 'StatusContext') {
     return {
       id: node.id,
       name: node.context,
-      state: toCheckState(node.state),
+      state,
       summary: summarise(node.state, node.description),
       url: node.targetUrl,
+      isStatus: true,
     };
   }
-  const {conclusion} = node;
-  const workflow = node.checkSuite.workflowRun?.workflow.name;
+  const run = node.checkSuite.workflowRun;
+  // One job can run for two events, such as a push and its pull request.
+  const event = run && run.event !== 'pull_request' ? ` (${run.event})` : '';
   return {
     id: node.id,
-    name: workflow ? `${workflow} / ${node.name}` : node.name,
-    state: conclusion ? (CONCLUSIONS[conclusion] ?? 'failing') : 'pending',
-    summary: summarise(conclusion ?? node.status, node.title),
+    name: run ? `${run.workflow.name} / ${node.name}${event}` : node.name,
+    state,
+    summary: summarise(node.conclusion ?? node.status, node.title),
     url: node.permalink,
+    isStatus: false,
   };
 }
 
-/** Every run and status on a pull request's head commit, failing first. */
+/** The latest run of each check on a pull request's head commit, failing first. */
 export async function fetchChecks(
   github: GitHubClient,
   pullId: string,
+  options: Pick<Call, 'isBackground'> = {},
 ): Promise<CheckList> {
   let isPartial = false;
   const emptyPage = (hasNextPage: boolean): Connection<Node> => ({
@@ -61,13 +93,15 @@ export async function fetchChecks(
       github,
       ChecksDocument,
       {id: pullId, ...paging},
-      {onMissing: () => (isPartial = true)},
+      {...options, onMissing: () => (isPartial = true)},
       ({node}) => (node?.__typename === 'PullRequest' ? node : null),
     );
     return pull.statusCheckRollup?.contexts ?? emptyPage(false);
   });
-  const checks = sortBy(nodes.map(toCheck), [
-    ({state}) => ORDER.indexOf(state),
-  ]);
+  const runs = latestRuns(nodes.map(node => ({...toRun(node), node})));
+  const checks = sortBy(
+    runs.map(({node, state}) => toCheck(node, state)),
+    [({state}) => ORDER.indexOf(state)],
+  );
   return {checks, isPartial};
 }

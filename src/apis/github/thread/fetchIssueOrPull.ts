@@ -12,7 +12,7 @@ import {
 import type {Missing, Thread, Timeline} from 'src/domain/thread/types';
 
 import {toOpening} from './comments';
-import {toHeader} from './header';
+import {fetchHeader, toHeader} from './header';
 import {FULL_PAGE, withSmallerRetry} from './paging';
 import {type PartOptions, queryPart} from './parts';
 import {fetchReviewThreads, toReviewThreads} from './reviewThreads';
@@ -94,10 +94,11 @@ export async function fetchIssueOrPull(
   };
   wanted.onFirstPage?.(first);
 
-  const reviewThreads = threads
-    ? await fetchReviewThreads(github, header.id, threads, options)
-    : [];
-  const thread = {...first, reviewThreads};
+  const [wholeHeader, reviewThreads] = await Promise.all([
+    fetchHeader(github, node, options),
+    threads ? fetchReviewThreads(github, header.id, threads, options) : [],
+  ]);
+  const thread = {...first, ...wholeHeader, reviewThreads};
   const timeline = await extendTimeline(github, thread, wanted, options);
   return {
     ...thread,

@@ -4,12 +4,14 @@ import type {
   ThreadHeader,
 } from 'src/domain/thread/types';
 
+import type {Call, GitHubClient} from '../client';
 import {nodesOf} from '../graphql';
 import type {
   HeaderFieldsFragment,
   ReviewerFieldsFragment,
 } from '../operations.generated';
 import {toActor, toCheckState, toLogin, toSubjectState} from '../subjects';
+import {fetchCheckStates, isRollupReliable} from './checkStates';
 import {toVerdict} from './comments';
 
 type PullFields = Extract<HeaderFieldsFragment, {__typename: 'PullRequest'}>;
@@ -66,13 +68,14 @@ function toPullDetails(pull: PullFields): PullDetails {
     additions: pull.additions,
     deletions: pull.deletions,
     reviewers: toReviewers(pull),
-    checks: rollup && {
-      state: toCheckState(rollup.state),
-      total: rollup.contexts.totalCount,
-    },
+    checks:
+      rollup && isRollupReliable(rollup)
+        ? {state: toCheckState(rollup.state), total: rollup.contexts.totalCount}
+        : null,
   };
 }
 
+/** It has no checks where GitHub's rollup is unreliable. `fetchHeader` adds them. */
 export function toHeader(node: HeaderFieldsFragment): ThreadHeader {
   return {
     ...(node.__typename === 'PullRequest'
@@ -99,4 +102,20 @@ export function toHeader(node: HeaderFieldsFragment): ThreadHeader {
     viewerCanLabel: node.viewerCanLabel,
     viewerCanAssign: node.viewerCanAssign,
   };
+}
+
+/** The whole header. It asks for nothing when `node` holds all of it. */
+export async function fetchHeader(
+  github: GitHubClient,
+  node: HeaderFieldsFragment,
+  {isBackground}: Pick<Call, 'isBackground'>,
+): Promise<ThreadHeader> {
+  const header = toHeader(node);
+  const rollup = node.__typename === 'PullRequest' && node.statusCheckRollup;
+  if (header.type !== 'PullRequest' || !rollup || header.pull.checks)
+    return header;
+  const [checks = null] = await fetchCheckStates(github, [node.id], {
+    isBackground,
+  });
+  return {...header, pull: {...header.pull, checks}};
 }

@@ -19,6 +19,10 @@ fragment ReviewThreadsPage on PullRequestReviewThreadConnection {
     line
     originalLine
     diffSide
+    startLine
+    originalStartLine
+    startDiffSide
+    subjectType
     isResolved
     isOutdated
     viewerCanReply

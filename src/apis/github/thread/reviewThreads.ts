@@ -1,3 +1,4 @@
+import {cutHunk} from 'src/domain/thread/excerpt';
 import type {ReviewThread} from 'src/domain/thread/types';
 
 import type {GitHubClient} from '../client';
@@ -14,8 +15,37 @@ import {type PartOptions, queryPart} from './parts';
 type Node = NonNullable<NonNullable<ReviewThreadsPageFragment['nodes']>[0]>;
 
 const THREADS_PAGE = 40;
-const HUNK_LINES = 4;
-const HUNK_WIDTH = 300;
+
+type Place = Pick<
+  ReviewThread,
+  'line' | 'originalLine' | 'side' | 'start' | 'hunk'
+>;
+
+function toPlace(node: Node, diffHunk: string): Place {
+  const {line, originalLine, diffSide: side} = node;
+  if (node.subjectType === 'FILE') {
+    return {line: null, originalLine: null, side, start: null, hunk: []};
+  }
+  const startSide = node.startDiffSide ?? side;
+  // A remark on one line may have that line as its start too.
+  const startAt = (
+    first: number | null,
+    last: number | null,
+  ): Place['start'] =>
+    first && (first !== last || startSide !== side)
+      ? {line: first, side: startSide}
+      : null;
+  // The hunk is as it was when the remark was written.
+  const originalStart = startAt(node.originalStartLine, originalLine);
+  const start = line ? startAt(node.startLine, line) : originalStart;
+  return {
+    line,
+    originalLine,
+    side,
+    start,
+    hunk: cutHunk(diffHunk, originalStart),
+  };
+}
 
 function toReviewThread(node: Node): ReviewThread | [] {
   const comments = nodesOf(node.comments).map(toComment);
@@ -25,15 +55,7 @@ function toReviewThread(node: Node): ReviewThread | [] {
     id: node.id,
     reviewId: start?.pullRequestReview?.id ?? null,
     path: node.path,
-    line: node.line,
-    originalLine: node.originalLine,
-    side: node.diffSide,
-    // A hunk ends at the line that was commented on.
-    hunk: (start?.diffHunk ?? '')
-      .split(/\r?\n/)
-      .filter(line => /^[-+ ]/.test(line))
-      .slice(-HUNK_LINES)
-      .map(line => line.slice(0, HUNK_WIDTH)),
+    ...toPlace(node, start?.diffHunk ?? ''),
     isResolved: node.isResolved,
     isOutdated: node.isOutdated,
     viewerCanReply: node.viewerCanReply,

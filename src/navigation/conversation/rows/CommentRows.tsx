@@ -17,6 +17,7 @@ import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
 
 import {useRowContext} from './RowContext';
 import {useBubbleStyles} from './bubble';
+import {useSuggestionBase} from './useSuggestionBase';
 
 type Props = {comment: Comment};
 
@@ -50,6 +51,7 @@ export function BodyRow({comment, cell}: Props & {cell: Cell}): ReactElement {
     pageUrl: comment.url,
     commentId: comment.id,
     onJump: jumpTo,
+    suggestionBase: useSuggestionBase(comment),
   });
   return (
     <CommentPart comment={comment}>

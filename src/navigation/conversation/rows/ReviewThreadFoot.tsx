@@ -24,6 +24,6 @@ export function ReviewThreadFoot({thread, comment}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  foot: {flexDirection: 'row', paddingRight: 0},
+  foot: {flexDirection: 'row', alignItems: 'flex-end', paddingRight: 0},
   reactions: {flex: 1},
 });

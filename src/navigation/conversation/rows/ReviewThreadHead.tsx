@@ -1,112 +1,86 @@
-import type {ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {type ReactElement, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
-import {Icon} from 'src/components/labels/Icon';
-import {Text} from 'src/components/labels/Text';
+import {Octicon} from 'src/components/labels/Icon';
+import {excerptLines, linesLabel} from 'src/domain/thread/excerpt';
 import type {ReviewThread} from 'src/domain/thread/types';
 import {counted} from 'src/domain/wording';
-import {ColoredCode} from 'src/markdown/code/ColoredCode';
-import {languageOf} from 'src/markdown/code/colorLines';
+import {DiffExcerpt} from 'src/markdown/code/DiffExcerpt';
+import {PathLabel} from 'src/navigation/conversation/PathLabel';
+import {useOpenDiff} from 'src/navigation/conversation/useOpenDiff';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {themedStyles} from 'src/theme/useColors';
 
 import {useRowContext} from './RowContext';
 import {Tag} from './Tag';
-import {useBubbleStyles} from './bubble';
-
-function Hunk({hunk, path}: Pick<ReviewThread, 'hunk' | 'path'>): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.hunk}>
-      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.lines}>
-        <View style={styles.lines}>
-          {hunk.map((line, index) => (
-            <ColoredCode
-              key={index}
-              code={`${line[0]} ${line.slice(1)}`}
-              language={languageOf(path)}
-              style={[
-                styles.line,
-                line[0] === '+' && styles.added,
-                line[0] === '-' && styles.removed,
-              ]}
-            />
-          ))}
-        </View>
-      </ScrollView>
-    </View>
-  );
-}
+import {GAP, useBubbleStyles} from './bubble';
 
 type Props = {thread: ReviewThread; isFolded?: boolean};
 
 export function ReviewThreadHead({thread, isFolded}: Props): ReactElement {
-  const styles = useStyles();
   const bubble = useBubbleStyles();
   const {setOpen} = useRowContext();
-  const {id, path, hunk, isResolved, isOutdated, comments} = thread;
-  const line = thread.line ?? thread.originalLine;
-  const place = line ? `${path}:${line}` : path;
+  const openDiff = useOpenDiff();
+  const {id, path, isResolved, isOutdated, comments} = thread;
+  const excerpt = useMemo(() => excerptLines(thread), [thread]);
+  const lines = linesLabel(thread);
+  const place = lines ? `${path}, ${lines}` : path;
   const state = isResolved ? 'Resolved' : 'Outdated';
-  const name = (
-    <Text variant="code" color="secondary" style={styles.place}>
-      {place}
-    </Text>
-  );
   return (
     <View style={[bubble.part, bubble.top, isFolded && bubble.bottom]}>
-      {isFolded === undefined ? (
-        <View style={styles.title}>{name}</View>
-      ) : (
-        <Touchable
-          label={`${state} thread on ${place}, ${counted(comments.length, 'comment')}`}
-          aria-expanded={!isFolded}
-          onPress={() => setOpen(id, isFolded)}
-          style={styles.title}>
-          <View style={styles.words}>
-            {name}
-            {isOutdated && <Tag name="Outdated" color="warning" />}
-            {isResolved && <Tag name="Resolved" color="open" />}
-          </View>
-          <Icon
-            name={isFolded ? 'chevron-down' : 'chevron-up'}
-            size={18}
-            color="secondary"
-          />
-        </Touchable>
-      )}
-      {!isFolded && hunk.length > 0 && (
-        <Hunk key={id} hunk={hunk} path={path} />
+      <View style={[styles.title, isFolded === undefined && styles.raised]}>
+        {!isFolded && (
+          <Touchable
+            role="link"
+            label={place}
+            accessibilityHint="Opens the diff"
+            onPress={() => openDiff({path, threadId: id})}
+            style={[
+              styles.target,
+              styles.path,
+              isFolded === undefined && styles.lowered,
+            ]}>
+            <PathLabel path={path} lines={lines} />
+          </Touchable>
+        )}
+        {isFolded !== undefined && (
+          <Touchable
+            label={`${state} thread on ${place}, ${counted(comments.length, 'comment')}`}
+            aria-expanded={!isFolded}
+            onPress={() => setOpen(id, isFolded)}
+            style={[styles.target, isFolded && styles.path]}>
+            {isFolded && (
+              <View style={styles.path}>
+                <PathLabel path={path} lines={lines} color="secondary" />
+              </View>
+            )}
+            <View style={styles.tags}>
+              {isOutdated && <Tag name="Outdated" color="warning" />}
+              {isResolved && <Tag name="Resolved" color="open" />}
+            </View>
+            <Octicon name={isFolded ? 'chevron-down' : 'chevron-up'} />
+          </Touchable>
+        )}
+      </View>
+      {!isFolded && excerpt.length > 0 && (
+        <DiffExcerpt key={id} lines={excerpt} path={path} label={place} />
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  title: {
+const styles = StyleSheet.create({
+  title: {flexDirection: 'row', gap: 6},
+  // As in a byline, the target reaches into the gap above the bubble.
+  raised: {marginTop: -GAP},
+  lowered: {paddingTop: GAP + 6},
+  target: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     minHeight: TOUCH_TARGET,
-    paddingVertical: 6,
+    paddingVertical: 2,
   },
-  words: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 6,
-  },
-  place: {flexGrow: 1, flexShrink: 1},
-  hunk: {
-    overflow: 'hidden',
-    borderRadius: 8,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
-  lines: {flexGrow: 1},
-  line: {paddingHorizontal: 8},
-  added: {backgroundColor: colors.added},
-  removed: {backgroundColor: colors.removed},
-}));
+  path: {flex: 1},
+  tags: {gap: 2},
+});

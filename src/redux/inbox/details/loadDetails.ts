@@ -2,6 +2,7 @@ import {
   type RowDetailsReply,
   fetchRowDetails,
 } from 'src/apis/github/inbox/details';
+import {fetchCheckStates} from 'src/apis/github/thread/checkStates';
 import {type Failure, toFailure} from 'src/domain/failure';
 import {
   type Notification,
@@ -9,7 +10,11 @@ import {
   issueOrPullOf,
 } from 'src/domain/inbox/notification';
 import {versionsOf} from 'src/domain/inbox/queue';
-import {detailsArrived, detailsNarrowed} from 'src/redux/inbox/detailsSlice';
+import {
+  checksArrived,
+  detailsArrived,
+  detailsNarrowed,
+} from 'src/redux/inbox/detailsSlice';
 import {
   derive,
   selectArrangement,
@@ -26,6 +31,8 @@ import {
 
 /** Details of rows that have left the list are dropped once there are this many. */
 const MAX_UNLISTED = 50;
+/** Each of these pull requests can have a hundred runs. */
+const CHECKS_BATCH = 10;
 
 const selectUnasked = derive(
   [
@@ -49,24 +56,47 @@ export const selectRowsDue = derive(
   (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
 );
 
+/** The unread rows whose checks need a second query. */
+const selectChecksDue = derive(
+  [selectUnconfirmedRows, state => state.details.byId, selectQueuedIds],
+  (rows, details, queuedIds) =>
+    rows.filter(
+      row =>
+        currentDetails(row, details)?.uncheckedPullId && !queuedIds.has(row.id),
+    ),
+);
+
+/** Checks come after all other details, one query at a time. */
+export function selectIsDetailsQueryDue(state: AccountState): boolean {
+  return (
+    selectRowsDue(state).length > 0 ||
+    (!state.detailsLoading.runningCount && selectChecksDue(state).length > 0)
+  );
+}
+
 /** Why some rows are without their details, if that is so. */
 export function selectDetailsFailure(state: AccountState): Failure | null {
   const {failure, runningCount} = state.detailsLoading;
-  return runningCount || selectRowsDue(state).length ? failure : null;
+  return runningCount || selectIsDetailsQueryDue(state) ? failure : null;
 }
 
 /** Notes which rows are on screen, if any details are still to come. */
 export const loadDetailsFirst =
   (visibleIds: string[]): AccountThunk =>
   (dispatch, getState) => {
-    if (selectRowsDue(getState()).length)
+    const state = getState();
+    if (selectRowsDue(state).length || selectChecksDue(state).length)
       dispatch(rowsCameIntoView(visibleIds));
   };
 
 /** Rows on screen first, then the list from the top, and failed rows last. */
-function nextBatch(state: AccountState): Notification[] {
-  const {visibleIds, failedIds, batchSize} = state.detailsLoading;
-  const due = new Map(selectRowsDue(state).map(row => [row.id, row]));
+function nextBatch(
+  state: AccountState,
+  rows: Notification[],
+  size: number,
+): Notification[] {
+  const {visibleIds, failedIds} = state.detailsLoading;
+  const due = new Map(rows.map(row => [row.id, row]));
   const listed = selectArrangement(state).cards.flatMap(card => card.rows);
   const order = new Set([
     ...visibleIds,
@@ -77,15 +107,50 @@ function nextBatch(state: AccountState): Notification[] {
     order.delete(id);
     order.add(id);
   }
-  return [...order].flatMap(id => due.get(id) ?? []).slice(0, batchSize);
+  return [...order].flatMap(id => due.get(id) ?? []).slice(0, size);
 }
 
-/** Looks up the state and the latest words of the next batch of rows. */
-export const loadDetails =
-  (): AccountThunk<Promise<void>> =>
+type Lookup = (
+  rows: Notification[],
+) => AccountThunk<Promise<RowDetailsReply['unanswered']>>;
+
+const lookUpDetails: Lookup =
+  rows =>
+  async (dispatch, _, {github}) => {
+    const {details, unanswered} = await fetchRowDetails(github, rows);
+    if (Object.keys(details).length) dispatch(detailsArrived(details));
+    return unanswered;
+  };
+
+const lookUpChecks: Lookup =
+  rows =>
   async (dispatch, getState, {github}) => {
+    const {byId} = getState().details;
+    const asked = rows.map(({id}) => ({id, ...byId[id]!}));
+    const pullIds = asked.map(row => row.uncheckedPullId!);
+    const states = await fetchCheckStates(github, pullIds, {
+      isBackground: true,
+    });
+    dispatch(
+      checksArrived(
+        asked.map(({id, asOf}, i) => ({
+          id,
+          asOf,
+          checks: states[i]?.state ?? null,
+        })),
+      ),
+    );
+    return null;
+  };
+
+/** Looks up the state and the latest words of the next batch of rows, or else their checks. */
+export const loadDetails =
+  (): AccountThunk<Promise<void>> => async (dispatch, getState) => {
     const state = getState();
-    const rows = nextBatch(state);
+    const due = selectRowsDue(state);
+    const [lookUp, rows] = due.length
+      ? [lookUpDetails, nextBatch(state, due, state.detailsLoading.batchSize)]
+      : [lookUpChecks, nextBatch(state, selectChecksDue(state), CHECKS_BATCH)];
     const listedIds = state.inbox.rows.map(row => row.id);
     dispatch(detailsQueryStarted({rows: versionsOf(rows), listedIds}));
     if (
@@ -96,13 +161,10 @@ export const loadDetails =
     }
 
     const startedAt = Date.now();
-    const {details, unanswered} = await fetchRowDetails(github, rows).catch(
-      (error: unknown): RowDetailsReply => ({
-        details: {},
-        unanswered: {ids: rows.map(row => row.id), failure: toFailure(error)},
-      }),
-    );
-    if (Object.keys(details).length) dispatch(detailsArrived(details));
+    const unanswered = await dispatch(lookUp(rows)).catch((error: unknown) => ({
+      ids: rows.map(row => row.id),
+      failure: toFailure(error),
+    }));
     const now = Date.now();
     dispatch(
       detailsQueryEnded({size: rows.length, startedAt, now, unanswered}),

@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {ShortenedText, splitEnding} from 'src/components/labels/ShortenedText';
 import {Text} from 'src/components/labels/Text';
 import {
   type ComposerTarget,
@@ -27,14 +28,13 @@ export function ComposerHeader({target, children}: Props): ReactElement {
           numberOfLines={1}>
           {TARGET_NAMES[target.kind]}
         </Text>
-        <Text
+        <ShortenedText
           variant="caption"
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           color="secondary"
-          numberOfLines={1}
-          ellipsizeMode="head">
-          {targetPlace(target)}
-        </Text>
+          ellipsizeMode="head"
+          {...splitEnding(targetPlace(target))}
+        />
       </View>
       {children}
     </View>

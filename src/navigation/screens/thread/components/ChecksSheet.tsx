@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {Banner} from 'src/components/indicators/Banner';
@@ -9,12 +9,49 @@ import {Octicon} from 'src/components/labels/Icon';
 import {CHECK_LOOKS} from 'src/components/labels/stateLook';
 import {openOutside} from 'src/device/browser';
 import {toFailure} from 'src/domain/failure';
+import type {Check} from 'src/domain/thread/types';
 import {type ChecksRequest, useChecksQuery} from 'src/redux/thread/checksApi';
+
+import {CheckFailureView} from './CheckFailureView';
 
 const LOOKS = {
   ...CHECK_LOOKS,
   skipped: {icon: 'skip', color: 'secondary'},
 } as const;
+
+type RowProps = {check: Check; repo: string; startsOpen: boolean};
+
+/** A run that failed unfolds to say why. Any other check opens its page. */
+function CheckRow({check, repo, startsOpen}: RowProps): ReactElement {
+  const [isOpen, setOpen] = useState(startsOpen);
+  const {id, name, state, summary, url, isStatus} = check;
+  const row = {
+    label: name,
+    detail: summary,
+    icon: <Octicon name={LOOKS[state].icon} color={LOOKS[state].color} />,
+  };
+  if (state !== 'failing' || isStatus || !url) {
+    return (
+      <MenuRow
+        {...row}
+        role="link"
+        disabled={!url}
+        onPress={() => void openOutside(url ?? '')}
+      />
+    );
+  }
+  return (
+    <>
+      <MenuRow
+        {...row}
+        aria-expanded={isOpen}
+        trailing={<Octicon name={isOpen ? 'chevron-up' : 'chevron-down'} />}
+        onPress={() => setOpen(!isOpen)}
+      />
+      {isOpen && <CheckFailureView id={id} url={url} repo={repo} />}
+    </>
+  );
+}
 
 export function ChecksSheet(request: ChecksRequest): ReactElement {
   const {data, error, isFetching, refetch} = useChecksQuery(request);
@@ -30,15 +67,12 @@ export function ChecksSheet(request: ChecksRequest): ReactElement {
       {data.isPartial && (
         <Banner message="GitHub left out some of the checks." />
       )}
-      {data.checks.map(({id, name, state, summary, url}) => (
-        <MenuRow
-          key={id}
-          role="link"
-          label={name}
-          detail={summary}
-          icon={<Octicon name={LOOKS[state].icon} color={LOOKS[state].color} />}
-          disabled={!url}
-          onPress={() => void openOutside(url ?? '')}
+      {data.checks.map((check, index) => (
+        <CheckRow
+          key={check.id}
+          check={check}
+          repo={request.subject.repo}
+          startsOpen={!index}
         />
       ))}
     </>
