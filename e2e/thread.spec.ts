@@ -23,6 +23,13 @@ async function open(page, {world}, id) {
   await page.getByTestId(`inbox-row-${id}`).click();
 }
 
+/** Unlike its notification, a link fetches only a long thread's newest items. */
+async function openFromLink(page, {world}, {number}) {
+  const topic = world.addIssue(REPO, {body: `See #${number}`});
+  await open(page, {world}, world.notify('ana', {topic}).id);
+  await page.getByRole('link', {name: `#${number}`}).click();
+}
+
 const text = (page, words) =>
   page.getByTestId('timeline').getByText(words, {exact: true});
 const button = (page, name) => page.getByRole('button', {name});
@@ -45,8 +52,7 @@ test('the gap is counted, and loads from either end without moving the text', as
   page,
   github,
 }) => {
-  const {id} = seedIssue(github, 300);
-  await open(page, github, id);
+  await openFromLink(page, github, seedIssue(github, 300).topic);
   await expect(text(page, '260 more items here')).toBeInViewport();
   const opening = await topOf(text(page, 'The opening post'));
   await button(page, 'Show oldest').click();
@@ -58,8 +64,7 @@ test('the tail holds still when the items before it load', async ({
   page,
   github,
 }) => {
-  const {id} = seedIssue(github, 300);
-  await open(page, github, id);
+  await openFromLink(page, github, seedIssue(github, 300).topic);
   const tail = text(page, 'Comment 261');
   await expect(tail).toBeInViewport();
   const top = await topOf(tail);

@@ -1,8 +1,13 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import {useCallback} from 'react';
 
 import {openOutside} from 'src/device/browser';
 import {linkTarget} from 'src/domain/links';
+import {type SubjectRef, subjectKey} from 'src/domain/subject';
 import {useSession} from 'src/redux/store/hooks';
 
 const SCREENS = {repository: 'Repository', code: 'Code', thread: 'Thread'};
@@ -16,6 +21,19 @@ export function useOpenLink(): (url: string) => void {
       const target = linkTarget(url, webUrl);
       if (!target) return void openOutside(url);
       const {kind, ...params} = target;
+      const shown = navigation.getState()?.routes.at(-1);
+      if (
+        target.kind === 'thread' &&
+        shown?.name === 'Thread' &&
+        subjectKey(shown.params as SubjectRef) === subjectKey(target)
+      ) {
+        // A link within a thread scrolls it, and opens no second copy.
+        const {anchor, tab} = target;
+        return navigation.dispatch({
+          ...CommonActions.setParams({anchor, tab}),
+          source: shown.key,
+        });
+      }
       navigation.dispatch(StackActions.push(SCREENS[kind], params));
     },
     [navigation, webUrl],

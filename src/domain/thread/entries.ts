@@ -1,7 +1,10 @@
-import {groupBy} from 'es-toolkit';
+import {groupBy, partition} from 'es-toolkit';
 
-import {hasReliableTime, isComment, itemsOf} from './timeline';
+import {newCommits} from './newCommits';
+import {pullOf} from './pull';
+import {hasReliableTime, isComment, itemsOf, lastIndexUpTo} from './timeline';
 import type {Comment, ReviewThread, Thread, TimelineItem} from './types';
+import type {LastRead} from './visits';
 
 /** One thing in a conversation, before it is cut into rows. */
 export type Entry =
@@ -12,9 +15,7 @@ export type Entry =
   /** Marks where a review thread was before its new replies moved it down. */
   | {kind: 'pointer'; thread: ReviewThread};
 
-export type Reading = {
-  /** Null when the thread was never read, or not opened from the inbox. */
-  lastReadAt: number | null;
+export type Reading = LastRead & {
   /** The account's login: its own activity never counts as new. */
   viewer: string;
   /** A comment to show even if it would be folded, or lies in the gap. */
@@ -36,19 +37,33 @@ function isRedundant(item: TimelineItem, isMerged: boolean): boolean {
     : item.type === 'closed' && isMerged;
 }
 
-function countNew(entry: Entry, reading: Reading): number {
+function countNew(entry: Entry, reading: Reading, pushed: Set<Entry>): number {
   if (entry.kind === 'reviewThread') {
     return entry.thread.comments.filter(one => isNew(one, reading)).length;
   }
-  return 'createdAt' in entry && isNew(entry, reading) ? 1 : 0;
+  if (!('createdAt' in entry)) return 0;
+  const isCommit = entry.kind === 'event' && entry.type === 'committed';
+  return Number(isCommit ? pushed.has(entry) : isNew(entry, reading));
+}
+
+/** Moves new commits that GitHub lists by their dates down past what was read. */
+function withPushesLast(
+  items: TimelineItem[],
+  pushed: Set<Entry>,
+  {lastReadAt}: Reading,
+): TimelineItem[] {
+  const readCount = lastIndexUpTo(items, lastReadAt ?? 0) + 1;
+  const [moved, read] = partition(items.slice(0, readCount), item =>
+    pushed.has(item),
+  );
+  return [...read, ...moved, ...items.slice(readCount)];
 }
 
 function withDivider(
   entries: Entry[],
-  reading: Reading,
+  newCounts: number[],
   isGapNew: boolean,
 ): Entry[] {
-  const newCounts = entries.map(entry => countNew(entry, reading));
   const count = newCounts.reduce((sum, one) => sum + one, 0);
   const at = entries.findIndex(
     (entry, index) => newCounts[index] || (isGapNew && entry.kind === 'gap'),
@@ -66,6 +81,11 @@ function withDivider(
 export function entriesOf(thread: Thread, reading: Reading): Entry[] {
   const {head, gap, tail} = thread.timeline;
   const items = itemsOf(thread.timeline);
+  const pushed = new Set<Entry>(
+    newCommits(items, pullOf(thread)?.headOid, reading).filter(
+      ({actor}) => actor.login !== reading.viewer,
+    ),
+  );
   const ids = new Set(items.map(({id}) => id));
   const gapEnd = tail.find(hasReliableTime)?.createdAt ?? Infinity;
   const byReview = groupBy(thread.reviewThreads, one => one.reviewId ?? '');
@@ -103,6 +123,8 @@ export function entriesOf(thread: Thread, reading: Reading): Entry[] {
   }
   function place(item: TimelineItem): void {
     if (hasReliableTime(item)) placeThreadsBefore(item.createdAt);
+    // A review thread that was read stays above the divider.
+    else if (pushed.has(item)) placeThreadsBefore(reading.lastReadAt! + 1);
     const threads = byReview[item.id] ?? [];
     const isMerged = item.createdAt >= (mergedAt ?? Infinity);
     if (!isRedundant(item, isMerged)) entries.push(item);
@@ -113,9 +135,10 @@ export function entriesOf(thread: Thread, reading: Reading): Entry[] {
   }
   head.forEach(place);
   if (gap) entries.push({kind: 'gap', count: gap.count});
-  tail.forEach(place);
+  withPushesLast(tail, pushed, reading).forEach(place);
   placeThreadsBefore(Infinity);
 
   const isGapNew = !!gap && gapEnd > (reading.lastReadAt ?? Infinity);
-  return withDivider(entries, reading, isGapNew);
+  const newCounts = entries.map(entry => countNew(entry, reading, pushed));
+  return withDivider(entries, newCounts, isGapNew);
 }

@@ -12,6 +12,7 @@ export type Row<Cell> = {key: string} & (
   | {kind: 'threadHead'; thread: ReviewThread; isFolded?: boolean}
   /** `comment` is the last one, whose reactions share the row with Reply. */
   | {kind: 'threadFoot'; thread: ReviewThread; comment?: Comment}
+  | {kind: 'earlierReplies'; count: number; isFolded: boolean}
   | {kind: 'byline'; comment: Comment; isNew: boolean; isFolded?: boolean}
   | {kind: 'cell'; comment: Comment; cell: Cell}
   | {kind: 'reactions'; comment: Comment}
@@ -27,6 +28,8 @@ export type Layout<Cell> = Reading & {
 type Keyed = {key: string};
 
 const LINKS_SHOWN = 3;
+/** A lone remark of up to this many characters stays above its new reply. */
+const SHORT_REMARK = 200;
 const RUN_MS = 24 * 60 * 60_000;
 /** These events get a row of their own, so that they stand out. */
 const ALONE: EventType[] = ['closed', 'reopened', 'merged'];
@@ -62,6 +65,28 @@ function withFoot<Cell>(thread: ReviewThread, rows: Row<Cell>[]): Row<Cell>[] {
     : [...rows, foot];
 }
 
+/** A review thread's comments, with those before its first new one folded. */
+function replyRows<Cell extends Keyed>(
+  {id, comments}: ReviewThread,
+  layout: Layout<Cell>,
+): Row<Cell>[] {
+  const rowsFrom = (start: number): Row<Cell>[] =>
+    comments.slice(start).flatMap(comment => commentRows(comment, layout));
+  const count = comments.findIndex(one => isNew(one, layout));
+  const isShort = count === 1 && comments[0]!.body.length <= SHORT_REMARK;
+  if (count < 1 || isShort) return rowsFrom(0);
+
+  const key = `${id}/earlier`;
+  const hasFocus = comments
+    .slice(0, count)
+    .some(one => one.id === layout.focusId);
+  const isFolded = !(layout.opened.get(key) ?? hasFocus);
+  return [
+    {kind: 'earlierReplies', key, count, isFolded},
+    ...rowsFrom(isFolded ? count : 0),
+  ];
+}
+
 export function reviewThreadRows<Cell extends Keyed>(
   thread: ReviewThread,
   layout: Layout<Cell>,
@@ -76,10 +101,7 @@ export function reviewThreadRows<Cell extends Keyed>(
       : undefined;
   const head: Row<Cell> = {kind: 'threadHead', key: id, thread, isFolded};
   if (isFolded) return [head];
-  return withFoot(thread, [
-    head,
-    ...comments.flatMap(comment => commentRows(comment, layout)),
-  ]);
+  return withFoot(thread, [head, ...replyRows(thread, layout)]);
 }
 
 function runRows<Cell>(

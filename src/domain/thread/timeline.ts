@@ -54,11 +54,16 @@ export function hasReliableTime(item: TimelineItem): boolean {
   return isComment(item) ? !item.isPending : item.type !== 'committed';
 }
 
+/** The place of the last item that is known to be no later than `time`, or -1. */
+export function lastIndexUpTo(items: TimelineItem[], time: number): number {
+  return items.findLastIndex(
+    item => hasReliableTime(item) && item.createdAt <= time,
+  );
+}
+
 /** True when the gap hides nothing that is newer than `time`. */
 export function reachesBackTo({gap, tail}: Timeline, time: number): boolean {
-  return (
-    !gap || tail.some(item => hasReliableTime(item) && item.createdAt <= time)
-  );
+  return !gap || lastIndexUpTo(tail, time) >= 0;
 }
 
 /** How many of the items in `known`'s tail are still in `fresh`'s gap. */

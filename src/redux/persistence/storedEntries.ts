@@ -111,6 +111,11 @@ export const STORED_ENTRIES = {
     label: 'recent searches',
     schema: z.object({recent: z.array(z.object({query: text}))}),
   },
+  visits: {
+    area: 'userData',
+    label: 'reading positions',
+    schema: z.object({byKey: mapOf('readUpTo')}),
+  },
   connection: {
     area: 'userData',
     schema: z.object({

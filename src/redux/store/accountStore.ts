@@ -21,6 +21,7 @@ import {viewSlice} from 'src/redux/inbox/viewSlice';
 import {pendingReactionsSlice} from 'src/redux/manage/pendingReactionsSlice';
 import {persisted} from 'src/redux/persistence/persistence';
 import {searchesSlice} from 'src/redux/search/searchesSlice';
+import {visitsSlice} from 'src/redux/thread/visitsSlice';
 
 import type {Services} from './services';
 
@@ -37,6 +38,7 @@ export function createAccountStore(services: Services) {
     drafts: persisted(storage, 'drafts', draftsSlice.reducer),
     bookmarks: persisted(storage, 'bookmarks', bookmarksSlice.reducer),
     searches: persisted(storage, 'searches', searchesSlice.reducer),
+    visits: persisted(storage, 'visits', visitsSlice.reducer),
     presence: presenceSlice.reducer,
     polling: pollingSlice.reducer,
     sending: sendingSlice.reducer,

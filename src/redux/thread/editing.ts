@@ -22,6 +22,7 @@ export function editThread(
         subject,
         entry =>
           entry && {
+            ...entry,
             thread: applyEdit(entry.thread, edit),
             edits: [...entry.edits, edit],
             recentWrites: entry.recentWrites.concat(willRefetch ? edit : []),

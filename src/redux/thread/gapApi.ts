@@ -1,6 +1,10 @@
+import {isEqual} from 'es-toolkit/predicate';
+
 import {fetchTimelinePage} from 'src/apis/github/thread/timeline';
 import type {SubjectRef} from 'src/domain/subject';
+import {entriesOf} from 'src/domain/thread/entries';
 import type {GapEnd} from 'src/domain/thread/timeline';
+import type {Thread} from 'src/domain/thread/types';
 import {fromThunk, githubApi} from 'src/redux/api/githubApi';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
@@ -14,25 +18,37 @@ type GapRequest = {
   onBeforeFill?(end: GapEnd): void;
 };
 
+/** Leaves out the gap, and whatever is not drawn, such as a reply's empty review. */
+function countShown(thread: Thread): number {
+  return entriesOf(thread, {lastReadAt: null, viewer: ''}).filter(
+    ({kind}) => kind !== 'gap',
+  ).length;
+}
+
+/** Fetches pages until one shows something, or the gap has closed. */
 function fillGap({
   subject,
   end,
   onBeforeFill,
 }: GapRequest): AccountThunk<Promise<null>> {
   return async (dispatch, getState, {github}) => {
-    const thread = selectThread(getState(), subject);
-    const gap = thread?.timeline.gap;
-    if (!gap) return null;
-    const page = await fetchTimelinePage(
-      github,
-      {id: thread.id, gap, end},
-      {
-        onMissing: missing =>
-          dispatch(editThread(subject, {type: 'noteMissing', missing})),
-      },
-    );
-    onBeforeFill?.(end);
-    dispatch(editThread(subject, {type: 'fillGap', page}));
+    let thread = selectThread(getState(), subject);
+    const shownBefore = thread && countShown(thread);
+    while (thread?.timeline.gap && countShown(thread) === shownBefore) {
+      const {gap} = thread.timeline;
+      const page = await fetchTimelinePage(
+        github,
+        {id: thread.id, gap, end},
+        {
+          onMissing: missing =>
+            dispatch(editThread(subject, {type: 'noteMissing', missing})),
+        },
+      );
+      onBeforeFill?.(end);
+      dispatch(editThread(subject, {type: 'fillGap', page}));
+      thread = selectThread(getState(), subject);
+      if (isEqual(thread?.timeline.gap, gap)) break;
+    }
     return null;
   };
 }

@@ -1,3 +1,5 @@
+import {lruMemoize} from '@reduxjs/toolkit';
+
 import {fetchThread} from 'src/apis/github/thread/fetchThread';
 import {type SubjectRef, refOf, subjectKey} from 'src/domain/subject';
 import {type ThreadEdit, applyEdit} from 'src/domain/thread/edits';
@@ -5,8 +7,11 @@ import {
   type Landing,
   includesLanding,
   isCurrent,
+  opensAtTop,
+  readUpTo,
 } from 'src/domain/thread/landing';
 import type {Thread} from 'src/domain/thread/types';
+import type {LastRead} from 'src/domain/thread/visits';
 import {fromThunk, githubApi} from 'src/redux/api/githubApi';
 import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
@@ -24,6 +29,8 @@ type ThreadEntry = {
   recentWrites: ThreadEdit[];
   /** The comment that the user added last. */
   addedId?: string;
+  /** GitHub has just sent it, so it is neither an offline copy nor a first page. */
+  isFetched?: boolean;
 };
 
 /** How long to wait for GitHub before showing an outdated offline copy. */
@@ -66,6 +73,25 @@ export function selectThread(
   subject: SubjectRef,
 ): Thread | null {
   return findQuery(state, subject)?.data?.thread ?? null;
+}
+
+const stableLastRead = lruMemoize(
+  (lastReadAt: number | null, lastHead: LastRead['lastHead']): LastRead => ({
+    lastReadAt,
+    lastHead,
+  }),
+  {maxSize: 8},
+);
+
+/** How far an open thread had been read before it was opened. */
+export function selectLastRead(
+  state: AccountState,
+  subject: SubjectRef,
+): LastRead {
+  const {originalArgs, data} = findQuery(state, subject) ?? {};
+  const landing = originalArgs?.landing ?? {};
+  const lastReadAt = data ? readUpTo(data.thread, landing) : null;
+  return stableLastRead(lastReadAt, landing.lastHead);
 }
 
 /** The key under which a thread was opened, and so is stored for offline use. */
@@ -130,14 +156,15 @@ function loadThread(
 
     const known = shown ?? copy;
     // A thread that opens lower down must wait for the page with that item.
-    const opensAtTop = !known && !landing.lastReadAt && !landing.anchor;
+    function previewFirstPage(first: Thread): void {
+      if (!known && opensAtTop(first, landing)) preview(first);
+    }
     const timer = setTimeout(() => preview(copy), OUTDATED_COPY_DELAY_MS);
     try {
       const fetched = await fetchThread(github, subject, {
         ...landing,
-        updatedAt: Math.max(landing.updatedAt ?? 0, known?.currentAsOf ?? 0),
-        known: known?.timeline,
-        onFirstPage: opensAtTop ? preview : undefined,
+        known: known ?? undefined,
+        onFirstPage: previewFirstPage,
       });
       const {
         edits = [],
@@ -149,7 +176,7 @@ function loadThread(
         void cache.update(key, 'opened', () => thread);
         dispatch(updateInboxRow(thread));
       }
-      return {thread, edits: [], recentWrites, addedId};
+      return {thread, edits: [], recentWrites, addedId, isFetched: true};
     } catch (error) {
       preview(copy);
       throw error;

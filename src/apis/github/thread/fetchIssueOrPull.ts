@@ -2,7 +2,12 @@ import type {GitHubClient} from 'src/apis/github/client';
 import {ThreadDocument} from 'src/apis/github/operations.generated';
 import {type IssueOrPullRef, splitRepo} from 'src/domain/subject';
 import {worstMissing} from 'src/domain/thread/edits';
-import {type Landing, includesLanding} from 'src/domain/thread/landing';
+import {
+  type Landing,
+  includesAllUnread,
+  includesLanding,
+  opensAtTop,
+} from 'src/domain/thread/landing';
 import {
   type GapEnd,
   UNFETCHED_GAP,
@@ -21,10 +26,16 @@ import {fetchTimelinePage, toTimelinePage} from './timeline';
 /** Timeline items. With half as many review threads, the query costs 2 points. */
 const FIRST_PAGE = 40;
 const MAX_PAGES = 30;
+/** How much of a never-read thread is fetched while the user waits. */
+const MAX_UNREAD_ITEMS = 500;
+/** A gap of up to this many items is not worth a tap. */
+const SMALL_GAP = 20;
 
 export type FetchThreadOptions = Landing & {
-  /** The timeline on screen. The result includes at least as much of it. */
-  known?: Timeline;
+  /** The copy on screen. The result includes at least as much of it. */
+  known?: Thread;
+  /** Paging stops before a page that would make this false. */
+  fits?(thread: Thread): boolean;
   isBackground?: boolean;
   /** Called with the first response, before any further page is fetched. */
   onFirstPage?(thread: Thread): void;
@@ -36,10 +47,20 @@ function nextPage(
 ): {end: GapEnd; size: number} | null {
   if (!includesLanding(thread, wanted)) return {end: 'newest', size: FULL_PAGE};
   const {timeline} = thread;
-  if (!wanted.known) return null;
-  const behind = countKnownInGap(timeline, wanted.known);
+  const known = wanted.known?.timeline;
+  const behind = known && countKnownInGap(timeline, known);
   if (behind) return {end: 'newest', size: behind};
-  const ahead = wanted.known.head.length - timeline.head.length;
+
+  // A thread that was never read is read from its start.
+  const isUnread = !!wanted.updatedAt && !includesAllUnread(thread, wanted);
+  const isWorthWaiting =
+    wanted.isBackground || timeline.head.length < MAX_UNREAD_ITEMS;
+  const isSmall =
+    timeline.gap!.count <= SMALL_GAP && opensAtTop(thread, wanted);
+  if ((isUnread && isWorthWaiting) || isSmall) {
+    return {end: 'oldest', size: FULL_PAGE};
+  }
+  const ahead = (known?.head.length ?? 0) - timeline.head.length;
   return ahead > 0 ? {end: 'oldest', size: ahead} : null;
 }
 
@@ -55,7 +76,9 @@ async function extendTimeline(
     if (!next) break;
     const request = {id: thread.id, gap: timeline.gap, ...next};
     const page = await fetchTimelinePage(github, request, options);
-    timeline = withPage(timeline, page);
+    const longer = withPage(timeline, page);
+    if (wanted.fits?.({...thread, timeline: longer}) === false) break;
+    timeline = longer;
   }
   return timeline;
 }
@@ -105,6 +128,10 @@ export async function fetchIssueOrPull(
     timeline,
     missing,
     // The notification was known before the request was sent.
-    currentAsOf: Math.max(header.updatedAt, wanted.updatedAt ?? 0),
+    currentAsOf: Math.max(
+      header.updatedAt,
+      wanted.updatedAt ?? 0,
+      wanted.known?.currentAsOf ?? 0,
+    ),
   };
 }

@@ -25,7 +25,7 @@ type DividerProps = {count: number; isAtLeast: boolean};
 export function DividerRow({count, isAtLeast}: DividerProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.divider}>
+    <View testID="new-divider" style={styles.divider}>
       <View style={styles.rule} />
       <Text role="heading" variant="label" color="accentInk">
         {`${count}${isAtLeast ? '+' : ''} new`}

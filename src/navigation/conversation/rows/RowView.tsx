@@ -5,6 +5,7 @@ import type {Cell} from 'src/markdown/cells';
 
 import {Byline} from './Byline';
 import {BodyRow, ReactionsRow} from './CommentRows';
+import {EarlierRepliesRow} from './EarlierRepliesRow';
 import {EventsRow, LinkRow, PointerRow} from './EventRows';
 import {DetailsRow, DividerRow} from './MarkerRows';
 import {ReviewThreadFoot} from './ReviewThreadFoot';
@@ -30,6 +31,14 @@ export const RowView = memo(function RowView({
       return <ReviewThreadHead thread={row.thread} isFolded={row.isFolded} />;
     case 'threadFoot':
       return <ReviewThreadFoot thread={row.thread} comment={row.comment} />;
+    case 'earlierReplies':
+      return (
+        <EarlierRepliesRow
+          foldKey={row.key}
+          count={row.count}
+          isFolded={row.isFolded}
+        />
+      );
     case 'byline':
       return (
         <Byline

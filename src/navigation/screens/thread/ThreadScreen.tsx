@@ -19,12 +19,18 @@ import {TimelineList} from './components/TimelineList';
 import {useThread} from './hooks/useThread';
 
 function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
-  const {origin, anchor} = route.params;
+  const {origin} = route.params;
   const colors = useColors();
   const {webUrl} = useSession().github.host;
   const [tab, setTab] = useState(route.params.tab ?? 'conversation');
   const open = useThread(route.params);
-  const {subject, thread, failure, refresh} = open;
+  const {subject, thread, landing, failure, refresh} = open;
+  // A link to this same thread may lead to its other tab.
+  const [tabLanding, setTabLanding] = useState(landing);
+  if (tabLanding !== landing) {
+    setTabLanding(landing);
+    setTab(route.params.tab ?? 'conversation');
+  }
   const named = thread ?? subject;
   const title = `${named.repo} ${subjectLabel(named)}`;
   const isShown = !!thread;
@@ -55,6 +61,7 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
     );
   }
 
+  const isOnFiles = thread.type === 'PullRequest' && tab === 'files';
   const conversation = (
     <LinearGradient
       colors={[colors.conversationTop, colors.conversationBottom]}
@@ -62,18 +69,19 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
       <TimelineList
         subject={subject}
         thread={thread}
-        lastReadAt={origin?.lastReadAt ?? null}
-        anchor={anchor}
+        landing={landing}
         addedId={open.addedId}
         onRefresh={refresh}
       />
+      {/* Below the list, so that its coming and going moves no text. */}
+      {!isOnFiles && <ThreadBanner {...open} />}
       {bar}
     </LinearGradient>
   );
   return (
     <View style={styles.fill}>
       <Summary thread={thread} />
-      <ThreadBanner {...open} />
+      {isOnFiles && <ThreadBanner {...open} />}
       {thread.type === 'PullRequest' ? (
         <TopTabs
           tabs={[
@@ -95,8 +103,8 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
 
 export function ThreadScreen(props: ScreenProps<'Thread'>): ReactElement {
   const {params} = props.route;
-  const key = [subjectKey(params), params.anchor, params.tab].join();
-  // A link may give this same screen new parameters.
+  const key = [subjectKey(params), params.origin?.updatedAt].join();
+  // Navigating may give this same screen another thread.
   return <OneThread key={key} {...props} />;
 }
 

@@ -7,6 +7,8 @@ import {useIsOnline} from 'src/redux/store/hooks';
 
 const OUTDATED =
   'This saved copy lacks the latest activity, which stays unread.';
+const INCOMPLETE =
+  'This saved copy lacks some of what is unread, so the thread stays unread.';
 const PARTIAL_RESPONSE = {
   failed: 'GitHub failed to send part of this conversation.',
   withheld: 'GitHub left out part of this conversation.',
@@ -17,13 +19,15 @@ export function ThreadBanner({
   thread,
   failure,
   isOutdated,
+  isIncomplete,
   refresh,
 }: ShownThread): ReactElement | null {
   const isOnline = useIsOnline();
   const missing = thread?.missing;
   const partialResponse = missing ? PARTIAL_RESPONSE[missing] : '';
+  const lack = isOutdated ? OUTDATED : isIncomplete && INCOMPLETE;
   if (!isOnline) {
-    const copy = isOutdated ? OUTDATED : 'This is a saved copy.';
+    const copy = lack || 'This is a saved copy.';
     return (
       <Banner
         testID="thread-banner"
@@ -49,7 +53,7 @@ export function ThreadBanner({
   return (
     <Banner
       testID="thread-banner"
-      message={`${why} ${isOutdated ? OUTDATED : 'This may be out of date.'}`}
+      message={`${why} ${lack || 'This may be out of date.'}`}
       action={failure ? {label: 'Retry', onPress: refresh} : undefined}
     />
   );

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 
+import {type Landing, readUpTo} from 'src/domain/thread/landing';
 import {type Row, threadRows} from 'src/domain/thread/rows';
 import type {Thread} from 'src/domain/thread/types';
 import type {Cell} from 'src/markdown/cells';
@@ -9,10 +10,14 @@ type Rows = {rows: Row<Cell>[]; setOpen(key: string, isOpen: boolean): void};
 
 export function useRows(
   thread: Thread,
-  lastReadAt: number | null,
+  landing: Landing,
   focusId: string | undefined,
 ): Rows {
-  const {layout, setOpen} = useLayout(lastReadAt, focusId);
-  const rows = useMemo(() => threadRows(thread, layout), [thread, layout]);
+  const {layout, setOpen} = useLayout(readUpTo(thread, landing), focusId);
+  const {lastHead} = landing;
+  const rows = useMemo(
+    () => threadRows(thread, {...layout, lastHead}),
+    [thread, layout, lastHead],
+  );
   return {rows, setOpen};
 }

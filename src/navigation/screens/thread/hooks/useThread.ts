@@ -1,36 +1,60 @@
-import {useCallback, useEffect, useMemo} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 
 import {type Failure, toFailure} from 'src/domain/failure';
-import {type SubjectRef, refOf} from 'src/domain/subject';
-import {isCurrent} from 'src/domain/thread/landing';
+import {type SubjectRef, refOf, subjectKey} from 'src/domain/subject';
+import {
+  type Landing,
+  includesAllUnread,
+  isCurrent,
+} from 'src/domain/thread/landing';
 import type {Thread} from 'src/domain/thread/types';
+import {visitOf} from 'src/domain/thread/visits';
 import type {Routes} from 'src/navigation/routes';
 import {markOpened} from 'src/redux/inbox/actions';
-import {useAccountDispatch} from 'src/redux/store/hooks';
+import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
+import {findInboxRow, findLastRead} from 'src/redux/thread/lastRead';
 import {
   openThread,
   refreshThread,
   useThreadState,
 } from 'src/redux/thread/threadApi';
+import {threadVisited} from 'src/redux/thread/visitsSlice';
 
 export type ShownThread = {
   subject: SubjectRef;
   thread: Thread | null;
+  /** A new object each time that a link leads to this screen. */
+  landing: Landing;
   failure: Failure | null;
   /** What shows is older than the notification that led here. */
   isOutdated: boolean;
+  /** What shows is an offline copy that lacks some of the unread part. */
+  isIncomplete: boolean;
   addedId: string | null;
   refresh(): Promise<unknown>;
 };
 
 /** Loads a route's thread, and marks its notification once it has been shown. */
 export function useThread(params: Routes['Thread']): ShownThread {
-  const {origin, anchor} = params;
+  const {origin, tab} = params;
   const dispatch = useAccountDispatch();
-  const subject = useMemo(() => refOf(params), [params]);
-  const landing = useMemo(() => ({...origin, anchor}), [origin, anchor]);
+  const {store} = useSession();
+  const [subject] = useState(() => refOf(params));
+  // Read once, since this visit is about to replace it.
+  const [lastRead] = useState(() => {
+    const state = store.getState();
+    return findLastRead(state, subject, origin ?? findInboxRow(state, subject));
+  });
+  const landing = useMemo(
+    (): Landing => ({
+      ...lastRead,
+      updatedAt: params.origin?.updatedAt,
+      anchor: params.anchor,
+    }),
+    [lastRead, params],
+  );
   const {currentData, error, isFetching} = useThreadState({subject});
-  const {thread = null, addedId = null} = currentData ?? {};
+  const {thread = null, addedId = null, isFetched} = currentData ?? {};
   const failure = error && !isFetching ? toFailure(error) : null;
   const refresh = useCallback(
     () => dispatch(refreshThread(subject, landing)),
@@ -41,13 +65,29 @@ export function useThread(params: Routes['Thread']): ShownThread {
     [dispatch, subject, landing],
   );
 
-  const isSeen = !!thread && isCurrent(thread, landing);
+  // A first page has a `currentAsOf` of 0, and more of it is on its way.
+  const isCopy = !!thread?.currentAsOf && !isFetched;
+  const isOutdated = isCopy && thread.currentAsOf < (origin?.updatedAt ?? 0);
+  const isIncomplete = isCopy && !includesAllUnread(thread, landing);
+
+  const isSeen =
+    !!thread?.currentAsOf && isCurrent(thread, landing) && !isIncomplete;
   useEffect(() => {
     if (isSeen && origin) dispatch(markOpened(origin));
   }, [dispatch, isSeen, origin]);
+  useEffect(() => {
+    if (!isSeen || tab === 'files') return;
+    dispatch(threadVisited({key: subjectKey(subject), ...visitOf(thread)}));
+  }, [dispatch, isSeen, subject, tab, thread]);
 
-  // A first page has a `currentAsOf` of 0, and is incomplete but not outdated.
-  const isOutdated =
-    !!thread?.currentAsOf && thread.currentAsOf < (origin?.updatedAt ?? 0);
-  return {subject, thread, failure, isOutdated, addedId, refresh};
+  return {
+    subject,
+    thread,
+    landing,
+    failure,
+    isOutdated,
+    isIncomplete: isIncomplete && !!origin,
+    addedId,
+    refresh,
+  };
 }

@@ -1,0 +1,153 @@
+import {
+  type RefObject,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import type {NativeScrollEvent} from 'react-native';
+
+import {
+  BOTTOM_PADDING,
+  type List,
+  type ScrollTarget,
+  endOffset,
+  indexOf,
+  offsetOf,
+  spaceAfter,
+  topOf,
+} from './scrollTarget';
+
+/** What the list is held at. 'landing' follows the landing as the thread changes. */
+type Hold = ScrollTarget | 'landing';
+
+type ScrollHold = {
+  /** Keeps a target in place from now until the user scrolls or touches the list. */
+  hold(target: Hold): void;
+  release(): void;
+  /** Call whenever the list has laid out its rows. */
+  onLayout(): void;
+  onScroll(event: NativeScrollEvent): void;
+  isHeld: boolean;
+  /** False until the list has been measured. */
+  hasLayout: boolean;
+  /** False until the list first rests on its target. */
+  hasLanded: boolean;
+  /** The height to leave after the last row. */
+  space: number;
+};
+
+/** One frame, which is also later than the scrolls that FlashList defers. */
+const CHECK_DELAY_MS = 16;
+
+const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1.5;
+
+/**
+ * FlashList scrolls to a row once, by estimated heights, and the row then drifts
+ * as others are measured, pictures load and rows arrive. This scrolls to the
+ * target again after every layout, before it is painted.
+ */
+export function useScrollHold(
+  listRef: RefObject<List | null>,
+  landing: ScrollTarget,
+): ScrollHold {
+  const [isHeld, setHeld] = useState(true);
+  const [hasLayout, setHasLayout] = useState(false);
+  const [hasLanded, setLanded] = useState(landing === 'top');
+  const [space, setSpace] = useState(BOTTOM_PADDING);
+  // Events can come between renders, so these cannot wait for state.
+  const held = useRef<Hold | null>('landing');
+  const latestLanding = useRef(landing);
+  /** Scroll events arrive late. One at any other offset is the user's. */
+  const ownOffsets = useRef(new Set<number>());
+  const check = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  /** Scrolls to what is held, if anything, and says where that is. */
+  const scrollToTarget = useCallback(() => {
+    const list = listRef.current;
+    const target =
+      held.current === 'landing' ? latestLanding.current : held.current;
+    const top = list && target ? topOf(list, target) : undefined;
+    if (!list || !target || top === undefined) return null;
+    const room = spaceAfter(list, latestLanding.current);
+    const offset = offsetOf(list, target, room) ?? top;
+    // FlashList's own scrolls go to the row's top, or stop at the last row.
+    ownOffsets.current.add(offset).add(top);
+    ownOffsets.current.add(Math.min(offset, endOffset(list)));
+    list.scrollToOffset({offset});
+    return {list, target, top, offset};
+  }, [listRef]);
+
+  const keepTarget = useCallback(() => {
+    scrollToTarget();
+    clearTimeout(check.current);
+    check.current = setTimeout(function confirm() {
+      const found = scrollToTarget();
+      if (
+        !found ||
+        isNear(found.list.getAbsoluteLastScrollOffset(), found.offset)
+      ) {
+        setLanded(true);
+        return;
+      }
+      // FlashList missed the scroll event, and is drawing rows from elsewhere.
+      const {list, target, top, offset} = found;
+      const index = indexOf(list.props.data ?? [], target);
+      void list.scrollToIndex({index, viewOffset: offset - top});
+      scrollToTarget();
+      check.current = setTimeout(confirm, CHECK_DELAY_MS);
+    }, CHECK_DELAY_MS);
+  }, [scrollToTarget]);
+  useEffect(() => () => clearTimeout(check.current), []);
+
+  // The list lays out again after each render, and so finds a new landing.
+  useLayoutEffect(() => {
+    latestLanding.current = landing;
+  });
+
+  const hold = useCallback(
+    (target: Hold) => {
+      held.current = target;
+      setHeld(true);
+      keepTarget();
+    },
+    [keepTarget],
+  );
+
+  function release(): void {
+    held.current = null;
+    ownOffsets.current.clear();
+    setHeld(false);
+  }
+
+  function onLayout(): void {
+    const list = listRef.current;
+    if (!list?.getLayout(0)) return;
+    setHasLayout(true);
+    setSpace(spaceAfter(list, latestLanding.current));
+    if (held.current) keepTarget();
+  }
+
+  function onScroll(event: NativeScrollEvent): void {
+    if (!held.current) return;
+    const {y} = event.contentOffset;
+    const limit = event.contentSize.height - event.layoutMeasurement.height;
+    // The scroll view itself stops short while its content is still growing.
+    const isOwn = [...ownOffsets.current].some(own =>
+      isNear(Math.min(own, limit), y),
+    );
+    if (!isOwn) release();
+  }
+
+  return {
+    hold,
+    release,
+    onLayout,
+    onScroll,
+    isHeld,
+    hasLayout,
+    hasLanded,
+    space,
+  };
+}
