@@ -1,4 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
   type ReactElement,
   useCallback,
@@ -7,7 +7,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import type {SubjectRef} from 'src/domain/subject';
@@ -19,15 +19,15 @@ import {
 import type {Row} from 'src/domain/thread/rows';
 import type {GapEnd} from 'src/domain/thread/timeline';
 import type {Thread} from 'src/domain/thread/types';
+import {indexOf, neighbourOf} from 'src/hooks/scrollHold/scrollTarget';
+import {useScrollHold} from 'src/hooks/scrollHold/useScrollHold';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import type {Cell} from 'src/markdown/cells';
 import {GapRow} from 'src/navigation/conversation/rows/GapRow';
 import {RowContext} from 'src/navigation/conversation/rows/RowContext';
 import {RowView} from 'src/navigation/conversation/rows/RowView';
 
-import {type List, gapNeighbour, indexOf} from '../hooks/scrollTarget';
 import {useRows} from '../hooks/useRows';
-import {useScrollHold} from '../hooks/useScrollHold';
 import {JumpButton} from './JumpButton';
 
 type Props = {
@@ -40,15 +40,13 @@ type Props = {
 
 /** How far down the list a comment that the user has added is shown. */
 const ADDED_INSET = 160;
-/** A phone's own anchoring would add its correction to that of the hold. */
-const NO_NATIVE_ANCHORING = {maintainVisibleContentPosition: undefined};
 
 const keyOf = ({key}: Row<Cell>): string => key;
 const kindOf = ({kind}: Row<Cell>): string => kind;
 
 export function TimelineList(props: Props): ReactElement {
   const {subject, thread, landing, addedId, onRefresh} = props;
-  const list = useRef<List>(null);
+  const list = useRef<FlashListRef<Row<Cell>>>(null);
 
   const anchoredId = useMemo(
     () => anchoredComment(thread, landing.anchor)?.id,
@@ -65,8 +63,11 @@ export function TimelineList(props: Props): ReactElement {
     [thread, rows, landing],
   );
 
-  const scroll = useScrollHold(list, target);
-  const {hold} = scroll;
+  const {hold, heldKey, frameProps, listProps} = useScrollHold(
+    list,
+    rows,
+    target,
+  );
   const jumpTo = useCallback((key: string) => hold({key}), [hold]);
   useEffect(() => hold('landing'), [hold, landing]);
   useEffect(() => {
@@ -78,9 +79,12 @@ export function TimelineList(props: Props): ReactElement {
     [subject, repo, setOpen, jumpTo],
   );
 
+  // The list would keep its top row still, which may be on the gap's other side.
   const holdGap = useCallback(
     (end: GapEnd) => {
-      const neighbour = list.current && gapNeighbour(list.current, end);
+      const neighbour =
+        list.current &&
+        neighbourOf(list.current, 'gap', end === 'oldest' ? -1 : 1);
       if (neighbour) hold(neighbour);
     },
     [hold],
@@ -99,44 +103,33 @@ export function TimelineList(props: Props): ReactElement {
 
   const [isDividerBelow, setDividerBelow] = useState(false);
   function trackDivider(): void {
-    const end = list.current?.computeVisibleIndices().endIndex ?? -1;
-    setDividerBelow(end >= 0 && dividerAt > end);
+    if (!list.current?.getLayout(0)) return;
+    const end = list.current.computeVisibleIndices().endIndex;
+    // The list's own idea of what is visible lags behind a hold on the divider.
+    setDividerBelow(end >= 0 && dividerAt > end && heldKey() !== 'divider');
   }
   const divider = rows[dividerAt];
 
   return (
     <RowContext value={rowContext}>
-      <View
-        testID="timeline"
-        style={[styles.list, !scroll.hasLanded && styles.hidden]}
-        onStartShouldSetResponderCapture={() => {
-          scroll.release();
-          return false;
-        }}>
+      <View testID="timeline" {...frameProps}>
         <FlashList
           ref={list}
           {...STILL_ON_TAP}
+          {...listProps}
           data={rows}
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={renderRow}
-          // Left in place, it would go on scrolling there by outdated heights.
-          initialScrollIndex={
-            scroll.hasLayout ? undefined : indexOf(rows, target) || undefined
-          }
-          overrideProps={scroll.isHeld ? NO_NATIVE_ANCHORING : undefined}
           refreshControl={control}
-          onCommitLayoutEffect={scroll.onLayout}
-          onScrollBeginDrag={scroll.release}
-          onScroll={({nativeEvent}) => {
-            scroll.onScroll(nativeEvent);
+          onCommitLayoutEffect={() => {
+            listProps.onCommitLayoutEffect?.();
             trackDivider();
           }}
-          onContentSizeChange={() => {
-            scroll.onLayout();
+          onScroll={event => {
+            listProps.onScroll?.(event);
             trackDivider();
           }}
-          contentContainerStyle={{paddingBottom: scroll.space}}
         />
         {isDividerBelow && divider?.kind === 'divider' && (
           <JumpButton
@@ -148,8 +141,3 @@ export function TimelineList(props: Props): ReactElement {
     </RowContext>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {flex: 1},
-  hidden: {opacity: 0},
-});

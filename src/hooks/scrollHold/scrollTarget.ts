@@ -1,11 +1,10 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {clamp} from 'es-toolkit/math';
 
-import type {Row} from 'src/domain/thread/rows';
-import type {GapEnd} from 'src/domain/thread/timeline';
-import type {Cell} from 'src/markdown/cells';
-
-export type List = FlashListRef<Row<Cell>>;
+/** What is needed of a FlashList whose rows have keys. */
+export type List = Omit<FlashListRef<never>, 'props' | 'scrollToItem'> & {
+  props: {data: readonly {key: string}[] | null | undefined};
+};
 
 /** A row, `inset` points below the top of the list, or one of the list's ends. */
 export type ScrollTarget = {key: string; inset?: number} | 'top' | 'end';
@@ -50,15 +49,18 @@ export function offsetOf(
   return top && clamp(top - (target.inset ?? 0), 0, max);
 }
 
-/** The row beside one end of the gap, where it now is, if the gap is on screen. */
-export function gapNeighbour(list: List, end: GapEnd): ScrollTarget | null {
+/** Where the row beside a visible row now is, so that it can be held there. */
+export function neighbourOf(
+  list: List,
+  key: string,
+  side: -1 | 1,
+): ScrollTarget | null {
   const rows = list.props.data ?? [];
-  const gapAt = indexOf(rows, {key: 'gap'});
+  const at = indexOf(rows, {key});
   const {startIndex, endIndex} = list.computeVisibleIndices();
-  const row = rows[gapAt + (end === 'oldest' ? -1 : 1)];
+  const row = rows[at + side];
   const top = row && topOf(list, row);
-  if (!row || top === undefined || gapAt < startIndex || gapAt > endIndex) {
+  if (!row || top === undefined || at < startIndex || at > endIndex)
     return null;
-  }
   return {key: row.key, inset: top - list.getAbsoluteLastScrollOffset()};
 }

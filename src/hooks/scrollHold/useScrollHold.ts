@@ -1,3 +1,4 @@
+import type {FlashListProps} from '@shopify/flash-list';
 import {
   type RefObject,
   useCallback,
@@ -6,7 +7,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import type {NativeScrollEvent} from 'react-native';
+import type {
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ViewProps,
+} from 'react-native';
 
 import {
   BOTTOM_PADDING,
@@ -25,18 +30,24 @@ type Hold = ScrollTarget | 'landing';
 type ScrollHold = {
   /** Keeps a target in place from now until the user scrolls or touches the list. */
   hold(target: Hold): void;
-  release(): void;
-  /** Call whenever the list has laid out its rows. */
-  onLayout(): void;
-  onScroll(event: NativeScrollEvent): void;
-  isHeld: boolean;
-  /** False until the list has been measured. */
-  hasLayout: boolean;
-  /** False until the list first rests on its target. */
-  hasLanded: boolean;
-  /** The height to leave after the last row. */
-  space: number;
+  /** The key of the row that is held, if any. */
+  heldKey(): string | undefined;
+  /** For a view around the list, which is clear until the list rests on its landing. */
+  frameProps: Pick<ViewProps, 'style' | 'onStartShouldSetResponderCapture'>;
+  listProps: Pick<
+    FlashListProps<unknown>,
+    | 'initialScrollIndex'
+    | 'overrideProps'
+    | 'contentContainerStyle'
+    | 'onCommitLayoutEffect'
+    | 'onContentSizeChange'
+    | 'onScrollBeginDrag'
+    | 'onScroll'
+  >;
 };
+
+/** A phone's own anchoring would add its correction to that of the hold. */
+const NO_NATIVE_ANCHORING = {maintainVisibleContentPosition: undefined};
 
 /** One frame, which is also later than the scrolls that FlashList defers. */
 const CHECK_DELAY_MS = 16;
@@ -50,6 +61,7 @@ const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1.5;
  */
 export function useScrollHold(
   listRef: RefObject<List | null>,
+  rows: readonly {key: string}[],
   landing: ScrollTarget,
 ): ScrollHold {
   const [isHeld, setHeld] = useState(true);
@@ -75,7 +87,7 @@ export function useScrollHold(
     // FlashList's own scrolls go to the row's top, or stop at the last row.
     ownOffsets.current.add(offset).add(top);
     ownOffsets.current.add(Math.min(offset, endOffset(list)));
-    list.scrollToOffset({offset});
+    list.scrollToOffset({offset, animated: false});
     return {list, target, top, offset};
   }, [listRef]);
 
@@ -94,7 +106,11 @@ export function useScrollHold(
       // FlashList missed the scroll event, and is drawing rows from elsewhere.
       const {list, target, top, offset} = found;
       const index = indexOf(list.props.data ?? [], target);
-      void list.scrollToIndex({index, viewOffset: offset - top});
+      void list.scrollToIndex({
+        index,
+        viewOffset: offset - top,
+        animated: false,
+      });
       scrollToTarget();
       check.current = setTimeout(confirm, CHECK_DELAY_MS);
     }, CHECK_DELAY_MS);
@@ -129,7 +145,9 @@ export function useScrollHold(
     if (held.current) keepTarget();
   }
 
-  function onScroll(event: NativeScrollEvent): void {
+  function onScroll({
+    nativeEvent: event,
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (!held.current) return;
     const {y} = event.contentOffset;
     const limit = event.contentSize.height - event.layoutMeasurement.height;
@@ -140,14 +158,29 @@ export function useScrollHold(
     if (!isOwn) release();
   }
 
+  // Left in place, it would make FlashList scroll there again by outdated heights.
+  const startIndex = hasLayout ? 0 : indexOf(rows, landing);
   return {
     hold,
-    release,
-    onLayout,
-    onScroll,
-    isHeld,
-    hasLayout,
-    hasLanded,
-    space,
+    heldKey() {
+      const target = held.current === 'landing' ? landing : held.current;
+      return typeof target === 'string' ? undefined : target?.key;
+    },
+    frameProps: {
+      style: {flex: 1, opacity: hasLanded ? 1 : 0},
+      onStartShouldSetResponderCapture() {
+        release();
+        return false;
+      },
+    },
+    listProps: {
+      initialScrollIndex: startIndex > 0 ? startIndex : undefined,
+      overrideProps: isHeld ? NO_NATIVE_ANCHORING : undefined,
+      contentContainerStyle: {paddingBottom: space},
+      onCommitLayoutEffect: onLayout,
+      onContentSizeChange: onLayout,
+      onScrollBeginDrag: release,
+      onScroll,
+    },
   };
 }
