@@ -30,7 +30,13 @@ async function followScroll(text: string) {
   await waitFor(() => {
     const {y} = scrollTo.mock.lastCall![0] as {y: number};
     const [list] = screen.getByTestId('timeline').findAllByType(ScrollView);
-    fireEvent.scroll(list!, {nativeEvent: {contentOffset: {x: 0, y}}});
+    fireEvent.scroll(list!, {
+      nativeEvent: {
+        contentOffset: {x: 0, y},
+        contentSize: {height: 100_000},
+        layoutMeasurement: {height: 844},
+      },
+    });
     expect(y).toBeGreaterThan(844);
     expect(screen.getByText(text)).toBeOnTheScreen();
   });

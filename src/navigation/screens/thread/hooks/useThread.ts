@@ -66,12 +66,12 @@ export function useThread(params: Routes['Thread']): ShownThread {
   );
 
   // A first page has a `currentAsOf` of 0, and more of it is on its way.
-  const isCopy = !!thread?.currentAsOf && !isFetched;
-  const isOutdated = isCopy && thread.currentAsOf < (origin?.updatedAt ?? 0);
-  const isIncomplete = isCopy && !includesAllUnread(thread, landing);
+  const isWhole = !!thread?.currentAsOf;
+  const isOutdated = isWhole && thread.currentAsOf < (origin?.updatedAt ?? 0);
+  const isIncomplete =
+    isWhole && !isFetched && !includesAllUnread(thread, landing);
 
-  const isSeen =
-    !!thread?.currentAsOf && isCurrent(thread, landing) && !isIncomplete;
+  const isSeen = isWhole && isCurrent(thread, landing) && !isIncomplete;
   useEffect(() => {
     if (isSeen && origin) dispatch(markOpened(origin));
   }, [dispatch, isSeen, origin]);
