@@ -144,12 +144,14 @@ function loadThread(
           entry && {...entry, edits: entry.recentWrites, recentWrites: []},
       ),
     );
+    const isOnline = (): boolean => app.getState().device.isOnline;
+    const wasOnline = isOnline();
     const shown = selectThread(getState(), subject);
     const copy = shown ? null : await cache.read(key);
     if (copy) {
       const isUsable =
         isCurrent(copy, landing) && includesLanding(copy, landing);
-      if (isUsable || !app.getState().device.isOnline) preview(copy);
+      if (isUsable || !wasOnline) preview(copy);
       // Marks it as recently used.
       void cache.update(key, 'opened', stored => stored);
     }
@@ -179,6 +181,10 @@ function loadThread(
       return {thread, edits: [], recentWrites, addedId, isFetched: true};
     } catch (error) {
       preview(copy);
+      // The refetch on reconnecting skips a query that is still under way.
+      if (!wasOnline && isOnline() && !signal.aborted) {
+        return await dispatch(loadThread({subject, landing}, signal));
+      }
       throw error;
     } finally {
       clearTimeout(timer);
