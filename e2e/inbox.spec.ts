@@ -105,7 +105,7 @@ test('Undo takes back the last swipe and names it, then the one before', async (
   for (const title of ['Thread 3', 'Thread 1']) {
     await expect(page.getByText(`“${title}”`, {exact: true})).toBeVisible();
     await tapAfterPause(button(page, 'Undo'));
-    await expect(page.getByText(`Back in the inbox: “${title}”`)).toBeVisible();
+    await expect(page.getByText(`Undone: “${title}”`)).toBeVisible();
   }
 
   await expect(inboxRows(page)).toHaveCount(4);

@@ -7,7 +7,7 @@ export type Visit = (name: string) => Promise<void>;
 
 /** Resolves when nothing has loaded, moved or changed for a few frames. */
 async function waitUntilStable(page: Page): Promise<void> {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'))).toHaveCount(0);
   await page.evaluate(`(async () => {
     await document.fonts.ready;
     await Promise.allSettled(document.getAnimations().map(one => one.finished));
@@ -111,8 +111,13 @@ const SECTIONS = {
     await stop('inbox', 'Ready for another look');
     await control(/^Retry uploads/).click({delay: 700});
     await stop('row-menu', control('Mute'));
-    await tap('Dismiss');
-    await tap(/^Finished/);
+    await tap('Snooze');
+await stop('snooze', control('Next week'));
+await tap('Dismiss');
+await control('Fold harbor/engine').click({delay: 700});
+await stop('card-menu', control('Unwatch'));
+await tap('Dismiss');
+await tap(/^Everything else/);
     await tap('Mark all');
     await stop('sweep', control('Mark all as read'));
     await tap('Cancel');
@@ -124,6 +129,8 @@ const SECTIONS = {
     await tap('Mark all');
     await tap('Mark all as read');
     await stop('inbox-zero', 'Inbox zero');
+await tap('Recently cleared');
+await stop('recently-cleared', /· Mark all, \d+$/);
   },
 
   async 'a failing check'({tap, stop, enter, open}: TourHelpers) {

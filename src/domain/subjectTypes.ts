@@ -15,6 +15,8 @@ type SubjectTypeEntry = {
   name: string;
   /** An Octicon. */
   icon: string;
+  /** Decides which filter its rows fall under, and how they look. */
+  group?: 'security' | 'invitation' | 'ci' | 'releases';
   /** The repository's page that lists this type. */
   listPath?: string;
   /** The path before a subject's id in the URL of its own page. */
@@ -35,7 +37,8 @@ const BY_NUMBER: Address<{number: number}> = {
 };
 
 const ALERT = {
-  name: 'Alert',
+  name: 'Security alert',
+  group: 'security',
   icon: 'shield',
   listPath: 'security/dependabot',
 } as const;
@@ -70,11 +73,27 @@ export const SUBJECT_TYPES = {
     listPath: 'commits',
     itemPath: 'commit',
   },
-  Release: {name: 'Release', icon: 'tag', listPath: 'releases'},
-  CheckSuite: {name: 'Checks', icon: 'workflow', listPath: 'actions'},
-  WorkflowRun: {name: 'Workflow run', icon: 'workflow', listPath: 'actions'},
+  Release: {
+    name: 'Release',
+    group: 'releases',
+    icon: 'tag',
+    listPath: 'releases',
+  },
+  CheckSuite: {
+    name: 'Checks',
+    group: 'ci',
+    icon: 'workflow',
+    listPath: 'actions',
+  },
+  WorkflowRun: {
+    name: 'Workflow run',
+    group: 'ci',
+    icon: 'workflow',
+    listPath: 'actions',
+  },
   RepositoryAdvisory: {
-    name: 'Advisory',
+    name: 'Security advisory',
+    group: 'security',
     icon: 'shield',
     listPath: 'security/advisories',
   },
@@ -82,6 +101,7 @@ export const SUBJECT_TYPES = {
   RepositoryVulnerabilityAlert: ALERT,
   RepositoryInvitation: {
     name: 'Invitation',
+    group: 'invitation',
     icon: 'mail',
     listPath: 'invitations',
   },

@@ -14,6 +14,7 @@ import {Stack, renderScreenLayout, stackOptions} from './stack';
 
 const Composer = lazyScreen('ComposerScreen');
 const FileDiff = lazyScreen('FileDiffScreen');
+const History = lazyScreen('HistoryScreen');
 const Thread = lazyScreen('ThreadScreen');
 
 const Repository = lazyScreen('RepositoryScreen');
@@ -45,8 +46,8 @@ export function SignedInNavigator(): ReactElement {
             options={NO_HEADER}
           />
           <Stack.Screen name="Drafts" component={DraftsScreen} />
-          <Stack.Screen name="Notice" component={NoticeScreen} />
-          <Stack.Screen name="FileDiff" component={FileDiff} />
+          <Stack.Screen name="History" component={History} options={{title: 'Recently cleared'}} />
+<Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />

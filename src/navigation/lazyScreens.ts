@@ -2,6 +2,7 @@
 // behind them. One module, so that a browser fetches them in one piece.
 export {ComposerScreen} from './screens/composer/ComposerScreen';
 export {FileDiffScreen} from './screens/files/FileDiffScreen';
+export {HistoryScreen} from './screens/history/HistoryScreen';
 export {ThreadScreen} from './screens/thread/ThreadScreen';
 
 export {RepositoryScreen} from './screens/repository/RepositoryScreen';

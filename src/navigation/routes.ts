@@ -29,6 +29,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** What "Next" shows for a row that has no thread screen. */
   Notice: {row: Notification};
+  History: undefined;
   Thread: SubjectRef & {
     origin?: ThreadOrigin;
     /** A link's fragment, such as "issuecomment-12". */

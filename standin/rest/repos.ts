@@ -23,6 +23,10 @@ export const redirectRenamed: MiddlewareHandler<Env> = async (c, next) => {
 /** The calls under one repository. */
 export const repos = new Hono<Env>()
   .get('/', c => c.json(fullRepoJson(c.var.call, repoOf(c))))
+  .delete('/subscription', c => {
+    repoOf(c).unwatchedBy.push(c.var.call.viewer.login);
+    return c.body(null, 204);
+  })
   .get('/releases/:id', release)
   .get('/rules/branches/*', c => c.json([]))
   .route('/', commits)

@@ -38,6 +38,7 @@ export function addRepo(
     isPrivate: false,
     isArchived: false,
     hasIssuesEnabled: true,
+    unwatchedBy: [],
     mergeMethods: ['MERGE', 'SQUASH', 'REBASE'],
     permission: 'WRITE',
     permissions: {},

@@ -62,6 +62,8 @@ export type Repo = GraphNode<'Repository'> & {
   isPrivate: boolean;
   isArchived: boolean;
   hasIssuesEnabled: boolean;
+  /** The logins that have stopped watching it. */
+  unwatchedBy: string[];
   mergeMethods: MergeMethod[];
   /** What users outside `permissions` may do; null hides it from them. */
   permission: Permission | null;

@@ -1,6 +1,7 @@
-import {clearCard, clearRows, prepareSweep} from 'src/redux/inbox/actions';
+import {clearRows} from 'src/redux/inbox/actions';
 import {selectQueuedCount} from 'src/redux/inbox/queue/selectors';
 import {selectUnread} from 'src/redux/inbox/selectors';
+import {clearCard, prepareSweep} from 'src/redux/inbox/sweeps';
 
 // What a user does and sees in a simulated inbox.
 

@@ -13,25 +13,23 @@ type Props = {
   /** Names what the message is about, on one line under it. */
   detail?: string;
   action?: {label: string; onPress: () => void};
-  /** Not read out, for a message that changes every second. */
-  isQuiet?: boolean;
 };
 
-export function Toast({message, detail, action, isQuiet}: Props): ReactElement {
+export function Toast({message, detail, action}: Props): ReactElement {
   const styles = useStyles();
-  useAnnouncement(
-    isQuiet ? null : [message, detail].filter(Boolean).join(': '),
-  );
+  useAnnouncement([message, detail].filter(Boolean).join(': '));
   return (
-    <View
-      role={isQuiet ? undefined : 'status'}
-      style={[styles.toast, !action && styles.inert]}>
+    <View role="status" style={[styles.toast, !action && styles.inert]}>
       <View style={[styles.words, !!detail && styles.twoLines]}>
         <Text variant="label" color="onToast" style={styles.message}>
           {message}
         </Text>
         {!!detail && (
-          <Text variant="caption" color="onToast" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="onToast"
+            numberOfLines={1}
+            ellipsizeMode="middle">
             {detail}
           </Text>
         )}

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
@@ -18,12 +18,14 @@ export function Confirmation({
   isDestructive,
   onConfirm,
   onCancel,
-}: ConfirmOptions & {onCancel: () => void}): ReactElement {
+children,
+}: ConfirmOptions & {onCancel: () => void; children?: ReactNode}): ReactElement {
   return (
     <View style={styles.body}>
       <Text variant="small" color="secondary">
         {message}
       </Text>
+      {children}
       <Button
         kind={isDestructive ? 'danger' : 'filled'}
         label={confirmLabel}

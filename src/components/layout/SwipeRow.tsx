@@ -8,7 +8,9 @@ import {Icon, type IconName} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {themedStyles} from 'src/theme/useColors';
 
-import {useSwipe} from './useSwipe';
+import {type SwipeAction, useSwipe} from './useSwipe';
+
+type Hint = {label: string; icon: IconName};
 
 type Props = Omit<
   ComponentProps<typeof Touchable>,
@@ -17,12 +19,14 @@ type Props = Omit<
   /** Changes when a recycled row shows something else, which closes it. */
   itemKey: string;
   /** What the swipe uncovers. */
-  swipeHint: {label: string; icon: IconName};
+  swipeHint: Hint;
+  /** The same for a swipe to the right, if that does something else. */
+  rightSwipeHint?: Hint;
   /**
    * The handler from when the drag began is the one called, so it acts on the
    * row that the user saw.
    */
-  onSwipe: () => void;
+  onSwipe: SwipeAction;
   onPress: () => void;
   onLongPress?: () => void;
   /** A control of its own, which slides with the row. */
@@ -33,6 +37,7 @@ type Props = Omit<
 export function SwipeRow({
   itemKey,
   swipeHint,
+  rightSwipeHint = swipeHint,
   onSwipe,
   onPress,
   onLongPress,
@@ -46,11 +51,11 @@ export function SwipeRow({
     transform: [{translateX: offset.get()}],
   }));
 
-  const hint = isDragged && (
+  const hint = ({label, icon}: Hint): ReactElement => (
     <View style={styles.hint}>
-      <Icon name={swipeHint.icon} color="onAccent" />
+      <Icon name={icon} color="onAccent" />
       <Text variant="caption" color="onAccent" style={styles.bold}>
-        {swipeHint.label}
+        {label}
       </Text>
     </View>
   );
@@ -58,8 +63,8 @@ export function SwipeRow({
     <View style={styles.frame}>
       {isDragged && (
         <View aria-hidden style={styles.under}>
-          {hint}
-          {hint}
+          {hint(rightSwipeHint)}
+          {hint(swipeHint)}
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -18,12 +18,14 @@ const MIN_SWIPE_DISTANCE = 84;
 const PROJECTION_SECONDS = 0.06;
 const SLIDE_ANIMATION = {duration: 130};
 
+export type SwipeAction = (direction: 'left' | 'right') => void;
+
 type SwipeController = {
   gesture: PanGesture;
   /** Unlike `isDragged`, this is true from the very moment a drag starts. */
   isSwiping: () => boolean;
   reset: () => void;
-  setAction: (action: () => void) => void;
+  setAction: (action: SwipeAction) => void;
 };
 
 /** Made once for a list cell, however often the cell is recycled. */
@@ -32,9 +34,9 @@ function createSwipe(
   showDragged: (isDragged: boolean) => void,
 ): SwipeController {
   const {width} = Dimensions.get('window');
-  let action = (): void => {};
-  let actionAtDragStart: (() => void) | null = null;
-  let committed: (() => void) | null = null;
+  let action: SwipeAction = () => {};
+  let actionAtDragStart: SwipeAction | null = null;
+  let committed: SwipeAction | null = null;
 
   function startDrag(): void {
     actionAtDragStart = action;
@@ -53,10 +55,10 @@ function createSwipe(
     committed = actionAtDragStart;
   }
 
-  function finish(): void {
+  function finish(isRight: boolean): void {
     const swiped = committed;
     committed = null;
-    swiped?.();
+    swiped?.(isRight ? 'right' : 'left');
     // The action normally removes the row. If it has not by then, bring the row
     // back.
     setTimeout(() => actionAtDragStart === swiped && reset(), 600);
@@ -87,7 +89,7 @@ function createSwipe(
           isFinished => {
             'worklet';
             // A swipe counts even if its cell is recycled in mid-glide.
-            if (isSwiped) scheduleOnRN(finish);
+            if (isSwiped) scheduleOnRN(finish, translationX > 0);
             else if (isFinished) scheduleOnRN(reset);
           },
         ),
@@ -102,7 +104,7 @@ function createSwipe(
   };
 }
 
-export function useSwipe(onSwipe: () => void): Omit<
+export function useSwipe(onSwipe: SwipeAction): Omit<
   SwipeController,
   'setAction'
 > & {

@@ -49,16 +49,17 @@ export function arrange(
   return {cards: [...cards, ...loose], loose};
 }
 
-/** The row after `id` that is still listed, going round from the top. */
+/** The listed row after `id`, going round from the top but past no row twice. */
 export function rowAfter(
   id: string,
   pinned: Card[],
   {cards, loose}: Arrangement,
+  passedIds: string[],
 ): Notification | undefined {
   const listed = new Map(
     cards.flatMap(card => card.rows).map(row => [row.id, row]),
   );
-  listed.delete(id);
+  [id, ...passedIds].forEach(passed => listed.delete(passed));
   const order = [...pinned, ...loose].flatMap(card =>
     card.rows.map(row => row.id),
   );

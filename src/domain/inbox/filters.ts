@@ -1,51 +1,63 @@
-import {mapValues} from 'es-toolkit/object';
-
 import {isFinished} from 'src/domain/subject';
+import {describeType} from 'src/domain/subjectTypes';
 
+import {isForMe} from './forMe';
 import {
   type DetailsById,
   type Notification,
+  type RowDetails,
   currentDetails,
 } from './notification';
-import {isForMe} from './vocabulary';
 
-type Rule = {
+type Description = {
   name: string;
   /** Fills "Mark 14 … as read?". */
-  noun: string;
-  matches(row: Notification, details: DetailsById): boolean;
+  noun?: string;
+  /** Its chip shows only while it has rows. */
+  isOptional?: boolean;
 };
 
-// Unknown or outdated details never put a row where it may be swept unread.
+/** In the order of their chips. */
 export const FILTERS = {
-  all: {name: 'All', noun: '', matches: () => true},
-  forMe: {name: 'For me', noun: 'for you', matches: isForMe},
-  finished: {
-    name: 'Finished',
-    noun: 'finished',
-    matches(row, details) {
-      const state = currentDetails(row, details)?.state;
-      return !!state && isFinished(state);
-    },
-  },
-  bots: {
-    name: 'Bots',
-    noun: 'from bots',
-    matches: (row, details) => !!currentDetails(row, details)?.isBotsAlone,
-  },
-} satisfies Record<string, Rule>;
+  all: {name: 'All'},
+  forMe: {name: 'For me', noun: 'for you'},
+  everythingElse: {name: 'Everything else'},
+  finished: {name: 'Finished', noun: 'finished'},
+  bots: {name: 'Bots', noun: 'from bots'},
+  ci: {name: 'CI', noun: 'from CI', isOptional: true},
+  releases: {name: 'Releases', noun: 'about releases', isOptional: true},
+  snoozed: {name: 'Snoozed', isOptional: true},
+} satisfies Record<string, Description>;
 
 export type Filter = keyof typeof FILTERS;
 
+/** "Everything else" and its parts. None of them holds a row that is For me. */
+export type NoiseFilter = Exclude<Filter, 'all' | 'forMe' | 'snoozed'>;
+
 export const FILTER_KEYS = Object.keys(FILTERS) as Filter[];
 
-/** The rows that each filter lets through. */
-export function sortIntoFilters(
+export const describeFilter = (filter: Filter): Description => FILTERS[filter];
+
+export function isNoiseFilter(filter: Filter): filter is NoiseFilter {
+  return filter !== 'all' && filter !== 'forMe' && filter !== 'snoozed';
+}
+
+/** The filters that show an unread row, beside "All". */
+export function filtersOf(row: Notification, details?: RowDetails): Filter[] {
+  if (isForMe(row, details)) return ['forMe'];
+  const {group} = describeType(row.type);
+  const filters: Filter[] = ['everythingElse'];
+  if (details && isFinished(details.state)) filters.push('finished');
+  if (details?.isBotsAlone) filters.push('bots');
+  if (group === 'ci' || group === 'releases') filters.push(group);
+  return filters;
+}
+
+export function filtersByRow(
   rows: Notification[],
   details: DetailsById,
-): Record<Filter, Set<Notification>> {
-  return mapValues(
-    FILTERS,
-    ({matches}: Rule) => new Set(rows.filter(row => matches(row, details))),
+): Map<Notification, Filter[]> {
+  return new Map(
+    rows.map(row => [row, filtersOf(row, currentDetails(row, details))]),
   );
 }

@@ -37,6 +37,8 @@ export type RowDetails = {
   uncheckedPullId?: string;
   /** A bot opened it, and the latest word in it is not a person's. */
   isBotsAlone: boolean;
+  /** It is finished, and someone else, not a bot, has written in it since. */
+  hasWordsAfterEnd: boolean;
   actor: string;
   line: string;
 };

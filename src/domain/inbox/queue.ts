@@ -1,4 +1,6 @@
 import type {Version} from './notification';
+import type {Reminder} from './reminders';
+import type {Rule} from './rules';
 
 export type ClearAction = 'read' | 'done' | 'mute';
 
@@ -25,15 +27,27 @@ export type Batch = {
   cutoff: number | null;
   /** A mute whose first call is made. What is left of it is a "read". */
   isMuted?: boolean;
+  /** A snooze has no rows to send. It is here only while it can be undone. */
+  snooze?: Reminder;
+  /** The rule that the same gesture added, which "Undo" removes. */
+  addedRule?: Rule;
 };
 
 export function versionsOf(rows: Version[]): Versions {
   return Object.fromEntries(rows.map(row => [row.id, row.updatedAt]));
 }
 
-/** Takes rows out of the queue, but not a later version cleared since. */
-export function withoutRows(batches: Batch[], versions: Versions): Batch[] {
+export const rowCount = ({rows}: Pick<Batch, 'rows'>): number =>
+  Object.keys(rows).length;
+
+/** Takes rows out of the queue, or out of one action's part of it. A later version stays. */
+export function withoutRows(
+  batches: Batch[],
+  versions: Versions,
+  action?: ClearAction,
+): Batch[] {
   return batches.flatMap(batch => {
+    if (action && batch.action !== action) return [batch];
     const all = Object.entries(batch.rows);
     const left = all.filter(([id, version]) => version > (versions[id] ?? -1));
     if (left.length === all.length) return [batch];

@@ -1,4 +1,5 @@
 import type {Version} from './notification';
+import type {Reminder} from './reminders';
 import {TIMING} from './timing';
 
 /** What the user saw of one thread and did with it. Versions are `updatedAt`. */
@@ -13,6 +14,9 @@ export type ThreadRecord = {
   confirmedAt?: number;
   /** GitHub answered 202, and has not been seen to finish. */
   isSweeping?: boolean;
+  /** The latest version whose clear was taken back or refused. No rule clears it. */
+  restored?: number;
+  reminder?: Reminder;
 };
 
 export type ThreadRecords = Record<string, ThreadRecord>;
@@ -49,7 +53,8 @@ export function listedAfterClear(
 }
 
 /**
- * Drops records after a week, unless they still hide a row of the stored list.
+ * Drops records after a week, unless they keep a row in the inbox or still hide
+ * one in the stored list.
  * Gives back the same object if nothing changes.
  */
 export function pruneRecords(
@@ -64,6 +69,7 @@ export function pruneRecords(
   const kept = newestFirst.filter(
     ([id, record], index) =>
       listedIds.has(id) ||
+      record.reminder ||
       (index < MAX_RECORDS && now - lastChange(record) < WEEK),
   );
   const hasFutureTime = kept.some(([, record]) => lastChange(record) > now);

@@ -1,4 +1,4 @@
-import {prepareSweep} from 'src/redux/inbox/actions';
+import {prepareSweep} from 'src/redux/inbox/sweeps';
 import {loadedInbox, settle, unreadIds, withQuickTiming} from 'test/inbox';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 

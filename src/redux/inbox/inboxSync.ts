@@ -23,6 +23,8 @@ import type {Paced} from './queue/attempt';
 import {batchesReleased} from './queue/queueSlice';
 import {runTask} from './queue/runTask';
 import {writeStarted} from './queue/sendingSlice';
+import {wakeSnoozed, wakeWait} from './reminders/wake';
+import {applyRules} from './rules/applyRules';
 import {
   detailsWait,
   dueTask,
@@ -30,6 +32,7 @@ import {
   passWait,
   pollWait,
   releaseWait,
+  rulesWait,
   undoWait,
 } from './schedule';
 import {selectListed} from './selectors';
@@ -119,6 +122,14 @@ export function createInboxSync(
         now => releaseWait(getState(), now),
         () => release(batch => undoWait(batch, getState(), Date.now()) <= 0),
       );
+      scheduler.whenever(
+        now => wakeWait(getState(), now),
+        () => dispatch(wakeSnoozed()),
+      );
+      scheduler.whenever(
+        () => rulesWait(getState()),
+        () => dispatch(applyRules()),
+      );
       scheduler.whenever(now => dueTask(getState(), now).wait, startTask);
       scheduler.whenever(
         now => pollWait(getState(), now),
@@ -147,7 +158,7 @@ export function createInboxSync(
       const endsAt = Date.now() + (limitMs ?? Infinity);
       return check(now => {
         const left = endsAt - now;
-        return isAtRest(getState(), limitMs ? left : 0, now) ? 0 : left;
+        return isAtRest(getState(), github, limitMs ? left : 0, now) ? 0 : left;
       });
     },
     stop() {

@@ -7,6 +7,7 @@ import type {AccountState} from 'src/redux/store/accountStore';
 
 import {selectIsDetailsQueryDue} from './details/loadDetails';
 import {selectTasks} from './queue/selectors';
+import {selectRuleMatches} from './rules/applyRules';
 
 // How many milliseconds each of the sync's jobs must wait, given the state.
 // Infinity means that only a change of state can make it due.
@@ -68,10 +69,12 @@ export function detailsWait(
   github: GitHubClient,
   now: number,
 ): number {
-  const {isOnline, isOnScreen} = state.presence;
+  const {isOnline, isOnScreen, checkCount} = state.presence;
+  // A rule cannot act without them, so a background run loads them too.
+  const isWanted = isOnScreen || (checkCount > 0 && state.rules.all.length > 0);
   const {runningCount, failureCount, expectedMs, delay} = state.detailsLoading;
   const most = failureCount ? 1 : MAX_DETAILS_QUERIES;
-  if (!isOnline || !isOnScreen || runningCount >= most) return Infinity;
+  if (!isOnline || !isWanted || runningCount >= most) return Infinity;
   if (!selectIsDetailsQueryDue(state)) return Infinity;
   return Math.max(
     timeLeft(delay, now),
@@ -80,21 +83,30 @@ export function detailsWait(
   );
 }
 
-/** True once no poll, pass or write is under way, or due within `ms`. */
+export const rulesWait = (state: AccountState): number =>
+  selectRuleMatches(state).size ? 0 : Infinity;
+
+/** True once nothing that a check does is under way, or due within `ms`. */
 export function isAtRest(
   state: AccountState,
+  github: GitHubClient,
   ms: number,
   now: number,
 ): boolean {
-  const {polling, sending} = state;
+  const {polling, sending, detailsLoading, rules} = state;
+  const needsDetails = rules.all.length > 0;
   const isRunning =
     polling.poll.isRunning ||
     polling.pass?.isRunning ||
-    sending.runningKeys.length;
+    sending.runningKeys.length ||
+    sending.isCheckingSnoozes ||
+    (needsDetails && detailsLoading.runningCount);
   const wait = Math.min(
     pollWait(state, now),
     passWait(state, now),
     releaseWait(state, now),
+    rulesWait(state),
+    needsDetails ? detailsWait(state, github, now) : Infinity,
     dueTask(state, now).wait,
   );
   return !isRunning && wait > ms;

@@ -1,11 +1,14 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
+import {partition} from 'es-toolkit/array';
 import {mapValues} from 'es-toolkit/object';
+import {shallowEqual} from 'react-redux';
 
 import type {Failure} from 'src/domain/failure';
 import {arrange, rowAfter} from 'src/domain/inbox/cards';
-import {type Filter, sortIntoFilters} from 'src/domain/inbox/filters';
-import type {DetailsById, Notification} from 'src/domain/inbox/notification';
+import {FILTERS, type Filter, filtersByRow} from 'src/domain/inbox/filters';
+import type {Notification} from 'src/domain/inbox/notification';
 import {isCleared} from 'src/domain/inbox/records';
+import {type Reminders, withReminders} from 'src/domain/inbox/reminders';
 import type {AccountState} from 'src/redux/store/accountStore';
 
 // The default memoiser would keep a whole list for every state still alive.
@@ -14,10 +17,6 @@ export const derive = createSelectorCreator({
   argsMemoize: lruMemoize,
 }).withTypes<AccountState>();
 
-const selectRows = (state: AccountState): Notification[] => state.inbox.rows;
-const selectDetails = (state: AccountState): DetailsById => state.details.byId;
-const selectFilter = (state: AccountState): Filter => state.inboxView.filter;
-
 // Sending a queued row, or opening a thread, changes nothing that is drawn.
 const SAME_ROWS = {
   memoizeOptions: {
@@ -25,12 +24,44 @@ const SAME_ROWS = {
       a.length === b.length && a.every((row, index) => row === b[index]),
   },
 };
+const SAME_ENTRIES = {memoizeOptions: {resultEqualityCheck: shallowEqual}};
 
 /** The rows that GitHub holds as unread: all but those whose clear it confirmed. */
 export const selectUnconfirmedRows = derive(
-  [selectRows, state => state.queue.records],
+  [state => state.inbox.rows, state => state.queue.records],
   (rows, records) => rows.filter(row => !isCleared(row, records)),
   SAME_ROWS,
+);
+
+export const selectStoredReminders = derive(
+  [state => state.queue.records],
+  (records): Reminders => {
+    const reminders: Reminders = {};
+    for (const id in records) {
+      const reminder = records[id]?.reminder;
+      if (reminder) reminders[id] = reminder;
+    }
+    return reminders;
+  },
+  SAME_ENTRIES,
+);
+
+/** Also the snoozes that can still be undone. */
+export const selectReminders = derive(
+  [selectStoredReminders, state => state.queue.batches],
+  (stored, batches): Reminders => ({
+    ...stored,
+    ...Object.fromEntries(
+      batches.flatMap(({snooze}) => (snooze ? [[snooze.row.id, snooze]] : [])),
+    ),
+  }),
+  SAME_ENTRIES,
+);
+
+/** Every row that is not confirmed as cleared: queued and snoozed ones too. */
+export const selectInboxRows = derive(
+  [selectUnconfirmedRows, selectReminders],
+  withReminders,
 );
 
 /**
@@ -42,30 +73,61 @@ export const selectQueuedIds = derive(
   batches => new Set(batches.flatMap(batch => Object.keys(batch.rows))),
 );
 
+const selectUncleared = (
+  isSnoozed: boolean,
+): ((state: AccountState) => Notification[]) =>
+  derive(
+    [selectInboxRows, selectQueuedIds, selectReminders],
+    (rows, queuedIds, reminders) =>
+      rows.filter(
+        ({id}) =>
+          (reminders[id]?.kind === 'snoozed') === isSnoozed &&
+          !queuedIds.has(id),
+      ),
+    SAME_ROWS,
+  );
+
 /** The one source of the list, its counts and the badge. */
-export const selectUnread = derive(
-  [selectUnconfirmedRows, selectQueuedIds],
-  (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
-  SAME_ROWS,
-);
+export const selectUnread = selectUncleared(false);
+export const selectSnoozed = selectUncleared(true);
 
 export const selectUnreadCount = (state: AccountState): number =>
   selectUnread(state).length;
 
 // Worked out for each poll and not for each swipe.
-const selectMatching = derive([selectRows, selectDetails], sortIntoFilters);
-
-export const selectFilterCounts = derive(
-  [selectMatching, selectUnread],
-  (matching, unread): Record<Filter, number> =>
-    mapValues(matching, rows => unread.filter(row => rows.has(row)).length),
+const selectFiltersByRow = derive(
+  [selectInboxRows, state => state.details.byId],
+  filtersByRow,
 );
 
-/** The unread rows under the chosen filter. */
+export const selectFilterCounts = derive(
+  [selectFiltersByRow, selectUnread, selectSnoozed],
+  (filters, unread, snoozed): Record<Filter, number> => {
+    const counts = mapValues(FILTERS, () => 0);
+    for (const row of unread)
+      filters.get(row)?.forEach(filter => counts[filter]++);
+    return {...counts, all: unread.length, snoozed: snoozed.length};
+  },
+);
+
+export const selectIsForMe = (
+  state: AccountState,
+  row: Notification,
+): boolean => !!selectFiltersByRow(state).get(row)?.includes('forMe');
+
+/** The rows under the chosen filter. */
 export const selectListed = derive(
-  [selectFilter, selectUnread, selectMatching],
-  (filter, unread, matching) =>
-    filter === 'all' ? unread : unread.filter(row => matching[filter].has(row)),
+  [
+    state => state.inboxView.filter,
+    selectUnread,
+    selectSnoozed,
+    selectFiltersByRow,
+  ],
+  (filter, unread, snoozed, filters) => {
+    if (filter === 'all') return unread;
+    if (filter === 'snoozed') return snoozed;
+    return unread.filter(row => filters.get(row)?.includes(filter));
+  },
 );
 
 export const selectArrangement = derive(
@@ -74,11 +136,26 @@ export const selectArrangement = derive(
     arrange(listed, pinned, row => isCleared(row, records)),
 );
 
-export const selectRowAfter = (
+/** The rows that are for the user first, then the rest, each from the top of the list. */
+export function selectPrefetchOrder(state: AccountState): Notification[] {
+  const listed = selectArrangement(state).cards.flatMap(card => card.rows);
+  const rows = [...new Set([...listed, ...selectUnread(state)])];
+  return partition(rows, row => selectIsForMe(state, row)).flat();
+}
+
+/** The rows that "Next" has yet to show, after the one with this id. */
+export function selectRowsAhead(state: AccountState, id: string): number {
+  const passed = new Set([id, ...state.inboxView.passedIds]);
+  return selectListed(state).filter(row => !passed.has(row.id)).length;
+}
+
+export function selectRowAfter(
   state: AccountState,
   id: string,
-): Notification | undefined =>
-  rowAfter(id, state.inboxView.pinned, selectArrangement(state));
+): Notification | undefined {
+  const {pinned, passedIds} = state.inboxView;
+  return rowAfter(id, pinned, selectArrangement(state), passedIds);
+}
 
 export const selectCutoff = ({inbox}: AccountState): number | null =>
   inbox.latestCutoff ?? inbox.cutoff;

@@ -1,10 +1,14 @@
 import {type PayloadAction, createSlice, original} from '@reduxjs/toolkit';
+import {xor} from 'es-toolkit/array';
 
 import type {Card} from 'src/domain/inbox/cards';
 import type {Filter} from 'src/domain/inbox/filters';
 
 type ViewState = {
   filter: Filter;
+  foldedRepos: string[];
+  /** The rows that "Next" has moved on from since the user left the list. */
+  passedIds: string[];
   /** The places of rows since the user touched the list; else empty. */
   pinned: Card[];
   /** Some pinned cards came late, and stand below older ones. */
@@ -13,6 +17,8 @@ type ViewState = {
 
 const initialState: ViewState = {
   filter: 'all',
+  foldedRepos: [],
+  passedIds: [],
   pinned: [],
   isOutOfOrder: false,
 };
@@ -28,6 +34,15 @@ export const viewSlice = createSlice({
       ...UNPINNED,
       filter: payload,
     }),
+    foldToggled(state, {payload}: PayloadAction<string>) {
+      state.foldedRepos = xor(state.foldedRepos, [payload]);
+    },
+    rowPassed(state, {payload}: PayloadAction<string>) {
+      state.passedIds.push(payload);
+    },
+    readingStarted(state) {
+      state.passedIds = [];
+    },
     cardsPinned(state, {payload}: PayloadAction<Card[]>) {
       state.isOutOfOrder = state.pinned.length > 0;
       state.pinned = [...(original(state.pinned) ?? []), ...payload];
@@ -36,4 +51,11 @@ export const viewSlice = createSlice({
   },
 });
 
-export const {filterChosen, cardsPinned, cardsUnpinned} = viewSlice.actions;
+export const {
+  filterChosen,
+  foldToggled,
+  rowPassed,
+  readingStarted,
+  cardsPinned,
+  cardsUnpinned,
+} = viewSlice.actions;

@@ -7,6 +7,21 @@ export function inboxToVersion2(inbox: {cutoff: number | null}): object {
   return {...inbox, isComplete: inbox.cutoff !== null, verifiedAt: null};
 }
 
+/** A finished row's line is how it ended, unless something was said after that. */
+export function detailsToVersion2({
+  byId,
+}: {
+  byId: Record<string, {line: string}>;
+}): object {
+  const ending = /^(Merged into|Closed)/;
+  return {
+    byId: mapValues(byId, details => ({
+      ...details,
+      hasWordsAfterEnd: !ending.test(details.line),
+    })),
+  };
+}
+
 type QueueVersion1 = {
   batches: {reach: string; size: number}[];
   /** The version of each thread that was cleared and sent. */
@@ -30,6 +45,7 @@ export function queueToVersion2({
     })),
     records: mapValues(sent, cleared => ({at, cleared, confirmedAt: at})),
     startedKeys: [],
+    sentCount: 0,
     notice: null,
   };
 }

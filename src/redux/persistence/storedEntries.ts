@@ -1,9 +1,14 @@
 import * as z from 'zod/mini';
 
+import {FILTER_KEYS} from 'src/domain/inbox/filters';
 import {REACTION_TYPES} from 'src/domain/reaction';
 
 import type {EntryDefinition} from './entry';
-import {inboxToVersion2, queueToVersion2} from './inboxMigrations';
+import {
+  detailsToVersion2,
+  inboxToVersion2,
+  queueToVersion2,
+} from './inboxMigrations';
 
 const HOUR = 3_600_000;
 const [text, number, flag] = [z.string(), z.number(), z.boolean()];
@@ -51,7 +56,16 @@ export const STORED_ENTRIES = {
       defaultReaction: z.enum(REACTION_TYPES),
       badgeEnabled: flag,
       hasAskedForBadge: flag,
+      clearAction: z.enum(['read', 'done']),
+      rightSwipe: z.enum(['clear', 'snooze']),
     }),
+    migrations: {
+      2: (settings: object) => ({
+        ...settings,
+        clearAction: 'read',
+        rightSwipe: 'clear',
+      }),
+    },
   },
   inbox: {
     area: 'cache',
@@ -70,6 +84,7 @@ export const STORED_ENTRIES = {
     schema: z.object({
       byId: mapOf('asOf'),
     }),
+    migrations: {2: detailsToVersion2},
   },
   queue: {
     area: 'userData',
@@ -79,9 +94,37 @@ export const STORED_ENTRIES = {
       nextId: number,
       records: mapOf('at'),
       startedKeys: z.array(text),
+      sentCount: number,
       notice: z.nullable(z.object({message: text})),
     }),
     migrations: {2: queueToVersion2},
+  },
+  inboxView: {
+    area: 'userData',
+    schema: z.object({filter: z.enum(FILTER_KEYS), foldedRepos: z.array(text)}),
+  },
+  rules: {
+    area: 'userData',
+    label: 'rules',
+    schema: z.object({
+      all: z.array(
+        z.object({filter: z.enum(FILTER_KEYS), repo: z.optional(text)}),
+      ),
+    }),
+  },
+  // Too large to store twice. A draft needs the room more, if the device is full.
+  history: {
+    area: 'cache',
+    schema: z.object({
+      clearings: z.array(
+        z.object({
+          id: number,
+          at: number,
+          cause: z.object({kind: text}),
+          rows: listOf('title'),
+        }),
+      ),
+    }),
   },
   drafts: {
     area: 'userData',

@@ -6,12 +6,17 @@ type UserSettings = {
   defaultReaction: ReactionType;
   badgeEnabled: boolean;
   hasAskedForBadge: boolean;
+  /** What clearing a row marks its thread as on GitHub. */
+  clearAction: 'read' | 'done';
+  rightSwipe: 'clear' | 'snooze';
 };
 
 const initialState: UserSettings = {
   defaultReaction: '+1',
   badgeEnabled: true,
   hasAskedForBadge: false,
+  clearAction: 'read',
+  rightSwipe: 'clear',
 };
 
 export const settingsSlice = createSlice({

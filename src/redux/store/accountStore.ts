@@ -12,11 +12,13 @@ import {draftsSlice} from 'src/redux/composer/draftsSlice';
 import {connectionSlice} from 'src/redux/connection/connectionSlice';
 import {detailsLoadingSlice} from 'src/redux/inbox/details/detailsLoadingSlice';
 import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
+import {historySlice} from 'src/redux/inbox/historySlice';
 import {inboxSlice, trimInbox} from 'src/redux/inbox/list/inboxSlice';
 import {pollingSlice} from 'src/redux/inbox/list/pollingSlice';
 import {presenceSlice} from 'src/redux/inbox/presenceSlice';
 import {queueSlice} from 'src/redux/inbox/queue/queueSlice';
 import {sendingSlice} from 'src/redux/inbox/queue/sendingSlice';
+import {rulesSlice} from 'src/redux/inbox/rules/rulesSlice';
 import {viewSlice} from 'src/redux/inbox/viewSlice';
 import {pendingReactionsSlice} from 'src/redux/manage/pendingReactionsSlice';
 import {persisted} from 'src/redux/persistence/persistence';
@@ -43,7 +45,9 @@ export function createAccountStore(services: Services) {
     polling: pollingSlice.reducer,
     sending: sendingSlice.reducer,
     detailsLoading: detailsLoadingSlice.reducer,
-    inboxView: viewSlice.reducer,
+    inboxView: persisted(storage, 'inboxView', viewSlice.reducer),
+    history: persisted(storage, 'history', historySlice.reducer),
+    rules: persisted(storage, 'rules', rulesSlice.reducer),
     connection: persisted(storage, 'connection', connectionSlice.reducer),
     pendingReactions: pendingReactionsSlice.reducer,
     github: githubApi.reducer,

@@ -5,7 +5,8 @@ fragment RowSubject on IssueOrPullRequest {
     issueState: state
     stateReason
     ...RowWords
-    words: timelineItems(last: 1, itemTypes: [ISSUE_COMMENT]) {
+    closedAt
+    words: timelineItems(last: 3, itemTypes: [ISSUE_COMMENT]) {
       nodes {
         __typename
         ...RowWords
@@ -47,7 +48,8 @@ fragment RowSubject on IssueOrPullRequest {
       state
     }
     ...RowWords
-    pullWords: timelineItems(last: 1, itemTypes: [ISSUE_COMMENT]) {
+    closedAt
+    pullWords: timelineItems(last: 3, itemTypes: [ISSUE_COMMENT]) {
       nodes {
         __typename
         ...RowWords
@@ -146,6 +148,7 @@ fragment RowSubject on IssueOrPullRequest {
 fragment RowWords on Comment {
   createdAt
   bodyText
+  viewerDidAuthor
   author {
     __typename
     login

@@ -144,6 +144,17 @@ export async function muteThread(
   });
 }
 
+/** Threads that the user takes part in, or is mentioned in, still notify. */
+export async function unwatchRepository(
+  github: GitHubClient,
+  repo: string,
+): Promise<void> {
+  await github.send({
+    method: 'DELETE',
+    path: apiPath`/repos/${repo}/subscription`,
+  });
+}
+
 /** Marks all that is no newer than `cutoff`, everywhere or in one repository. */
 export async function markReadUpTo(
   github: GitHubClient,

@@ -14,6 +14,7 @@ type Happening = {
   actor?: string | null;
   line: string;
   isBot?: boolean;
+  isViewer?: boolean;
 };
 
 const LINE_LENGTH = 120;
@@ -46,17 +47,20 @@ function said(post: RowWordsFragment, otherwise: string): Happening {
     actor: post.author?.login,
     line: firstLine(post.bodyText) || otherwise,
     isBot: post.author?.__typename === 'Bot',
+    isViewer: post.viewerDidAuthor,
   };
 }
 
-function lastComment(subject: RowSubjectFragment): Happening | undefined {
-  const [post] =
+function lastComments(subject: RowSubjectFragment): Happening[] {
+  const posts =
     subject.__typename === 'Issue'
       ? nodesOf(subject.words)
       : nodesOf(subject.pullWords);
-  return post?.__typename === 'IssueComment'
-    ? said(post, 'Commented')
-    : undefined;
+  return posts
+    .flatMap(post =>
+      post.__typename === 'IssueComment' ? said(post, 'Commented') : [],
+    )
+    .reverse();
 }
 
 function lastReview(subject: RowSubjectFragment): Happening | undefined {
@@ -112,7 +116,10 @@ export function toRowDetails(
   isPartial: boolean,
 ): RowDetails {
   const opening = said(subject, 'Opened this');
-  const word = latestOf(lastComment(subject), lastReview(subject)) ?? opening;
+  const words = compact([...lastComments(subject), lastReview(subject)]);
+  const word = latestOf(...words) ?? opening;
+  const isAfterEnd = ({at, isBot, isViewer}: Happening): boolean =>
+    !isBot && !isViewer && Date.parse(at) > Date.parse(subject.closedAt ?? '');
   const latest = latestOf(word, lastEvent(subject)) ?? word;
   const rollup =
     subject.__typename === 'PullRequest' && subject.statusCheckRollup;
@@ -123,6 +130,7 @@ export function toRowDetails(
       ? {checks: null, uncheckedPullId: subject.id}
       : {checks: rollup ? toCheckState(rollup.state) : null}),
     isBotsAlone: !isPartial && !!opening.isBot && !!word.isBot,
+    hasWordsAfterEnd: isPartial || words.some(isAfterEnd),
     actor: toLogin(latest.actor),
     line: latest.line,
   };

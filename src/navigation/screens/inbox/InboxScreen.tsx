@@ -9,6 +9,7 @@ import {FilterBar} from './components/FilterBar';
 import {InboxBanners} from './components/InboxBanners';
 import {InboxHeader} from './components/InboxHeader';
 import {InboxList} from './components/InboxList';
+import {SendingProgress} from './components/SendingProgress';
 
 const AFTER_FIRST_ROWS_MS = 300;
 
@@ -27,6 +28,7 @@ export function InboxScreen(): ReactElement {
       <InboxBanners />
       <DraftsLink />
       <FilterBar />
+      <SendingProgress />
       <InboxList />
     </View>
   );

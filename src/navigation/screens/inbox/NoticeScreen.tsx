@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from 'src/components/buttons/Button';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {Octicon} from 'src/components/labels/Icon';
-import {plainName} from 'src/domain/inbox/vocabulary';
+import {noteOf, titleOf} from 'src/domain/inbox/rowWords';
 import {plainInlineText} from 'src/domain/inlineText';
 import type {ScreenProps} from 'src/navigation/routes';
 import {markOpened} from 'src/redux/inbox/actions';
@@ -37,8 +37,8 @@ export function NoticeScreen({
       <ScrollView>
         <EmptyState
           picture={<Octicon name={icon} size={48} color="accent" />}
-          title={plainInlineText(row.title)}
-          subtitle={[name, plainName(row.reason)].filter(Boolean).join(' · ')}>
+          title={plainInlineText(titleOf(row))}
+          subtitle={noteOf(row)}>
           <Button
             compact
             kind="outline"

@@ -16,6 +16,8 @@ import {GUTTER} from 'src/theme/metrics';
 
 import {version} from '../../../../package.json';
 import {BadgeRow} from './components/BadgeRow';
+import {InboxSettings} from './components/InboxSettings';
+import {RuleList} from './components/RuleList';
 import {StatusRow} from './components/StatusRow';
 
 function Heading({children}: {children: string}): ReactElement {
@@ -41,6 +43,10 @@ export function SettingsScreen(): ReactElement {
       <ScrollView contentContainerStyle={{paddingBottom}}>
         <Heading>Accounts</Heading>
         <AccountMenu />
+        <Heading>Inbox</Heading>
+        <InboxSettings />
+        <Heading>Rules</Heading>
+        <RuleList />
         <Heading>Default reaction</Heading>
         <EmojiRow
           label="Default reaction"

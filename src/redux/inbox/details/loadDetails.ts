@@ -18,8 +18,8 @@ import {
 import {
   derive,
   selectArrangement,
+  selectInboxRows,
   selectQueuedIds,
-  selectUnconfirmedRows,
 } from 'src/redux/inbox/selectors';
 import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
@@ -36,7 +36,7 @@ const CHECKS_BATCH = 10;
 
 const selectUnasked = derive(
   [
-    selectUnconfirmedRows,
+    selectInboxRows,
     state => state.details.byId,
     state => state.detailsLoading.asked,
     state => state.detailsLoading.isRereading,
@@ -151,7 +151,11 @@ export const loadDetails =
     const [lookUp, rows] = due.length
       ? [lookUpDetails, nextBatch(state, due, state.detailsLoading.batchSize)]
       : [lookUpChecks, nextBatch(state, selectChecksDue(state), CHECKS_BATCH)];
-    const listedIds = state.inbox.rows.map(row => row.id);
+    const listedIds = [
+      ...new Set(
+        [...state.inbox.rows, ...selectInboxRows(state)].map(row => row.id),
+      ),
+    ];
     dispatch(detailsQueryStarted({rows: versionsOf(rows), listedIds}));
     if (
       Object.keys(state.details.byId).length >

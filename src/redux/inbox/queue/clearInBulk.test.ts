@@ -1,4 +1,4 @@
-import {prepareSweep} from 'src/redux/inbox/actions';
+import {prepareSweep} from 'src/redux/inbox/sweeps';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {simulateInbox} from 'test/simulation';
 import {

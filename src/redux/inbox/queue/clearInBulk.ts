@@ -1,3 +1,5 @@
+import {sumBy} from 'es-toolkit/math';
+
 import {
   fetchUnreadCount,
   markReadUpTo,
@@ -43,7 +45,9 @@ const checkRepository =
     while (step.kind === 'load') {
       const pages = await dispatch(loadPages(step.ranges, repo));
       pass = {...pass, pages: [...pass.pages, ...pages]};
-      if (pass.pages[0]?.hasNext) dispatch(repositoryPassChanged({key, pass}));
+      // A short list is read again instead, which is safer than a count.
+      if (sumBy(pass.pages, page => page.keys.length) > PAGE_SIZE)
+        dispatch(repositoryPassChanged({key, pass}));
       step = nextPagingStep(pass.pages, REPOSITORY_PAGE_SIZE);
     }
     if (step.kind === 'whole') dispatch(dropVanished(pass));
@@ -116,7 +120,12 @@ export const clearInBulk =
       const {rows, cutoff} = planned;
       const {isFinished} = await markReadUpTo(github, cutoff, repo);
       dispatch(
-        clearsConfirmed({rows, isSweeping: !isFinished, now: Date.now()}),
+        clearsConfirmed({
+          rows,
+          action: 'read',
+          isSweeping: !isFinished,
+          now: Date.now(),
+        }),
       );
       if (!repo) dispatch(inboxCallClosed(batch.id));
       return 'ended';

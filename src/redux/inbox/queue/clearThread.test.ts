@@ -1,5 +1,5 @@
 import {accountChosen} from 'src/redux/accounts/accountsSlice';
-import {markOpened} from 'src/redux/inbox/actions';
+import {markOpened, undo} from 'src/redux/inbox/actions';
 import {simulateInbox} from 'test/simulation';
 import {
   LIST,
@@ -16,7 +16,7 @@ import {
   untilSent,
 } from 'test/simulation/inbox';
 
-import {batchUndone} from './queueSlice';
+
 import {selectSendingFailure, selectUndoable} from './selectors';
 
 const threadOf = id => ({path: `/notifications/threads/${id}`});
@@ -25,12 +25,6 @@ const withIssues = (count: number, options = {}) =>
     ...options,
     prepare: world => Array.from({length: count}, () => notifyOld(world)),
   });
-
-function undo(sim) {
-  const {id, label} = sim.select(selectUndoable);
-  sim.dispatch(batchUndone(id));
-  return label;
-}
 
 describe('undo', () => {
   test('gives each clear its own five seconds', async () => {
@@ -41,7 +35,7 @@ describe('undo', () => {
       swipe(sim, id);
     }
     expect(sim.requests.find(PATCH)).toHaveLength(3);
-    expect([undo(sim), undo(sim)]).toEqual(
+    expect([sim.dispatch(undo()), sim.dispatch(undo())]).toEqual(
       [4, 3].map(i => `“${swiped[i].title}”`),
     );
     expect(sim.select(selectUndoable)).toBeUndefined();

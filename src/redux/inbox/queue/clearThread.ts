@@ -1,17 +1,15 @@
-import {fetchActivity} from 'src/apis/github/inbox/activity';
 import {
   fetchNotification,
   markThread,
   muteThread,
 } from 'src/apis/github/inbox/notifications';
-import {isUnanswered, toFailure} from 'src/domain/failure';
-import type {Notification} from 'src/domain/inbox/notification';
-import {isOwnActivityOnly} from 'src/domain/inbox/ownActivity';
+import {toFailure} from 'src/domain/failure';
 import {versionsOf} from 'src/domain/inbox/queue';
 import type {Task} from 'src/domain/inbox/tasks';
 import {TIMING} from 'src/domain/inbox/timing';
 import {rowsListed} from 'src/redux/inbox/events';
-import type {AccountThunk} from 'src/redux/store/accountStore';
+import {isOwnVersion} from 'src/redux/inbox/isOwnVersion';
+import {selectQueuedIds} from 'src/redux/inbox/selectors';
 
 import type {Attempt, Paced} from './attempt';
 import {
@@ -26,27 +24,13 @@ type ThreadTask = Extract<Task, {kind: 'thread'}>;
 /** Longer than a request may take, so the phone must have slept. */
 const MAX_CHECK_AGE = 20_000;
 
-const isOwnVersion =
-  (row: Notification, version: number): AccountThunk<Promise<boolean>> =>
-  async (_dispatch, _getState, {github}) => {
-    const activity = await fetchActivity(github, row, version).catch(
-      (error: unknown) => {
-        if (isUnanswered(toFailure(error))) throw error;
-        // If GitHub will not say whose it is, the user must see it.
-        return null;
-      },
-    );
-
-    return !!activity && isOwnActivityOnly(activity, version, row);
-  };
-
 /**
  * GitHub's call for one thread takes no time limit, and would clear activity
  * that came since. So the thread is read first, and the write follows at once.
  */
 export const clearThread =
   (task: ThreadTask, paced: Paced): Attempt =>
-  async (dispatch, _getState, {github}) => {
+  async (dispatch, getState, {github}) => {
     const {id, rows, batch} = task;
     if (batch.action === 'mute') {
       // A mute stands whatever has come since, so it needs no check.
@@ -70,7 +54,11 @@ export const clearThread =
 
     if (current && !current.isUnread && batch.action === 'read') {
       dispatch(
-        clearsConfirmed({rows: versionsOf([current.row]), now: checkedAt}),
+        clearsConfirmed({
+          rows: versionsOf([current.row]),
+          action: 'read',
+          now: checkedAt,
+        }),
       );
       return 'ended';
     }
@@ -91,8 +79,10 @@ export const clearThread =
       // More than one gap means that other writes took this one's turn.
       const hasQueued = now - checkedAt > TIMING.writeGap + 500;
       if (hasSlept || hasQueued) return 'interrupted';
+      // The user may have snoozed it, or put it back, since the check.
+      if (!selectQueuedIds(getState()).has(id)) return 'ended';
       await markThread(github, id, batch.action === 'done' ? 'done' : 'read');
-      dispatch(clearsConfirmed({rows, now: Date.now()}));
+      dispatch(clearsConfirmed({rows, action: batch.action, now: Date.now()}));
       return 'ended';
     });
   };

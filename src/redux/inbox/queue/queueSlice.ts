@@ -1,13 +1,22 @@
 import {type PayloadAction, createSlice, original} from '@reduxjs/toolkit';
-import {mapValues, pickBy} from 'es-toolkit/object';
+import {sumBy} from 'es-toolkit/math';
+import {mapValues, omit, pickBy} from 'es-toolkit/object';
 
-import type {Version} from 'src/domain/inbox/notification';
-import {type Batch, type Versions, withoutRows} from 'src/domain/inbox/queue';
+import type {Clearing} from 'src/domain/inbox/history';
+import type {Notification, Version} from 'src/domain/inbox/notification';
+import {
+  type Batch,
+  type ClearAction,
+  type Versions,
+  rowCount,
+  withoutRows,
+} from 'src/domain/inbox/queue';
 import {
   type ThreadRecord,
   type ThreadRecords,
   pruneRecords,
 } from 'src/domain/inbox/records';
+import type {Reminder} from 'src/domain/inbox/reminders';
 import {rowsVanished} from 'src/redux/inbox/events';
 
 /** What the user did. One entry, so that a row is never between two fields. */
@@ -19,6 +28,8 @@ export type QueueState = {
   startedKeys: string[];
   /** Why rows came back. It stays until the user has had time to read it. */
   notice: {message: string} | null;
+  /** Rows settled since the queue was last empty. */
+  sentCount: number;
 };
 
 const initialState: QueueState = {
@@ -27,6 +38,7 @@ const initialState: QueueState = {
   records: {},
   startedKeys: [],
   notice: null,
+  sentCount: 0,
 };
 
 // Reducers read plain objects, since drafting thousands of keys is slow.
@@ -35,11 +47,15 @@ const plain = (state: QueueState): QueueState => original(state) ?? state;
 function updateRecords(
   state: QueueState,
   versions: Versions,
-  update: (record: ThreadRecord | undefined, version: number) => ThreadRecord,
+  update: (
+    record: ThreadRecord | undefined,
+    version: number,
+    id: string,
+  ) => ThreadRecord,
 ): void {
   const {records} = plain(state);
   const changed = mapValues(versions, (version, id) =>
-    update(records[id], version),
+    update(records[id], version, id),
   );
   state.records = {...records, ...changed};
 }
@@ -47,17 +63,41 @@ function updateRecords(
 /** Moves rows from the queue to their records. */
 function settle(
   state: QueueState,
-  rows: Versions,
-  now: number,
+  {rows, action, now}: {rows: Versions; action?: ClearAction; now: number},
   confirmation: Pick<ThreadRecord, 'confirmedAt' | 'isSweeping'>,
 ): void {
-  state.batches = withoutRows(plain(state).batches, rows);
-  updateRecords(state, rows, (record, version) => ({
+  const before = plain(state).batches;
+  const after = withoutRows(before, rows, action);
+  state.batches = after;
+  state.sentCount += sumBy(before, rowCount) - sumBy(after, rowCount);
+  updateRecords(state, rows, (record, version, id) => ({
+    ...omit(record ?? {at: now}, ['confirmedAt', 'isSweeping']),
     at: now,
-    seen: record?.seen,
     cleared: Math.max(version, record?.cleared ?? 0),
+    // A row that was put back while its write was in flight keeps its reminder.
+    reminder: before.some(batch => id in batch.rows)
+      ? undefined
+      : record?.reminder,
     ...confirmation,
   }));
+}
+
+function markRestored(state: QueueState, rows: Versions, now: number): void {
+  updateRecords(state, rows, (record, restored) => ({
+    ...record,
+    at: now,
+    restored,
+  }));
+}
+
+function setReminder(state: QueueState, reminder: Reminder, now: number): void {
+  const {id} = reminder.row;
+  state.records[id] = {...state.records[id], at: now, reminder};
+}
+
+function dequeue(state: QueueState, {id}: Version): void {
+  const others = plain(state).batches.filter(it => it.snooze?.row.id !== id);
+  state.batches = withoutRows(others, {[id]: Infinity});
 }
 
 type Timed<Payload> = PayloadAction<Payload & {now: number}>;
@@ -73,18 +113,48 @@ export const queueSlice = createSlice({
         seen: Math.max(version, record?.seen ?? 0),
       }));
     },
-    batchQueued(state, {payload}: PayloadAction<Omit<Batch, 'id'>>) {
-      state.batches.push({...payload, id: state.nextId++});
+    /** `cleared` is for the history. */
+    batchQueued(
+      state,
+      {
+        payload: {batch},
+      }: PayloadAction<{
+        batch: Batch;
+        cleared?: Pick<Clearing, 'cause' | 'rows'>;
+      }>,
+    ) {
+      if (batch.snooze) dequeue(state, batch.snooze.row);
+      if (!state.batches.length) state.sentCount = 0;
+      state.batches.push(batch);
+      state.nextId = batch.id + 1;
     },
     batchesReleased(state, {payload}: PayloadAction<number[]>) {
-      for (const batch of state.batches) {
-        if (payload.includes(batch.id)) batch.isHeld = false;
+      state.batches = plain(state).batches.flatMap(batch => {
+        if (!payload.includes(batch.id)) return batch;
+        if (!batch.snooze) return {...batch, isHeld: false};
+        setReminder(state, batch.snooze, batch.at);
+        return [];
+      });
+    },
+    batchUndone(state, {payload: batch}: PayloadAction<Batch>) {
+      state.batches = plain(state).batches.filter(({id}) => id !== batch.id);
+      markRestored(state, batch.rows, batch.at);
+    },
+    rowPutBack(state, {payload: {row, now}}: Timed<{row: Notification}>) {
+      dequeue(state, row);
+      setReminder(state, {kind: 'putBack', row}, now);
+    },
+    snoozesEnded(state, {payload: {ids, now}}: Timed<{ids: string[]}>) {
+      for (const id of ids) {
+        const {kind, row} = plain(state).records[id]?.reminder ?? {};
+        if (row && kind === 'snoozed')
+          setReminder(state, {kind: 'backFromSnooze', row}, now);
       }
     },
-    batchUndone(state, {payload}: PayloadAction<number>) {
-      state.batches = plain(state).batches.filter(
-        ({id, isHeld}) => id !== payload || !isHeld,
-      );
+    /** Only the user has been active in a snoozed thread, which does not wake it. */
+    snoozeRenewed(state, {payload: row}: PayloadAction<Notification>) {
+      const reminder = state.records[row.id]?.reminder;
+      if (reminder) reminder.row = row;
     },
     /** The whole-inbox call is made, or is not safe. The rest go by repository. */
     inboxCallClosed(state, {payload: lastId}: PayloadAction<number>) {
@@ -107,17 +177,19 @@ export const queueSlice = createSlice({
     },
     clearsConfirmed(
       state,
-      {payload}: Timed<{rows: Versions; isSweeping?: boolean}>,
+      {
+        payload,
+      }: Timed<{rows: Versions; action: ClearAction; isSweeping?: boolean}>,
     ) {
-      const {rows, now, isSweeping} = payload;
-      settle(state, rows, now, {
+      const {now, isSweeping} = payload;
+      settle(state, payload, {
         confirmedAt: now,
         isSweeping: isSweeping || undefined,
       });
     },
     /** Someone else has been active in these threads, so they stay unread. */
-    clearsOvertaken(state, {payload: {rows, now}}: Timed<{rows: Versions}>) {
-      settle(state, rows, now, {});
+    clearsOvertaken(state, {payload}: Timed<{rows: Versions}>) {
+      settle(state, payload, {});
     },
     /** The user's own activity made this version, so their clear covers it. */
     ownActivityFound(state, {payload}: PayloadAction<Version>) {
@@ -125,11 +197,9 @@ export const queueSlice = createSlice({
         if (payload.id in rows) rows[payload.id] = payload.updatedAt;
       }
     },
-    clearsRefused(
-      state,
-      {payload}: PayloadAction<{rows: Versions; message: string}>,
-    ) {
+    clearsRefused(state, {payload}: Timed<{rows: Versions; message: string}>) {
       state.batches = withoutRows(plain(state).batches, payload.rows);
+      markRestored(state, payload.rows, payload.now);
       state.notice = {message: payload.message};
     },
     noticeSeen(state) {
@@ -143,7 +213,12 @@ export const queueSlice = createSlice({
       );
       if (!Object.keys(swept).length) return;
       const versions = mapValues(swept, record => record?.cleared ?? 0);
-      settle(state, versions, payload.now, {confirmedAt: payload.now});
+      updateRecords(state, versions, record => ({
+        at: payload.now,
+        ...record,
+        confirmedAt: payload.now,
+        isSweeping: undefined,
+      }));
     },
     listLagNoticed(state, {payload: {rows, now}}: Timed<{rows: Versions}>) {
       updateRecords(state, rows, record => ({
@@ -154,8 +229,12 @@ export const queueSlice = createSlice({
     },
     threadsMarkedUnread(state, {payload}: PayloadAction<Versions>) {
       for (const [id, version] of Object.entries(payload)) {
-        const {at = 0, seen, cleared} = state.records[id] ?? {};
-        if (cleared === version) state.records[id] = {at, seen};
+        const record = state.records[id];
+        if (record?.cleared !== version) continue;
+        state.records[id] = {
+          ...omit(record, ['cleared', 'confirmedAt', 'isSweeping']),
+          restored: version,
+        };
       }
     },
     recordsPruned(state, {payload}: Timed<{listedIds: string[]}>) {
@@ -175,7 +254,11 @@ export const queueSlice = createSlice({
         const reads = plain(state).batches.filter(it => it.action === 'read');
         const queued = pickBy(rows, (_, id) => reads.some(it => id in it.rows));
         if (!areKnownRead || !Object.keys(queued).length) return;
-        settle(state, queued as Versions, now, {confirmedAt: now});
+        settle(
+          state,
+          {rows: queued as Versions, action: 'read', now},
+          {confirmedAt: now},
+        );
       },
     ),
 });
@@ -185,6 +268,9 @@ export const {
   batchQueued,
   batchesReleased,
   batchUndone,
+  rowPutBack,
+  snoozesEnded,
+  snoozeRenewed,
   inboxCallClosed,
   taskStarted,
   taskEnded,

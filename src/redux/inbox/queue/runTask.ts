@@ -30,7 +30,9 @@ const handleFailure =
       dispatch(repositoryRefused(task.repo));
     } else {
       const rows = {...(remedy === 'restoreBatch' && batch.rows), ...task.rows};
-      dispatch(clearsRefused({rows, message: restoreMessage(batch, failure)}));
+      dispatch(
+        clearsRefused({rows, now, message: restoreMessage(batch, failure)}),
+      );
     }
     dispatch(taskEnded({key, batchId: batch.id}));
   };

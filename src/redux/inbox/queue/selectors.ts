@@ -2,15 +2,13 @@ import {sumBy} from 'es-toolkit/math';
 
 import type {Failure} from 'src/domain/failure';
 import type {ExpectedCount} from 'src/domain/inbox/counting';
-import type {Batch} from 'src/domain/inbox/queue';
+import {type Batch, rowCount} from 'src/domain/inbox/queue';
 import {mayLag} from 'src/domain/inbox/records';
 import {planTasks} from 'src/domain/inbox/tasks';
 import {derive, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
 import type {AccountState} from 'src/redux/store/accountStore';
 
 const selectBatches = (state: AccountState): Batch[] => state.queue.batches;
-const rowCount = ({rows}: Pick<Batch, 'rows'>): number =>
-  Object.keys(rows).length;
 
 export const selectTasks = derive(
   [
@@ -54,9 +52,14 @@ export function selectSendingFailure(state: AccountState): Failure | null {
     : null;
 }
 
-/** How far the sending of bulk clears has come. */
-export const selectProgress = derive([selectBatches], batches => {
-  const bulk = batches.filter(batch => !batch.isHeld && batch.size > 1);
-  const total = sumBy(bulk, batch => batch.size);
-  return {total, sent: total - sumBy(bulk, rowCount)};
-});
+/** How far the sending of the whole queue has come. */
+export const selectProgress = derive(
+  [selectBatches, state => state.queue.sentCount],
+  (batches, sent) => {
+    const left = sumBy(
+      batches.filter(batch => !batch.isHeld),
+      rowCount,
+    );
+    return {sent, total: left ? sent + left : 0};
+  },
+);

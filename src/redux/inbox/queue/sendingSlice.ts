@@ -15,6 +15,8 @@ type SendingState = Pace & {
   /** For each batch, when its unbroken run of server errors began. */
   serverErrorsSince: Record<number, number | undefined>;
   refusedRepos: string[];
+  /** Asking whose activity has moved a snoozed thread. */
+  isCheckingSnoozes: boolean;
   /** By task key: a long list that a failed attempt has read, whole or in part. */
   passes: Record<string, Pass | undefined>;
 };
@@ -28,6 +30,7 @@ const initialState: SendingState = {
   failure: null,
   serverErrorsSince: {},
   refusedRepos: [],
+  isCheckingSnoozes: false,
   passes: {},
 };
 
@@ -83,6 +86,9 @@ export const sendingSlice = createSlice({
       if (failure.kind === 'server') state.serverErrorsSince[batchId] ??= now;
       else delete state.serverErrorsSince[batchId];
     },
+    snoozeCheckChanged(state, {payload}: PayloadAction<boolean>) {
+      state.isCheckingSnoozes = payload;
+    },
     repositoryRefused(state, {payload}: PayloadAction<string>) {
       state.refusedRepos.push(payload);
     },
@@ -120,5 +126,6 @@ export const {
   taskPostponed,
   taskFailed,
   repositoryRefused,
+  snoozeCheckChanged,
   repositoryPassChanged,
 } = sendingSlice.actions;

@@ -6,38 +6,59 @@ import {shallowEqual} from 'react-redux';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Avatar} from 'src/components/labels/Avatar';
+import {Icon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {hapticTick} from 'src/device/haptics';
 import type {Card} from 'src/domain/inbox/cards';
-import {clearCard} from 'src/redux/inbox/actions';
+import {clearCard} from 'src/redux/inbox/sweeps';
+import {foldToggled} from 'src/redux/inbox/viewSlice';
 import {useAccountDispatch} from 'src/redux/store/hooks';
-import {TOUCH_TARGET} from 'src/theme/metrics';
+import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
-type Props = {card: Card};
+import {CardMenu} from './CardMenu';
 
-const isSameCard = ({card: a}: Props, {card: b}: Props): boolean =>
+export const CARD_GAP = 10;
+
+const MENU_ACTION = [{name: 'menu', label: 'Rules and unwatch'}];
+
+type Props = {card: Card; isFolded: boolean};
+
+const isSameCard = (
+  {card: a, isFolded}: Props,
+  {card: b, ...next}: Props,
+): boolean =>
+  isFolded === next.isFolded &&
   a.repo === b.repo &&
   a.rows.length === b.rows.length &&
   shallowEqual(a.rows, b.rows);
 
 export const CardHeader = memo(function CardHeader({
   card: {repo, rows},
+  isFolded,
 }: Props): ReactElement {
   const styles = useStyles();
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
+  const sheets = useSheetHost();
   const name = repo || 'Other';
   function clear(): void {
     hapticTick();
     dispatch(clearCard(rows));
   }
+  function showMenu(): void {
+    if (repo) sheets.open({title: repo, body: <CardMenu repo={repo} />});
+  }
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, isFolded && styles.folded]}>
       <Touchable
         label={`${name}, ${rows.length} unread`}
         disabled={!repo}
         onPress={() => navigation.navigate('Repository', {repo})}
+        onLongPress={showMenu}
+        accessibilityActions={MENU_ACTION}
+        onAccessibilityAction={showMenu}
         style={styles.repo}>
         <Avatar square name={name} url={rows[0]?.avatarUrl} size={24} />
         <Text variant="small" numberOfLines={1} style={styles.name}>
@@ -46,6 +67,18 @@ export const CardHeader = memo(function CardHeader({
         <Text variant="small" color="secondary">
           {rows.length}
         </Text>
+      </Touchable>
+      <Touchable
+        label={`${isFolded ? 'Unfold' : 'Fold'} ${name}`}
+        aria-expanded={!isFolded}
+        onPress={() => dispatch(foldToggled(repo))}
+        onLongPress={showMenu}
+        style={styles.fold}>
+        <Icon
+          name={isFolded ? 'chevron-forward' : 'chevron-down'}
+          size={16}
+          color="secondary"
+        />
       </Touchable>
       <IconButton
         label={`Clear ${name}`}
@@ -61,15 +94,22 @@ export const CardHeader = memo(function CardHeader({
 const useStyles = themedStyles(colors => ({
   strip: {
     flexDirection: 'row',
-    marginTop: 10,
+    marginHorizontal: GUTTER,
     borderWidth: 1,
     borderTopLeftRadius: 8,
     borderTopRightRadius: 8,
     borderColor: colors.border,
     backgroundColor: colors.strip,
   },
+  folded: {marginBottom: CARD_GAP, borderRadius: 8},
+  fold: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET,
+    paddingLeft: 8,
+  },
   repo: {
-    flex: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -1,7 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/labels/Text';
 import {TabHeader} from 'src/navigation/components/TabHeader';
 import {
@@ -13,7 +15,7 @@ import {useAccountSelector} from 'src/redux/store/hooks';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
-import {useMarkAll} from '../hooks/useMarkAll';
+import {useMarkAll} from './SweepSheet';
 
 function UnreadCount(): ReactElement | null {
   const styles = useStyles();
@@ -35,12 +37,21 @@ function UnreadCount(): ReactElement | null {
 }
 
 export function InboxHeader(): ReactElement {
+  const navigation = useNavigation();
   const markAll = useMarkAll();
-  const hasRows = useAccountSelector(state => selectListed(state).length > 0);
+  const hasRows = useAccountSelector(
+    state =>
+      state.inboxView.filter !== 'snoozed' && selectListed(state).length > 0,
+  );
   // Until the last page is in, the confirmation would count too few.
   const isArriving = useAccountSelector(selectIsArriving);
   return (
     <TabHeader title="Inbox" beside={<UnreadCount />}>
+      <IconButton
+        label="Recently cleared"
+        icon="time-outline"
+        onPress={() => navigation.navigate('History')}
+      />
       {hasRows && (
         <Button
           compact

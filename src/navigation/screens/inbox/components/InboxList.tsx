@@ -25,7 +25,6 @@ import {
   useAccountSelector,
   useSession,
 } from 'src/redux/store/hooks';
-import {GUTTER} from 'src/theme/metrics';
 
 import {useRowActions} from '../hooks/useRowActions';
 import {useSteadyRows} from '../hooks/useSteadyRows';
@@ -43,10 +42,12 @@ const keyOf = (item: Item): string =>
   isCard(item) ? item.key : rowOf(item).id;
 const typeOf = (item: Item): string => (isCard(item) ? 'card' : 'row');
 
-function itemsOf(cards: Card[]): Item[] {
+function itemsOf(cards: Card[], foldedRepos: string[]): Item[] {
   const items: Item[] = [];
   for (const card of cards) {
-    items.push(card, ...card.rows);
+    items.push(card);
+    if (foldedRepos.includes(card.repo)) continue;
+    items.push(...card.rows);
     items.push({last: items.pop() as Notification});
   }
   return items;
@@ -80,15 +81,23 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
     dispatch(cardsUnpinned());
   });
 
-  const items = useMemo(() => itemsOf(cards), [cards]);
+  const foldedRepos = useAccountSelector(state => state.inboxView.foldedRepos);
+  const items = useMemo(
+    () => itemsOf(cards, foldedRepos),
+    [cards, foldedRepos],
+  );
+  const headerIndices = useMemo(
+    () => items.flatMap((item, index) => (isCard(item) ? index : [])),
+    [items],
+  );
   const renderItem = useCallback(
     ({item}: {item: Item}) =>
       isCard(item) ? (
-        <CardHeader card={item} />
+        <CardHeader card={item} isFolded={foldedRepos.includes(item.repo)} />
       ) : (
         <InboxRow row={rowOf(item)} isLast={'last' in item} actions={actions} />
       ),
-    [actions],
+    [actions, foldedRepos],
   );
 
   const onViewableItemsChanged = useCallback(
@@ -105,13 +114,15 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        stickyHeaderIndices={headerIndices}
+        // With no gap, the first header would stick, and so show twice, at rest.
+        ListHeaderComponent={<View style={styles.gap} />}
         // Rows are held still by pinning their order, not by moving the scroll.
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onScroll={onScroll}
         onViewableItemsChanged={onViewableItemsChanged}
         // Room for the last row to scroll clear of the toast.
         contentContainerStyle={{
-          paddingHorizontal: GUTTER,
           paddingBottom: useTabBarInset() + 72,
         }}
         refreshControl={control}
@@ -138,4 +149,7 @@ function RefreshButton({
   ) : null;
 }
 
-const styles = StyleSheet.create({list: {flex: 1}});
+const styles = StyleSheet.create({
+  list: {flex: 1, overflow: 'hidden'},
+  gap: {height: 8},
+});

@@ -1,29 +1,46 @@
+import {selectHasDraft} from 'src/redux/composer/drafts';
 import {type ReactElement, memo} from 'react';
 import {PixelRatio, View} from 'react-native';
 
 import {Octicon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS} from 'src/components/labels/stateLook';
 import {SwipeRow} from 'src/components/layout/SwipeRow';
+import {isForMe} from 'src/domain/inbox/forMe';
 import {
   type Notification,
   currentDetails,
+  issueOrPullOf,
   subjectOf,
 } from 'src/domain/inbox/notification';
-import {isForMe, plainName} from 'src/domain/inbox/vocabulary';
-import {splitRepo, subjectLabel} from 'src/domain/subject';
+import {noteOf, placeOf, previewOf, titleOf} from 'src/domain/inbox/rowWords';
+import {plainInlineText} from 'src/domain/inlineText';
+import {describeType} from 'src/domain/subjectTypes';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
-import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
+import {selectReminders} from 'src/redux/inbox/selectors';
+import {
+  useAccountSelector,
+  useAppSelector,
+  useIsOnline,
+} from 'src/redux/store/hooks';
+import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
 import type {RowActions} from '../hooks/useRowActions';
+import {type RowCommand, commandsFor} from '../rowCommands';
 import {rowLook} from '../rowLook';
-import {ROW_COMMANDS, type RowCommand} from './RowMenu';
+import {CARD_GAP} from './CardHeader';
+import {RowFoot} from './RowFoot';
 
 type Props = {row: Notification; isLast: boolean; actions: RowActions};
 
-const SWIPE_HINT = {label: 'Read', icon: 'checkmark'} as const;
+const SWIPE_HINTS = {
+  read: {label: 'Read', icon: 'checkmark'},
+  done: {label: 'Done', icon: 'archive-outline'},
+  snooze: {label: 'Snooze', icon: 'alarm-outline'},
+} as const;
 
 export const InboxRow = memo(function InboxRow({
   row,
@@ -37,44 +54,54 @@ export const InboxRow = memo(function InboxRow({
     currentDetails(row, state.details.byId),
   );
 
+  const reminder = useAccountSelector(state => selectReminders(state)[row.id]);
+  const {clearAction, rightSwipe} = useAppSelector(state => state.settings);
   const subject = subjectOf(row);
-  const look = rowLook(row, details);
+  const hasDraft = useAccountSelector(state => !!subject && selectHasDraft(state, subject));
+
+  const look = rowLook(row, details?.state);
+  const isSecurity = describeType(row.type).group === 'security';
   const checks = details?.checks && CHECK_LOOKS[details.checks];
-  const {name} = splitRepo(row.repo);
-  const place = subject
-    ? name + subjectLabel(subject)
-    : [name, look.name].filter(Boolean).join(' · ');
-  const reason = plainName(row.reason);
+  const [title, place] = [titleOf(row), placeOf(row)];
+  const note = noteOf(row, details, reminder);
+  const usualColor =
+    reminder || isForMe(row, details) ? 'accentInk' : 'secondary';
   const age = row.updatedAt ? shortAge(row.updatedAt, now) : '';
-  const latest = details && `${details.actor}: ${details.line}`;
+  const preview = details ? previewOf(row, details) : '';
+  const label = [
+    title,
+    subject && look.name,
+    place,
+    note,
+    hasDraft && 'Draft reply',
+    !subject && 'Opens on GitHub',
+    checks?.name,
+    preview && `${details?.actor}: ${preview}`,
+    age,
+  ];
 
   return (
     <View style={[styles.slot, isLast && styles.last]}>
       <SwipeRow
         testID={`inbox-row-${row.id}`}
         itemKey={row.id}
-        label={[
-          row.title,
-          subject && look.name,
-          place,
-          reason,
-          checks?.name,
-          latest,
-          age,
-        ]
-          .filter(Boolean)
-          .join(', ')}
-        swipeHint={SWIPE_HINT}
-        onSwipe={() => actions.run('read', row)}
+        label={plainInlineText(label.filter(Boolean).join(', '))}
+        swipeHint={SWIPE_HINTS[clearAction]}
+        rightSwipeHint={
+          SWIPE_HINTS[rightSwipe === 'snooze' ? 'snooze' : clearAction]
+        }
+        onSwipe={direction => actions.swipe(row, direction)}
         onPress={() => actions.open(row)}
         onLongPress={() => actions.showMenu(row)}
-        accessibilityActions={ROW_COMMANDS.filter(
-          ({needsNetwork}) => isOnline || !needsNetwork,
-        ).map(({name, label}) => ({name, label}))}
+        accessibilityActions={commandsFor(
+          reminder?.kind === 'snoozed' ? 'snoozed' : 'unread',
+        )
+          .filter(({needsNetwork}) => isOnline || !needsNetwork)
+          .map(({name, label}) => ({name, label}))}
         onAccessibilityAction={({nativeEvent}) =>
           actions.run(nativeEvent.actionName as RowCommand, row)
         }
-        style={styles.row}>
+        style={[styles.row, isSecurity && styles.security]}>
         <View style={styles.icon}>
           <Octicon name={look.icon} color={look.color} size={17} />
         </View>
@@ -83,14 +110,14 @@ export const InboxRow = memo(function InboxRow({
             <Text
               numberOfLines={Math.ceil(2 * PixelRatio.getFontScale())}
               style={styles.title}>
-              {row.title}
+              <InlineText text={title} />
             </Text>
             <Text variant="caption" color="secondary" style={styles.age}>
               {age}
             </Text>
           </View>
           {/* The line is there before its words, so they move nothing. */}
-          {subject && (
+          {issueOrPullOf(row) && (
             <View>
               <Text variant="small">{'\u00A0'}</Text>
               <Text
@@ -101,45 +128,18 @@ export const InboxRow = memo(function InboxRow({
                 <Text variant="small" color="secondary" style={styles.actor}>
                   {details?.actor}
                 </Text>{' '}
-                {details?.line}
+                <InlineText text={preview} />
               </Text>
             </View>
           )}
-          <View style={styles.foot}>
-            <Text
-              variant="caption"
-              color="secondary"
-              numberOfLines={1}
-              ellipsizeMode="middle">
-              {place}
-              {!!reason && ' ·'}
-            </Text>
-            <View style={styles.tail}>
-              <Text
-                variant="caption"
-                color={isForMe(row) ? 'accentInk' : 'secondary'}
-                numberOfLines={1}
-                style={styles.reason}>
-                {reason}
-              </Text>
-              <View aria-hidden style={styles.room}>
-                {checks && (
-                  <View style={styles.checks}>
-                    <View style={styles.mark}>
-                      <Octicon
-                        name={checks.icon}
-                        color={checks.color}
-                        size={12}
-                      />
-                    </View>
-                    <Text variant="caption" color="secondary" numberOfLines={1}>
-                      {checks.name}
-                    </Text>
-                  </View>
-                )}
-              </View>
-            </View>
-          </View>
+          <RowFoot
+            place={place}
+            note={note}
+            noteColor={isSecurity && !reminder ? 'danger' : usualColor}
+            hasDraft={hasDraft}
+            opensOutside={!subject}
+            checks={checks}
+          />
         </View>
       </SwipeRow>
     </View>
@@ -149,11 +149,17 @@ export const InboxRow = memo(function InboxRow({
 const useStyles = themedStyles(colors => ({
   slot: {
     overflow: 'hidden',
+    marginHorizontal: GUTTER,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,
   },
-  last: {borderBottomLeftRadius: 8, borderBottomRightRadius: 8},
+  security: {backgroundColor: colors.removed},
+  last: {
+    marginBottom: CARD_GAP,
+    borderBottomLeftRadius: 8,
+    borderBottomRightRadius: 8,
+  },
   row: {
     flexDirection: 'row',
     gap: 10,
@@ -167,17 +173,4 @@ const useStyles = themedStyles(colors => ({
   age: {minWidth: 28, paddingTop: 2, textAlign: 'right'},
   latest: {position: 'absolute', left: 0, right: 0},
   actor: {fontWeight: '600'},
-  foot: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
-  tail: {flexDirection: 'row', flexGrow: 1, maxWidth: '100%', gap: 6},
-  reason: {flexShrink: 1},
-  // Checks arrive late and take only spare room. Words that do not fit wrap out of sight.
-  room: {flexGrow: 1, minWidth: 12, overflow: 'hidden'},
-  checks: {
-    position: 'absolute',
-    inset: 0,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 4,
-  },
-  mark: {height: '100%', justifyContent: 'center'},
 }));

@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 
 import {Button} from 'src/components/buttons/Button';
 import type {Version} from 'src/domain/inbox/notification';
-import {selectListed, selectRowAfter} from 'src/redux/inbox/selectors';
+import {selectRowAfter, selectRowsAhead} from 'src/redux/inbox/selectors';
+import {rowPassed} from 'src/redux/inbox/viewSlice';
 import {useAccountSelector, useSession} from 'src/redux/store/hooks';
 
 import {threadRouteOf} from '../threadRoute';
@@ -12,14 +13,13 @@ import {threadRouteOf} from '../threadRoute';
 export function NextButton({origin}: {origin: Version}): ReactElement {
   const navigation = useNavigation();
   const {store} = useSession();
-  const left = useAccountSelector(
-    state => selectListed(state).filter(({id}) => id !== origin.id).length,
-  );
+  const left = useAccountSelector(state => selectRowsAhead(state, origin.id));
 
   function advance(): void {
     // While it slides away, this screen can still be tapped.
     if (!navigation.isFocused()) return;
     const row = selectRowAfter(store.getState(), origin.id);
+    store.dispatch(rowPassed(origin.id));
     if (!row) return navigation.dispatch(StackActions.popToTop());
     const route = threadRouteOf(row);
     navigation.dispatch(

@@ -2,12 +2,11 @@ import {type ReactElement, useEffect} from 'react';
 
 import {Toast} from 'src/components/indicators/Toast';
 import {useToast} from 'src/contexts/ToastHost';
-import {batchUndone, noticeSeen} from 'src/redux/inbox/queue/queueSlice';
-import {
-  selectProgress,
-  selectSendingFailure,
-  selectUndoable,
-} from 'src/redux/inbox/queue/selectors';
+import {snoozeTimeOf} from 'src/domain/inbox/rowWords';
+import {plainInlineText} from 'src/domain/inlineText';
+import {undo} from 'src/redux/inbox/actions';
+import {noticeSeen} from 'src/redux/inbox/queue/queueSlice';
+import {selectUndoable} from 'src/redux/inbox/queue/selectors';
 import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 
 const DONE = {read: 'Marked as read', done: 'Marked as done', mute: 'Muted'};
@@ -27,39 +26,36 @@ function RestoreNotice(): ReactElement | null {
   return notice && <Toast message={notice.message} />;
 }
 
-/** "Undo" for the latest clear that is held, else the progress of a bulk one. */
-function UndoOrProgress(): ReactElement | null {
+/** "Undo" for the latest gesture that is still held. */
+function UndoToast(): ReactElement | null {
   const dispatch = useAccountDispatch();
   const toast = useToast();
   const batch = useAccountSelector(selectUndoable);
-  const {sent, total} = useAccountSelector(selectProgress);
-  const isMoving = useAccountSelector(
-    state => state.presence.isOnline && !selectSendingFailure(state),
-  );
-
-  if (batch) {
-    const undo = (): void => {
-      dispatch(batchUndone(batch.id));
-      toast(`Back in the inbox: ${batch.label}`);
-    };
-    return (
-      <Toast
-        key={batch.id}
-        message={DONE[batch.action]}
-        detail={batch.label}
-        action={{label: 'Undo', onPress: undo}}
-      />
-    );
+  if (!batch) return null;
+  function takeBack(): void {
+    const label = dispatch(undo());
+    if (label) toast(`Undone: ${plainInlineText(label)}`);
   }
-  if (!total || !isMoving) return null;
-  return <Toast isQuiet message={`Sending to GitHub: ${sent} of ${total}`} />;
+  const {id, action, label, snooze} = batch;
+  const message =
+    snooze?.kind === 'snoozed'
+      ? `Snoozed until ${snoozeTimeOf(snooze.until)}`
+      : DONE[action];
+  return (
+    <Toast
+      key={id}
+      message={message}
+      detail={plainInlineText(label)}
+      action={{label: 'Undo', onPress: takeBack}}
+    />
+  );
 }
 
 export function QueueToast(): ReactElement {
   return (
     <>
       <RestoreNotice />
-      <UndoOrProgress />
+      <UndoToast />
     </>
   );
 }

@@ -1,54 +1,49 @@
 import type {ReactElement} from 'react';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
-import type {IconName} from 'src/components/labels/Icon';
-import type {ClearAction} from 'src/domain/inbox/queue';
-import {useIsOnline} from 'src/redux/store/hooks';
+import type {Notification} from 'src/domain/inbox/notification';
+import type {SubjectRef} from 'src/domain/subject';
+import {selectRowAbout} from 'src/redux/inbox/historySelectors';
+import {selectSnoozed, selectUnread} from 'src/redux/inbox/selectors';
+import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
 
-export type RowCommand = ClearAction | 'browse';
+import {useRowCommand} from '../hooks/useRowCommand';
+import {type RowCommand, commandsFor} from '../rowCommands';
 
-type Entry = {
-  name: RowCommand;
-  label: string;
-  icon: IconName;
-  detail?: string;
-  needsNetwork?: boolean;
-};
+type Props = {row: Notification; without?: RowCommand};
 
-export const ROW_COMMANDS: Entry[] = [
-  {name: 'read', label: 'Mark read', icon: 'checkmark'},
-  {
-    name: 'done',
-    label: 'Done',
-    icon: 'archive-outline',
-    detail: "Also removes it from GitHub's inbox",
-  },
-  {
-    name: 'mute',
-    label: 'Mute',
-    icon: 'notifications-off-outline',
-    detail: 'Clears it until you comment or are mentioned',
-    needsNetwork: true,
-  },
-  {name: 'browse', label: 'Open on GitHub', icon: 'open-outline'},
-];
-
-export function RowMenu({
-  onChoose,
-}: {
-  onChoose: (command: RowCommand) => void;
-}): ReactElement {
+export function RowMenu({row, without}: Props): ReactElement {
   const isOnline = useIsOnline();
+  const run = useRowCommand();
+  const status = useAccountSelector(state => {
+    const isThis = ({id}: Notification): boolean => id === row.id;
+    if (selectUnread(state).some(isThis)) return 'unread';
+    return selectSnoozed(state).some(isThis) ? 'snoozed' : 'cleared';
+  });
   return (
     <>
-      {ROW_COMMANDS.map(({name, needsNetwork, ...look}) => (
-        <MenuRow
-          key={name}
-          {...look}
-          disabled={needsNetwork && !isOnline}
-          onPress={() => onChoose(name)}
-        />
-      ))}
+      {commandsFor(status)
+        .filter(({name}) => name !== without)
+        .map(({name, label, icon, detail, needsNetwork}) => (
+          <MenuRow
+            key={name}
+            label={label}
+            icon={icon}
+            detail={detail}
+            disabled={needsNetwork && !isOnline}
+            onPress={() => run(name, row)}
+          />
+        ))}
     </>
   );
+}
+
+/** The same commands for a thread's Actions, if it has a notification. */
+export function NotificationRows({
+  subject,
+}: {
+  subject: SubjectRef;
+}): ReactElement | null {
+  const row = useAccountSelector(state => selectRowAbout(state, subject));
+  return row ? <RowMenu row={row} without="browse" /> : null;
 }

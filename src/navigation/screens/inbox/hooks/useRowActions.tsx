@@ -4,15 +4,22 @@ import {useMemo} from 'react';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import type {Notification} from 'src/domain/inbox/notification';
+import {titleOf} from 'src/domain/inbox/rowWords';
+import {plainInlineText} from 'src/domain/inlineText';
 import {clearRows, markOpened, pinRows} from 'src/redux/inbox/actions';
+import {snooze} from 'src/redux/inbox/reminders/actions';
+import {readingStarted} from 'src/redux/inbox/viewSlice';
 import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
 
-import {type RowCommand, RowMenu} from '../components/RowMenu';
+import {RowMenu} from '../components/RowMenu';
+import type {RowCommand} from '../rowCommands';
 import {threadRouteOf} from '../threadRoute';
 import {useOpenOnHost} from './useOpenOnHost';
+import {useRowCommand} from './useRowCommand';
 
 export type RowActions = {
   open(row: Notification): void;
+  swipe(row: Notification, direction: 'left' | 'right'): void;
   showMenu(row: Notification): void;
   run(command: RowCommand, row: Notification): void;
 };
@@ -24,6 +31,7 @@ export function useRowActions(): RowActions {
   const sheets = useSheetHost();
   const toast = useToast();
   const openOnHost = useOpenOnHost();
+  const run = useRowCommand();
   const {app} = useSession();
 
   return useMemo(() => {
@@ -34,26 +42,27 @@ export function useRowActions(): RowActions {
       else if (await openOnHost(row)) dispatch(markOpened(row));
     }
 
-    function run(command: RowCommand, row: Notification): void {
-      if (command === 'browse') void openOnHost(row);
-      else dispatch(clearRows([row], {action: command}));
-    }
-
     return {
       run,
       open(row) {
         const route = threadRouteOf(row);
         dispatch(pinRows());
+        dispatch(readingStarted());
         if (route) navigation.navigate('Thread', route);
         else void openOutside(row);
       },
+      swipe(row, direction) {
+        const snoozes =
+          direction === 'right' &&
+          app.getState().settings.rightSwipe === 'snooze';
+        dispatch(snoozes ? snooze(row, 'tomorrow') : clearRows([row]));
+      },
       showMenu(row) {
-        function choose(command: RowCommand): void {
-          sheets.close();
-          run(command, row);
-        }
-        sheets.open({title: row.title, body: <RowMenu onChoose={choose} />});
+        sheets.open({
+          title: plainInlineText(titleOf(row)),
+          body: <RowMenu row={row} />,
+        });
       },
     };
-  }, [app, dispatch, navigation, openOnHost, sheets, toast]);
+  }, [app, dispatch, navigation, openOnHost, run, sheets, toast]);
 }

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
-import {Linking, Platform, StyleSheet, Switch, View} from 'react-native';
+import {Linking} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
+import {SwitchRow} from 'src/components/buttons/SwitchRow';
 import {Banner} from 'src/components/indicators/Banner';
-import {inertIf} from 'src/components/layout/inertIf';
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
 import {useAppSelector, useRuntime} from 'src/redux/store/hooks';
-import {useColors} from 'src/theme/useColors';
 
 const OPEN_SETTINGS = {
   label: 'Allow',
@@ -15,7 +14,7 @@ const OPEN_SETTINGS = {
 
 export function BadgeRow(): ReactElement {
   const {app} = useRuntime();
-  const {accent, capsuleBorder, handle} = useColors();
+
   const isOn = useAppSelector(state => state.settings.badgeEnabled);
   const isDenied = useAppSelector(
     ({device, settings}) => settings.hasAskedForBadge && device.isBadgeDenied,
@@ -32,22 +31,10 @@ export function BadgeRow(): ReactElement {
     );
   }
 
-  // The whole row is the control, so the switch only shows its state.
-  const picture = (
-    <View aria-hidden style={styles.picture} {...inertIf(true)}>
-      <Switch
-        value={isOn}
-        trackColor={{false: capsuleBorder, true: accent}}
-        thumbColor={handle}
-        {...(Platform.OS === 'web' && {activeThumbColor: handle})}
-      />
-    </View>
-  );
   return (
     <>
-      <MenuRow
-        role="switch"
-        aria-checked={isOn}
+      <SwitchRow
+        isOn={isOn}
         label="App icon badge"
         detail={
           isOn
@@ -55,7 +42,7 @@ export function BadgeRow(): ReactElement {
             : 'Off: the icon shows no unread count.'
         }
         icon="notifications-outline"
-        trailing={picture}
+
         onPress={() => app.dispatch(settingsChanged({badgeEnabled: !isOn}))}
       />
       {isOn && isDenied && (
@@ -67,5 +54,3 @@ export function BadgeRow(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({picture: {pointerEvents: 'none'}});

@@ -6,6 +6,7 @@ import {useSheetHost} from 'src/contexts/SheetHost';
 import {openOutside} from 'src/device/browser';
 import {type SubjectRef, isIssueOrPull} from 'src/domain/subject';
 import {useShare} from 'src/hooks/useShare';
+import {NotificationRows} from 'src/navigation/screens/inbox/components/RowMenu';
 import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadApi';
 
@@ -25,6 +26,7 @@ function ActionsSheet({subject}: Props): ReactElement | null {
   };
   return (
     <>
+      <NotificationRows subject={subject} />
       <ManageRows thread={thread} />
       {isIssueOrPull(thread) && <BookmarkRow thread={thread} />}
       <MenuRow

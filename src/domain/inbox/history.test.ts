@@ -1,0 +1,48 @@
+import {MAX_HISTORY_ROWS, addClearing, groupHistory, headingOf, searchHistory} from './history';
+
+const NOW = +new Date(2027, 0, 6, 12, 0);
+const clearing = (minutesAgo: number, cause, ...titles: string[]) => ({
+  at: NOW - minutesAgo * 60_000,
+  cause,
+  rows: titles.map(title => ({id: title, title, repo: 'harbor/engine', subjectId: '482'})),
+});
+const OPENED = {kind: 'opened'};
+const RULE = {kind: 'rule', name: 'CI in a/b'};
+const SWEEP = {kind: 'sweep', name: 'Everything else'};
+
+test('groups are named by when and how their rows were cleared', () => {
+  const groups = groupHistory([
+    clearing(0, OPENED, 'a'),
+    clearing(5, RULE, 'b'),
+    clearing(30, OPENED, 'c'),
+    clearing(35, OPENED, 'd'),
+    clearing(178, SWEEP, 'e', 'f'),
+    clearing(179, SWEEP, 'g'),
+    clearing(300, RULE, 'h'),
+    clearing(1440, RULE, 'i'),
+  ]);
+  expect(groups.map(group => headingOf(group, NOW))).toEqual([
+    'Just now · you opened it',
+    '11:55 · rule: CI in a/b, 2',
+    '11:30 · you opened them, 2',
+    '9:02 · Everything else, 2',
+    '9:01 · Everything else',
+    'Tue 12:00 · rule: CI in a/b',
+  ]);
+});
+
+test.each([
+  ['  RETRY\u00A0 Engine\r\n', 1],
+  ['engine#482', 2],
+  ['cafe\u0301', 1],
+  ['.*', 0],
+])('searching for %j finds %i', (query, count) => {
+  const history = [clearing(0, SWEEP, 'Retry uploads', 'Café')];
+  expect(searchHistory(history, query).flatMap(({rows}) => rows)).toHaveLength(count);
+});
+
+test('a thread is listed once, and the oldest rows make room', () => {
+  const titles = Array.from({length: MAX_HISTORY_ROWS}, (_, i) => `t${i}`);
+  const history = addClearing([clearing(9, SWEEP, ...titles)], clearing(0, OPENED, 't0', 'new'));
+  expect(history[1].rows.map(row => row.id)).toEqual(titles.slice(1, -1));
+});

@@ -1,0 +1,122 @@
+import {format} from 'date-fns/format';
+import {isSameDay} from 'date-fns/isSameDay';
+
+import type {SubjectState} from 'src/domain/subject';
+
+import type {Notification} from './notification';
+
+/** What cleared some rows. `name` is a filter's, a repository's or a rule's. */
+export type Cause =
+  | {kind: 'opened' | 'read' | 'done' | 'mute'}
+  | {kind: 'sweep' | 'rule'; name: string};
+
+export type ClearedRow = Notification & {state?: SubjectState};
+
+/** One action and the rows that it cleared. Its id is that of its batch. */
+export type Clearing = {
+  id: number;
+  at: number;
+  cause: Cause;
+  rows: ClearedRow[];
+};
+
+const MINUTE = 60_000;
+const WEEK = 7 * 24 * 60 * MINUTE;
+/** A week of 400 a day, and well within what Android stores in one entry. */
+export const MAX_HISTORY_ROWS = 3000;
+/** Actions of one kind that follow this closely are shown as one group. */
+const SITTING = 10 * MINUTE;
+
+function filterRows(
+  clearings: Clearing[],
+  keep: (row: ClearedRow) => boolean,
+): Clearing[] {
+  return clearings.flatMap(clearing => {
+    const rows = clearing.rows.filter(keep);
+    if (rows.length === clearing.rows.length) return clearing;
+    return rows.length ? {...clearing, rows} : [];
+  });
+}
+
+export function withoutThreads(
+  clearings: Clearing[],
+  ids: string[],
+): Clearing[] {
+  const gone = new Set(ids);
+  return filterRows(clearings, row => !gone.has(row.id));
+}
+
+export function withoutOld(clearings: Clearing[], now: number): Clearing[] {
+  const recent = clearings.filter(({at}) => now - at < WEEK);
+  return recent.length < clearings.length ? recent : clearings;
+}
+
+/** Newest first. A thread is listed once, under the last action that cleared it. */
+export function addClearing(
+  clearings: Clearing[],
+  added: Clearing,
+): Clearing[] {
+  const others = withoutThreads(
+    clearings,
+    added.rows.map(row => row.id),
+  );
+  let room = MAX_HISTORY_ROWS;
+  return filterRows([added, ...others], () => room-- > 0);
+}
+
+const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
+
+/** Keeps the rows whose title, repository or number holds every word. */
+export function searchHistory(
+  clearings: Clearing[],
+  query: string,
+): Clearing[] {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (!words.length) return clearings;
+  return filterRows(clearings, ({title, repo, subjectId}) => {
+    const text = fold(`${title} ${repo}#${subjectId ?? ''}`);
+    return words.every(word => text.includes(word));
+  });
+}
+
+const nameOf = (cause: Cause): string => ('name' in cause ? cause.name : '');
+
+/** Joins a run of swipes, or a day's work of one rule, into one group. */
+export function groupHistory(clearings: Clearing[]): Clearing[] {
+  const groups: Clearing[] = [];
+  let lastAt = 0;
+  for (const clearing of clearings) {
+    const {at, cause, rows} = clearing;
+    const isAlike = (group: Clearing): boolean =>
+      group.cause.kind === cause.kind && nameOf(group.cause) === nameOf(cause);
+    const group =
+      cause.kind === 'rule'
+        ? groups.find(other => isAlike(other) && isSameDay(other.at, at))
+        : groups
+            .slice(-1)
+            .find(other => isAlike(other) && lastAt - at < SITTING);
+    if (group && cause.kind !== 'sweep') group.rows.push(...rows);
+    else groups.push({...clearing, rows: [...rows]});
+    lastAt = at;
+  }
+  return groups;
+}
+
+const DEEDS = {
+  opened: (it: string): string => `you opened ${it}`,
+  read: (it: string): string => `you marked ${it} read`,
+  done: (it: string): string => `you marked ${it} done`,
+  mute: (it: string): string => `you muted ${it}`,
+};
+
+/** "9:02 · Everything else, 291". */
+export function headingOf({at, cause, rows}: Clearing, now: number): string {
+  const time = format(at, isSameDay(at, now) ? 'H:mm' : 'EEE H:mm');
+  const when = now - at < MINUTE ? 'Just now' : time;
+  const isOne = rows.length === 1;
+  const what =
+    'name' in cause
+      ? `${cause.kind === 'rule' ? 'rule: ' : ''}${cause.name}`
+      : DEEDS[cause.kind](isOne ? 'it' : 'them');
+  return `${when} · ${what}${isOne ? '' : `, ${rows.length}`}`;
+}

@@ -1,0 +1,118 @@
+import {markOpened, undo} from 'src/redux/inbox/actions';
+import {selectHistory} from 'src/redux/inbox/historySelectors';
+import {selectReminders, selectSnoozed} from 'src/redux/inbox/selectors';
+import {simulateInbox} from 'test/simulation';
+import {MINUTE, PATCH, ids, markAll, notifyOld, restart, rows, swipe, tickCard, untilSent} from 'test/simulation/inbox';
+
+import {putBack, snooze} from './actions';
+
+const HOUR = 60 * MINUTE;
+const kindOf = (sim, id) => sim.select(selectReminders)[id]?.kind;
+const history = sim => sim.select(selectHistory).flatMap(({cause, rows}) => rows.map(row => `${cause.kind} ${row.id}`));
+const withIssues = (count: number) =>
+  simulateInbox(0, {prepare: world => Array.from({length: count}, (_, i) => notifyOld(world, {repo: 'a/b'}, `${i + 1}h`))});
+
+async function goAway(sim, ms: number) {
+  sim.setDevice({isForeground: false});
+  await sim.advance(ms);
+  sim.setDevice({isForeground: true});
+  await sim.advance(5000);
+}
+
+describe('put back', () => {
+  test('keeps a row through polls, restarts and weeks, until it is cleared again', async () => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(markOpened(row));
+    await untilSent(sim);
+    await restart(sim);
+    expect(history(sim)).toEqual([`opened ${row.id}`]);
+
+    sim.dispatch(putBack(row));
+    await sim.wait(sim.session.inbox.refresh());
+    await goAway(sim, 15 * 24 * HOUR);
+    await restart(sim);
+    expect([ids(sim), history(sim), sim.world.unreadIds('ana')]).toEqual([[row.id], [], []]);
+
+    swipe(sim, row.id);
+    sim.dispatch(undo());
+    expect(kindOf(sim, row.id)).toBe('putBack');
+    markAll(sim);
+    await untilSent(sim);
+    await restart(sim);
+    expect([ids(sim), kindOf(sim, row.id)]).toEqual([[], undefined]);
+  });
+
+  test.each([[50, true], [150, false]])('%i ms into the sending of its clear, holds', async (ms, isUnreadOnHost) => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(markOpened(row));
+    await sim.advance(ms);
+    sim.dispatch(putBack(row));
+    await sim.advance(5 * MINUTE);
+    expect([ids(sim), sim.world.notification(row.id).unread]).toEqual([[row.id], isUnreadOnHost]);
+  });
+});
+
+describe('a snoozed row', () => {
+  test('stays unread on GitHub through every sweep, and returns marked at its time', async () => {
+    const sim = await withIssues(5);
+    const row = rows(sim)[2];
+    sim.dispatch(snooze(row, 'laterToday'));
+    tickCard(sim, 'a/b');
+    sim.dispatch(undo());
+    markAll(sim);
+    await restart(sim);
+    await goAway(sim, 3 * HOUR - MINUTE);
+    expect([ids(sim), sim.select(selectSnoozed), sim.world.unreadIds('ana')]).toEqual([[], [row], [row.id]]);
+    await sim.advance(MINUTE);
+    expect([ids(sim), kindOf(sim, row.id)]).toEqual([[row.id], 'backFromSnooze']);
+  });
+
+  test("returns on someone else's activity, but not on my own", async () => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(snooze(row, 'nextWeek'));
+    sim.world.addComment(sim.world.notification(row.id).topic, {author: 'ana', body: 'Later'});
+    expect(await sim.runUntil(() => rows(sim).length, 3 * MINUTE)).toBe(false);
+    sim.world.bump(row.id, {author: 'ines', body: 'Now, please'});
+    await sim.advance(MINUTE + 1000);
+    expect([ids(sim), kindOf(sim, row.id)]).toEqual([[row.id], 'backFromSnooze']);
+  });
+
+  test('that was opened first returns too, offline and after the clock jumps', async () => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(markOpened(row));
+    await untilSent(sim);
+    sim.dispatch(snooze(row, 'tomorrow'));
+    await sim.advance(5 * MINUTE);
+    sim.setDevice({isOnline: false});
+    sim.jumpPhoneClock(48 * HOUR);
+    await sim.advance(MINUTE);
+    expect(ids(sim)).toEqual([row.id]);
+  });
+
+  test('can be undone', async () => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(snooze(row, 'tomorrow'));
+    sim.dispatch(undo());
+    await sim.advance(MINUTE);
+    expect([ids(sim), kindOf(sim, row.id), sim.requests.find(PATCH)]).toEqual([[row.id], undefined, []]);
+  });
+});
+
+test('the history drops what was undone or refused, and the rest after a week', async () => {
+  const sim = await withIssues(3);
+  const [cleared, refused, undone] = ids(sim);
+  sim.faults.on({...PATCH, path: `/notifications/threads/${refused}`}, 403);
+  [cleared, refused, undone].forEach(id => swipe(sim, id));
+  sim.dispatch(undo());
+  await untilSent(sim);
+  [refused, undone].forEach(id => sim.world.markRead(id));
+  await goAway(sim, 6.9 * 24 * HOUR);
+  expect(history(sim)).toEqual([`read ${cleared}`]);
+  await goAway(sim, 3 * HOUR);
+  expect(history(sim)).toEqual([]);
+});
