@@ -1,6 +1,17 @@
 import {addMorning} from 'test/morning';
 
-import {expect, inboxRow, inboxRows, markAll, openInbox, setVisible, signIn, swipeByTouch, tapAfterPause, test} from './support';
+import {
+  expect,
+  inboxRow,
+  inboxRows,
+  markAll,
+  openInbox,
+  setVisible,
+  signIn,
+  swipeByTouch,
+  tapAfterPause,
+  test,
+} from './support';
 
 const button = (page, name) => page.getByRole('button', {name, exact: true});
 const count = page => page.getByTestId('unread-count');
@@ -8,33 +19,50 @@ const longPress = control => control.click({delay: 700});
 
 function seedIssue(world, title: string, fields = {}) {
   const at = world.clock.ago('1h');
-  const topic = world.addIssue('harbor/engine', {title, body: `About ${title}`, at});
+  const topic = world.addIssue('harbor/engine', {
+    title,
+    body: `About ${title}`,
+    at,
+  });
   return world.notify('ana', {topic, at, ...fields}).id;
 }
 
-test('three taps leave what is for me, and the rest can be found and put back offline', async ({page, github, context}) => {
+test('three taps leave what is for me, and the rest can be found and put back offline', async ({
+  page,
+  github,
+  context,
+}) => {
   addMorning(github.world);
   await openInbox(page, github, 300);
   await button(page, 'Everything else 286').click();
   await markAll(page, 'The 14 for you stay, and so does anything newer.');
   await expect(count(page)).toHaveText('14');
   await expect(inboxRows(page).first()).toBeVisible();
-  await expect(page.getByRole('progressbar', {name: 'Sending to GitHub'})).toBeVisible({timeout: 20_000});
+  await expect(
+    page.getByRole('progressbar', {name: 'Sending to GitHub'}),
+  ).toBeVisible({timeout: 20_000});
 
   await button(page, 'Recently cleared').click();
   await expect(page.getByText(/· Everything else, 286$/)).toBeVisible();
   await context.setOffline(true);
-  await page.getByLabel('Search titles and repositories').fill(' NIGHTLY fix-111 ');
+  await page
+    .getByLabel('Search titles and repositories')
+    .fill(' NIGHTLY fix-111 ');
   await button(page, 'Put back Nightly failed on fix-111').click();
   await expect(page.getByText('Nothing matches')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'CI 1').click();
   await context.setOffline(false);
   await page.reload();
-  await expect(inboxRows(page)).toHaveText([/Nightly failed on fix-111.*Put back/]);
+  await expect(inboxRows(page)).toHaveText([
+    /Nightly failed on fix-111.*Put back/,
+  ]);
 });
 
-test("a thread's Actions put it back, snooze it and mark it done", async ({page, github}) => {
+test("a thread's Actions put it back, snooze it and mark it done", async ({
+  page,
+  github,
+}) => {
   const id = seedIssue(github.world, 'Crash');
   await openInbox(page, github, 1);
   async function act(name: string) {
@@ -59,7 +87,10 @@ test("a thread's Actions put it back, snooze it and mark it done", async ({page,
   await expect.poll(() => github.world.notification(id).isDone).toBe(true);
 });
 
-test("a card's menu adds a rule that Settings removes, and unwatches", async ({page, github}) => {
+test("a card's menu adds a rule that Settings removes, and unwatches", async ({
+  page,
+  github,
+}) => {
   const {world} = github;
   seedIssue(world, 'Noise');
   const mine = seedIssue(world, 'Mine', {reason: 'mention'});
@@ -70,20 +101,29 @@ test("a card's menu adds a rule that Settings removes, and unwatches", async ({p
   await expect(inboxRows(page)).toHaveText([/Mine/]);
   await longPress(button(page, 'harbor/engine, 1 unread'));
   await button(page, 'Unwatch').click();
-  await expect(page.getByText('You no longer watch harbor/engine')).toBeVisible();
+  await expect(
+    page.getByText('You no longer watch harbor/engine'),
+  ).toBeVisible();
   expect(world.addRepo('harbor/engine').unwatchedBy).toEqual(['ana']);
 
   await page.getByRole('tab', {name: 'Settings'}).click();
   await button(page, 'Snoozes until tomorrow').click();
-  await button(page, 'Remove rule: Clear everything that is not for you in harbor/engine').click();
+  await button(
+    page,
+    'Remove rule: Clear everything that is not for you in harbor/engine',
+  ).click();
   await expect(page.getByText(/^None yet/)).toBeVisible();
   await page.getByRole('tab', {name: 'Inbox'}).click();
   await swipeByTouch(inboxRow(page, mine), 'right');
   await expect(button(page, 'Snoozed 1')).toBeVisible();
 });
 
-test("a repository's header sticks, folds, and says what its tick cleared", async ({page, github}) => {
-  for (let i = 0; i < 30; i++) seedIssue(github.world, `Thread ${i}`, i < 2 ? {reason: 'assign'} : {});
+test("a repository's header sticks, folds, and says what its tick cleared", async ({
+  page,
+  github,
+}) => {
+  for (let i = 0; i < 30; i++)
+    seedIssue(github.world, `Thread ${i}`, i < 2 ? {reason: 'assign'} : {});
   await openInbox(page, github, 30);
   const fold = button(page, 'Fold harbor/engine');
   await expect(fold).toHaveCount(1);
@@ -97,7 +137,10 @@ test("a repository's header sticks, folds, and says what its tick cleared", asyn
   await expect(page.getByText('30 in harbor/engine, 2 for you')).toBeVisible();
 });
 
-test('Next ends after one pass though no thread can load', async ({page, github}) => {
+test('Next ends after one pass though no thread can load', async ({
+  page,
+  github,
+}) => {
   ['One', 'Two'].forEach(title => seedIssue(github.world, title));
   github.faults.on('/graphql', 500);
   await openInbox(page, github, 2);
@@ -109,7 +152,10 @@ test('Next ends after one pass though no thread can load', async ({page, github}
   await expect(count(page)).toHaveText('2');
 });
 
-test("the account switcher shows each account's unread count", async ({page, github}) => {
+test("the account switcher shows each account's unread count", async ({
+  page,
+  github,
+}) => {
   github.world.populate('ana', 3);
   github.world.populate('ben', 7);
   await openInbox(page, github, 3);
@@ -120,5 +166,8 @@ test("the account switcher shows each account's unread count", async ({page, git
   github.world.notify('ana');
   await page.reload();
   await page.getByRole('button', {name: /^Switch account/}).click();
-  await expect(page.getByRole('radio')).toHaveText([/ana4 unread/, /ben7 unread/]);
+  await expect(page.getByRole('radio')).toHaveText([
+    /ana4 unread/,
+    /ben7 unread/,
+  ]);
 });

@@ -3,32 +3,76 @@
 const BOT = 'depbot[bot]';
 
 /** Each kind has its count, whether it needs ana, and makes a notification's fields. */
-const KINDS: [number, boolean, (world, repo: string, at: string, i: number) => object][] = [
-  [60, false, (world, repo, at, i) => ({
-    topic: world.addPull(repo, {author: BOT, at, title: `Bump kit to 4.${i}`}),
-    reason: i % 2 ? 'review_requested' : 'subscribed',
-  })],
-  [48, false, (world, repo, at, i) => ({
-    topic: world.addIssue(repo, {author: 'ines', state: 'CLOSED', at}),
-    reason: ['subscribed', 'author', 'comment'][i % 3],
-  })],
-  [2, true, (world, repo, at) => ({
-    topic: world.addIssue(repo, {author: 'ines', state: 'CLOSED', at}),
-    reason: 'mention',
-  })],
-  [30, false, (_world, _repo, _at, i) => ({
-    type: 'CheckSuite',
-    reason: 'ci_activity',
-    title: `Nightly workflow run failed for fix-${i} branch`,
-  })],
-  [10, false, (_world, _repo, _at, i) => ({type: 'Release', title: `v2.${i}.0`})],
+const KINDS: [
+  number,
+  boolean,
+  (world, repo: string, at: string, i: number) => object,
+][] = [
+  [
+    60,
+    false,
+    (world, repo, at, i) => ({
+      topic: world.addPull(repo, {
+        author: BOT,
+        at,
+        title: `Bump kit to 4.${i}`,
+      }),
+      reason: i % 2 ? 'review_requested' : 'subscribed',
+    }),
+  ],
+  [
+    48,
+    false,
+    (world, repo, at, i) => ({
+      topic: world.addIssue(repo, {author: 'ines', state: 'CLOSED', at}),
+      reason: ['subscribed', 'author', 'comment'][i % 3],
+    }),
+  ],
+  [
+    2,
+    true,
+    (world, repo, at) => ({
+      topic: world.addIssue(repo, {author: 'ines', state: 'CLOSED', at}),
+      reason: 'mention',
+    }),
+  ],
+  [
+    30,
+    false,
+    (_world, _repo, _at, i) => ({
+      type: 'CheckSuite',
+      reason: 'ci_activity',
+      title: `Nightly workflow run failed for fix-${i} branch`,
+    }),
+  ],
+  [
+    10,
+    false,
+    (_world, _repo, _at, i) => ({type: 'Release', title: `v2.${i}.0`}),
+  ],
   [10, false, () => ({type: 'Discussion', title: 'How do I share a cache?'})],
-  [3, true, () => ({type: 'RepositoryDependabotAlertsThread', reason: 'security_alert', title: 'A dependency has a known vulnerability'})],
-  [9, true, (world, repo, at, i) => ({
-    topic: world.addPull(repo, {author: 'mira', at}),
-    reason: ['review_requested', 'assign', 'team_mention'][i % 3],
-  })],
-  [128, false, (world, repo, at) => ({topic: world.addIssue(repo, {author: 'noor', at})})],
+  [
+    3,
+    true,
+    () => ({
+      type: 'RepositoryDependabotAlertsThread',
+      reason: 'security_alert',
+      title: 'A dependency has a known vulnerability',
+    }),
+  ],
+  [
+    9,
+    true,
+    (world, repo, at, i) => ({
+      topic: world.addPull(repo, {author: 'mira', at}),
+      reason: ['review_requested', 'assign', 'team_mention'][i % 3],
+    }),
+  ],
+  [
+    128,
+    false,
+    (world, repo, at) => ({topic: world.addIssue(repo, {author: 'noor', at})}),
+  ],
 ];
 
 /** Adds them, spread over the last ten hours, and gives the ids that need ana. */

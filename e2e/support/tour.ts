@@ -7,7 +7,9 @@ export type Visit = (name: string) => Promise<void>;
 
 /** Resolves when nothing has loaded, moved or changed for a few frames. */
 async function waitUntilStable(page: Page): Promise<void> {
-  await expect(page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])'))).toHaveCount(0);
+  await expect(
+    page.getByRole('progressbar').and(page.locator(':not([aria-valuenow])')),
+  ).toHaveCount(0);
   await page.evaluate(`(async () => {
     await document.fonts.ready;
     await Promise.allSettled(document.getAnimations().map(one => one.finished));
@@ -112,12 +114,12 @@ const SECTIONS = {
     await control(/^Retry uploads/).click({delay: 700});
     await stop('row-menu', control('Mute'));
     await tap('Snooze');
-await stop('snooze', control('Next week'));
-await tap('Dismiss');
-await control('Fold harbor/engine').click({delay: 700});
-await stop('card-menu', control('Unwatch'));
-await tap('Dismiss');
-await tap(/^Everything else/);
+    await stop('snooze', control('Next week'));
+    await tap('Dismiss');
+    await control('Fold harbor/engine').click({delay: 700});
+    await stop('card-menu', control('Unwatch'));
+    await tap('Dismiss');
+    await tap(/^Everything else/);
     await tap('Mark all');
     await stop('sweep', control('Mark all as read'));
     await tap('Cancel');
@@ -129,8 +131,8 @@ await tap(/^Everything else/);
     await tap('Mark all');
     await tap('Mark all as read');
     await stop('inbox-zero', 'Inbox zero');
-await tap('Recently cleared');
-await stop('recently-cleared', /· Mark all, \d+$/);
+    await tap('Recently cleared');
+    await stop('recently-cleared', /· Mark all, \d+$/);
   },
 
   async 'a failing check'({tap, stop, enter, open}: TourHelpers) {

@@ -46,8 +46,12 @@ export function SignedInNavigator(): ReactElement {
             options={NO_HEADER}
           />
           <Stack.Screen name="Drafts" component={DraftsScreen} />
-          <Stack.Screen name="History" component={History} options={{title: 'Recently cleared'}} />
-<Stack.Screen name="Notice" component={NoticeScreen} />
+          <Stack.Screen
+            name="History"
+            component={History}
+            options={{title: 'Recently cleared'}}
+          />
+          <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />

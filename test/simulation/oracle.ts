@@ -17,10 +17,10 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
   const cleared = new Map<string, number>();
   /** Threads that the user marked unread elsewhere, which may show again. */
   const markedUnread = new Set<string>();
-/** Threads that the user snoozed or put back, and has not cleared since. */
-const kept = new Map<string, {kind: string; at: number}>();
-const rules = [];
-let hasClockJumped = false;
+  /** Threads that the user snoozed or put back, and has not cleared since. */
+  const kept = new Map<string, {kind: string; at: number}>();
+  const rules = [];
+  let hasClockJumped = false;
   const readElsewhere = new Set<string>();
   const threads = () => logins.flatMap(login => sim.world.inboxOf(login));
   const isSeen = id => (cleared.get(id) ?? -1) >= news.get(id)!.version;
@@ -36,19 +36,30 @@ let hasClockJumped = false;
     if (!isLate) return false;
     if (age <= 2 * maxLatency + 4000) return true;
     // A long list is checked by count, which a row read elsewhere can even out.
-    return (
-      unreadBefore.length > 49 &&
-      readElsewhere.has(login)
-    );
+    return unreadBefore.length > 49 && readElsewhere.has(login);
   }
 
-/** A rule may take a thread that does not call on the user, by what the host knows. */
-function isRuleAllowed({id, user, repository, reason, topic}) {
-const isInvolved = ['review_requested', 'assign', 'author', 'comment'].includes(reason);
-const isAlive = !topic || (topic.state === 'OPEN' && !topic.author.login.startsWith('depbot'));
-const isForMe = reason === 'mention' || (isInvolved && isAlive);
-return !isForMe && !kept.has(id) && rules.some(({login, repo = repository.nameWithOwner}) => login === user.login && repo === repository.nameWithOwner);
-}
+  /** A rule may take a thread that does not call on the user, by what the host knows. */
+  function isRuleAllowed({id, user, repository, reason, topic}) {
+    const isInvolved = [
+      'review_requested',
+      'assign',
+      'author',
+      'comment',
+    ].includes(reason);
+    const isAlive =
+      !topic ||
+      (topic.state === 'OPEN' && !topic.author.login.startsWith('depbot'));
+    const isForMe = reason === 'mention' || (isInvolved && isAlive);
+    return (
+      !isForMe &&
+      !kept.has(id) &&
+      rules.some(
+        ({login, repo = repository.nameWithOwner}) =>
+          login === user.login && repo === repository.nameWithOwner,
+      )
+    );
+  }
 
   let unreadBefore = [];
   let sweepsBefore = [];
@@ -71,9 +82,10 @@ return !isForMe && !kept.has(id) && rules.some(({login, repo = repository.nameWi
       ];
       for (const thread of marked) {
         // A write may have been on its way when the user changed their mind.
-const keptFor = sim.now() - (kept.get(thread.id)?.at ?? -Infinity);
-if (isSeen(thread.id) || keptFor <= maxLatency || isRuleAllowed(thread)) continue;
-if (markedUnread.has(thread.id)) continue;
+        const keptFor = sim.now() - (kept.get(thread.id)?.at ?? -Infinity);
+        if (isSeen(thread.id) || keptFor <= maxLatency || isRuleAllowed(thread))
+          continue;
+        if (markedUnread.has(thread.id)) continue;
         if (!isUnavoidable(thread, request)) {
           throw new Error(
             `${request.method} ${request.path} cleared ${thread.id} unseen`,
@@ -84,16 +96,18 @@ if (markedUnread.has(thread.id)) continue;
     },
   };
 
-function remember(rows) {
-const before = rows.map(({id}) => [id, cleared.get(id) ?? -1, kept.get(id)] as const);
-return () => {
-for (const [id, version, keeping] of before) {
-cleared.set(id, version);
-if (keeping) kept.set(id, keeping);
-else kept.delete(id);
-}
-};
-}
+  function remember(rows) {
+    const before = rows.map(
+      ({id}) => [id, cleared.get(id) ?? -1, kept.get(id)] as const,
+    );
+    return () => {
+      for (const [id, version, keeping] of before) {
+        cleared.set(id, version);
+        if (keeping) kept.set(id, keeping);
+        else kept.delete(id);
+      }
+    };
+  }
 
   return {
     onRequest,
@@ -102,37 +116,44 @@ else kept.delete(id);
     },
     wasReadElsewhere: thread => readElsewhere.add(thread.user.login),
     wasMarkedUnread: thread => markedUnread.add(thread.id),
-ruleAdded: (login, rule) => rules.push({login, ...rule}),
-clockJumped: () => (hasClockJumped = true),
-/** This and the next give a function that takes the gesture back. */
-userCleared(rows) {
-const takeBack = remember(rows);
-for (const {id, updatedAt} of rows) {
-cleared.set(id, updatedAt);
-kept.delete(id);
-}
-return takeBack;
-},
-userKept(row, kind) {
-const takeBack = remember([row]);
-cleared.delete(row.id);
-kept.set(row.id, {kind, at: sim.now()});
-return takeBack;
-},
-/** What was put back shows, and what was snoozed stays away until it is due. */
-expectKeptRows() {
-const [shown, snoozed] = [selectUnread, selectSnoozed].map(select => sim.select(select).map(row => row.id));
-const {login} = sim.session.account();
-const wrong = [...kept].filter(([id, {kind}]) => {
-if (sim.world.notification(id).user.login !== login) return false;
-if (kind === 'putBack') return !shown.includes(id);
-const mayBeDue = hasClockJumped || news.get(id)!.at > -Infinity;
-return !snoozed.includes(id) && !(mayBeDue && shown.includes(id));
-});
-expect(wrong).toEqual([]);
-},
-/** What an inbox must come to hold: the host's unread, and what the user kept. */
-expectedRows: login => sim.world.inboxOf(login).filter(({id, unread}) => unread || kept.has(id)).map(({id}) => id).sort(),
+    ruleAdded: (login, rule) => rules.push({login, ...rule}),
+    clockJumped: () => (hasClockJumped = true),
+    /** This and the next give a function that takes the gesture back. */
+    userCleared(rows) {
+      const takeBack = remember(rows);
+      for (const {id, updatedAt} of rows) {
+        cleared.set(id, updatedAt);
+        kept.delete(id);
+      }
+      return takeBack;
+    },
+    userKept(row, kind) {
+      const takeBack = remember([row]);
+      cleared.delete(row.id);
+      kept.set(row.id, {kind, at: sim.now()});
+      return takeBack;
+    },
+    /** What was put back shows, and what was snoozed stays away until it is due. */
+    expectKeptRows() {
+      const [shown, snoozed] = [selectUnread, selectSnoozed].map(select =>
+        sim.select(select).map(row => row.id),
+      );
+      const {login} = sim.session.account();
+      const wrong = [...kept].filter(([id, {kind}]) => {
+        if (sim.world.notification(id).user.login !== login) return false;
+        if (kind === 'putBack') return !shown.includes(id);
+        const mayBeDue = hasClockJumped || news.get(id)!.at > -Infinity;
+        return !snoozed.includes(id) && !(mayBeDue && shown.includes(id));
+      });
+      expect(wrong).toEqual([]);
+    },
+    /** What an inbox must come to hold: the host's unread, and what the user kept. */
+    expectedRows: login =>
+      sim.world
+        .inboxOf(login)
+        .filter(({id, unread}) => unread || kept.has(id))
+        .map(({id}) => id)
+        .sort(),
     expectNoneBack() {
       const {login} = sim.session.account();
       const wrong = sim

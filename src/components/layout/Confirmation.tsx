@@ -18,8 +18,11 @@ export function Confirmation({
   isDestructive,
   onConfirm,
   onCancel,
-children,
-}: ConfirmOptions & {onCancel: () => void; children?: ReactNode}): ReactElement {
+  children,
+}: ConfirmOptions & {
+  onCancel: () => void;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.body}>
       <Text variant="small" color="secondary">

@@ -18,7 +18,12 @@ test.each([
   ['team_mention', 'Issue', OPEN, 'forMe'],
   ['assign', 'Issue', OPEN, 'forMe'],
   ['author', 'Issue', {...MERGED, hasWordsAfterEnd: true}, 'forMe'],
-  ['subscribed', 'Issue', {...MERGED, hasWordsAfterEnd: true}, 'everythingElse finished'],
+  [
+    'subscribed',
+    'Issue',
+    {...MERGED, hasWordsAfterEnd: true},
+    'everythingElse finished',
+  ],
   ['subscribed', 'Issue', undefined, 'everythingElse'],
   ['ci_activity', 'CheckSuite', undefined, 'everythingElse ci'],
   ['subscribed', 'Release', undefined, 'everythingElse releases'],

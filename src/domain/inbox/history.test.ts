@@ -1,10 +1,21 @@
-import {MAX_HISTORY_ROWS, addClearing, groupHistory, headingOf, searchHistory} from './history';
+import {
+  MAX_HISTORY_ROWS,
+  addClearing,
+  groupHistory,
+  headingOf,
+  searchHistory,
+} from './history';
 
 const NOW = +new Date(2027, 0, 6, 12, 0);
 const clearing = (minutesAgo: number, cause, ...titles: string[]) => ({
   at: NOW - minutesAgo * 60_000,
   cause,
-  rows: titles.map(title => ({id: title, title, repo: 'harbor/engine', subjectId: '482'})),
+  rows: titles.map(title => ({
+    id: title,
+    title,
+    repo: 'harbor/engine',
+    subjectId: '482',
+  })),
 });
 const OPENED = {kind: 'opened'};
 const RULE = {kind: 'rule', name: 'CI in a/b'};
@@ -38,11 +49,16 @@ test.each([
   ['.*', 0],
 ])('searching for %j finds %i', (query, count) => {
   const history = [clearing(0, SWEEP, 'Retry uploads', 'Café')];
-  expect(searchHistory(history, query).flatMap(({rows}) => rows)).toHaveLength(count);
+  expect(searchHistory(history, query).flatMap(({rows}) => rows)).toHaveLength(
+    count,
+  );
 });
 
 test('a thread is listed once, and the oldest rows make room', () => {
   const titles = Array.from({length: MAX_HISTORY_ROWS}, (_, i) => `t${i}`);
-  const history = addClearing([clearing(9, SWEEP, ...titles)], clearing(0, OPENED, 't0', 'new'));
+  const history = addClearing(
+    [clearing(9, SWEEP, ...titles)],
+    clearing(0, OPENED, 't0', 'new'),
+  );
   expect(history[1].rows.map(row => row.id)).toEqual(titles.slice(1, -1));
 });

@@ -2,12 +2,22 @@ import {noteOf, previewOf, titleOf} from './rowWords';
 import {whatStays} from './sweepWords';
 import {pageOf} from './vocabulary';
 
-const rowOf = fields => ({repo: 'a/b', subjectId: '1', title: 'Fix `pool`', ...fields});
+const rowOf = fields => ({
+  repo: 'a/b',
+  subjectId: '1',
+  title: 'Fix `pool`',
+  ...fields,
+});
 
 test.each([
   ['PullRequest', 'review_requested', {state: 'open'}, 'Review requested'],
   ['PullRequest', 'review_requested', {state: 'merged'}, 'Merged'],
-  ['RepositoryVulnerabilityAlert', 'security_alert', undefined, 'Security alert'],
+  [
+    'RepositoryVulnerabilityAlert',
+    'security_alert',
+    undefined,
+    'Security alert',
+  ],
   ['CheckSuite', 'ci_activity', undefined, 'CI'],
   ['WorkflowRun', 'approval_requested', undefined, 'Approval requested'],
   ['NewThing', 'new_reason', undefined, 'New thing · New reason'],
@@ -24,13 +34,25 @@ test.each([
 });
 
 test.each([
-  ['Nightly workflow run failed for main branch', 'Nightly failed on main', 'workflow:"Nightly" is:failure branch:main'],
-  ['Test & lint workflow run, Attempt #2 cancelled for fix/#1 branch', 'Test & lint cancelled on fix/#1', 'workflow:"Test & lint" is:cancelled branch:fix/#1'],
+  [
+    'Nightly workflow run failed for main branch',
+    'Nightly failed on main',
+    'workflow:"Nightly" is:failure branch:main',
+  ],
+  [
+    'Test & lint workflow run, Attempt #2 cancelled for fix/#1 branch',
+    'Test & lint cancelled on fix/#1',
+    'workflow:"Test & lint" is:cancelled branch:fix/#1',
+  ],
   ['Something else', 'Something else', null],
 ])('the CI title %j', (title, shown, query) => {
   const row = rowOf({type: 'CheckSuite', title});
   const {pathname, searchParams} = new URL(pageOf(row, 'https://github.com'));
-  expect([titleOf(row), pathname, searchParams.get('query')]).toEqual([shown, '/a/b/actions', query]);
+  expect([titleOf(row), pathname, searchParams.get('query')]).toEqual([
+    shown,
+    '/a/b/actions',
+    query,
+  ]);
 });
 
 test.each([
@@ -38,7 +60,15 @@ test.each([
   [9, 0, 3, 'The 9 for you stay, and so do 3 snoozed and anything newer.'],
   [1, 0, 0, 'The 1 for you stays, and so does anything newer.'],
   [0, 28, 0, 'The other 28 stay, and so does anything newer.'],
-  [9, 28, 3, 'The 9 for you stay, and so do the other 28, 3 snoozed and anything newer.'],
-])('%i for me, %i others and %i snoozed stay', (forMe, others, snoozed, words) => {
-  expect(whatStays({forMe, others, snoozed})).toBe(words);
-});
+  [
+    9,
+    28,
+    3,
+    'The 9 for you stay, and so do the other 28, 3 snoozed and anything newer.',
+  ],
+])(
+  '%i for me, %i others and %i snoozed stay',
+  (forMe, others, snoozed, words) => {
+    expect(whatStays({forMe, others, snoozed})).toBe(words);
+  },
+);

@@ -8,8 +8,8 @@ import {createOracle} from 'test/simulation/oracle';
 
 import {clearRows, markOpened, undo} from './actions';
 import {selectHistory} from './historySelectors';
-import {putBack, snooze} from './reminders/actions';
 import {selectUndoable} from './queue/selectors';
+import {putBack, snooze} from './reminders/actions';
 import {selectArrangement, selectListed} from './selectors';
 import {addRule, clearCard, prepareSweep} from './sweeps';
 import {filterChosen} from './viewSlice';
@@ -63,8 +63,9 @@ const undoKey = (sim, batch) => `${sim.session.account().login} ${batch?.id}`;
 function clear({sim, oracle, undos}, rows, action) {
   if (!rows.length) return;
   const takeBack = oracle.userCleared(rows);
-action();
-rememberUndo({sim, undos}, takeBack);}
+  action();
+  rememberUndo({sim, undos}, takeBack);
+}
 
 function rememberUndo({sim, undos}, takeBack) {
   undos.set(
@@ -72,7 +73,7 @@ function rememberUndo({sim, undos}, takeBack) {
       sim,
       sim.select(state => state.queue.batches.at(-1)),
     ),
-    undo,
+    takeBack,
   );
 }
 
@@ -106,28 +107,36 @@ const STEPS = {
       clearRows([row], {action: pickOf(['done', 'mute'], n)}),
     ),
   open: (run, n) => onRow(run, n, markOpened),
-markAll(run) {
-if (run.sim.select(state => state.inboxView.filter) === 'snoozed') return;
-clear(run, run.sim.select(selectListed), () => run.sim.dispatch(prepareSweep()).confirm());
-},
-snooze(run, n) {
-const row = pickOf(run.sim.select(selectListed), n);
-if (!row) return;
-const takeBack = run.oracle.userKept(row, 'snoozed');
-run.sim.dispatch(snooze(row, pickOf(['laterToday', 'tomorrow'], n)));
-rememberUndo(run, takeBack);
-},
-putBack({sim, oracle}, n) {
-const row = pickOf(sim.select(selectHistory).flatMap(({rows}) => rows), n);
-if (!row) return;
-oracle.userKept(row, 'putBack');
-sim.dispatch(putBack(row));
-},
-addRule({sim, oracle}, n) {
-const rule = {filter: pickOf(['everythingElse', 'bots', 'finished'], n), repo: n % 2 ? 'harbor/engine' : undefined};
-oracle.ruleAdded(sim.session.account().login, rule);
-sim.dispatch(addRule(rule));
-},
+  markAll(run) {
+    if (run.sim.select(state => state.inboxView.filter) === 'snoozed') return;
+    clear(run, run.sim.select(selectListed), () =>
+      run.sim.dispatch(prepareSweep()).confirm(),
+    );
+  },
+  snooze(run, n) {
+    const row = pickOf(run.sim.select(selectListed), n);
+    if (!row) return;
+    const takeBack = run.oracle.userKept(row, 'snoozed');
+    run.sim.dispatch(snooze(row, pickOf(['laterToday', 'tomorrow'], n)));
+    rememberUndo(run, takeBack);
+  },
+  putBack({sim, oracle}, n) {
+    const row = pickOf(
+      sim.select(selectHistory).flatMap(({rows}) => rows),
+      n,
+    );
+    if (!row) return;
+    oracle.userKept(row, 'putBack');
+    sim.dispatch(putBack(row));
+  },
+  addRule({sim, oracle}, n) {
+    const rule = {
+      filter: pickOf(['everythingElse', 'bots', 'finished'], n),
+      repo: n % 2 ? 'harbor/engine' : undefined,
+    };
+    oracle.ruleAdded(sim.session.account().login, rule);
+    sim.dispatch(addRule(rule));
+  },
   tickCard(run, n) {
     const card = pickOf(run.sim.select(selectArrangement).cards, n);
     if (card)
@@ -204,10 +213,10 @@ sim.dispatch(addRule(rule));
     sim.thawTimers();
     sim.setDevice({isForeground: true});
   },
-jumpClock({sim, oracle}, n) {
-oracle.clockJumped();
-sim.jumpPhoneClock(pickOf([-30, -1, 1, 30], n) * 60 * MINUTE);
-},
+  jumpClock({sim, oracle}, n) {
+    oracle.clockJumped();
+    sim.jumpPhoneClock(pickOf([-30, -1, 1, 30], n) * 60 * MINUTE);
+  },
   kill: ({sim}) => sim.kill(),
   killInFlight: ({sim, ambushes}, n) =>
     ambushes.push(...Array(n % 3), () => sim.kill()),
@@ -226,21 +235,20 @@ async function expectToConverge(run) {
   STEPS.comeBack(run);
   sim.setDevice({isOnline: true});
   await sim.runUntil(() => !oracle.unsent().length, 10 * MINUTE);
-expect(oracle.unsent()).toEqual([]);
+  expect(oracle.unsent()).toEqual([]);
   for (const [i, login] of LOGINS.entries()) {
     sim.runtime.app.dispatch(accountChosen(accountIds[i]));
-// Whatever is snoozed is due by now.
-STEPS.jumpClock(run, 3);
-STEPS.jumpClock(run, 3);
-STEPS.jumpClock(run, 3);
-const expected = () => oracle.expectedRows(login);
-const isSame = () => String(ids(sim).sort()) === String(expected());
+    // Whatever is snoozed is due by now.
+    STEPS.jumpClock(run, 3);
+    STEPS.jumpClock(run, 3);
+    STEPS.jumpClock(run, 3);
+    const expected = () => oracle.expectedRows(login);
+    const isSame = () => String(ids(sim).sort()) === String(expected());
     for (let minute = 0; minute < 40 && (queued(sim) || !isSame()); minute++) {
       await sim.advance(MINUTE);
       oracle.expectNoneBack();
     }
-    expect([queued(sim), ids(sim).sort()]).toEqual([
-      0, expected()]);
+    expect([queued(sim), ids(sim).sort()]).toEqual([0, expected()]);
   }
 }
 
@@ -285,7 +293,7 @@ test('nothing cleared comes back, no clear is lost, and nothing unseen is cleare
         await run.sim.advance(ms);
         await relaunchIfKilled(run);
         run.oracle.expectNoneBack();
-run.oracle.expectKeptRows();
+        run.oracle.expectKeptRows();
       }
       await expectToConverge(run);
     }),

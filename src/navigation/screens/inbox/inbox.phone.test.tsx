@@ -42,9 +42,9 @@ test('the menu is offered as accessibility actions, less Mute when offline', asy
   const names = () =>
     rowOf(id).props.accessibilityActions.map(({name}) => name);
   act(() => void setDevice(runtime, {isOnline: false}));
-  expect(names()).toEqual(['read', 'done', 'browse']);
+  expect(names()).toEqual(['read', 'snooze', 'done', 'browse']);
   act(() => void setDevice(runtime, {isOnline: true}));
-  expect(names()).toEqual(['read', 'done', 'mute', 'browse']);
+  expect(names()).toEqual(['read', 'snooze', 'done', 'mute', 'browse']);
 
   fireEvent(rowOf(id), 'accessibilityAction', {
     nativeEvent: {actionName: 'done'},

@@ -16,7 +16,6 @@ import {
   untilSent,
 } from 'test/simulation/inbox';
 
-
 import {selectSendingFailure, selectUndoable} from './selectors';
 
 const threadOf = id => ({path: `/notifications/threads/${id}`});

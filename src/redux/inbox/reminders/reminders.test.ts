@@ -2,15 +2,34 @@ import {markOpened, undo} from 'src/redux/inbox/actions';
 import {selectHistory} from 'src/redux/inbox/historySelectors';
 import {selectReminders, selectSnoozed} from 'src/redux/inbox/selectors';
 import {simulateInbox} from 'test/simulation';
-import {MINUTE, PATCH, ids, markAll, notifyOld, restart, rows, swipe, tickCard, untilSent} from 'test/simulation/inbox';
+import {
+  MINUTE,
+  PATCH,
+  ids,
+  markAll,
+  notifyOld,
+  restart,
+  rows,
+  swipe,
+  tickCard,
+  untilSent,
+} from 'test/simulation/inbox';
 
 import {putBack, snooze} from './actions';
 
 const HOUR = 60 * MINUTE;
 const kindOf = (sim, id) => sim.select(selectReminders)[id]?.kind;
-const history = sim => sim.select(selectHistory).flatMap(({cause, rows}) => rows.map(row => `${cause.kind} ${row.id}`));
+const history = sim =>
+  sim
+    .select(selectHistory)
+    .flatMap(({cause, rows}) => rows.map(row => `${cause.kind} ${row.id}`));
 const withIssues = (count: number) =>
-  simulateInbox(0, {prepare: world => Array.from({length: count}, (_, i) => notifyOld(world, {repo: 'a/b'}, `${i + 1}h`))});
+  simulateInbox(0, {
+    prepare: world =>
+      Array.from({length: count}, (_, i) =>
+        notifyOld(world, {repo: 'a/b'}, `${i + 1}h`),
+      ),
+  });
 
 async function goAway(sim, ms: number) {
   sim.setDevice({isForeground: false});
@@ -32,7 +51,11 @@ describe('put back', () => {
     await sim.wait(sim.session.inbox.refresh());
     await goAway(sim, 15 * 24 * HOUR);
     await restart(sim);
-    expect([ids(sim), history(sim), sim.world.unreadIds('ana')]).toEqual([[row.id], [], []]);
+    expect([ids(sim), history(sim), sim.world.unreadIds('ana')]).toEqual([
+      [row.id],
+      [],
+      [],
+    ]);
 
     swipe(sim, row.id);
     sim.dispatch(undo());
@@ -43,15 +66,24 @@ describe('put back', () => {
     expect([ids(sim), kindOf(sim, row.id)]).toEqual([[], undefined]);
   });
 
-  test.each([[50, true], [150, false]])('%i ms into the sending of its clear, holds', async (ms, isUnreadOnHost) => {
-    const sim = await withIssues(1);
-    const [row] = rows(sim);
-    sim.dispatch(markOpened(row));
-    await sim.advance(ms);
-    sim.dispatch(putBack(row));
-    await sim.advance(5 * MINUTE);
-    expect([ids(sim), sim.world.notification(row.id).unread]).toEqual([[row.id], isUnreadOnHost]);
-  });
+  test.each([
+    [50, true],
+    [150, false],
+  ])(
+    '%i ms into the sending of its clear, holds',
+    async (ms, isUnreadOnHost) => {
+      const sim = await withIssues(1);
+      const [row] = rows(sim);
+      sim.dispatch(markOpened(row));
+      await sim.advance(ms);
+      sim.dispatch(putBack(row));
+      await sim.advance(5 * MINUTE);
+      expect([ids(sim), sim.world.notification(row.id).unread]).toEqual([
+        [row.id],
+        isUnreadOnHost,
+      ]);
+    },
+  );
 });
 
 describe('a snoozed row', () => {
@@ -64,20 +96,33 @@ describe('a snoozed row', () => {
     markAll(sim);
     await restart(sim);
     await goAway(sim, 3 * HOUR - MINUTE);
-    expect([ids(sim), sim.select(selectSnoozed), sim.world.unreadIds('ana')]).toEqual([[], [row], [row.id]]);
+    expect([
+      ids(sim),
+      sim.select(selectSnoozed),
+      sim.world.unreadIds('ana'),
+    ]).toEqual([[], [row], [row.id]]);
     await sim.advance(MINUTE);
-    expect([ids(sim), kindOf(sim, row.id)]).toEqual([[row.id], 'backFromSnooze']);
+    expect([ids(sim), kindOf(sim, row.id)]).toEqual([
+      [row.id],
+      'backFromSnooze',
+    ]);
   });
 
   test("returns on someone else's activity, but not on my own", async () => {
     const sim = await withIssues(1);
     const [row] = rows(sim);
     sim.dispatch(snooze(row, 'nextWeek'));
-    sim.world.addComment(sim.world.notification(row.id).topic, {author: 'ana', body: 'Later'});
+    sim.world.addComment(sim.world.notification(row.id).topic, {
+      author: 'ana',
+      body: 'Later',
+    });
     expect(await sim.runUntil(() => rows(sim).length, 3 * MINUTE)).toBe(false);
     sim.world.bump(row.id, {author: 'ines', body: 'Now, please'});
     await sim.advance(MINUTE + 1000);
-    expect([ids(sim), kindOf(sim, row.id)]).toEqual([[row.id], 'backFromSnooze']);
+    expect([ids(sim), kindOf(sim, row.id)]).toEqual([
+      [row.id],
+      'backFromSnooze',
+    ]);
   });
 
   test('that was opened first returns too, offline and after the clock jumps', async () => {
@@ -99,7 +144,11 @@ describe('a snoozed row', () => {
     sim.dispatch(snooze(row, 'tomorrow'));
     sim.dispatch(undo());
     await sim.advance(MINUTE);
-    expect([ids(sim), kindOf(sim, row.id), sim.requests.find(PATCH)]).toEqual([[row.id], undefined, []]);
+    expect([ids(sim), kindOf(sim, row.id), sim.requests.find(PATCH)]).toEqual([
+      [row.id],
+      undefined,
+      [],
+    ]);
   });
 });
 

@@ -1,13 +1,24 @@
 import {clearRows, markOpened, undo} from 'src/redux/inbox/actions';
 import {selectHistory} from 'src/redux/inbox/historySelectors';
 import {putBack} from 'src/redux/inbox/reminders/actions';
-import {selectFilterCounts, selectPrefetchOrder} from 'src/redux/inbox/selectors';
+import {
+  selectFilterCounts,
+  selectPrefetchOrder,
+} from 'src/redux/inbox/selectors';
 import {addRule, prepareSweep} from 'src/redux/inbox/sweeps';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {settingsChanged} from 'src/redux/settings/settingsSlice';
 import {addMorning} from 'test/morning';
 import {simulateInbox} from 'test/simulation';
-import {MINUTE, ids, notifyOld, restart, rows, swipe, untilSent} from 'test/simulation/inbox';
+import {
+  MINUTE,
+  ids,
+  notifyOld,
+  restart,
+  rows,
+  swipe,
+  untilSent,
+} from 'test/simulation/inbox';
 
 const CI = {type: 'CheckSuite', reason: 'ci_activity'};
 const rules = sim => sim.select(state => state.rules.all);
@@ -19,13 +30,32 @@ function sweepTheRest(sim, options) {
 
 test('three taps leave only what needs me, and background runs clear the next morning', async () => {
   let wanted;
-  const sim = await simulateInbox(0, {prepare: world => (wanted = addMorning(world))});
+  const sim = await simulateInbox(0, {
+    prepare: world => (wanted = addMorning(world)),
+  });
   await sim.advance(10_000);
-  expect(sim.select(selectFilterCounts)).toMatchObject({all: 300, forMe: 14, everythingElse: 286, finished: 48, bots: 60, ci: 30, releases: 10});
-  expect(sim.select(selectPrefetchOrder).slice(0, 14).map(row => row.id).sort()).toEqual(wanted.sort());
+  expect(sim.select(selectFilterCounts)).toMatchObject({
+    all: 300,
+    forMe: 14,
+    everythingElse: 286,
+    finished: 48,
+    bots: 60,
+    ci: 30,
+    releases: 10,
+  });
+  expect(
+    sim
+      .select(selectPrefetchOrder)
+      .slice(0, 14)
+      .map(row => row.id)
+      .sort(),
+  ).toEqual(wanted.sort());
   sweepTheRest(sim, {addsRule: true});
   await untilSent(sim);
-  expect([ids(sim).sort(), sim.world.unreadIds('ana').sort()]).toEqual([wanted, wanted]);
+  expect([ids(sim).sort(), sim.world.unreadIds('ana').sort()]).toEqual([
+    wanted,
+    wanted,
+  ]);
 
   sim.kill();
   await sim.advance(24 * 60 * MINUTE);
@@ -35,7 +65,10 @@ test('three taps leave only what needs me, and background runs clear the next mo
   expect(ids(sim).sort()).toEqual(wanted);
   await untilSent(sim);
   expect(sim.world.unreadIds('ana').sort()).toEqual(wanted);
-  expect(sim.select(selectHistory)[0].cause).toEqual({kind: 'rule', name: 'Everything else'});
+  expect(sim.select(selectHistory)[0].cause).toEqual({
+    kind: 'rule',
+    name: 'Everything else',
+  });
 });
 
 test.each([
@@ -43,12 +76,22 @@ test.each([
   ['a bot', {author: 'stale[bot]'}, 0],
   ['me', {author: 'ana'}, 0],
 ])('words by %s on my closed issue', async (_who, comment, forMe) => {
-  const sim = await simulateInbox(0, {prepare(world) {
-    const topic = world.addIssue('a/b', {author: 'ana', state: 'CLOSED', at: world.clock.ago('2h')});
-    world.addComment(topic, {...comment, body: 'Still broken', at: world.clock.ago('1h')});
-    world.addComment(topic, {author: 'lock[bot]', body: 'Locked'});
-    world.notify('ana', {topic, reason: 'author'});
-  }});
+  const sim = await simulateInbox(0, {
+    prepare(world) {
+      const topic = world.addIssue('a/b', {
+        author: 'ana',
+        state: 'CLOSED',
+        at: world.clock.ago('2h'),
+      });
+      world.addComment(topic, {
+        ...comment,
+        body: 'Still broken',
+        at: world.clock.ago('1h'),
+      });
+      world.addComment(topic, {author: 'lock[bot]', body: 'Locked'});
+      world.notify('ana', {topic, reason: 'author'});
+    },
+  });
   await sim.advance(5000);
   expect(sim.select(selectFilterCounts).forMe).toBe(forMe);
 });
@@ -57,7 +100,9 @@ test('a rule keeps to its repository, and waits for details', async () => {
   const sim = await simulateInbox(0);
   sim.dispatch(addRule({filter: 'everythingElse', repo: 'a/noisy'}));
   const noDetails = sim.faults.on({operation: 'RowDetails'}, 500);
-  const [issue, elsewhere] = ['a/noisy', 'a/quiet'].map(repo => sim.world.notify('ana', {repo}).id);
+  const [issue, elsewhere] = ['a/noisy', 'a/quiet'].map(
+    repo => sim.world.notify('ana', {repo}).id,
+  );
   sim.world.notify('ana', {repo: 'a/noisy', ...CI});
   await sim.advance(3 * MINUTE);
   expect(sim.world.unreadIds('ana')).toEqual([elsewhere, issue]);
@@ -67,11 +112,19 @@ test('a rule keeps to its repository, and waits for details', async () => {
 });
 
 test('a rule leaves a row that was put back, undone, refused or marked unread', async () => {
-  const sim = await simulateInbox(0, {prepare: world => [1, 2, 3, 4].map(() => notifyOld(world, CI))});
+  const sim = await simulateInbox(0, {
+    prepare: world => [1, 2, 3, 4].map(() => notifyOld(world, CI)),
+  });
   const [first, undone, refused, markedUnread] = rows(sim);
   swipe(sim, undone.id);
   sim.dispatch(undo());
-  sim.faults.on({path: '/notifications/threads/*', where: call => call.path.endsWith(refused.id)}, 403);
+  sim.faults.on(
+    {
+      path: '/notifications/threads/*',
+      where: call => call.path.endsWith(refused.id),
+    },
+    403,
+  );
   sim.faults.on({method: 'PUT'}, 403);
   sim.dispatch(addRule({filter: 'ci'}));
   await untilSent(sim);
@@ -89,11 +142,17 @@ test('Undo takes back the rule with its sweep, and the filter outlasts a restart
   sim.dispatch(undo());
   sim.dispatch(filterChosen('ci'));
   await restart(sim);
-  expect([rules(sim), ids(sim).length, sim.select(state => state.inboxView.filter)]).toEqual([[], 1, 'ci']);
+  expect([
+    rules(sim),
+    ids(sim).length,
+    sim.select(state => state.inboxView.filter),
+  ]).toEqual([[], 1, 'ci']);
 });
 
 test('with Done chosen in Settings, every kind of clear marks done, but "Mark read" does not', async () => {
-  const sim = await simulateInbox(0, {prepare: world => [1, 2, 3, 4, 5].map(() => notifyOld(world, CI))});
+  const sim = await simulateInbox(0, {
+    prepare: world => [1, 2, 3, 4, 5].map(() => notifyOld(world, CI)),
+  });
   sim.runtime.app.dispatch(settingsChanged({clearAction: 'done'}));
   const [read, swiped, opened] = rows(sim);
   swipe(sim, read.id, {action: 'read'});
@@ -102,7 +161,10 @@ test('with Done chosen in Settings, every kind of clear marks done, but "Mark re
   sweepTheRest(sim, {});
   await untilSent(sim);
   const notDone = sim.world.inboxOf('ana').filter(thread => !thread.isDone);
-  expect([notDone.map(({id}) => id), sim.world.unreadIds('ana')]).toEqual([[read.id], []]);
+  expect([notDone.map(({id}) => id), sim.world.unreadIds('ana')]).toEqual([
+    [read.id],
+    [],
+  ]);
 });
 
 test('Done on a thread whose opening is still being sent is not lost', async () => {

@@ -1,4 +1,3 @@
-import {selectHasDraft} from 'src/redux/composer/drafts';
 import {type ReactElement, memo} from 'react';
 import {PixelRatio, View} from 'react-native';
 
@@ -19,6 +18,7 @@ import {plainInlineText} from 'src/domain/inlineText';
 import {describeType} from 'src/domain/subjectTypes';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
+import {selectHasDraft} from 'src/redux/composer/drafts';
 import {selectReminders} from 'src/redux/inbox/selectors';
 import {
   useAccountSelector,
@@ -57,7 +57,7 @@ export const InboxRow = memo(function InboxRow({
   const reminder = useAccountSelector(state => selectReminders(state)[row.id]);
   const {clearAction, rightSwipe} = useAppSelector(state => state.settings);
   const subject = subjectOf(row);
-  const hasDraft = useAccountSelector(state => !!subject && selectHasDraft(state, subject));
+  const hasDraft = useAccountSelector(state => selectHasDraft(state, subject));
 
   const look = rowLook(row, details?.state);
   const isSecurity = describeType(row.type).group === 'security';
