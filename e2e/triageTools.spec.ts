@@ -129,7 +129,8 @@ test("a repository's header sticks, folds, and says what its tick cleared", asyn
   await expect(fold).toHaveCount(1);
   await inboxRows(page).first().hover();
   await page.mouse.wheel(0, 1600);
-  await expect(page.getByText('Thread 20', {exact: true})).toBeInViewport();
+  await expect(page.getByText('Thread 0', {exact: true})).not.toBeInViewport();
+  await expect(fold.last()).toBeInViewport();
   await fold.last().click();
   await expect(inboxRows(page)).toHaveCount(0);
   await expect(button(page, 'Unfold harbor/engine')).toHaveCount(1);

@@ -7,7 +7,7 @@ export type Tap = {
 };
 
 const MAX_INTERVAL_MS = 350;
-const MAX_DISTANCE = 40;
+const MAX_DISTANCE = 20;
 
 /**
  * True for the second half of a double tap when it lands on something else:

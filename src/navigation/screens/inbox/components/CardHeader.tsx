@@ -23,13 +23,19 @@ export const CARD_GAP = 10;
 
 const MENU_ACTION = [{name: 'menu', label: 'Rules and unwatch'}];
 
-type Props = {card: Card; isFolded: boolean};
+type Props = {
+  card: Card;
+  isFolded: boolean;
+  /** Called before its rows go, by being folded or cleared. */
+  onCollapse?: () => void;
+};
 
 const isSameCard = (
   {card: a, isFolded}: Props,
   {card: b, ...next}: Props,
 ): boolean =>
   isFolded === next.isFolded &&
+  !next.onCollapse &&
   a.repo === b.repo &&
   a.rows.length === b.rows.length &&
   shallowEqual(a.rows, b.rows);
@@ -37,6 +43,7 @@ const isSameCard = (
 export const CardHeader = memo(function CardHeader({
   card: {repo, rows},
   isFolded,
+  onCollapse,
 }: Props): ReactElement {
   const styles = useStyles();
   const dispatch = useAccountDispatch();
@@ -45,7 +52,12 @@ export const CardHeader = memo(function CardHeader({
   const name = repo || 'Other';
   function clear(): void {
     hapticTick();
+    onCollapse?.();
     dispatch(clearCard(rows));
+  }
+  function toggleFold(): void {
+    onCollapse?.();
+    dispatch(foldToggled(repo));
   }
   function showMenu(): void {
     if (repo) sheets.open({title: repo, body: <CardMenu repo={repo} />});
@@ -71,7 +83,7 @@ export const CardHeader = memo(function CardHeader({
       <Touchable
         label={`${isFolded ? 'Unfold' : 'Fold'} ${name}`}
         aria-expanded={!isFolded}
-        onPress={() => dispatch(foldToggled(repo))}
+        onPress={toggleFold}
         onLongPress={showMenu}
         style={styles.fold}>
         <Icon

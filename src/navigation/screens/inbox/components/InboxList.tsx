@@ -1,5 +1,9 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
 import {
   type ReactElement,
   memo,
@@ -91,9 +95,18 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
     [items],
   );
   const renderItem = useCallback(
-    ({item}: {item: Item}) =>
+    ({item, index, target}: ListRenderItemInfo<Item>) =>
       isCard(item) ? (
-        <CardHeader card={item} isFolded={foldedRepos.includes(item.repo)} />
+        <CardHeader
+          card={item}
+          isFolded={foldedRepos.includes(item.repo)}
+          // The list would otherwise stay scrolled past the cards that move up.
+          onCollapse={
+            target === 'StickyHeader'
+              ? () => void list.current?.scrollToIndex({index})
+              : undefined
+          }
+        />
       ) : (
         <InboxRow row={rowOf(item)} isLast={'last' in item} actions={actions} />
       ),
