@@ -52,6 +52,7 @@ export function SignedInNavigator(): ReactElement {
             options={{title: 'Recently cleared'}}
           />
           <Stack.Screen name="Notice" component={NoticeScreen} />
+          <Stack.Screen name="FileDiff" component={FileDiff} />
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />

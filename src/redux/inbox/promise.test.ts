@@ -228,7 +228,7 @@ async function relaunchIfKilled({sim}) {
 
 /** On a good line, every clear reaches the host and the list comes to match it. */
 async function expectToConverge(run) {
-  const {sim, world, oracle, accountIds} = run;
+  const {sim, oracle, accountIds} = run;
   run.ambushes.length = 0;
   sim.network.loss = 0;
   await relaunchIfKilled(run);

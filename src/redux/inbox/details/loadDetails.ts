@@ -58,7 +58,7 @@ export const selectRowsDue = derive(
 
 /** The unread rows whose checks need a second query. */
 const selectChecksDue = derive(
-  [selectUnconfirmedRows, state => state.details.byId, selectQueuedIds],
+  [selectInboxRows, state => state.details.byId, selectQueuedIds],
   (rows, details, queuedIds) =>
     rows.filter(
       row =>
