@@ -18,3 +18,14 @@ export function shortAge(time: number, now: number): string {
 export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** Drops a path's first folders until it fits `length`. The file's name always stays. */
+export function shortPath(path: string, length: number): string {
+  const parts = path.split('/');
+  let short = path;
+  while (short.length > length && parts.length > 1) {
+    parts.shift();
+    short = `…/${parts.join('/')}`;
+  }
+  return short;
+}

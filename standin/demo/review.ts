@@ -143,7 +143,7 @@ export function seedReview(world: World): void {
         path: 'src/upload.ts',
         startLine: 8,
         line: 9,
-        body: 'This can send a chunk twice. Could `retry` check the offset first?\n\n```suggestion\n    const chunk = file.slice(offset, offset + chunkSize);\n    await resume(() => send(chunk));\n```',
+        body: 'This can send a chunk twice. Could `retry` check the offset first?\n\n```suggestion\n    const chunk = file.slice(offset, offset + chunkSize);\n    await resume(() => send(chunk, offset));\n```',
         reactions: {THUMBS_UP: ['demo', 'ines'], EYES: ['kenji']},
       },
     ],

@@ -56,5 +56,5 @@ export function ShortenedText({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', maxWidth: '100%'},
   start: {flexShrink: 1},
-  end: {flexShrink: 0, maxWidth: '85%'},
+  end: {flexShrink: 0, maxWidth: '100%'},
 });

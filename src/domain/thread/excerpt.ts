@@ -1,4 +1,10 @@
-import {type DiffLine, parsePatch} from 'src/domain/files/diff';
+import {dropRight, isEqual} from 'es-toolkit';
+
+import {
+  type DiffLine,
+  parsePatch,
+  replacementLines,
+} from 'src/domain/files/diff';
 
 import type {ReviewThread} from './types';
 
@@ -81,4 +87,42 @@ export function suggestionBase(
   return firstLine
     ? {path: thread.path, firstLine, lines: lines.map(({text}) => text)}
     : undefined;
+}
+
+function countSameAtStart(a: string[], b: string[]): number {
+  const differsAt = a.findIndex((one, index) => one !== b[index]);
+  return differsAt < 0 ? a.length : differsAt;
+}
+
+/** A suggestion as a diff, without the lines at either end that it keeps. */
+export function suggestionLines(
+  {firstLine, lines}: SuggestionBase,
+  suggested: string[],
+): DiffLine[] {
+  if (isEqual(lines, suggested))
+    return replacementLines(lines, suggested, firstLine);
+  const head = countSameAtStart(lines, suggested);
+  const [removed, added] = [lines.slice(head), suggested.slice(head)];
+  const tail = countSameAtStart([...removed].reverse(), [...added].reverse());
+  return replacementLines(
+    dropRight(removed, tail),
+    dropRight(added, tail),
+    firstLine + head,
+  );
+}
+
+/** Removes the indent that all lines share, so that fewer of them wrap. */
+export function withoutSharedIndent(lines: DiffLine[]): DiffLine[] {
+  const indents = lines
+    .filter(({text}) => text.trim())
+    .map(({text}) => [.../^[ \t]*/.exec(text)![0]]);
+  const width = indents.reduce(
+    (least, indent) => Math.min(least, countSameAtStart(indent, indents[0]!)),
+    indents[0]?.length ?? 0,
+  );
+  return lines.map(line => ({
+    ...line,
+    text: line.text.slice(width),
+    counterpart: line.counterpart?.slice(width),
+  }));
 }

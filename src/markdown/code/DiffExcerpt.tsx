@@ -1,8 +1,9 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {type DiffLine, digitsOf} from 'src/domain/files/diff';
+import {withoutSharedIndent} from 'src/domain/thread/excerpt';
 import {counted} from 'src/domain/wording';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -20,10 +21,14 @@ export function DiffExcerpt({lines, path, label}: Props): ReactElement {
   const styles = useStyles();
   const [limit, setLimit] = useState(FIRST_LINES);
   const more = Math.min(lines.length - limit, MORE_LINES);
+  const shown = useMemo(
+    () => withoutSharedIndent(lines).slice(0, limit),
+    [lines, limit],
+  );
   const digits = digitsOf(lines);
   return (
     <View role="group" aria-label={label} style={styles.box}>
-      {lines.slice(0, limit).map(line => (
+      {shown.map(line => (
         <DiffLineRow
           key={line.key}
           line={line}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {replacementLines} from 'src/domain/files/diff';
+import {suggestionLines} from 'src/domain/thread/excerpt';
 
 import {DiffExcerpt} from '../code/DiffExcerpt';
 import {wholeCodeLines} from '../parse/find';
@@ -15,7 +16,7 @@ export function Suggestion({id}: {id: string}): ReactElement {
   const lines = useMemo(() => {
     const added = wholeCodeLines(cell.text, id);
     return base
-      ? replacementLines(base.lines, added, base.firstLine)
+      ? suggestionLines(base, added)
       : replacementLines([], added, 1).map(line => ({...line, right: null}));
   }, [cell.text, id, base]);
   const onlyRemoves = lines.every(({change}) => change === 'removed');

@@ -1,23 +1,27 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
-import {ShortenedText} from 'src/components/labels/ShortenedText';
+import {Text} from 'src/components/labels/Text';
+import {shortPath} from 'src/domain/wording';
 import type {ColorName} from 'src/theme/colors';
+
+/** About one line of a bubble on a phone. */
+const COLUMNS = 42;
 
 type Props = {path: string; lines: string; color?: ColorName};
 
-/** A place in a file. Its folders are cut short, never its name or lines. */
+/** A place in a file. Its first folders may be dropped, and the rest wraps. */
 export function PathLabel({
   path,
   lines,
   color = 'accentInk',
 }: Props): ReactElement {
-  const slash = Math.max(path.lastIndexOf('/'), 0);
+  const end = lines && `, ${lines}`;
   return (
-    <ShortenedText
-      variant="code"
-      color={color}
-      start={path.slice(0, slash)}
-      end={path.slice(slash) + (lines && `, ${lines}`)}
-    />
+    <Text variant="code" color={color} style={styles.label}>
+      {shortPath(path, COLUMNS - end.length) + end}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({label: {flexShrink: 1}});

@@ -74,6 +74,11 @@ test.each([
   ).toBe(replaced);
 });
 
+test('a remark on the whole file has no lines', async () => {
+  const thread = await fetchRemark({line: null});
+  expect([linesLabel(thread), shownLines(thread)]).toEqual(['', '']);
+});
+
 test('a copy stored by 0.1.0 shows its lines, and guesses none for a suggestion', () => {
   const stored = {line: 9, side: 'RIGHT', hunk: [' h', '-x', '+i']};
   expect(linesLabel(stored)).toBe('line 9');
