@@ -127,3 +127,26 @@ test("a link into the same thread's gap scrolls there, and opens no second copy"
   await page.getByRole('link', {name: 'As I said'}).click();
   await expect(inList(page, 'Comment 70')).toBeInViewport();
 });
+
+test('a picture that failed offline loads when the connection returns', async ({
+  page,
+  context,
+  github: {world},
+}) => {
+  const topic = seedIssue(world, 0, {body: '![Trace]({{web}}/images/a.png)'});
+  const {id} = world.notify('ana', {topic});
+  const prefetched = page.waitForResponse(response =>
+    /query Thread\b/.test(response.request().postData() ?? ''),
+  );
+  await signIn(page, world.addToken('ana'));
+  await (await prefetched).finished();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await rowOf(page, id).click();
+  await expect(page.getByText(/Could not load|Tap to load/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.getByTestId('image').locator('img')).not.toHaveJSProperty(
+    'naturalWidth',
+    0,
+  );
+});

@@ -11,6 +11,7 @@ import {useColors} from 'src/theme/useColors';
 
 import {SignedInNavigator} from './SignedInNavigator';
 import {SignedOutNavigator} from './SignedOutNavigator';
+import {OnlineProvider} from './components/OnlineProvider';
 import {StorageReadFailure} from './components/StorageReadFailure';
 
 const PAGE_TITLE = {formatter: (): string => 'Notifications'};
@@ -47,7 +48,9 @@ export function RootNavigator(): ReactElement {
       {session ? (
         <SessionContext value={session}>
           <Provider store={session.store}>
-            <SignedInNavigator />
+            <OnlineProvider>
+              <SignedInNavigator />
+            </OnlineProvider>
           </Provider>
         </SessionContext>
       ) : (

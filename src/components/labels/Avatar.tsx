@@ -1,7 +1,8 @@
 import {Image} from 'expo-image';
-import type {ReactElement} from 'react';
+import {type ReactElement, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {OnlineContext} from 'src/components/OnlineContext';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Text} from './Text';
@@ -16,6 +17,8 @@ type Props = {
 /** Shows the name's first letter until the picture loads, and when offline. */
 export function Avatar({name, url, size, square}: Props): ReactElement {
   const styles = useStyles();
+  const isOnline = useContext(OnlineContext);
+  const [failedUrl, setFailedUrl] = useState<string>();
   const shape = {
     width: size,
     height: size,
@@ -30,10 +33,13 @@ export function Avatar({name, url, size, square}: Props): ReactElement {
         style={{fontSize: size / 2, lineHeight: size}}>
         {name.charAt(0).toUpperCase()}
       </Text>
-      {!!url && (
+      {/* A picture that failed is mounted afresh when the connection returns. */}
+      {!!url && (isOnline || url !== failedUrl) && (
         <Image
           source={url}
           recyclingKey={url}
+          onError={() => setFailedUrl(url)}
+          onLoad={() => setFailedUrl(undefined)}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

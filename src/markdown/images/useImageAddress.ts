@@ -1,5 +1,7 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useContext, useEffect, useEffectEvent, useState} from 'react';
 import {lru} from 'tiny-lru';
+
+import {OnlineContext} from 'src/components/OnlineContext';
 
 import type {MarkdownOptions} from '../options';
 import {type ImageRoute, isOnGitHub} from './imageRoute';
@@ -30,12 +32,21 @@ export function useImageAddress(
   {resolveImage, webUrl}: MarkdownOptions,
 ): ImageLoading {
   const [size, setSize] = useState(loaded.get(url)?.size);
-  const [state, setState] = useState((): State => {
+  function firstState(): State {
     const address = loaded.get(url)?.address ?? (kind === 'direct' && url);
     return address
       ? {status: 'ready', address, lastTry: false}
       : {status: 'resolving'};
-  });
+  }
+  const [state, setState] = useState(firstState);
+
+  const isOnline = useContext(OnlineContext);
+  const [wasOnline, setWasOnline] = useState(isOnline);
+  if (isOnline !== wasOnline) {
+    setWasOnline(isOnline);
+    const hasGivenUp = state.status === 'failed' || state.status === 'waiting';
+    if (isOnline && hasGivenUp) setState(firstState());
+  }
 
   const resolve = useEffectEvent(async (): Promise<State> => {
     const address = await resolveImage?.(url).catch(() => null);

@@ -35,7 +35,7 @@ import {
   rulesWait,
   undoWait,
 } from './schedule';
-import {selectListed} from './selectors';
+import {selectPrefetchOrder} from './selectors';
 
 /** The one owner of an account's polling and of sending its queue. */
 export type InboxSync = {
@@ -68,7 +68,7 @@ export function createInboxSync(
   const {dispatch, getState} = store;
   const {app, github} = services;
   const scheduler = createScheduler(store);
-  const prefetch = createPrefetcher(store, github, () => {
+  const prefetch = createPrefetcher(store, services, () => {
     const {isOnline, isOnScreen} = getState().presence;
     return isOnline && isOnScreen;
   });
@@ -114,7 +114,7 @@ export function createInboxSync(
       updatePresence();
       stops.push(
         app.subscribe(updatePresence),
-        watch(store, () => selectListed(getState()), prefetch.restart),
+        watch(store, () => selectPrefetchOrder(getState()), prefetch.restart),
         watch(store, () => getState().polling.poll, prefetch.restart),
       );
 

@@ -173,6 +173,10 @@ export const STORED_INDEX = z.array(
   z.object({key: text, slot: number, bytes: number}),
 );
 
+export const STORED_DIFF = z.object({
+  page: z.object({files: listOf('path'), pageCount: number}),
+});
+
 export const STORED_COPY = z.object({
   thread: z.object({
     title: text,

@@ -1,37 +1,35 @@
 import {fetchThread} from 'src/apis/github/thread/fetchThread';
+import {FAILURES, RequestError} from 'src/domain/failure';
+import type {Notification} from 'src/domain/inbox/notification';
 import {type SubjectRef, subjectKey} from 'src/domain/subject';
-import {includesLanding, isCurrent} from 'src/domain/thread/landing';
+import {includesAllUnread, isCurrent} from 'src/domain/thread/landing';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
+import {findLastRead} from './lastRead';
 import {selectThread} from './threadApi';
-import {getThreadCache} from './threadCache';
+import {fitsInCache, getThreadCache} from './threadCache';
 import {updateInboxRow} from './updateInboxRow';
 
-const MAX_REMEMBERED = 500;
-
 /**
- * Stores a thread for offline reading, back to its first unread item. Rejects
- * if the fetch fails.
+ * Stores all of a thread that is unread, or as much as one entry holds. Resolves to
+ * false if there is no room for it yet, and rejects if any part of the fetch fails.
  */
 export function prefetchThread(
   ref: SubjectRef,
-  {updatedAt, lastReadAt}: {updatedAt: number; lastReadAt: number | null},
-): AccountThunk<Promise<void>> {
+  row: Pick<Notification, 'id' | 'updatedAt' | 'lastReadAt'>,
+): AccountThunk<Promise<boolean>> {
   return async (dispatch, getState, {github, storage}) => {
     const key = subjectKey(ref);
-    const landing = {updatedAt, lastReadAt};
+    const {updatedAt} = row;
+    const landing = {...findLastRead(getState(), ref, row), updatedAt};
     const threadCache = getThreadCache(storage.cache);
-    // Fetch each version once: one that was too large or evicted would be again.
-    if (threadCache.prefetchedVersions.get(key) === updatedAt) return;
+    if (!(await threadCache.hasRoomFor(key))) return false;
     const copy = await threadCache.read(key);
-    if (copy && isCurrent(copy, landing) && includesLanding(copy, landing))
-      return;
+    if (copy && isCurrent(copy, landing) && includesAllUnread(copy, landing))
+      return true;
 
-    const wanted = {...landing, isBackground: true};
+    const wanted = {...landing, isBackground: true, fits: fitsInCache};
     const thread = await fetchThread(github, ref, wanted);
-    if (threadCache.prefetchedVersions.size >= MAX_REMEMBERED)
-      threadCache.prefetchedVersions.clear();
-    threadCache.prefetchedVersions.set(key, updatedAt);
     await threadCache.update(key, 'ahead', stored => {
       // The user may have opened it, and written in it, in the meantime.
       const isOvertaken =
@@ -43,5 +41,7 @@ export function prefetchThread(
       dispatch(updateInboxRow(thread));
       return thread;
     });
+    if (thread.missing === 'failed') throw new RequestError(FAILURES.garbled);
+    return true;
   };
 }

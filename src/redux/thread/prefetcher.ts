@@ -1,13 +1,23 @@
-import {debounce} from 'es-toolkit/function';
+import {lru} from 'tiny-lru';
 
-import type {GitHubClient} from 'src/apis/github/client';
 import {toFailure} from 'src/domain/failure';
-import {type Notification, subjectOf} from 'src/domain/inbox/notification';
-import {TIMING} from 'src/domain/inbox/timing';
-import {selectArrangement} from 'src/redux/inbox/selectors';
-import type {AccountStore} from 'src/redux/store/accountStore';
+import {subjectOf} from 'src/domain/inbox/notification';
+import {
+  type Delay,
+  NO_DELAY,
+  TIMING,
+  backOff,
+  timeLeft,
+} from 'src/domain/inbox/timing';
+import {subjectKey} from 'src/domain/subject';
+import {detailsWait} from 'src/redux/inbox/schedule';
+import {selectPrefetchOrder} from 'src/redux/inbox/selectors';
+import type {AccountStore, AccountThunk} from 'src/redux/store/accountStore';
+import type {Services} from 'src/redux/store/services';
 
+import {prefetchDiff} from './offlineDiff';
 import {prefetchThread} from './prefetchThread';
+import {getThreadCache} from './threadCache';
 
 export type Prefetcher = {
   /** Stops what is under way, and starts again once the list stops changing. */
@@ -15,68 +25,162 @@ export type Prefetcher = {
   stop(): void;
 };
 
+type Task = {
+  kind: 'thread' | 'diff';
+  id: string;
+  /** The notification's `updatedAt`. Each version is fetched once. */
+  version: number;
+  /** Resolves to false if there was no room. */
+  action: AccountThunk<Promise<boolean>>;
+};
+
+type Progress = {
+  version: number;
+  /** It is under way, or finished. */
+  isClaimed: boolean;
+  failureCount: number;
+  delay: Delay;
+};
+
 const MAX_THREADS = 50;
+const MAX_REMEMBERED = 500;
 const CONCURRENCY = 3;
 /** The share of the hourly rate limit that is left to the user's other apps. */
 const RESERVED_BUDGET = 0.25;
+const MAX_RETRY_MS = 10 * 60_000;
+/** The same, after a failure that would hit every thread. */
+const MAX_PAUSE_MS = 30_000;
+
+const diffTaskId = (key: string): string => `${key} diff`;
 
 /** Stores the next unread threads, so that they open at once, offline too. */
 export function createPrefetcher(
   store: AccountStore,
-  github: GitHubClient,
+  {github, storage}: Services,
   isWanted: () => boolean,
 ): Prefetcher {
-  const handled = new WeakSet<Notification>();
+  const cache = getThreadCache(storage.cache);
+  const progress = lru<Progress>(MAX_REMEMBERED);
+  let pause = {failureCount: 0, delay: NO_DELAY};
+  let timer: ReturnType<typeof setTimeout> | undefined;
   let generation = 0;
+  /** The latest batch of tasks, which a new run waits for. */
+  let running: Promise<unknown> = Promise.resolve();
+  cache.onDisplaced = ({key, diff}) =>
+    progress.delete(diff ? diffTaskId(diff.threadKey) : key);
 
-  /** Resolves to false after a failure that would hit the other threads too. */
-  async function storeThread(row: Notification): Promise<boolean> {
-    const subject = subjectOf(row);
-    handled.add(row);
+  /** Threads come before diffs, here as in the cache. */
+  function planTasks(): Task[] {
+    const next = selectPrefetchOrder(store.getState())
+      .flatMap(row => {
+        const ref = subjectOf(row);
+        return ref ? {row, ref, key: subjectKey(ref)} : [];
+      })
+      .slice(0, MAX_THREADS);
+    cache.setOrder(next.map(({key}) => key));
+    const reviews = next.filter(({row}) => row.reason === 'review_requested');
+    return [
+      ...next.map(({row, ref, key}) => ({
+        kind: 'thread' as const,
+        id: key,
+        version: row.updatedAt,
+        action: prefetchThread(ref, row),
+      })),
+      ...reviews.map(({row, ref, key}) => ({
+        kind: 'diff' as const,
+        id: diffTaskId(key),
+        version: row.updatedAt,
+        action: prefetchDiff(ref, row.updatedAt),
+      })),
+    ];
+  }
+
+  function waitOf({id, version}: Task): number {
+    const known = progress.get(id);
+    if (known?.version !== version) return 0;
+    return known.isClaimed ? Infinity : timeLeft(known.delay, Date.now());
+  }
+
+  async function runTask({id, version, action}: Task): Promise<void> {
+    const known = progress.get(id);
+    const failureCount =
+      known?.version === version ? known.failureCount + 1 : 1;
+    const claim = {version, isClaimed: true, failureCount, delay: NO_DELAY};
+    progress.set(id, claim);
     try {
-      if (subject) await store.dispatch(prefetchThread(subject, row));
-      return true;
+      if (!(await store.dispatch(action))) progress.delete(id);
+      pause = {failureCount: 0, delay: NO_DELAY};
     } catch (error) {
       const {kind} = toFailure(error);
-      if (kind === 'notFound' || kind === 'forbidden') return true;
-      // Only these are tried again, or a thread that always fails would block the rest.
-      if (kind === 'unreachable' || kind === 'rateLimit') handled.delete(row);
-      return false;
+      if (kind === 'notFound' || kind === 'forbidden') return;
+      const delay = backOff(failureCount, Date.now(), MAX_RETRY_MS);
+      progress.set(id, {...claim, isClaimed: false, delay});
+      const count = pause.failureCount + 1;
+      pause = {
+        failureCount: count,
+        delay: backOff(count, Date.now(), MAX_PAUSE_MS),
+      };
     }
+  }
+
+  /** How long to wait before starting `count` tasks. */
+  function startWait(count: number): number {
+    const state = store.getState();
+    const now = Date.now();
+    // The rows' details share GraphQL's budget, and matter more.
+    const areDetailsNext =
+      !state.detailsLoading.failureCount &&
+      detailsWait(state, github, now) < Infinity;
+    return Math.max(
+      areDetailsNext ? TIMING.settle : 0,
+      timeLeft(pause.delay, now),
+      state.connection.blockedUntil.graphql - now,
+      github.graphqlWait(count),
+    );
   }
 
   async function run(): Promise<void> {
     const startedIn = generation;
-    const next = selectArrangement(store.getState())
-      .cards.flatMap(card => card.rows)
-      .filter(subjectOf)
-      .slice(0, MAX_THREADS);
-    const due = next.filter(row => !handled.has(row));
-    while (due.length) {
+    const tasks = planTasks();
+    /** Those that found no room wait for the inbox to change. */
+    const tried = new Set<Task>();
+    for (;;) {
+      await running;
       await github.whenIdle();
-      const count = [CONCURRENCY, 1].find(n => !github.graphqlWait(n));
-      if (
-        !count ||
-        startedIn !== generation ||
-        !isWanted() ||
-        github.budgetLeft('graphql') < RESERVED_BUDGET
-      )
-        return;
-      const rows = due.splice(0, count);
-      if ((await Promise.all(rows.map(storeThread))).includes(false)) return;
+      if (startedIn !== generation || !isWanted()) return;
+      // The next poll looks again.
+      if (github.budgetLeft('graphql') < RESERVED_BUDGET) return;
+
+      const open = tasks.filter(
+        task => !tried.has(task) || progress.has(task.id),
+      );
+      const wait = Math.max(startWait(1), Math.min(...open.map(waitOf)));
+      if (wait > 0) return runAfter(wait);
+      const count =
+        pause.failureCount || startWait(CONCURRENCY) ? 1 : CONCURRENCY;
+      const due = open.filter(task => !waitOf(task));
+      // A diff is found through its stored thread, so they never share a batch.
+      const batch = due
+        .slice(0, count)
+        .filter(task => task.kind === due[0]!.kind);
+      batch.forEach(task => tried.add(task));
+      running = Promise.all(batch.map(runTask));
     }
   }
 
-  const runSoon = debounce(() => void run(), TIMING.settle);
+  function runAfter(ms: number): void {
+    if (ms < Infinity) timer = setTimeout(() => void run(), ms);
+  }
+
   function stop(): void {
     generation++;
-    runSoon.cancel();
+    clearTimeout(timer);
   }
   return {
     stop,
     restart() {
       stop();
-      if (isWanted()) runSoon();
+      if (isWanted()) runAfter(TIMING.settle);
     },
   };
 }

@@ -119,7 +119,7 @@ test('events by one actor are grouped, and unknown ones and a merge’s close ar
 
 test('a prefetched thread is fetched once, and opens with no answer from the host', async () => {
   const {open, store, requests, faults, thread} = await start(1);
-  const landing = {updatedAt: 2e12, lastReadAt: null};
+  const landing = {id: '1', updatedAt: 2e12, lastReadAt: null};
   await store.dispatch(prefetchThread(ref, landing));
   await store.dispatch(prefetchThread(ref, landing));
   expect(requests.find(THREAD)).toHaveLength(1);
@@ -131,7 +131,9 @@ test('a prefetched thread is fetched once, and opens with no answer from the hos
 
 test('a damaged copy is fetched again', async () => {
   const {open, store, thread} = await start(1);
-  await store.dispatch(prefetchThread(ref, {updatedAt: 1, lastReadAt: null}));
+  await store.dispatch(
+    prefetchThread(ref, {id: '1', updatedAt: 1, lastReadAt: null}),
+  );
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.setItem(
     keys.find(key => key.endsWith('thread-0')),
@@ -141,13 +143,55 @@ test('a damaged copy is fetched again', async () => {
   expect(thread().timeline.tail).toMatchObject([{body: 'c0'}]);
 });
 
-test('prefetching evicts its own least recent entries, and none that was opened', () => {
+describe('the prefetched pool', () => {
   const bytes = BUDGET.ahead / 2;
-  let {index} = insertAndEvict([], {key: 'read', pool: 'opened', bytes});
-  for (const key of 'abac')
-    ({index} = insertAndEvict(index, {key, pool: 'ahead', bytes}));
-  expect(index.map(({key}) => key)).toEqual(['c', 'a', 'read']);
-  expect(new Set(index.map(({slot}) => slot)).size).toBe(3);
+  /** Adds each in turn. "A" is the diff of thread "a". */
+  function keysAfter(added: string, order: string) {
+    let {index} = insertAndEvict([], {key: '!', pool: 'opened', bytes}, []);
+    for (const key of added) {
+      const threadKey = key.toLowerCase();
+      const diff = key === threadKey ? undefined : {threadKey, page: 1};
+      const entry = {key, pool: 'ahead', bytes, diff} as const;
+      index = insertAndEvict(index, entry, [...order])?.index ?? index;
+    }
+    expect(new Set(index.map(({slot}) => slot)).size).toBe(index.length);
+    return index
+      .map(({key}) => key)
+      .sort()
+      .join('');
+  }
+
+  test.each([
+    ['turns away what comes later', 'abc', 'abc', '!ab'],
+    ['makes room for what comes sooner', 'abc', 'cab', '!ac'],
+    ['drops what has left the inbox first', 'abc', 'bc', '!bc'],
+    ['drops a diff before any thread', 'aAb', 'ab', '!ab'],
+    ['keeps a diff over a thread that was cleared', 'baA', 'a', '!Aa'],
+  ])('%s', (_, added, order, kept) => {
+    expect(keysAfter(added, order)).toBe(kept);
+  });
+});
+
+test('a never-read pull request shows all 45 of its review threads', async () => {
+  const {open, world, pull, rows} = await start();
+  world.timeline.showsLoneReplies = true;
+  world.addReview(pull, {threads: Array(45).fill({})});
+  pull.reviewThreads.forEach(thread => world.addReply(thread, {}));
+  await open();
+  expect(rows().filter(({kind}) => kind === 'threadHead')).toHaveLength(45);
+  expect(rows().filter(({kind}) => kind === 'gap')).toEqual([]);
+});
+
+test('"Show newest" goes on past pages that draw nothing', async () => {
+  const {open, store, world, pull, rows} = await start(150);
+  world.timeline.showsLoneReplies = true;
+  world.addReview(pull, {threads: [{}]});
+  for (let n = 0; n < 160; n++) world.addReply(pull.reviewThreads[0], {});
+  await open();
+  await store.dispatch(loadGap.initiate({subject: ref, end: 'newest'}));
+  const keys = rows().map(({key}) => key);
+  expect(keys).toContain(pull.reviewThreads[0].id);
+  expect(keys).toContain(pull.timeline[149].id);
 });
 
 test('a second screen that opens during the first load still reaches its comment', async () => {

@@ -1,12 +1,19 @@
 import PQueue from 'p-queue';
+import {lru} from 'tiny-lru';
 
 import type {KeyValueStore} from 'src/device/storage';
+import type {DiffPage} from 'src/domain/files/source';
 import type {PullDetails, Thread} from 'src/domain/thread/types';
-import {STORED_COPY, STORED_INDEX} from 'src/redux/persistence/storedEntries';
+import {
+  STORED_COPY,
+  STORED_DIFF,
+  STORED_INDEX,
+} from 'src/redux/persistence/storedEntries';
 
 import {
   BUDGET,
   type IndexEntry,
+  type NewEntry,
   type Pool,
   insertAndEvict,
 } from './threadCacheIndex';
@@ -14,18 +21,37 @@ import {
 /** Raise it, with a step in `migrate`, when `Thread` changes shape. */
 const VERSION = 2;
 const INDEX = 'threads';
+const MAX_REMEMBERED = 500;
+/** What an entry adds to its thread: a key and a version. */
+const ENTRY_BYTES = 1000;
 
 type Stored = {version: number; key: string; thread: Thread};
+/** A change of base changes a diff, and leaves its key as it was. */
+type StoredDiff = {key: string; baseRef: string; page: DiffPage};
 type Change = (stored: Thread | null) => Thread | null;
 
-/** The threads that can be read offline. Calls take effect in order. */
+/** The threads and diffs that can be read offline. Calls take effect in order. */
 export type ThreadCache = {
   read(key: string): Promise<Thread | null>;
   /** Stores what `change` returns, if anything, as the most recently used. */
   update(key: string, pool: Pool, change: Change): Promise<void>;
-  /** The notification time for which each thread was last prefetched. */
-  prefetchedVersions: Map<string, number>;
+  readDiff(key: string): Promise<StoredDiff | null>;
+  /** Resolves to false if there was no room. */
+  writeDiff(stored: StoredDiff, diff: IndexEntry['diff']): Promise<boolean>;
+  /** Says which prefetched threads to keep, by key, the most wanted first. */
+  setOrder(keys: string[]): void;
+  /** False if the budget pushed this entry out, and would again. */
+  hasRoomFor(key: string): Promise<boolean>;
+  /** Tells of each prefetched entry that the budget pushes out or turns away. */
+  onDisplaced?(entry: NewEntry): void;
 };
+
+const bytesOf = (value: object): number =>
+  new TextEncoder().encode(JSON.stringify(value)).length;
+
+export function fitsInCache(thread: Thread): boolean {
+  return bytesOf(thread) + ENTRY_BYTES <= BUDGET.oneThread;
+}
 
 /** Null for an entry from a newer version of the app. */
 function migrate({version, thread}: Stored): Thread | null {
@@ -45,43 +71,73 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
     mutex.add(task, {throwOnTimeout: true});
   const nameOf = (slot: number): string => `thread-${slot}`;
 
+  /** Remembered so that they are not fetched again only to be dropped again. */
+  const displaced = lru<NewEntry>(MAX_REMEMBERED);
+  let order: string[] = [];
+
   async function readIndex(): Promise<IndexEntry[]> {
     return (await cache.read<IndexEntry[]>(INDEX, STORED_INDEX)) ?? [];
   }
 
-  async function read(
+  async function readEntry<Value extends {key: string}>(
     key: string,
-    index: IndexEntry[],
-  ): Promise<Thread | null> {
-    const entry = index.find(one => one.key === key);
+    schema: Parameters<KeyValueStore['read']>[1],
+  ): Promise<Value | null> {
+    const entry = (await readIndex()).find(one => one.key === key);
     const stored =
-      entry && (await cache.read<Stored>(nameOf(entry.slot), STORED_COPY));
-    return stored?.key === key ? migrate(stored) : null;
+      entry && (await cache.read<Value>(nameOf(entry.slot), schema));
+    return stored?.key === key ? stored : null;
   }
 
-  async function update(key: string, to: Pool, change: Change): Promise<void> {
-    const before = await readIndex();
-    const thread = change(await read(key, before));
-    if (!thread) return;
-    const stored: Stored = {version: VERSION, key, thread};
-    const bytes = new TextEncoder().encode(JSON.stringify(stored)).length;
-    if (bytes > BUDGET.oneThread) return;
+  async function read(key: string): Promise<Thread | null> {
+    const stored = await readEntry<Stored>(key, STORED_COPY);
+    return stored && migrate(stored);
+  }
 
-    const {index, slot, evicted} = insertAndEvict(before, {
-      key,
-      pool: to,
-      bytes,
-    });
+  async function write(
+    stored: Stored | StoredDiff,
+    place: Pick<IndexEntry, 'pool' | 'diff'>,
+  ): Promise<boolean> {
+    const entry = {key: stored.key, bytes: bytesOf(stored), ...place};
+    displaced.delete(entry.key);
+    if (entry.bytes > BUDGET.oneThread) return false;
+    const result = insertAndEvict(await readIndex(), entry, order);
+    for (const one of result?.evicted ?? [entry]) {
+      if (one.pool !== 'ahead') continue;
+      displaced.set(one.key, one);
+      threadCache.onDisplaced?.(one);
+    }
+    if (!result) return false;
+    const {index, slot, evicted} = result;
     await Promise.all(evicted.map(one => cache.remove(nameOf(one.slot))));
     await cache.write(INDEX, index);
-    await cache.write(nameOf(slot), stored);
+    return cache.write(nameOf(slot), stored);
   }
 
-  return {
-    read: key => exclusively(async () => read(key, await readIndex())),
+  async function update(
+    key: string,
+    pool: Pool,
+    change: Change,
+  ): Promise<void> {
+    const thread = change(await read(key));
+    if (thread) await write({version: VERSION, key, thread}, {pool});
+  }
+
+  async function hasRoomFor(key: string): Promise<boolean> {
+    const entry = displaced.get(key);
+    return !entry || !!insertAndEvict(await readIndex(), entry, order);
+  }
+
+  const threadCache: ThreadCache = {
+    read: key => exclusively(() => read(key)),
     update: (key, pool, change) => exclusively(() => update(key, pool, change)),
-    prefetchedVersions: new Map(),
+    readDiff: key => exclusively(() => readEntry<StoredDiff>(key, STORED_DIFF)),
+    writeDiff: (stored, diff) =>
+      exclusively(() => write(stored, {pool: 'ahead', diff})),
+    setOrder: keys => void (order = keys),
+    hasRoomFor: key => exclusively(() => hasRoomFor(key)),
   };
+  return threadCache;
 }
 
 const opened = new WeakMap<KeyValueStore, ThreadCache>();

@@ -1,3 +1,5 @@
+import {sortBy} from 'es-toolkit/array';
+
 import {storageCapacity} from 'src/device/capacity';
 
 const IS_SMALL = storageCapacity() < 32_000_000;
@@ -24,25 +26,48 @@ export type IndexEntry = {
   /** Numbers its storage key. Slots are reused, so losing the index leaks no keys. */
   slot: number;
   bytes: number;
+  /** Set if it holds a page of the diff of the thread with this key. */
+  diff?: {threadKey: string; page: number};
 };
 
-/** Adds an entry as the most recently used, and evicts the least recent to fit. */
+export type NewEntry = Omit<IndexEntry, 'slot'>;
+
+/** Threads in the order given, then their diffs, then what is no longer listed. */
+function byPriority<Entry extends NewEntry>(
+  entries: Entry[],
+  order: string[],
+): Entry[] {
+  const placeOf = ({key, diff}: Entry): number => {
+    const place = order.indexOf(diff?.threadKey ?? key);
+    return place < 0 ? Infinity : place + (diff ? order.length : 0);
+  };
+  return sortBy(entries, [placeOf, ({diff}) => diff?.page ?? 0]);
+}
+
+/**
+ * Adds an entry, and evicts from its pool to fit: the least recently opened, or the
+ * prefetched that come last in `order`. Null if the entry itself would have to go.
+ */
 export function insertAndEvict(
   index: IndexEntry[],
-  added: Omit<IndexEntry, 'slot'>,
-): {index: IndexEntry[]; slot: number; evicted: IndexEntry[]} {
+  added: NewEntry,
+  order: string[],
+): {index: IndexEntry[]; slot: number; evicted: IndexEntry[]} | null {
   const others = index.filter(({key}) => key !== added.key);
-  let {bytes} = added;
-  const evicted = others
-    .filter(({pool}) => pool === added.pool)
-    .filter((entry, position) => {
-      bytes += entry.bytes;
-      return bytes > BUDGET[added.pool] || position + 1 >= BUDGET.threads;
-    });
-  const remaining = others.filter(entry => !evicted.includes(entry));
-
   const taken = new Set(others.map(({slot}) => slot));
   let slot = index.find(({key}) => key === added.key)?.slot ?? 0;
   while (taken.has(slot)) slot++;
-  return {index: [{...added, slot}, ...remaining], slot, evicted};
+
+  const entry = {...added, slot};
+  const pool = [entry, ...others.filter(one => one.pool === added.pool)];
+  let bytes = 0;
+  const evicted = (
+    added.pool === 'ahead' ? byPriority(pool, order) : pool
+  ).filter((one, position) => {
+    bytes += one.bytes;
+    return bytes > BUDGET[added.pool] || position >= BUDGET.threads;
+  });
+  if (evicted.includes(entry)) return null;
+  const remaining = others.filter(one => !evicted.includes(one));
+  return {index: [entry, ...remaining], slot, evicted};
 }

@@ -1,3 +1,5 @@
+import {delay} from 'es-toolkit/promise';
+
 import type {Missing} from 'src/domain/thread/types';
 
 import type {Call, GitHubClient} from '../client';
@@ -33,6 +35,10 @@ export async function queryPart<Data, Variables extends object, Part>(
   {onMissing, ...options}: PartOptions,
   pick: (data: Data) => Part | null | undefined,
 ): Promise<Part> {
+  // A long thread takes many queries, and each has to fit the budget.
+  while (options.isBackground && github.graphqlWait(1)) {
+    await delay(github.graphqlWait(1));
+  }
   const answer = await query(github, document, variables, options);
   const part = answer.required(pick(answer.data));
   const missing = missingIn(part, answer.errors);

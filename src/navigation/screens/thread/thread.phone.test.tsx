@@ -1,6 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 
+import {fetchThread} from 'src/apis/github/thread/fetchThread';
+import {subjectKey} from 'src/domain/subject';
+import {selectThread} from 'src/redux/thread/threadApi';
+import {getThreadCache} from 'src/redux/thread/threadCache';
 import {setDevice, unreadIds, withQuickTiming} from 'test/inbox';
 import {goTo, openApp, shown, tap} from 'test/screens';
 
@@ -108,4 +112,47 @@ test('an outdated copy is readable offline, and marks nothing until it is curren
   act(() => void setDevice(runtime, {isOnline: true}));
   await shown('Unseen');
   await untilUnread(world, []);
+});
+
+test('a copy that lacks some of the unread part leaves the thread unread until it is whole', async () => {
+  const {github, runtime, session, world, id} = await openWithComments(90);
+  // A link stores only the newest items.
+  const subject = {type: 'Issue', repo, number: 1} as const;
+  const thread = await fetchThread(session.github, subject, {});
+  await getThreadCache(session.storage.cache).update(
+    subjectKey(subject),
+    'opened',
+    () => ({...thread, currentAsOf: 2e12}),
+  );
+
+  github.faults.on({}, 'drop');
+  act(() => void setDevice(runtime, {isOnline: false}));
+  await openRow(id);
+  await shown(/lacks some of what is unread/);
+  expect(unreadIds(session)).toEqual([id]);
+
+  github.faults.clear();
+  act(() => void setDevice(runtime, {isOnline: true}));
+  await shown('Comment 1');
+  await untilUnread(world, []);
+});
+
+test('from a bookmark, a commit made before the last visit and pushed after it is new', async () => {
+  let topic;
+  const {github, session} = await openApp(world => {
+    topic = world.addPull(repo, {number: 1});
+  });
+  const subject = {type: 'PullRequest', repo, number: 1} as const;
+  const visits = () => session.store.getState().visits.byKey;
+  goTo('Thread', subject);
+  await waitFor(() => expect(visits()).toHaveProperty([subjectKey(subject)]));
+  await tap('Back');
+  await waitFor(() =>
+    expect(selectThread(session.store.getState(), subject)).toBeNull(),
+  );
+  github.world.push(topic, 'Made last week', {
+    at: github.world.clock.ago('7d'),
+  });
+  goTo('Thread', subject);
+  await shown('1 new');
 });
