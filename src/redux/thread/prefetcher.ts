@@ -47,8 +47,9 @@ const MAX_REMEMBERED = 500;
 const CONCURRENCY = 3;
 /** The share of the hourly rate limit that is left to the user's other apps. */
 const RESERVED_BUDGET = 0.25;
-const MAX_RETRY_MS = 10 * 60_000;
-/** The same, after a failure that would hit every thread. */
+/** The longest wait for a thread that failed, and for one that GitHub never got. */
+const MAX_RETRY_MS = {failed: 10 * 60_000, unreachable: 2 * 60_000};
+/** A failure pauses the other threads too, since it may well hit them. */
 const MAX_PAUSE_MS = 30_000;
 
 const diffTaskId = (key: string): string => `${key} diff`;
@@ -113,7 +114,8 @@ export function createPrefetcher(
     } catch (error) {
       const {kind} = toFailure(error);
       if (kind === 'notFound' || kind === 'forbidden') return;
-      const delay = backOff(failureCount, Date.now(), MAX_RETRY_MS);
+      const max = MAX_RETRY_MS[kind === 'unreachable' ? kind : 'failed'];
+      const delay = backOff(failureCount, Date.now(), max);
       progress.set(id, {...claim, isClaimed: false, delay});
       const count = pause.failureCount + 1;
       pause = {

@@ -125,7 +125,10 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
 
   async function hasRoomFor(key: string): Promise<boolean> {
     const entry = displaced.get(key);
-    return !entry || !!insertAndEvict(await readIndex(), entry, order);
+    if (!entry) return true;
+    // Room goes first to the other displaced entries that come before this one.
+    const waiting = displaced.values().map(one => ({...one!, slot: -1}));
+    return !!insertAndEvict([...(await readIndex()), ...waiting], entry, order);
   }
 
   const threadCache: ThreadCache = {
