@@ -134,10 +134,11 @@ test.each([500, 'drop', 'hang', {resourceLimit: 3}])(
   'after %j it tries again before the next poll',
   async fault => {
     const sim = await launchWith((world, faults) => {
+      world.inbox.pollInterval = 3600;
       addUnread(world, 1, 1);
       faults.on({operation: 'Thread'}, fault, 1);
     });
-    await sim.advance(50_000);
+    await sim.advance(2 * MINUTE);
     const {missing, timeline} = await stored(sim, 1);
     expect([missing, timeline.tail.length]).toEqual([undefined, 1]);
   },
