@@ -45,7 +45,7 @@ test('a diff shows its review thread at its line, and takes a reply', async ({
 
   await diff.getByRole('button', {name: /^Reply/}).click();
   await page.getByRole('textbox').fill('No, it checks the offset');
-  await page.getByRole('button', {name: 'Send'}).click();
+  await page.getByRole('button', {name: 'Send', exact: true}).click();
   await expect(diff.getByText('No, it checks the offset')).toBeVisible();
   expect(pull.reviewThreads[0].comments.map(({body}) => body)).toEqual([
     'Can this send twice?',

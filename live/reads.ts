@@ -5,6 +5,7 @@ import {
   fetchRecentReferences,
   searchReferences,
 } from 'src/apis/github/composer/references';
+import {fetchDiffPage} from 'src/apis/github/diffs';
 import {fetchActivity} from 'src/apis/github/inbox/activity';
 import {fetchRowDetails} from 'src/apis/github/inbox/details';
 import {
@@ -16,7 +17,6 @@ import {
 } from 'src/apis/github/inbox/notifications';
 import {fetchChoices} from 'src/apis/github/manage/choices';
 import {fetchMergeability} from 'src/apis/github/manage/merge';
-import {fetchPullFiles} from 'src/apis/github/pullFiles';
 import {fetchContents, fetchReadme} from 'src/apis/github/repository/contents';
 import {fetchRepository} from 'src/apis/github/repository/repository';
 import {fetchSubjects} from 'src/apis/github/repository/subjectLists';
@@ -25,6 +25,8 @@ import {fetchCheckFailure} from 'src/apis/github/thread/checkFailure';
 import {fetchCheckStates} from 'src/apis/github/thread/checkStates';
 import {fetchChecks} from 'src/apis/github/thread/checks';
 import {fetchIssueOrPull} from 'src/apis/github/thread/fetchIssueOrPull';
+import {fetchViewedFiles} from 'src/apis/github/viewedFiles';
+import {pullSource} from 'src/domain/files/source';
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import {issueOrPullOf} from 'src/domain/inbox/notification';
 import {DEFAULT_REF} from 'src/domain/repository/contents';
@@ -113,8 +115,9 @@ export const READS: Record<string, AppRead> = {
       const run = checks.find(({isStatus}) => !isStatus);
       if (run) await fetchCheckFailure(github, run.id);
       await fetchMergeability(github, pull);
-      const {items} = await fetchPullFiles(github, pull, null);
-      return items.every(file => !!file.path);
+      await fetchViewedFiles(github, pull.id, null);
+      const {files} = await fetchDiffPage(github, pullSource(pull), 1);
+      return files.every(file => !!file.path);
     }),
   Bookmarks: (inbox: Inbox): Promise<boolean[]> =>
     readEach([...inbox.issues, ...inbox.pulls].slice(0, 3), async subject => {

@@ -156,6 +156,12 @@ const SECTIONS = {
     await stop('files', control(/^src\/retry.ts/));
     await open(/^src\/upload.ts/);
     await stop('diff', page.getByTestId('diff-line').first());
+    await tap('Diff menu');
+    await stop('diff-menu', control('Fold all files'));
+    await tap('Dismiss');
+    await tap(/^Since you looked \d/);
+    await stop('since-you-looked', control('Viewed src/resume.ts'));
+    await tap(/^Next thread/);
     await open(/^Reply$/);
     await stop('reply', control('Send'));
   },

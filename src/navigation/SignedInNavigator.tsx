@@ -13,8 +13,8 @@ import {SignInScreen} from './screens/signIn/SignInScreen';
 import {Stack, renderScreenLayout, stackOptions} from './stack';
 
 const Composer = lazyScreen('ComposerScreen');
-const FileDiff = lazyScreen('FileDiffScreen');
 const History = lazyScreen('HistoryScreen');
+const Diff = lazyScreen('DiffScreen');
 const Thread = lazyScreen('ThreadScreen');
 
 const Repository = lazyScreen('RepositoryScreen');
@@ -52,7 +52,7 @@ export function SignedInNavigator(): ReactElement {
             options={{title: 'Recently cleared'}}
           />
           <Stack.Screen name="Notice" component={NoticeScreen} />
-          <Stack.Screen name="FileDiff" component={FileDiff} />
+          <Stack.Screen name="Diff" component={Diff} />
           <Stack.Screen name="Thread" component={Thread} />
 
           <Stack.Screen name="Repository" component={Repository} />

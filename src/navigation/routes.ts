@@ -2,7 +2,6 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 
 import type {ComposerTarget} from 'src/domain/composer/target';
-import type {FileChange} from 'src/domain/files/fileChange';
 import type {DiffSource} from 'src/domain/files/source';
 import type {Notification} from 'src/domain/inbox/notification';
 import type {CodeLocation, FileFocus} from 'src/domain/repository/contents';
@@ -36,7 +35,6 @@ export type Routes = {
     anchor?: string;
     tab?: 'conversation' | 'files';
   };
-  FileDiff: PullRef & {file: FileChange};
   Diff: {
     source: DiffSource;
     /** The open pull request that the diff belongs to, for its review threads. */

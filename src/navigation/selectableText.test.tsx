@@ -5,10 +5,7 @@ import {openScreen} from 'test/openScreen';
 const repo = 'acme/app';
 const TEXT = 'Some prose\n\n```\nsome code\n```';
 const file = {
-  path: 'a.txt',
-  status: 'added',
-  additions: 1,
-  deletions: 0,
+  filename: 'a.txt',
   patch: '@@ -0,0 +1 @@\n+some code',
 };
 
@@ -17,11 +14,12 @@ test.each([
   ['Code', {repo, ref: 'HEAD', path: 'README.md'}],
   ['Code', {repo, ref: 'HEAD', path: 'a.txt'}],
   ['Thread', {type: 'Issue', repo, number: 1}],
-  ['FileDiff', {type: 'PullRequest', repo, number: 1, file}],
+  ['Diff', {source: {kind: 'pull', repo, number: 2, headOid: 'abc'}}],
 ])('on Android, a tap on text scrolls nothing: %s %j', async (name, params) => {
   await openScreen(name, params, ({world}) => {
     world.addRepo(repo, {contents: {'README.md': TEXT, 'a.txt': 'some code'}});
     world.addIssue(repo, {body: TEXT});
+    world.addPull(repo, {files: [file]});
   });
   const scrolls: unknown[] = [];
   const text = await screen.findByText(/some code/);

@@ -10,7 +10,31 @@ import {
 import {apiPath} from './apiPath';
 import type {GitHubClient} from './client';
 import {linkedPage} from './links';
-import {type Entry, toFileChange} from './pullFiles';
+
+type Entry = Partial<{
+  filename: string;
+  previous_filename: string;
+  status: string;
+  additions: number;
+  deletions: number;
+  patch: string;
+  sha: string | null;
+}> | null;
+
+function toFileChange(entry: Entry): FileChange[] {
+  if (!entry?.filename) return [];
+  return [
+    {
+      path: entry.filename,
+      previousPath: entry.previous_filename ?? null,
+      status: entry.status ?? 'modified',
+      additions: entry.additions ?? 0,
+      deletions: entry.deletions ?? 0,
+      patch: entry.patch || null,
+      sha: entry.sha ?? null,
+    },
+  ];
+}
 
 type Comparison = Partial<{
   status: string;

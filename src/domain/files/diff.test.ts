@@ -39,7 +39,12 @@ test('puts threads under their line and side, and the rest first', () => {
     {id: 'outdated', side: 'RIGHT', line: 8, isOutdated: true},
     {id: 'file', side: 'RIGHT', line: null},
   ];
-  const rows = withThreads(parsePatch(PATCH), threads, ({id}) => [id]);
+  const rows = withThreads(
+    parsePatch(PATCH),
+    threads,
+    ['LEFT', 'RIGHT'],
+    ({id}) => [id],
+  );
   const places = Object.fromEntries(
     threads.map(({id}) => [id, rows.indexOf(id)]),
   );

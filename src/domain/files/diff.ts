@@ -97,19 +97,21 @@ export function digitsOf(lines: DiffLine[]): number {
  * Puts each review thread's rows under its line. Those with no line in this
  * diff, such as outdated ones, come first.
  */
-export function withThreads<Row>(
-  lines: DiffLine[],
+export function withThreads<Line extends DiffLine, Row>(
+  lines: Line[],
   threads: ReviewThread[],
+  sides: ReviewThread['side'][],
   rowsOf: (thread: ReviewThread, isAtLine: boolean) => Row[],
-): (DiffLine | Row)[] {
+): (Line | Row)[] {
+  if (!threads.length) return lines;
   const waiting = new Set(threads);
   const byPlace = new Map<string, ReviewThread[]>();
-  for (const thread of threads) {
+  for (const thread of threads.filter(({side}) => sides.includes(side))) {
     const place = `${thread.side} ${thread.isOutdated ? null : thread.line}`;
     byPlace.set(place, [...(byPlace.get(place) ?? []), thread]);
   }
 
-  const rows: (DiffLine | Row)[] = [];
+  const rows: (Line | Row)[] = [];
   let due: ReviewThread[] = [];
   function placeDue(): void {
     for (const thread of due) {
@@ -122,12 +124,11 @@ export function withThreads<Row>(
     const isNumbered = line.left !== null || line.right !== null;
     if (due.length && (isNumbered || line.change === 'hunk')) placeDue();
     rows.push(line);
-    if (!threads.length) continue;
     if (line.left) due.push(...(byPlace.get(`LEFT ${line.left}`) ?? []));
     if (line.right) due.push(...(byPlace.get(`RIGHT ${line.right}`) ?? []));
   }
   placeDue();
   return [...waiting]
-    .flatMap((thread): (DiffLine | Row)[] => rowsOf(thread, false))
+    .flatMap((thread): (Line | Row)[] => rowsOf(thread, false))
     .concat(rows);
 }

@@ -10,6 +10,8 @@ export type FileChange = {
   sha: string | null;
 };
 
+export type ViewedFile = {path: string; isViewed: boolean};
+
 /** GitHub lists no more of a pull request's files than this. */
 export const MAX_FILES = 3000;
 

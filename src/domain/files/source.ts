@@ -9,6 +9,8 @@ export type DiffSource = {repo: string} & (
   | {kind: 'commit'; oid: string}
 );
 
+export type RangeSource = Extract<DiffSource, {kind: 'range'}>;
+
 export const FILES_PER_PAGE = 100;
 
 /** A comparison has one page, and GitHub lists no more files than this on it. */
@@ -46,4 +48,20 @@ export function diffPageKey(source: DiffSource, page: number): string {
 /** All the changes of a pull request. */
 export function pullSource({repo, number, pull}: PullThread): DiffSource {
   return {kind: 'pull', repo, number, headOid: pull.headOid};
+}
+
+export function isSameSource(a: DiffSource, b: DiffSource): boolean {
+  return diffPageKey(a, 1) === diffPageKey(b, 1);
+}
+
+/** The path of the diff's page on GitHub. */
+export function diffPagePath(source: DiffSource): string {
+  switch (source.kind) {
+    case 'pull':
+      return `/${source.repo}/pull/${source.number}/files`;
+    case 'range':
+      return `/${source.repo}/compare/${source.base}...${source.head}`;
+    case 'commit':
+      return `/${source.repo}/commit/${source.oid}`;
+  }
 }

@@ -22,7 +22,7 @@ const PHRASES = {
     `mentioned this${count > 1 ? ` ${count} times` : ''}`,
   referenced: (_, count) => `referenced this in ${counted(count, 'commit')}`,
   duplicate: () => 'marked this as a duplicate',
-  committed: (_, count) => `added ${counted(count, 'commit')}`,
+  committed: (_, count) => `pushed ${counted(count, 'commit')}`,
   forcePushed: (to, count) =>
     count > 1
       ? `force-pushed ${count} times`

@@ -8,7 +8,7 @@ export type Row<Cell> = {key: string} & (
   | {kind: 'details'}
   | Extract<Entry, {kind: 'gap' | 'divider' | 'pointer'}>
   | {kind: 'events'; run: TimelineEvent[]; isFolded?: boolean}
-  | {kind: 'link'; link: NonNullable<TimelineEvent['link']>}
+  | {kind: 'link'; link: NonNullable<TimelineEvent['link']>; oid?: string}
   | {kind: 'threadHead'; thread: ReviewThread; isFolded?: boolean}
   /** `comment` is the last one, whose reactions share the row with Reply. */
   | {kind: 'threadFoot'; thread: ReviewThread; comment?: Comment}
@@ -109,11 +109,11 @@ function runRows<Cell>(
   layout: Layout<Cell>,
 ): Row<Cell>[] {
   const key = run[0]!.id;
-  const links = run.flatMap(({id, link}): Row<Cell>[] =>
-    link ? [{kind: 'link', key: `${id}/link`, link}] : [],
+  const links = run.flatMap(({id, link, oid}): Row<Cell>[] =>
+    link ? [{kind: 'link', key: `${id}/link`, link, oid}] : [],
   );
-  const isFolded =
-    links.length > LINKS_SHOWN ? !layout.opened.get(key) : undefined;
+  const canFold = links.length > LINKS_SHOWN || run[0]!.type === 'committed';
+  const isFolded = canFold ? !layout.opened.get(key) : undefined;
   return [{kind: 'events', key, run, isFolded}, ...(isFolded ? [] : links)];
 }
 

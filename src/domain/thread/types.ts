@@ -38,6 +38,8 @@ export type Comment = Reactions & {
   commentedOn?: string;
   /** Only a review has one. */
   verdict?: Verdict;
+  /** The head commit that a review was written on. */
+  commitOid?: string;
   viewerDidAuthor: boolean;
   viewerCanUpdate: boolean;
   viewerCanDelete: boolean;
@@ -54,6 +56,10 @@ export type TimelineEvent = {
   createdAt: number;
   /** What it was done to or with, such as a label's name. */
   detail?: string;
+  /** The head commit after a push. */
+  oid?: string;
+  /** The head commit that a force-push replaced. */
+  beforeOid?: string;
   /** A commit, issue or pull request that it points to. */
   link?: {name: string; title: string; url: string};
 };

@@ -39,6 +39,7 @@ export const DiffLineRow = memo(function DiffLineRow({
       <Text
         variant="code"
         color="secondary"
+        numberOfLines={1}
         style={[styles.heading, styles[change]]}>
         {text}
       </Text>

@@ -8,7 +8,7 @@ import {useSession} from 'src/redux/store/hooks';
 
 type Folding = {
   layout: Layout<Cell>;
-  setOpen(key: string, isOpen: boolean): void;
+  setOpen(keys: string | string[], isOpen: boolean): void;
 };
 
 /** What is new and what is folded, for a conversation or a diff. */
@@ -30,8 +30,14 @@ export function useLayout(
     [lastReadAt, viewer, focusId, opened, folds],
   );
   const setOpen = useCallback(
-    (key: string, isOpen: boolean) =>
-      setOpened(before => new Map(before).set(key, isOpen)),
+    (keys: string | string[], isOpen: boolean) =>
+      setOpened(
+        before =>
+          new Map([
+            ...before,
+            ...[keys].flat().map(key => [key, isOpen] as const),
+          ]),
+      ),
     [],
   );
   return {layout, setOpen};

@@ -10,6 +10,7 @@ import {githubApi} from 'src/redux/api/githubApi';
 import {bookmarksSlice} from 'src/redux/bookmarks/bookmarksSlice';
 import {draftsSlice} from 'src/redux/composer/draftsSlice';
 import {connectionSlice} from 'src/redux/connection/connectionSlice';
+import {viewedSlice} from 'src/redux/files/viewedSlice';
 import {detailsLoadingSlice} from 'src/redux/inbox/details/detailsLoadingSlice';
 import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
 import {historySlice} from 'src/redux/inbox/historySlice';
@@ -50,6 +51,7 @@ export function createAccountStore(services: Services) {
     rules: persisted(storage, 'rules', rulesSlice.reducer),
     connection: persisted(storage, 'connection', connectionSlice.reducer),
     pendingReactions: pendingReactionsSlice.reducer,
+    viewed: viewedSlice.reducer,
     github: githubApi.reducer,
   };
   return configureStore({

@@ -40,6 +40,9 @@ fragment ReviewFields on PullRequestReview {
   url
   reviewState: state
   submittedAt
+  reviewedCommit: commit {
+    oid
+  }
   isMinimized
   minimizedReason
   viewerCanUpdate

@@ -87,6 +87,7 @@ export function toComment(node: CommentNode): Comment {
         ...comment,
         kind: 'review',
         verdict: toVerdict(node.reviewState),
+        commitOid: node.reviewedCommit?.oid,
         isPending: node.reviewState === 'PENDING',
         createdAt: Date.parse(node.submittedAt ?? node.createdAt),
       };

@@ -33,6 +33,7 @@ fragment EventFields on PullRequestTimelineItems {
   ... on PullRequestCommit {
     commit {
       ...LinkedCommit
+      oid
       committedDate
       author {
         name
@@ -202,7 +203,11 @@ fragment EventFields on PullRequestTimelineItems {
     actor {
       ...ActorFields
     }
+    beforeCommit {
+      oid
+    }
     afterCommit {
+      oid
       abbreviatedOid
     }
   }

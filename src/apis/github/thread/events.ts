@@ -120,6 +120,7 @@ export function toEvent(
       // A commit's author need not have an account.
       actor: author?.user ? actor : {...actor, login: toLogin(author?.name)},
       createdAt: Date.parse(committedDate),
+      oid: node.commit.oid,
       link: toLink(node.commit),
     };
   }
@@ -133,5 +134,9 @@ export function toEvent(
     createdAt: Date.parse(node.createdAt),
     detail: detail ?? undefined,
     link,
+    ...(node.__typename === 'HeadRefForcePushedEvent' && {
+      oid: node.afterCommit?.oid,
+      beforeOid: node.beforeCommit?.oid,
+    }),
   };
 }

@@ -11,6 +11,7 @@ import type {ReviewThread, TimelineEvent} from 'src/domain/thread/types';
 import {shortAge} from 'src/domain/wording';
 import {useNow} from 'src/hooks/useNow';
 import {useOpenLink} from 'src/hooks/useOpenLink';
+import {useOpenDiff} from 'src/navigation/conversation/useOpenDiff';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 import {monospace} from 'src/theme/type';
 
@@ -59,9 +60,12 @@ export function LinkRow({
   name,
   title,
   url,
-}: NonNullable<TimelineEvent['link']>): ReactElement {
+  oid,
+}: NonNullable<TimelineEvent['link']> &
+  Pick<TimelineEvent, 'oid'>): ReactElement {
   const {repo} = useRowContext();
   const openLink = useOpenLink();
+  const openDiff = useOpenDiff();
   const shortName = name.startsWith(`${repo}#`)
     ? name.slice(repo.length)
     : name;
@@ -69,7 +73,9 @@ export function LinkRow({
     <Touchable
       role="link"
       label={`${shortName} ${plainInlineText(title)}`}
-      onPress={() => openLink(url)}
+      onPress={() =>
+        oid ? openDiff({source: {kind: 'commit', repo, oid}}) : openLink(url)
+      }
       style={[styles.row, styles.target, styles.link]}>
       <Text variant="small" numberOfLines={2} style={styles.words}>
         <Text variant="caption" color="accentInk" style={styles.name}>

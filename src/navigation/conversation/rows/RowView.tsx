@@ -1,10 +1,12 @@
 import {type ReactElement, memo} from 'react';
 
+import {isPush} from 'src/domain/files/since';
 import type {Row} from 'src/domain/thread/rows';
 import type {Cell} from 'src/markdown/cells';
 
 import {Byline} from './Byline';
 import {BodyRow, ReactionsRow} from './CommentRows';
+import {CommitsRow} from './CommitsRow';
 import {EarlierRepliesRow} from './EarlierRepliesRow';
 import {EventsRow, LinkRow, PointerRow} from './EventRows';
 import {DetailsRow, DividerRow} from './MarkerRows';
@@ -22,9 +24,13 @@ export const RowView = memo(function RowView({
     case 'divider':
       return <DividerRow count={row.count} isAtLeast={row.isAtLeast} />;
     case 'events':
-      return <EventsRow run={row.run} isFolded={row.isFolded} />;
+      return row.run.some(isPush) ? (
+        <CommitsRow run={row.run} isFolded={row.isFolded} />
+      ) : (
+        <EventsRow run={row.run} isFolded={row.isFolded} />
+      );
     case 'link':
-      return <LinkRow {...row.link} />;
+      return <LinkRow {...row.link} oid={row.oid} />;
     case 'pointer':
       return <PointerRow thread={row.thread} />;
     case 'threadHead':

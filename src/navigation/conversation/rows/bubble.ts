@@ -4,7 +4,7 @@ export const MARGIN = 12;
 export const PADDING = 12;
 /** The space above a bubble. */
 export const GAP = 8;
-const RADIUS = 12;
+export const RADIUS = 12;
 
 /** A bubble is a stack of rows, of which the first and last draw its corners. */
 export const useBubbleStyles = themedStyles(colors => ({

@@ -1,13 +1,13 @@
 import {render, screen} from '@testing-library/react-native';
 import {readFileSync} from 'node:fs';
 
-import {fetchPullFiles} from 'src/apis/github/pullFiles';
+import {fetchDiffPage} from 'src/apis/github/diffs';
 import {parsePatch} from 'src/domain/files/diff';
 import {DiffLineRow} from 'src/markdown/code/DiffLineRow';
 import {languageOf} from 'src/markdown/code/colorLines';
 import {launch, signIn, startGitHub} from 'test/phone';
 
-import {DiffHeading} from './DiffHeading';
+import {NoDiffRow} from './components/NoDiffRow';
 
 const read = name =>
   JSON.parse(readFileSync(`../shared/data/recorded/${name}`, 'utf8'));
@@ -25,10 +25,10 @@ test.each(replies)('every entry of $file draws', async ({file: name}) => {
   const github = await startGitHub();
   github.faults.on('/repos/a/b/pulls/1/files', {status: 200, body: entries});
   const session = await signIn(await launch(), github);
-  const {items} = await fetchPullFiles(
+  const {files: items} = await fetchDiffPage(
     session.github,
-    {repo: 'a/b', number: 1},
-    null,
+    {kind: 'pull', repo: 'a/b', number: 1, headOid: 'abc'},
+    1,
   );
   expect(items.map(file => file.path)).toEqual(
     entries.map(entry => entry.filename),
@@ -38,7 +38,7 @@ test.each(replies)('every entry of $file draws', async ({file: name}) => {
     const lines = file.patch ? parsePatch(file.patch) : [];
     render(
       <>
-        <DiffHeading file={file} pageUrl={null} />
+        {!file.patch && <NoDiffRow file={file} />}
         {lines.map(line => (
           <DiffLineRow
             key={line.key}

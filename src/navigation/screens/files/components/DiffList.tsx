@@ -1,0 +1,173 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
+import {View} from 'react-native';
+
+import {Spinner} from 'src/components/indicators/Spinner';
+import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
+import {findFile} from 'src/domain/files/findFile';
+import {type DiffRow, type FileHeaderRow, fileKey} from 'src/domain/files/rows';
+import {type ThreadPlace, nextThread} from 'src/domain/files/threads';
+import type {SubjectRef} from 'src/domain/subject';
+import {type ScrollTarget, indexOf} from 'src/hooks/scrollHold/scrollTarget';
+import {useScrollHold} from 'src/hooks/scrollHold/useScrollHold';
+import type {Cell} from 'src/markdown/cells';
+import {RowContext} from 'src/navigation/conversation/rows/RowContext';
+
+import type {DiffPages} from '../hooks/useDiffPages';
+import type {ViewedFiles} from '../hooks/useViewedFiles';
+import {DiffBar} from './DiffBar';
+import {DiffRowView} from './DiffRowView';
+import {FILE_HEADER_HEIGHT} from './FileHeader';
+
+/** A file, or a review thread in it. With neither, the top of the diff. */
+export type Place = {path?: string; threadId?: string};
+
+type Props = {
+  repo: string;
+  /** The pull request whose threads are among the rows. */
+  subject?: SubjectRef;
+  pages: DiffPages;
+  rows: DiffRow<Cell>[];
+  /** The list goes here whenever this is a new object. */
+  place: Place;
+  threads: ThreadPlace[];
+  setOpen(key: string, isOpen: boolean): void;
+  setViewed: ViewedFiles['setViewed'];
+  onGo(place: Place): void;
+  /** Gives the position in the whole diff of the file at the top, from 0. */
+  onFileChange(index: number): void;
+};
+
+/** Leaves a few of the lines above a thread in view. */
+const THREAD_INSET = FILE_HEADER_HEIGHT + 110;
+/** Another page is loaded this many rows before it is needed. */
+const ROWS_AHEAD = 80;
+
+const keyOf = ({key}: DiffRow<Cell>): string => key;
+const kindOf = (row: DiffRow<Cell>): string =>
+  row.kind === 'thread' ? `thread ${row.row?.kind}` : row.kind;
+
+/** The first row of which more than a rounding error shows. */
+function topIndex(list: FlashListRef<DiffRow<Cell>>): number {
+  const {startIndex} = list.computeVisibleIndices();
+  const nextTop = list.getLayout(startIndex + 1)?.y ?? Infinity;
+  return startIndex + Number(nextTop - list.getAbsoluteLastScrollOffset() < 2);
+}
+
+export function DiffList(props: Props): ReactElement {
+  const {repo, subject, pages, rows, place, threads} = props;
+  const {setOpen, setViewed, onGo, onFileChange} = props;
+  const list = useRef<FlashListRef<DiffRow<Cell>>>(null);
+  const headers = useMemo(
+    () => [...rows.keys()].filter(index => rows[index]!.kind === 'file'),
+    [rows],
+  );
+
+  const target = useMemo((): ScrollTarget => {
+    const {path, threadId: key} = place;
+    if (key && indexOf(rows, {key}) >= 0) return {key, inset: THREAD_INSET};
+    const file = path && findFile(pages.files, path);
+    return file ? {key: fileKey(file.path)} : 'top';
+  }, [place, rows, pages.files]);
+  const {hold, heldKey, frameProps, listProps} = useScrollHold(
+    list,
+    rows,
+    target,
+  );
+  useEffect(() => hold('landing'), [hold, place]);
+
+  function track(): void {
+    if (!list.current?.getLayout(0)) return;
+    // The list's own idea of what is visible lags behind a hold.
+    const key = heldKey();
+    const top = key ? indexOf(rows, {key}) : topIndex(list.current);
+    const {endIndex} = list.current.computeVisibleIndices();
+    const file = headers.findLastIndex(index => index <= top);
+    onFileChange(pages.skipped + Math.max(file, 0));
+    if (rows.length - endIndex < ROWS_AHEAD && pages.hasNext) pages.loadNext();
+    else if (top < ROWS_AHEAD) pages.loadPrevious();
+  }
+
+  function goToNextThread(): void {
+    if (!list.current) return;
+    const {startIndex, endIndex} = list.current.computeVisibleIndices();
+    const last = indexOf(rows, {key: place.threadId ?? ''});
+    const isAtLast =
+      last >= 0 &&
+      (heldKey() === place.threadId ||
+        (last >= startIndex && last <= endIndex));
+    const from = isAtLast ? last : topIndex(list.current) - 1;
+    const next = nextThread(threads, rows, from);
+    if (next) onGo({...next});
+  }
+
+  const setFolded = useCallback(
+    ({key, file}: FileHeaderRow, isFolded: boolean) => {
+      const shown = list.current;
+      const isStuck =
+        shown && indexOf(shown.props.data ?? [], {key}) <= topIndex(shown);
+      // The rows on screen are about to go, so the header takes their place.
+      if (isStuck) onGo({path: file.path});
+      setOpen(key, !isFolded);
+    },
+    [onGo, setOpen],
+  );
+  const renderRow = useMemo(() => {
+    const fold = (row: FileHeaderRow): void => setFolded(row, !row.isFolded);
+    async function tick(row: FileHeaderRow): Promise<void> {
+      const isViewed = !row.isViewed;
+      setFolded(row, isViewed);
+      const isSaved = await setViewed?.({path: row.file.path, isViewed});
+      if (!isSaved) setOpen(row.key, !row.isFolded);
+    }
+    return function renderRow({item}: {item: DiffRow<Cell>}) {
+      return (
+        <DiffRowView
+          row={item}
+          onFold={fold}
+          onTick={setViewed ? tick : undefined}
+        />
+      );
+    };
+  }, [setFolded, setOpen, setViewed]);
+
+  const rowContext = useMemo(() => {
+    const jumpTo = (key: string): void =>
+      hold({key, inset: FILE_HEADER_HEIGHT});
+    return subject ? {subject, repo, setOpen, jumpTo} : null;
+  }, [subject, repo, setOpen, hold]);
+
+  return (
+    <RowContext value={rowContext}>
+      <View testID="diff" {...frameProps}>
+        <FlashList
+          ref={list}
+          tabIndex={0}
+          {...STILL_ON_TAP}
+          {...listProps}
+          data={rows}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          renderItem={renderRow}
+          stickyHeaderIndices={headers}
+          onCommitLayoutEffect={() => {
+            listProps.onCommitLayoutEffect?.();
+            track();
+          }}
+          onScroll={event => {
+            listProps.onScroll?.(event);
+            track();
+          }}
+          ListFooterComponent={pages.hasNext && !pages.isError ? Spinner : null}
+        />
+      </View>
+      <DiffBar threadCount={threads.length} onNextThread={goToNextThread} />
+    </RowContext>
+  );
+}
