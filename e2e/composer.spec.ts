@@ -122,6 +122,23 @@ test('shortcuts act on the selection and keep the cursor in the text', async ({
   );
 });
 
+test('Bold ends at a second tap, and Preview keeps the cursor', async ({
+  page,
+  github,
+}) => {
+  await openComposer(page, github);
+  await button(page, 'Bold').click();
+  await page.keyboard.type('strong');
+  await button(page, 'Bold').click();
+  await page.keyboard.type(' plain');
+  for (let left = 0; left < 5; left++) await page.keyboard.press('ArrowLeft');
+  await button(page, 'Preview').click();
+  await button(page, 'Write').click();
+  await expect(field(page)).toBeFocused();
+  await page.keyboard.type('and ');
+  await expect(field(page)).toHaveValue('**strong** and plain');
+});
+
 test('a late answer never fills the list for a newer term', async ({
   page,
   github,

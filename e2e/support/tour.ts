@@ -213,6 +213,12 @@ const SECTIONS = {
     await page.getByLabel('Comment', {exact: true}).fill('**Same** as #1');
     await stop('composer', control(/^#12 /));
     await tap(/^#12 /);
+    await page.keyboard.type('@');
+    await stop('mentions', control('@tomas'));
+    await tap('@tomas');
+    await tap(/^Answering/);
+    await stop('answering', control(/^Answering/));
+    await tap(/^Answering/);
     await tap('Preview');
     await stop('preview', page.getByTestId('preview'));
     await tap('Send');
@@ -220,6 +226,25 @@ const SECTIONS = {
     await stop('comment-menu', control('Edit'));
     await tap('Delete');
     await stop('delete-comment', control('Delete comment'));
+  },
+
+  async drafts({page, control, tap, stop, enter, open}: TourHelpers) {
+    await enter();
+    await open(/^Crash when the config/);
+    await tap('Write a comment');
+    await page
+      .getByLabel('Comment', {exact: true})
+      .fill('I see it on 2.3 too.');
+    await tap('Back');
+    await stop('draft-kept', control('Continue your draft'));
+    await tap('Back');
+    await stop('inbox-with-draft', control(/^Drafts/));
+    await tap(/^Drafts/);
+    await stop('drafts', control('Copy'));
+    await tap('Discard');
+    await stop('discard-draft', control('Discard draft'));
+    await tap('Discard draft');
+    await stop('no-drafts', 'No drafts');
   },
 
   async 'long, locked and other threads'(helpers: TourHelpers) {

@@ -1,4 +1,4 @@
-import type {IssueOrPullRef} from './subject';
+import type {IssueOrPullRef, SubjectState} from './subject';
 import {SUBJECT_TYPES} from './subjectTypes';
 
 /** A repository, issue or pull request, as last seen. */
@@ -10,6 +10,8 @@ export type Bookmarkable = {
   /** Null for a repository. */
   number: number | null;
   title: string;
+  /** Missing for a repository, and until a version 1 bookmark is refreshed. */
+  state?: SubjectState;
 };
 
 export type Bookmark = Bookmarkable & {createdAt: number};
@@ -30,8 +32,20 @@ export function toBookmarkable({
   number,
   id,
   title,
-}: IssueOrPullRef & {id: string; title: string}): Bookmarkable {
-  return {nodeId: id, kind: SUBJECT_TYPES[type].shortName, repo, number, title};
+  state,
+}: IssueOrPullRef & {
+  id: string;
+  title: string;
+  state: SubjectState;
+}): Bookmarkable {
+  return {
+    nodeId: id,
+    kind: SUBJECT_TYPES[type].shortName,
+    repo,
+    number,
+    title,
+    state,
+  };
 }
 
 /** Null for a repository. */

@@ -17,7 +17,15 @@ export const bookmarksSlice = createSlice({
     bookmarkRemoved(state, {payload}: PayloadAction<Bookmarkable>) {
       state.all = state.all.filter(one => !isSameTarget(one, payload));
     },
-    /** Takes over the names and titles that the host now gives. */
+    bookmarkRestored(
+      {all},
+      {payload}: PayloadAction<{bookmark: Bookmark; index: number}>,
+    ) {
+      const {bookmark, index} = payload;
+      if (!all.some(one => isSameTarget(one, bookmark)))
+        all.splice(index, 0, bookmark);
+    },
+    /** Takes over the names, titles and states that the host now gives. */
     bookmarksLocated({all}, {payload}: PayloadAction<Bookmarkable[]>) {
       const current = new Map(payload.map(one => [one.nodeId, one]));
       for (const one of all) Object.assign(one, current.get(one.nodeId));
@@ -25,5 +33,9 @@ export const bookmarksSlice = createSlice({
   },
 });
 
-export const {bookmarkAdded, bookmarkRemoved, bookmarksLocated} =
-  bookmarksSlice.actions;
+export const {
+  bookmarkAdded,
+  bookmarkRemoved,
+  bookmarkRestored,
+  bookmarksLocated,
+} = bookmarksSlice.actions;

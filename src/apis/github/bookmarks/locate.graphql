@@ -12,10 +12,14 @@ query LocateBookmarks($ids: [ID!]!) {
     ... on Issue {
       number
       title
+      issueState: state
+      stateReason
     }
     ... on PullRequest {
       number
       title
+      pullState: state
+      isDraft
     }
   }
 }

@@ -3,10 +3,11 @@ import {type Bookmarkable, toBookmarkable} from 'src/domain/bookmark';
 import type {GitHubClient} from '../client';
 import {query} from '../graphql';
 import {LocateBookmarksDocument} from '../operations.generated';
+import {toSubjectState} from '../subjects';
 
 export const MAX_IDS = 100;
 
-/** The current names and titles of these nodes, less any deleted or inaccessible. */
+/** The current names, titles and states of these nodes, less any deleted or inaccessible. */
 export async function locate(
   github: GitHubClient,
   ids: string[],
@@ -29,7 +30,8 @@ export async function locate(
       case 'PullRequest': {
         const {__typename: type, repository, number, title} = node;
         const repo = repository.nameWithOwner;
-        return toBookmarkable({type, repo, number, id: nodeId, title});
+        const state = toSubjectState(node);
+        return toBookmarkable({type, repo, number, id: nodeId, title, state});
       }
       default:
         return [];

@@ -2,8 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {bookmarkAdded} from 'src/redux/bookmarks/bookmarksSlice';
 import {followRenames} from 'src/redux/bookmarks/followRenames';
+import {changeState} from 'src/redux/manage/writesApi';
 import {dragRow} from 'test/gestures';
 import {setDevice} from 'test/inbox';
+import {PULL, openedThreads} from 'test/manage';
 import {launch, restart, signIn, startGitHub} from 'test/phone';
 import {renderApp} from 'test/screens';
 
@@ -68,7 +70,7 @@ test('a bookmark follows a rename, even when the old name is taken', async () =>
   await openTab(runtime);
   await row('tide/graphs, Repository');
   github.requests.clear();
-  const renamed = await row('Axis is off by one, Issue · tide/graphs#1');
+  const renamed = await row('Axis is off by one, Issue · tide/graphs#1 · Open');
   await act(async () => fireEvent.press(renamed));
   const asked = () => github.requests.all.map(call => call.variables);
   await waitFor(() =>
@@ -76,6 +78,26 @@ test('a bookmark follows a rename, even when the old name is taken', async () =>
       expect.objectContaining({name: 'graphs', number: 1}),
     ),
   );
+});
+
+test('Undo puts a bookmark back in its place, with its last known state', async () => {
+  const {runtime, session, issue} = await withBookmarks();
+  issue.state = 'CLOSED';
+  await openTab(runtime);
+  await row('Axis is off, Issue · tide/charts#1 · Closed');
+  const before = kept(session);
+  fireEvent.press(await row('Remove Axis is off'));
+  expect(kept(session)).toHaveLength(2);
+  fireEvent.press(await row('Undo'));
+  expect(kept(session)).toEqual(before);
+  expect(screen.queryByText('Bookmark removed')).toBeNull();
+});
+
+test('a bookmark takes the state of its thread when that is read or changed', async () => {
+  const t = await openedThreads();
+  bookmark(t.session, t.pull);
+  await t.write(changeState.initiate({subject: PULL, action: 'close'}));
+  expect(kept(t.session)).toMatchObject([{state: 'closed'}]);
 });
 
 test('locating asks for 100 at a time, and keeps what it cannot reach', async () => {

@@ -66,6 +66,23 @@ test('a renamed repository is shown and bookmarked by its current name', async (
   ]);
 });
 
+test('a typed state sets the filter, until a chip is tapped', async () => {
+  await open({}, ({world}) => {
+    world.addIssue(repo, {title: 'New leak'});
+    world.addIssue(repo, {title: 'Old leak', state: 'CLOSED'});
+  });
+  await press('Issues', 'tab');
+  const field = await screen.findByLabelText('Search issues');
+  fireEvent.changeText(field, 'is:issue is:closed leak');
+  await screen.findByText('Old leak');
+  expect(screen.getByLabelText('Closed')).toBeSelected();
+  fireEvent.press(screen.getByLabelText('Open'));
+  await screen.findByText('New leak');
+  expect(field).toHaveDisplayValue('leak');
+  fireEvent.changeText(field, 'is:pr leak');
+  await screen.findByText('Search for pull requests in their own tab.');
+});
+
 test('a hidden repository is not found', async () => {
   await open({permission: null});
   await screen.findByText('Not found or no access');

@@ -57,6 +57,14 @@ test('typing searches once after a pause, and is kept only when acted on', async
   );
 });
 
+test('a pasted address finds its repository, or says that there is none', async () => {
+  const {github} = await openSearch();
+  submit(` ${github.host.webUrl}/Lantern/docs/issues/3\n`);
+  await shown('lantern/docs');
+  submit('https://github.com/lantern/gone');
+  await shown('No repositories found');
+});
+
 test('an answer never shows under other text, however late it comes', async () => {
   const {github} = await openSearch();
   submit('docs');

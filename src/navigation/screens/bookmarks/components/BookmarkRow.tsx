@@ -6,12 +6,12 @@ import {IconButton} from 'src/components/buttons/IconButton';
 import {Octicon} from 'src/components/labels/Icon';
 import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
+import {stateLook} from 'src/components/labels/stateLook';
 import {SwipeRow} from 'src/components/layout/SwipeRow';
 import {type Bookmark, bookmarkedSubject} from 'src/domain/bookmark';
 import {subjectLabel} from 'src/domain/subject';
 import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
-import {bookmarkRemoved} from 'src/redux/bookmarks/bookmarksSlice';
-import {useAccountDispatch} from 'src/redux/store/hooks';
+import {useRemoveBookmark} from 'src/hooks/useBookmark';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -20,19 +20,22 @@ const HINT = {label: 'Remove', icon: 'trash-outline'} as const;
 
 export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
   const styles = useStyles();
-  const dispatch = useAccountDispatch();
+  const removeBookmark = useRemoveBookmark();
   const navigation = useNavigation();
-  const {nodeId, repo, title} = bookmark;
+  const {nodeId, repo, title, state} = bookmark;
   const subject = bookmarkedSubject(bookmark);
   const {name, icon} = subject ? SUBJECT_TYPES[subject.type] : REPOSITORY;
-  const detail = subject ? `${name} · ${repo}${subjectLabel(subject)}` : name;
+  const look = subject && state && stateLook(state, subject.type);
+  const detail = [name, subject && repo + subjectLabel(subject), look?.name]
+    .filter(Boolean)
+    .join(' · ');
 
   function open(): void {
     if (subject) navigation.navigate('Thread', subject);
     else navigation.navigate('Repository', {repo});
   }
 
-  const remove = (): void => void dispatch(bookmarkRemoved(bookmark));
+  const remove = (): void => removeBookmark(bookmark);
   return (
     <SwipeRow
       itemKey={nodeId}
@@ -50,7 +53,7 @@ export function BookmarkRow({bookmark}: {bookmark: Bookmark}): ReactElement {
           onPress={remove}
         />
       }>
-      <Octicon name={icon} size={18} />
+      <Octicon name={look?.icon ?? icon} color={look?.color} size={18} />
       <View style={styles.words}>
         <Text numberOfLines={2} style={styles.title}>
           <InlineText text={title} />

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {FilterChip} from 'src/components/buttons/FilterChip';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {SearchField} from 'src/components/inputs/SearchField';
+import {parseSearch, withoutState} from 'src/domain/repository/searchQuery';
 import type {ListedSubject, SubjectFilter} from 'src/domain/repository/types';
 import {searchProblem, tidySearch} from 'src/domain/search';
 import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
@@ -50,10 +51,22 @@ export function SubjectsTab({
   repo,
   type,
 }: Pick<SubjectFilter, 'repo' | 'type'>): ReactElement {
-  const [state, setState] = useState<SubjectFilter['state']>('open');
+  const [chosenState, setChosenState] =
+    useState<SubjectFilter['state']>('open');
   const [typed, setTyped] = useState('');
   const text = useDebounced(tidySearch(typed), TYPING_PAUSE_MS);
-  const problem = searchProblem(text);
+  const {type: typedType = type, state: typedState, rest} = parseSearch(text);
+  const state = typedState ?? chosenState;
+  const problem =
+    typedType === type
+      ? searchProblem(text)
+      : `Search for ${pluralOf(typedType)} in their own tab.`;
+
+  function setState(next: SubjectFilter['state']): void {
+    setChosenState(next);
+    setTyped(withoutState(typed));
+  }
+
   return (
     <>
       <View style={styles.controls}>
@@ -76,7 +89,7 @@ export function SubjectsTab({
           />
         </View>
       </View>
-      {!problem && <Subjects filter={{repo, type, state, text}} />}
+      {!problem && <Subjects filter={{repo, type, state, text: rest}} />}
     </>
   );
 }

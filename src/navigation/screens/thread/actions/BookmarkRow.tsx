@@ -23,7 +23,7 @@ export function BookmarkRow({
       onPress={() => {
         toggle();
         sheets.close();
-        toast(isBookmarked ? 'Bookmark removed' : 'Bookmarked');
+        if (!isBookmarked) toast('Bookmarked');
       }}
     />
   );
