@@ -8,6 +8,11 @@ type OnPress = (event: GestureResponderEvent) => void;
 // One for the whole app, since the two taps land on different controls.
 let lastTap: Tap | null = null;
 
+/** Two taps with typing between them are not a double tap. */
+export function forgetLastTap(): void {
+  lastTap = null;
+}
+
 function acceptTap(event: GestureResponderEvent, target: string): boolean {
   const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
   // A key or a screen reader presses a control at no position.

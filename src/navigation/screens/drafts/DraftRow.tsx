@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {Touchable} from 'src/components/buttons/Touchable';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {type ListedDraft, describeDraft} from 'src/domain/composer/draftList';
@@ -52,7 +53,7 @@ export function DraftRow({draft}: {draft: ListedDraft}): ReactElement {
         onPress={open}>
         {!!target?.threadTitle && (
           <Text numberOfLines={2} style={styles.title}>
-            {target.threadTitle}
+            <InlineText text={target.threadTitle} />
           </Text>
         )}
         <Text variant="small" color="secondary">

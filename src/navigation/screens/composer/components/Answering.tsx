@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon} from 'src/components/labels/Icon';
+import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import type {Comment} from 'src/domain/thread/types';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
@@ -25,7 +26,7 @@ export function Answering({title, comment}: Props): ReactElement | null {
       variant="label"
       numberOfLines={1}
       maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-      {title}
+      <InlineText text={title} />
     </Text>
   );
   if (!comment) return <View style={styles.row}>{heading}</View>;
