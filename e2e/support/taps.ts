@@ -6,7 +6,7 @@ export const tapAfterPause = (control: Locator) => control.click({delay: 360});
 /** Two touches at one point, 150 ms apart by their own times on any machine. */
 export async function doubleTap(control: Locator, between = async () => {}) {
   await control.click({trial: true});
-  const {x, y, width, height} = await control.boundingBox();
+  const {x, y, width, height} = (await control.boundingBox())!;
   const page = control.page();
   const input = await page.context().newCDPSession(page);
   const startedAt = Date.now() / 1000;
