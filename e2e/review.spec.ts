@@ -50,3 +50,8 @@ test('the smiley is in the byline, and reactions share a row with Reply', async 
     await middleOf(button('Reply')),
   );
 });
+
+test("a thread's path opens the diff at that thread", async ({page}) => {
+  await page.getByRole('link', {name: `${PATH}, lines 2–3`}).click();
+  await expect(page.getByTestId('diff').getByText('Why?')).toBeInViewport();
+});
