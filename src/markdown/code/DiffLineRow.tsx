@@ -92,7 +92,8 @@ const useStyles = themedStyles(colors => ({
   number: {fontSize: 11, textAlign: 'right', userSelect: 'none'},
   sign: {paddingHorizontal: 5, userSelect: 'none'},
   indent: {maxWidth: '40%'},
-  code: {flex: 1},
+  // A browser would otherwise keep the line as wide as its longest word.
+  code: {flex: 1, minWidth: 0},
   heading: {paddingHorizontal: 12, paddingVertical: 2},
   added: {backgroundColor: colors.added},
   removed: {backgroundColor: colors.removed},
