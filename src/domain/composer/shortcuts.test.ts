@@ -26,6 +26,7 @@ test.each([
   ['italic', 'snake_case _word«»_', 'snake_case _word_«»'],
   ['code', '`ls«»`', '`ls`«»'],
   ['bold', '«one \r\n\r\ntwo\n»', '«**one** \r\n\r\n**two**»\n'],
+  ['bold', '«one\rtwo»', '«**one**\r**two**»'],
   ['bold', '«**one**\n\n**two**»', '«one\n\ntwo»'],
   ['italic', '«# a\n- [ ] b\n>\n> 1. c»', '«# _a_\n- [ ] _b_\n>\n> 1. _c_»'],
   ['italic', '**«b»**', '**_«b»_**'],

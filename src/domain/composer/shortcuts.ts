@@ -91,7 +91,7 @@ function wrapEachLine(editing: Editing, mark: string): Editing {
 
 function emphasize(editing: Editing, mark: string): Editing {
   const inline = withoutEdgeSpace(editing);
-  return selectedIn(inline).includes('\n')
+  return /[\r\n]/.test(selectedIn(inline))
     ? wrapEachLine(inline, mark)
     : (stepOut(inline, mark) ?? wrap(inline, mark));
 }
