@@ -1,4 +1,4 @@
-import {expect, inboxRow, openInbox, tapAfterPause, test} from './support';
+import {expect, inboxRow, openInbox, test} from './support';
 
 const added = (count, text = 'line') =>
   `@@ -0,0 +1,${count} @@\n` +
@@ -72,11 +72,11 @@ test('one diff has every file, with sticky headers, folds and ticks', async ({
     await expect(header(page, path)).toHaveAttribute('aria-expanded', 'false');
   }
   await expectAtTop(page, 'b.ts');
-  await tapAfterPause(header(page, 'yarn.lock'));
+  await header(page, 'yarn.lock').click();
   await expect(diff.getByText('locked 3')).toBeInViewport();
 
   github.faults.on({operation: 'UnmarkFileViewed'}, 403);
-  await tapAfterPause(button(diff, 'Viewed c.ts'));
+  await button(diff, 'Viewed c.ts').click();
   await expect(page.getByText(/tick on c.ts was not saved/)).toBeVisible();
   await expect(button(diff, 'Viewed c.ts')).toHaveAttribute(
     'aria-pressed',
@@ -235,5 +235,50 @@ test('says when a force-push makes "Since you looked" inexact', async ({
   await openPull(page, github, pull);
   await button(page, 'See what changed').click();
   await expect(page.getByText(/The branch was force-pushed/)).toBeVisible();
+  await expect(diffOf(page).getByTestId('diff-line')).toHaveCount(3);
+});
+
+test('a push while the diff is open is offered, and ticks wait for it', async ({
+  page,
+  github,
+}) => {
+  const {world} = github;
+  const pull = reviewedPull(world);
+  world.addReview(pull, {threads: [{path: 'one.ts'}]});
+  await openPull(page, github, pull);
+  await openFile(page, 'one.ts');
+  await button(diffOf(page), /^Reply/).click();
+  const file = {filename: 'z.ts', patch: added(1, 'late')};
+  pull.files.push(file);
+  world.push(pull, 'Late', {files: [file]});
+  await page.getByRole('textbox').fill('Thanks');
+  await button(page, /^Send$/).click();
+  await expect(page.getByText('New commits have been pushed.')).toBeVisible();
+  await expect(button(page, /^Viewed/)).toHaveCount(0);
+  await button(page, /^Show$/).click();
+  await expect(button(page, 'Viewed z.ts')).toBeVisible();
+});
+
+test('a prefetched diff opens offline, and refuses a tick', async ({
+  page,
+  github,
+}) => {
+  const pull = reviewedPull(github.world);
+  const {id} = github.world.notify('ana', {
+    topic: pull,
+    reason: 'review_requested',
+  });
+  const prefetched = page.waitForEvent(
+    'requestfinished',
+    request => request.method() === 'GET' && request.url().includes('/files'),
+  );
+  await openInbox(page, github, 1);
+  await prefetched;
+  await inboxRow(page, id).click();
+  await expect(button(page, 'mira pushed 2 commits')).toBeVisible();
+  await page.context().setOffline(true);
+  await openFile(page, 'one.ts');
+  await button(page, 'Viewed two.ts').click();
+  await expect(page.getByText(/not saved. You are offline/)).toBeVisible();
   await expect(diffOf(page).getByTestId('diff-line')).toHaveCount(3);
 });

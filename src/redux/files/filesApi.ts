@@ -1,4 +1,3 @@
-import {fetchDiffPage} from 'src/apis/github/diffs';
 import type {FileChange} from 'src/domain/files/fileChange';
 import {findFile, nextPageToSearch} from 'src/domain/files/findFile';
 import {
@@ -9,6 +8,7 @@ import {
 } from 'src/domain/files/source';
 import {fromThunk, githubApi} from 'src/redux/api/githubApi';
 import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
+import {loadDiffPage} from 'src/redux/thread/offlineDiff';
 
 /** A diff is loaded outwards from the page that has the file at `path`. */
 export type DiffRequest = {
@@ -58,11 +58,11 @@ function loadPage(
   source: DiffSource,
   number: number,
 ): AccountThunk<Promise<LoadedPage>> {
-  return async (_dispatch, getState, {github}) => {
+  return async (dispatch, getState) => {
     const key = diffPageKey(source, number);
     const page =
       selectPage(getState(), key) ??
-      (await fetchDiffPage(github, source, number));
+      (await dispatch(loadDiffPage(source, number)));
     return {...page, number, key};
   };
 }
