@@ -10,6 +10,8 @@ import {
 
 const button = (page, name) => page.getByRole('button', {name, exact: true});
 
+test.beforeEach(({page}) => page.clock.install());
+
 function seed(world, repos: string[], fields = {}) {
   return repos.map((repo, i) => {
     const at = world.clock.ago(`${i + 1}m`);
@@ -41,7 +43,9 @@ test('Next moves on by one', async ({page, github}) => {
   await openInbox(page, github, 3);
   await inboxRow(page, ids[0]).click();
   await doubleTap(button(page, 'Next · 2'), () =>
-    button(page, 'Next · 1').click({trial: true}),
+    expect(page.getByRole('button', {name: /^Next/}).last()).toHaveText(
+      'Next · 1',
+    ),
   );
   await button(page, 'Back').click();
   await expectUnread(page, github, ids.slice(2));

@@ -8,7 +8,6 @@ import {
   stopUndoClock,
   swipeByMouse,
   swipeByTouch,
-  tapAfterPause,
   test,
 } from './support';
 
@@ -104,7 +103,7 @@ test('Undo takes back the last swipe and names it, then the one before', async (
   await swipeByTouch(inboxRow(page, ids[2]), 'right');
   for (const title of ['Thread 3', 'Thread 1']) {
     await expect(page.getByText(`“${title}”`, {exact: true})).toBeVisible();
-    await tapAfterPause(button(page, 'Undo'));
+    await button(page, 'Undo').click();
     await expect(page.getByText(`Undone: “${title}”`)).toBeVisible();
   }
 

@@ -1,11 +1,4 @@
-import {
-  expect,
-  inboxRow,
-  inboxRows,
-  openInbox,
-  tapAfterPause,
-  test,
-} from './support';
+import {expect, inboxRow, inboxRows, openInbox, test} from './support';
 
 const SENT = {timeout: 15_000};
 const next = page => page.getByRole('button', {name: /^Next/});
@@ -37,9 +30,9 @@ test('Next goes through every unread row and ends on Inbox zero', async ({
   await expect(
     page.getByRole('button', {name: 'Open on GitHub'}),
   ).toBeVisible();
-  await tapAfterPause(page.getByRole('button', {name: 'Next · 1'}));
+  await page.getByRole('button', {name: 'Next · 1'}).click();
   await expect(page.getByTestId('timeline')).toContainText('First body');
-  await tapAfterPause(page.getByRole('button', {name: 'Next', exact: true}));
+  await page.getByRole('button', {name: 'Next', exact: true}).click();
 
   await expect(page.getByText('Inbox zero')).toBeVisible();
   await expect.poll(() => world.unreadIds('ana'), SENT).toEqual([]);

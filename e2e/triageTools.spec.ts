@@ -9,7 +9,6 @@ import {
   setVisible,
   signIn,
   swipeByTouch,
-  tapAfterPause,
   test,
 } from './support';
 
@@ -76,7 +75,7 @@ test("a thread's Actions put it back, snooze it and mark it done", async ({
   await inboxRow(page, id).click();
 
   await act('Snooze');
-  await tapAfterPause(button(page, 'Tomorrow'));
+  await button(page, 'Tomorrow').click();
   await button(page, 'Back').click();
   await expect(count(page)).toHaveText('0');
   await button(page, 'Snoozed 1').click();
@@ -147,7 +146,7 @@ test('Next ends after one pass though no thread can load', async ({
   await openInbox(page, github, 2);
   await inboxRows(page).first().click();
   await button(page, 'Next · 1').click();
-  await tapAfterPause(button(page, 'Next'));
+  await button(page, 'Next').click();
   await expect(inboxRows(page).first()).toBeInViewport();
   await expect(button(page, 'Back')).toBeHidden();
   await expect(count(page)).toHaveText('2');

@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
+import {DoubleTapGuard} from 'src/components/buttons/DoubleTapGuard';
 import {AppErrorBoundary} from 'src/components/layout/AppErrorBoundary';
 import {watchForeground} from 'src/device/foreground';
 import {watchNetwork} from 'src/device/network';
@@ -38,14 +39,16 @@ export function Root({runtime}: {runtime: Runtime}): ReactElement {
           <RuntimeContext value={runtime}>
             <Provider store={app} context={AppStoreContext}>
               <StatusBar style="auto" />
-              {/* Held sideways, a phone has its notch at one side. */}
-              <SafeAreaView edges={['left', 'right']} style={{flex: 1}}>
-                <SafeAreaProvider>
-                  <AppErrorBoundary>
-                    <RootNavigator />
-                  </AppErrorBoundary>
-                </SafeAreaProvider>
-              </SafeAreaView>
+              <DoubleTapGuard>
+                {/* Held sideways, a phone has its notch at one side. */}
+                <SafeAreaView edges={['left', 'right']} style={{flex: 1}}>
+                  <SafeAreaProvider>
+                    <AppErrorBoundary>
+                      <RootNavigator />
+                    </AppErrorBoundary>
+                  </SafeAreaProvider>
+                </SafeAreaView>
+              </DoubleTapGuard>
             </Provider>
           </RuntimeContext>
         </ColorsContext>

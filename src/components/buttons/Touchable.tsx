@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -9,8 +10,7 @@ import {
 
 import {DISABLED_OPACITY, PRESSED_OPACITY} from 'src/theme/metrics';
 
-import {TOGGLE_STATE} from './toggleStateProps';
-import {useGuardedPress} from './useGuardedPress';
+import {useReportTap} from './DoubleTapGuard';
 
 type Props = Omit<PressableProps, 'style'> & {
   label: string;
@@ -24,12 +24,11 @@ export function Touchable({
   onPress,
   ...rest
 }: Props): ReactElement {
-  // A toggle's label changes as it is pressed, but it is still the same control.
-  const isToggle = TOGGLE_STATE in rest;
-  const press = useGuardedPress(
-    onPress,
-    isToggle ? '' : `${label} ${rest.testID}`,
-  );
+  const reportTap = useReportTap();
+  function press(event: GestureResponderEvent): void {
+    reportTap(event);
+    onPress?.(event);
+  }
   return (
     <Pressable
       role="button"
