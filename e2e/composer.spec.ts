@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import type {startStandIn} from 'standin/index';
 
-import {expect, signIn, tapAfterPause, test} from './support';
+import {expect, signIn, test} from './support';
 
 type StandIn = Awaited<ReturnType<typeof startStandIn>>;
 
@@ -133,7 +133,7 @@ test('Bold ends at a second tap, and Preview keeps the cursor', async ({
   await page.keyboard.type(' plain');
   for (let left = 0; left < 5; left++) await page.keyboard.press('ArrowLeft');
   await button(page, 'Preview').click();
-  await tapAfterPause(button(page, 'Write'));
+  await button(page, 'Write').click();
   await expect(field(page)).toBeFocused();
   await page.keyboard.type('and ');
   await expect(field(page)).toHaveValue('**strong** and plain');

@@ -1,7 +1,6 @@
 import {type Locator, type Page, expect} from '@playwright/test';
 
 import {swipeByTouch} from './swipe';
-import {tapAfterPause} from './taps';
 
 /** Called at each screen or sheet, once it has stopped changing. */
 export type Visit = (name: string) => Promise<void>;
@@ -237,7 +236,7 @@ const SECTIONS = {
       .fill('I see it on 2.3 too.');
     await tap('Back');
     await expect(page.getByLabel('Comment', {exact: true})).toHaveCount(0);
-    await tapAfterPause(control('Back'));
+    await control('Back').click();
     await stop('inbox-with-draft', control(/^Drafts/));
     await tap(/^Drafts/);
     await stop('drafts', control('Copy'));

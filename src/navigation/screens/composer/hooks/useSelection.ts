@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import type {TextInputProps} from 'react-native';
 
-import {forgetLastTap} from 'src/components/buttons/useGuardedPress';
 import type {Editing, Selection} from 'src/domain/composer/shortcuts';
 
 export type Editor = {
@@ -40,7 +39,6 @@ export function useSelection(
       onChangeText(typed) {
         // The cursor's own event comes later, and in a browser not always.
         const cursor = Math.max(0, end + typed.length - text.length);
-        forgetLastTap();
         onChange(typed);
         setSelection({start: cursor, end: cursor});
         setIsImposed(false);
