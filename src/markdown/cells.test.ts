@@ -108,3 +108,26 @@ test.each([
   };
   expect(widthOf(source)).toBe(widthOf(shown));
 });
+
+const nodeCount = node =>
+  node.children.reduce((count, child) => count + nodeCount(child), 1);
+
+test.each([
+  [
+    'short rows under a wide header',
+    `${'|a'.repeat(50)}\n${'|-'.repeat(50)}\n${'x\n'.repeat(2000)}`,
+  ],
+  ['spanning rows', `<table>${'<tr><td colspan=50 rowspan=50>'.repeat(500)}`],
+  ['one long row', `<table><tr><td>${'<b>x</b>'.repeat(2000)}`],
+  ['footnote marks', `[^a]: Note\n\n${'[^a]'.repeat(3000)}`],
+  ['empty items', '-\n'.repeat(8000)],
+  ['blank lines', `a${'\n'.repeat(60_000)}b`],
+  ['headings', '# a\n\n'.repeat(3000)],
+])('%s make neither a huge cell nor a huge number of cells', (_, body) => {
+  const drawn = markdownCells('a', body).map(cell =>
+    layoutCell(cell, BASE_OPTIONS),
+  );
+  expect(drawn.length).toBeLessThan(170);
+  expect(Math.max(...drawn.map(nodeCount))).toBeLessThanOrEqual(1000);
+  expect(squeezed(drawn).match(/x/g)?.length).toBe(body.match(/x/g)?.length);
+});

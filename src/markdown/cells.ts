@@ -17,18 +17,29 @@ export type Cell = {
 };
 
 /**
+ * A long text of very short lines gets larger cells. Otherwise it could have
+ * thousands with nothing to show, and a list mounts all of those at once.
+ */
+const shortestCell = (text: string): number =>
+  Math.min(text.length / 160, CELL_CHARACTERS / 3);
+
+/**
  * The position at which a cell that starts at `from` reaches its limit of lines
  * or characters.
  */
 export function cellLimitEnd(text: string, from: number): number {
   const part = text.slice(from, from + CELL_CHARACTERS);
   let end = 0;
-  for (let line = 0; line < CELL_LINES; line++) {
+  for (let line = 0; line < CELL_LINES || end < shortestCell(text); line++) {
     end = part.indexOf('\n', end) + 1;
     if (end === 0) return from + part.length;
   }
   return from + end;
 }
+
+/** With more headings than this allows, they do not each get a cell. */
+const CHARACTERS_PER_HEADING = 300;
+const SPARE_HEADINGS = 100;
 
 /** A cell ends before a heading, so that a link to the heading lands on it. */
 function cellEnd(text: string, from: number): number {
@@ -44,12 +55,15 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
   const text = body.includes('\r') ? body.replace(/\r\n?/g, '\n') : body;
   const length = Math.min(text.length, MAX_CHARACTERS);
   const closed = collapsedRanges(text, folds?.get(id));
+  const headings = text.match(/\n\n#/g)?.length ?? 0;
+  const isCrowded = headings > SPARE_HEADINGS + length / CHARACTERS_PER_HEADING;
+  const endOf = isCrowded ? cellLimitEnd : cellEnd;
   const cells: Cell[] = [];
   for (let from = 0; from < length;) {
     // Text inside a closed `details` becomes one cell, so the list mounts no
     // empty rows.
     const hidden = closed.find(part => part.from < from && from < part.to);
-    const end = hidden?.to ?? cellEnd(text, from);
+    const end = hidden?.to ?? endOf(text, from);
     const to = Math.min(end, length);
     const key = `${id}:${from}`;
     cells.push({key, id, text, from, to, first: !from, last: to === length});

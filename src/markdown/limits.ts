@@ -13,7 +13,14 @@ export const CELL_CHARACTERS = 1200;
 export const CELL_LINES = 20;
 /** A paragraph or code block up to this length is never cut. */
 export const LONG_TEXT = 3000;
+/** Past this length, even a table row is cut. */
+export const LONGEST_ROW = 8000;
+/** What one cell may draw, counted in spans of text. Real cells stay under 200. */
+export const MAX_CELL_COST = 1000;
+export const MAX_BACKLINKS = 20;
 
 export const TOO_DEEP = 'Text nested this deeply is shown without its layout.';
+export const TOO_DENSE =
+  'This part has too much formatting, and is shown without it.';
 export const TOO_WIDE = `Only this table's first ${MAX_COLUMNS} columns are shown.`;
 export const TOO_LONG = 'This text is too long to show in full.';

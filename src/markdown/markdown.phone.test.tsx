@@ -165,6 +165,23 @@ test('says when a table has more columns than it shows', () => {
   expect(visibleText()).toMatch(/first 50 columns.*GitHub( x){50}$/);
 });
 
+test('says when a part is too dense to format, and keeps its words', () => {
+  drawMarkdown(
+    `<table><tr><td>${'<b>a</b><i>b</i>'.repeat(450)}${'<hr>'.repeat(150)}</table>`,
+  );
+  expect(visibleText()).toMatch(/^(ab){450} This part has too much formatting/);
+});
+
+test('a long closed details in a table row leaves no empty rows', () => {
+  drawMarkdown(
+    `<table><tr><td><details><summary>More</summary>\n\n${'Some words.\n\n'.repeat(2000)}</details></table>`,
+  );
+  const rows = screen.root.findAll(
+    node => node.type === 'View' && node.props.role === 'row',
+  );
+  expect(rows).toHaveLength(1);
+});
+
 test('says where a text is cut off', () => {
   const cells = markdownCells('huge', 'word '.repeat(MAX_CHARACTERS / 4));
   render(<MarkdownCell cell={cells.at(-1)} options={options} />);

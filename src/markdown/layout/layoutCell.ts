@@ -3,6 +3,7 @@ import type {Fold} from '../folds';
 import {MAX_CHARACTERS, TOO_LONG} from '../limits';
 import {documentUpTo} from '../parse/document';
 import {contentOf} from './blocks';
+import {limitCost} from './limitCost';
 import {type LayoutNode, assignKeys, node} from './nodes';
 import type {LayoutOptions} from './scope';
 
@@ -15,14 +16,16 @@ export function layoutCell(
   const {root, definitions} = documentUpTo(text, to);
   const last = to >= Math.min(text.length, MAX_CHARACTERS);
   const range = {from, to: last ? Infinity : to};
-  const content = contentOf(root, {
-    range,
-    options,
-    definitions,
-    toggled,
-    format: {},
-    depth: 0,
-  });
+  const content = limitCost(
+    contentOf(root, {
+      range,
+      options,
+      definitions,
+      toggled,
+      format: {},
+      depth: 0,
+    }),
+  );
   if (last && text.length > MAX_CHARACTERS) {
     content.children.push(node('notice', {content: TOO_LONG}));
   }

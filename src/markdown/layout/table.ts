@@ -26,6 +26,9 @@ const MAX_SPAN = 50;
  * column.
  */
 const SAMPLE_LENGTH = 400;
+const SAMPLE_CHILDREN = 20;
+
+const knownWidths = new WeakMap<SourceElement, number[]>();
 
 type Slot = {column: number; span: number; cell?: SourceElement};
 
@@ -48,10 +51,13 @@ function grid(rows: SourceElement[]): Slot[][] {
     const slots: Slot[] = [];
     let column = 0;
     for (const cell of cellsOf(row)) {
-      if (column >= MAX_COLUMNS) break;
       while ((coveredUntil[column] ?? 0) > index)
         slots.push({column: column++, span: 1});
-      const span = spanOf(cell.attributes.colspan);
+      if (column >= MAX_COLUMNS) break;
+      const span = Math.min(
+        spanOf(cell.attributes.colspan),
+        MAX_COLUMNS - column,
+      );
       slots.push({column, span, cell});
       for (const end = column + span; column < end; column++) {
         coveredUntil[column] = index + spanOf(cell.attributes.rowspan);
@@ -79,7 +85,11 @@ function contentWidth(
   return (
     images * IMAGE_WIDTH +
     (shown.length + wide + capitals / 3) * CHARACTER_WIDTH +
-    sum(children.map(child => contentWidth(child, options)))
+    sum(
+      children
+        .slice(0, SAMPLE_CHILDREN)
+        .map(child => contentWidth(child, options)),
+    )
   );
 }
 
@@ -108,6 +118,9 @@ function columnWidths(table: SourceElement, options: LayoutOptions): number[] {
   return widths;
 }
 
+const isEmpty = ({type, children}: LayoutNode): boolean =>
+  ['row', 'cell', 'stack'].includes(type) && children.every(isEmpty);
+
 function cellOf(width: number, content?: LayoutNode): LayoutNode {
   const [only, ...more] = content?.children ?? [];
   return only?.type === 'paragraph' && more.length === 0
@@ -124,11 +137,12 @@ export function tableOf(
   scope: LayoutScope,
   contentOf: (element: SourceElement, scope: LayoutScope) => LayoutNode,
 ): LayoutNode[] {
-  const widths = columnWidths(table, scope.options);
+  const widths = knownWidths.get(table) ?? columnWidths(table, scope.options);
+  knownWidths.set(table, widths);
   const parts = partsIn(table, scope.range);
   const rows = parts.filter(({tag}) => tag === 'tr');
   const plain = {...scope, format: {...scope.format, align: undefined}};
-  const drawn = grid(rows).map((slots, index) => {
+  const laidOut = grid(rows).map((slots, index) => {
     const last = slots.at(-1);
     const end = last ? last.column + last.span : 0;
     if (end < widths.length)
@@ -145,6 +159,10 @@ export function tableOf(
       ),
     );
   });
+  // The rest of a split row has nothing to show if it lies in a closed `details`.
+  const drawn = laidOut.filter(
+    (row, index) => rows[index]!.start >= scope.range.from || !isEmpty(row),
+  );
   const nonCellElements = parts.flatMap(part =>
     part.tag === 'tr'
       ? part.children.filter(({tag}) => !CELL_TAGS.has(tag))

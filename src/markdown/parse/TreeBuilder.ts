@@ -1,4 +1,9 @@
-import {LONG_TEXT, MAX_ELEMENT_DEPTH} from '../limits';
+import {
+  CELL_CHARACTERS,
+  LONGEST_ROW,
+  LONG_TEXT,
+  MAX_ELEMENT_DEPTH,
+} from '../limits';
 import {
   type Attributes,
   BLOCK_TAGS,
@@ -11,7 +16,7 @@ import {
 const VOID_TAGS = tagSet('br hr img input source wbr col meta link area base');
 
 const TABLE_TAGS = new Set([...SECTION_TAGS, 'tr', ...CELL_TAGS]);
-/** Elements that are never split between cells. */
+/** Elements that are kept in one cell. */
 const UNSPLITTABLE_TAGS = tagSet('tr summary');
 
 /**
@@ -115,14 +120,12 @@ export class TreeBuilder {
 
   /**
    * Starts a new cell at the allowed position, unless that would leave a bullet
-   * without its text or split a table row.
+   * without its text or split a table row. Neither may delay the cut for long.
    */
   private applyPendingCut(): void {
-    if (
-      this.hasContent &&
-      !this.unsplittableDepth &&
-      this.pendingCut > this.position
-    ) {
+    const unlessEmpty = this.hasContent ? 0 : CELL_CHARACTERS;
+    const shortest = this.unsplittableDepth ? LONGEST_ROW : unlessEmpty;
+    if (this.pendingCut - this.position > shortest) {
       this.position = this.pendingCut;
       this.hasContent = false;
     }

@@ -1,5 +1,6 @@
 import type {Token} from 'markdown-it';
 
+import {MAX_BACKLINKS} from '../limits';
 import {TreeBuilder} from './TreeBuilder';
 import type {Attributes, SourceElement} from './element';
 import {addHtml, addText} from './html';
@@ -110,7 +111,8 @@ export function buildTree(
     else if (type === 'html_block')
       addHtml(tree, content.replace(SCRIPT_OR_STYLE, ''), at);
     else if (type === 'hr') tree.open('hr');
-    else if (type === 'footnote_anchor') addFootnoteBacklink(tree, token.meta);
+    else if (type === 'footnote_anchor' && token.meta.subId < MAX_BACKLINKS)
+      addFootnoteBacklink(tree, token.meta);
     else if (type === 'too_deep') tree.warnOfDepth();
   });
   return tree.finish();

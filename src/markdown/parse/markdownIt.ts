@@ -7,16 +7,20 @@ import MarkdownIt, {
 import footnotes from 'markdown-it-footnote';
 
 import {MAX_NESTING} from '../limits';
+import {boundedTables} from './boundedTables';
 import {githubInline} from './inlineRules';
 import {splitLongText} from './splitLongText';
 
 /** What the block pass learns for the inline pass: link targets and footnotes. */
 export type Definitions = {footnotes?: unknown};
 
+const MAX_QUOTE_LINES_READ = 100_000;
+
 const parser = once(() => {
   const md = new MarkdownIt({html: true, linkify: true})
     .use(footnotes as unknown as PluginSimple)
-    .use(githubInline);
+    .use(githubInline)
+    .use(boundedTables);
   // Addresses are checked when they are drawn, and resolved when they are tapped.
   md.validateLink = () => true;
   md.normalizeLink = identity;
@@ -26,7 +30,11 @@ const parser = once(() => {
   // The library drops what lies past its own limit; this keeps it as text.
   const paragraph = md.block.ruler.getRules('').at(-1)!;
   md.block.ruler.before('table', 'too_deep', (state: StateBlock, from, to) => {
-    if (state.level < MAX_NESTING) return false;
+    // Each level of a quote reads all of its lines again.
+    const linesRead =
+      state.parentType === 'blockquote' ? state.level * (to - from) : 0;
+    if (state.level < MAX_NESTING && linesRead < MAX_QUOTE_LINES_READ)
+      return false;
     state.push('too_deep', '', 0);
     return paragraph(state, from, to, false);
   });

@@ -1,0 +1,45 @@
+import {sumBy} from 'es-toolkit';
+
+import {MAX_CELL_COST, TOO_DENSE} from '../limits';
+import {type LayoutNode, type NodeType, node} from './nodes';
+
+/** Roughly what each takes to draw, where a span of text is 1. */
+const COSTS: Partial<Record<NodeType, number>> = {
+  item: 3,
+  details: 8,
+  image: 8,
+  table: 10,
+  code: 20,
+  snippet: 30,
+};
+
+const SEPARATORS: Partial<Record<NodeType, string>> = {
+  paragraph: '',
+  flow: '',
+  cell: '',
+  row: ' ',
+};
+
+function costOf({type, children}: LayoutNode): number {
+  return (COSTS[type] ?? 1) + sumBy(children, costOf);
+}
+
+function plainText(block: LayoutNode): string {
+  if ('content' in block) return block.content;
+  if (block.type === 'image') return block.image.alt;
+  if (block.type === 'snippet') return block.href;
+  return block.children
+    .map(plainText)
+    .filter(Boolean)
+    .join(SEPARATORS[block.type] ?? '\n');
+}
+
+/** A cell that would hold up the screen keeps its words and loses its formatting. */
+export function limitCost(content: LayoutNode): LayoutNode {
+  if (costOf(content) <= MAX_CELL_COST) return content;
+  const text = node('text', {content: plainText(content), format: {}});
+  return node('stack', {spaced: false, tight: true}, [
+    node('paragraph', {format: {}}, [text]),
+    node('notice', {content: TOO_DENSE}),
+  ]);
+}
