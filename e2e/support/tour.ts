@@ -302,6 +302,9 @@ const SECTIONS = {
     await tap('Back');
     await tap('Back');
     await open(/^docs$/);
+    await tap('getting started.md');
+    await stop('markdown-file', page.getByTestId('markdown-file'));
+    await tap('Back');
     await tap('throughput.png');
     await stop('too-large', 'Too large to display');
   },

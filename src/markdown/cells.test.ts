@@ -3,11 +3,18 @@ import fc from 'fast-check';
 import {BASE_OPTIONS} from 'test/markdown';
 
 import {markdownCells} from './cells';
+import {contentOf} from './layout/blocks';
 import {layoutCell} from './layout/layoutCell';
+import {isPlain} from './layout/nodes';
+import {TOO_DENSE} from './limits';
+import {wholeDocument} from './parse/document';
 
 const lines = (count, line) =>
   Array.from({length: count}, (_, index) => line(index)).join('\n');
-const words = node => (node.content ?? '') + node.children.map(words).join('');
+// A part that is too dense keeps its words, and gains only a notice.
+const words = node =>
+  (node.content ?? '').replace(TOO_DENSE, '') +
+  node.children.map(words).join('');
 const squeezed = nodes => nodes.map(words).join('').replace(/\s/g, '');
 
 const LONG = {
@@ -69,9 +76,17 @@ test('cells together show what the whole shows, with CRLF or LF', () => {
       const inCells = squeezed(
         cells.map(cell => layoutCell(cell, BASE_OPTIONS)),
       );
-      expect(inCells).toBe(
-        squeezed([layoutCell({text, from: 0, to: text.length}, BASE_OPTIONS)]),
-      );
+      // As one cell the whole would be too dense, so it is laid out directly.
+      const {root, definitions} = wholeDocument(text);
+      const whole = contentOf(root, {
+        range: {from: 0, to: Infinity},
+        options: BASE_OPTIONS,
+        definitions,
+        toggled: [],
+        format: {},
+        depth: 0,
+      });
+      expect(inCells).toBe(squeezed([whole]));
     }),
     {seed: 3, numRuns: 40},
   );
@@ -109,8 +124,11 @@ test.each([
   expect(widthOf(source)).toBe(widthOf(shown));
 });
 
-const nodeCount = node =>
-  node.children.reduce((count, child) => count + nodeCount(child), 1);
+const viewCount = node =>
+  node.children.reduce(
+    (count, child) => count + viewCount(child),
+    Number(node.type !== 'text' || !isPlain(node.format)),
+  );
 
 test.each([
   [
@@ -128,6 +146,6 @@ test.each([
     layoutCell(cell, BASE_OPTIONS),
   );
   expect(drawn.length).toBeLessThan(170);
-  expect(Math.max(...drawn.map(nodeCount))).toBeLessThanOrEqual(1000);
+  expect(Math.max(...drawn.map(viewCount))).toBeLessThanOrEqual(600);
   expect(squeezed(drawn).match(/x/g)?.length).toBe(body.match(/x/g)?.length);
 });

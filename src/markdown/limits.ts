@@ -16,7 +16,7 @@ export const LONG_TEXT = 3000;
 /** Past this length, even a table row is cut. */
 export const LONGEST_ROW = 8000;
 /** What one cell may draw, counted in spans of text. Real cells stay under 200. */
-export const MAX_CELL_COST = 1000;
+export const MAX_CELL_COST = 600;
 export const MAX_BACKLINKS = 20;
 
 export const TOO_DEEP = 'Text nested this deeply is shown without its layout.';

@@ -160,8 +160,11 @@ test.each([
   expect(visibleText()).toMatch(/nested this deeply.*deep.* after$/);
 });
 
-test('says when a table has more columns than it shows', () => {
-  drawMarkdown(`<table>${'<td>x'.repeat(60)}</table>`);
+test.each([
+  ['HTML', `<table>${'<td>x'.repeat(60)}</table>`],
+  ['Markdown', `${'x|'.repeat(60)}\n${'|-'.repeat(60)}`],
+])('says when a table in %s has more columns than it shows', (_, body) => {
+  drawMarkdown(body);
   expect(visibleText()).toMatch(/first 50 columns.*GitHub( x){50}$/);
 });
 
@@ -180,6 +183,11 @@ test('a long closed details in a table row leaves no empty rows', () => {
     node => node.type === 'View' && node.props.role === 'row',
   );
   expect(rows).toHaveLength(1);
+});
+
+test('a wide table stays a table above a long list, with no blank line between', () => {
+  drawMarkdown(`${'|a'.repeat(20)}\n${'|-'.repeat(20)}\n${'- b\n'.repeat(30)}`);
+  expect(visibleText()).toMatch(/^(a ){20}b/);
 });
 
 test('says where a text is cut off', () => {

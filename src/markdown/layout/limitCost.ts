@@ -1,16 +1,16 @@
 import {sumBy} from 'es-toolkit';
 
 import {MAX_CELL_COST, TOO_DENSE} from '../limits';
-import {type LayoutNode, type NodeType, node} from './nodes';
+import {type LayoutNode, type NodeType, isPlain, node} from './nodes';
 
 /** Roughly what each takes to draw, where a span of text is 1. */
 const COSTS: Partial<Record<NodeType, number>> = {
   item: 3,
   details: 8,
-  image: 8,
+  image: 5,
   table: 10,
   code: 20,
-  snippet: 30,
+  snippet: 20,
 };
 
 const SEPARATORS: Partial<Record<NodeType, string>> = {
@@ -20,8 +20,9 @@ const SEPARATORS: Partial<Record<NodeType, string>> = {
   row: ' ',
 };
 
-function costOf({type, children}: LayoutNode): number {
-  return (COSTS[type] ?? 1) + sumBy(children, costOf);
+function costOf(block: LayoutNode): number {
+  if (block.type === 'text' && isPlain(block.format)) return 0;
+  return (COSTS[block.type] ?? 1) + sumBy(block.children, costOf);
 }
 
 function plainText(block: LayoutNode): string {

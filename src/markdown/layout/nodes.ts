@@ -20,6 +20,19 @@ export type TextFormat = {
   isRtl?: boolean;
 };
 
+/** Most text has no formatting, and needs no view of its own. */
+export function isPlain(format: TextFormat): boolean {
+  return !(
+    format.bold ||
+    format.italic ||
+    format.strike ||
+    format.underline ||
+    format.code ||
+    format.script ||
+    format.href
+  );
+}
+
 export type ImageSource = {
   src: string;
   /** A `picture` element's sources for each colour scheme. */

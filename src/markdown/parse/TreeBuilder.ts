@@ -100,7 +100,7 @@ export class TreeBuilder {
   }
 
   leaf(tag: string, text: string, attributes: Attributes = {}): SourceElement {
-    if (tag !== '#text' || /\S/.test(text)) {
+    if (tag !== '#text' || /\S/.test(text) || this.isInside('pre')) {
       this.applyPendingCut();
       this.hasContent = true;
     }

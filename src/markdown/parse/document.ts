@@ -46,7 +46,7 @@ export function documentUpTo(text: string, to: number): ParsedDocument {
   // A block is complete once another starts after it. The extra cell covers the
   // rows that decide a table's column widths.
   while (document.length < limit && document.root.end < to + CELL_CHARACTERS) {
-    document = parsePrefix(text, document.length * GROWTH);
+    document = parsePrefix(text, Math.max(document.length * GROWTH, 2 * to));
   }
   if (to < limit || limit > CELL_CHARACTERS) recent.set(text, document);
   return document;

@@ -5,13 +5,13 @@ import {AstRenderer, type RenderRules} from 'react-native-markdown-display';
 import {useColors} from 'src/theme/useColors';
 
 import {MarkdownImage} from '../images/MarkdownImage';
-import type {LayoutNode, NodeType} from '../layout/nodes';
+import {type LayoutNode, type NodeType, isPlain} from '../layout/nodes';
 import {CodeBlock} from './CodeBlock';
 import {Snippet} from './Snippet';
 import {Row, Table, TableCell} from './Table';
 import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
 import {Details, Item, Quote} from './containers';
-import {Paragraph, Span, isPlain} from './text';
+import {Paragraph, Span} from './text';
 
 const GAP = 10;
 const TIGHT_GAP = 4;

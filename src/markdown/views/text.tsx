@@ -16,19 +16,6 @@ import {useCell} from './CellContext';
 
 type Props = {format: TextFormat; children: ReactNode};
 
-/** Most text has no formatting, and needs no view of its own. */
-export function isPlain(format: TextFormat): boolean {
-  return !(
-    format.bold ||
-    format.italic ||
-    format.strike ||
-    format.underline ||
-    format.code ||
-    format.script ||
-    format.href
-  );
-}
-
 export function Span({format, children}: Props): ReactElement {
   const styles = useStyles();
   const {openHref} = useCell();

@@ -45,7 +45,11 @@ export function CodeScreen({
     });
   }, [navigation, path, repo, isSource]);
 
-  const where = [ref === DEFAULT_REF ? repo : `${repo}@${ref}`, parentOf(path)];
+  const shortRef = ref.replace(/^([\da-f]{7})[\da-f]{33}$/, '$1');
+  const where = [
+    ref === DEFAULT_REF ? repo : `${repo}@${shortRef}`,
+    parentOf(path),
+  ];
   return (
     <View style={styles.screen}>
       <Text
