@@ -84,6 +84,23 @@ test('old replies are folded, and once the user scrolls the list is theirs', asy
   expect(await watchDivider(page, async () => {})).toEqual(AT_REST);
 });
 
+test('one scroll to the very end lets go of the divider', async ({
+  page,
+  github: {world},
+}) => {
+  const {id} = seedReviewedPull(world, 11);
+  await signIn(page, world.addToken('ana'));
+  await watchDivider(page, () => rowOf(page, id).click(), 20);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 5000);
+  const last = page.getByTestId('timeline').getByText(/added the “label 9”/);
+  await expect(last).toBeInViewport();
+  // The list lays out again, which would undo the scroll if it were still held.
+  await page.setViewportSize({width: 390, height: 880});
+  const {inset} = await watchDivider(page, async () => {}, 20);
+  expect(inset).toBeGreaterThan(100);
+});
+
 test('a thread read here before lands on its new comment, past an outdated copy', async ({
   page,
   github: {world, faults},

@@ -39,6 +39,7 @@ export class View {
   /** The frame in an ancestor's content, or else in the window. */
   frameIn(ancestor?: View): Rect {
     const rect = {...this.frame};
+    if (ancestor === this) return {...rect, x: 0, y: 0};
     for (const view of this.lineage.slice(1)) {
       if (view === ancestor) break;
       rect.x += view.frame.x - (ancestor ? 0 : view.scroll.x);

@@ -7,10 +7,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import type {
-  NativeScrollEvent,
-  NativeSyntheticEvent,
-  ViewProps,
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  Platform,
+  type ViewProps,
 } from 'react-native';
 
 import {
@@ -33,7 +34,10 @@ type ScrollHold = {
   /** The key of the row that is held, if any. */
   heldKey(): string | undefined;
   /** For a view around the list, which is clear until the list rests on its landing. */
-  frameProps: Pick<ViewProps, 'style' | 'onStartShouldSetResponderCapture'>;
+  frameProps: Pick<
+    ViewProps,
+    'style' | 'onStartShouldSetResponderCapture' | 'onTouchEnd'
+  >;
   listProps: Pick<
     FlashListProps<unknown>,
     | 'initialScrollIndex'
@@ -51,6 +55,12 @@ const NO_NATIVE_ANCHORING = {maintainVisibleContentPosition: undefined};
 
 /** One frame, which is also later than the scrolls that FlashList defers. */
 const CHECK_DELAY_MS = 16;
+
+/**
+ * A phone also reports FlashList's own scrolls, some time after ours has replaced
+ * them. There the user's finger is known from touch events in any case.
+ */
+const ECHO_MS = Platform.OS === 'web' ? 0 : 1000;
 
 const isNear = (a: number, b: number): boolean => Math.abs(a - b) <= 1.5;
 
@@ -73,6 +83,7 @@ export function useScrollHold(
   const latestLanding = useRef(landing);
   /** Scroll events arrive late. One at any other offset is the user's. */
   const ownOffsets = useRef(new Set<number>());
+  const lastScroll = useRef({offset: 0, at: 0});
   const check = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   /** Scrolls to what is held, if anything, and says where that is. */
@@ -87,6 +98,7 @@ export function useScrollHold(
     // FlashList's own scrolls go to the row's top, or stop at the last row.
     ownOffsets.current.add(offset).add(top);
     ownOffsets.current.add(Math.min(offset, endOffset(list)));
+    lastScroll.current = {offset, at: performance.now()};
     list.scrollToOffset({offset, animated: false});
     return {list, target, top, offset};
   }, [listRef]);
@@ -124,6 +136,7 @@ export function useScrollHold(
 
   const hold = useCallback(
     (target: Hold) => {
+      if (!held.current) ownOffsets.current.clear();
       held.current = target;
       setHeld(true);
       keepTarget();
@@ -133,7 +146,6 @@ export function useScrollHold(
 
   function release(): void {
     held.current = null;
-    ownOffsets.current.clear();
     setHeld(false);
   }
 
@@ -148,14 +160,18 @@ export function useScrollHold(
   function onScroll({
     nativeEvent: event,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    if (!held.current) return;
+    if (!held.current) return setHeld(false);
     const {y} = event.contentOffset;
     const limit = event.contentSize.height - event.layoutMeasurement.height;
     // The scroll view itself stops short while its content is still growing.
-    const isOwn = [...ownOffsets.current].some(own =>
-      isNear(Math.min(own, limit), y),
-    );
-    if (!isOwn) release();
+    const isOwn = [
+      ...ownOffsets.current,
+      Math.min(lastScroll.current.offset, limit),
+    ].some(own => isNear(own, y));
+    const mayBeEcho = performance.now() - lastScroll.current.at < ECHO_MS;
+    if (isOwn) return;
+    if (hasLanded && !mayBeEcho) release();
+    else keepTarget();
   }
 
   // Left in place, it would make FlashList scroll there again by outdated heights.
@@ -169,9 +185,12 @@ export function useScrollHold(
     frameProps: {
       style: {flex: 1, opacity: hasLanded ? 1 : 0},
       onStartShouldSetResponderCapture() {
-        release();
+        held.current = null;
         return false;
       },
+      // Turning anchoring on moves the rows to a new native parent, which could
+      // cancel a tap that is under way.
+      onTouchEnd: () => setHeld(!!held.current),
     },
     listProps: {
       initialScrollIndex: startIndex > 0 ? startIndex : undefined,
