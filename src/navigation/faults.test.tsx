@@ -37,7 +37,7 @@ function seed(world) {
     checks: [{name: 'lint', state: 'SUCCESS'}],
   });
   const long = world.addIssue(repo, {number: 2, title: 'Crash on start'});
-  for (let n = 1; n <= 42; n++) world.addComment(long, {body: `Comment ${n}`});
+  for (let n = 1; n <= 70; n++) world.addComment(long, {body: `Comment ${n}`});
   for (let n = 1; n <= 3; n++) world.notify('ana', {repo: 'tide/charts'});
 }
 
