@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {PixelRatio, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
 import {IconButton} from 'src/components/buttons/IconButton';
@@ -27,10 +27,12 @@ export function Banner({
   return (
     <View testID={testID} role="status" style={styles.banner}>
       <View style={styles.dot} />
-      <Text variant="caption" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button compact kind="link" {...action} />}
+      <View style={styles.content}>
+        <Text variant="caption" style={styles.message}>
+          {message}
+        </Text>
+        {action && <Button compact kind="link" {...action} />}
+      </View>
       {onDismiss && (
         <IconButton
           label="Dismiss"
@@ -57,5 +59,19 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 6,
     backgroundColor: colors.bannerDot,
   },
-  message: {flex: 1, paddingVertical: 10, fontWeight: '500'},
+  // The action moves below the words before it squeezes them.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150 * PixelRatio.getFontScale(),
+    paddingVertical: 10,
+    fontWeight: '500',
+  },
 }));

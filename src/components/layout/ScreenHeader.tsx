@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: TOUCH_TARGET,
   },
-  end: {marginLeft: 'auto'},
+  // Its controls bring their own padding, and must fit beside the title at 320 wide.
+  end: {marginLeft: 'auto', gap: 2},
 });

@@ -13,7 +13,7 @@ import {hapticTick} from 'src/device/haptics';
 import type {Card} from 'src/domain/inbox/cards';
 import {clearCard} from 'src/redux/inbox/sweeps';
 import {foldToggled} from 'src/redux/inbox/viewSlice';
-import {useAccountDispatch} from 'src/redux/store/hooks';
+import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -49,6 +49,9 @@ export const CardHeader = memo(function CardHeader({
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
   const sheets = useSheetHost();
+  const isSnoozed = useAccountSelector(
+    state => state.inboxView.filter === 'snoozed',
+  );
   const name = repo || 'Other';
   function clear(): void {
     hapticTick();
@@ -65,7 +68,7 @@ export const CardHeader = memo(function CardHeader({
   return (
     <View style={[styles.strip, isFolded && styles.folded]}>
       <Touchable
-        label={`${name}, ${rows.length} unread`}
+        label={`${name}, ${rows.length} ${isSnoozed ? 'snoozed' : 'unread'}`}
         disabled={!repo}
         onPress={() => navigation.navigate('Repository', {repo})}
         onLongPress={showMenu}
@@ -92,13 +95,16 @@ export const CardHeader = memo(function CardHeader({
           color="secondary"
         />
       </Touchable>
-      <IconButton
-        label={`Clear ${name}`}
-        icon="checkmark-done"
-        size={20}
-        color="secondary"
-        onPress={clear}
-      />
+      {/* No sweep takes a snoozed row. */}
+      {!isSnoozed && (
+        <IconButton
+          label={`Clear ${name}`}
+          icon="checkmark-done"
+          size={20}
+          color="secondary"
+          onPress={clear}
+        />
+      )}
     </View>
   );
 }, isSameCard);
