@@ -8,6 +8,7 @@ import {
   type RowDetails,
   currentDetails,
 } from './notification';
+import type {Reminder, Reminders} from './reminders';
 
 type Description = {
   name: string;
@@ -43,8 +44,12 @@ export function isNoiseFilter(filter: Filter): filter is NoiseFilter {
 }
 
 /** The filters that show an unread row, beside "All". */
-export function filtersOf(row: Notification, details?: RowDetails): Filter[] {
-  if (isForMe(row, details)) return ['forMe'];
+export function filtersOf(
+  row: Notification,
+  details?: RowDetails,
+  reminder?: Reminder,
+): Filter[] {
+  if (isForMe(row, details, reminder)) return ['forMe'];
   const {group} = describeType(row.type);
   const filters: Filter[] = ['everythingElse'];
   if (details && isFinished(details.state)) filters.push('finished');
@@ -56,8 +61,12 @@ export function filtersOf(row: Notification, details?: RowDetails): Filter[] {
 export function filtersByRow(
   rows: Notification[],
   details: DetailsById,
+  reminders: Reminders,
 ): Map<Notification, Filter[]> {
   return new Map(
-    rows.map(row => [row, filtersOf(row, currentDetails(row, details))]),
+    rows.map(row => [
+      row,
+      filtersOf(row, currentDetails(row, details), reminders[row.id]),
+    ]),
   );
 }

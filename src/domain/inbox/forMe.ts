@@ -2,6 +2,7 @@ import {isFinished} from 'src/domain/subject';
 import {describeType} from 'src/domain/subjectTypes';
 
 import type {Notification, RowDetails} from './notification';
+import type {Reminder} from './reminders';
 
 /** These call on the user whatever has become of the thread. */
 const ALWAYS = new Set([
@@ -22,7 +23,13 @@ const INVOLVED = new Set([
 ]);
 
 /** `details` is undefined while they are unknown or out of date. */
-export function isForMe(row: Notification, details?: RowDetails): boolean {
+export function isForMe(
+  row: Notification,
+  details?: RowDetails,
+  reminder?: Reminder,
+): boolean {
+  // The user asked to see it again, so the next sweep must not take it.
+  if (reminder) return true;
   const {group} = describeType(row.type);
   if (ALWAYS.has(row.reason) || group === 'security' || group === 'invitation')
     return true;

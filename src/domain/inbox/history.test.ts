@@ -4,6 +4,7 @@ import {
   groupHistory,
   headingOf,
   searchHistory,
+  stillCleared,
 } from './history';
 
 const NOW = +new Date(2027, 0, 6, 12, 0);
@@ -14,7 +15,9 @@ const clearing = (minutesAgo: number, cause, ...titles: string[]) => ({
     id: title,
     title,
     repo: 'harbor/engine',
+    type: title.includes('workflow') ? 'CheckSuite' : 'Issue',
     subjectId: '482',
+    updatedAt: NOW - minutesAgo * 60_000,
   })),
 });
 const OPENED = {kind: 'opened'};
@@ -42,16 +45,33 @@ test('groups are named by when and how their rows were cleared', () => {
   ]);
 });
 
+const RETRY = "Don't retry `--force` :bug:";
+const CI = 'Nightly workflow run failed for main branch';
+
 test.each([
-  ['  RETRY\u00A0 Engine\r\n', 1],
-  ['engine#482', 2],
-  ['cafe\u0301', 1],
-  ['.*', 0],
-])('searching for %j finds %i', (query, count) => {
-  const history = [clearing(0, SWEEP, 'Retry uploads', 'Café')];
-  expect(searchHistory(history, query).flatMap(({rows}) => rows)).toHaveLength(
-    count,
-  );
+  ['  RETRY\u00A0 Engine\r\n', [RETRY]],
+  ['don’t —force 🐛', [RETRY]],
+  ['"retry --force"\u200B', [RETRY]],
+  ['engine#482', [RETRY, 'Café']],
+  [
+    ' https://github.com/Harbor/engine/issues/482#issuecomment-1',
+    [RETRY, 'Café'],
+  ],
+  ['https://github.com/harbor/engine/pull/9', []],
+  ['cafe\u0301', ['Café']],
+  ['cafe', ['Café']],
+  ['Nightly failed on main', [CI]],
+  ['.*', []],
+])('searching for %j finds %j', (query, titles) => {
+  const history = [clearing(0, SWEEP, RETRY, 'Café', CI)];
+  const found = searchHistory(history, query, 'https://github.com');
+  expect(found.flatMap(({rows}) => rows.map(row => row.title))).toEqual(titles);
+});
+
+test('of two clears of one version, only the later shows', () => {
+  const done = clearing(0, {kind: 'done'}, 'a');
+  const history = addClearing([clearing(0, OPENED, 'a')], done);
+  expect([history.length, stillCleared(history, [])]).toEqual([2, [done]]);
 });
 
 test('a thread is listed once, and the oldest rows make room', () => {

@@ -1,9 +1,13 @@
 import {format} from 'date-fns/format';
 import {isSameDay} from 'date-fns/isSameDay';
 
-import type {SubjectState} from 'src/domain/subject';
+import {withEmoji} from 'src/domain/inlineText';
+import {linkTarget} from 'src/domain/links';
+import {type SubjectState, subjectLabel} from 'src/domain/subject';
 
 import type {Notification} from './notification';
+import {versionsOf} from './queue';
+import {placeOf, titleOf} from './rowWords';
 
 /** What cleared some rows. `name` is a filter's, a repository's or a rule's. */
 export type Cause =
@@ -38,12 +42,21 @@ function filterRows(
   });
 }
 
-export function withoutThreads(
+/** Each thread once, under the last action that cleared it, unless it is back. */
+export function stillCleared(
+  clearings: Clearing[],
+  returnedIds: string[],
+): Clearing[] {
+  const skipped = new Set(returnedIds);
+  return filterRows(clearings, ({id}) => !skipped.has(id) && !!skipped.add(id));
+}
+
+export function withoutLastClears(
   clearings: Clearing[],
   ids: string[],
 ): Clearing[] {
-  const gone = new Set(ids);
-  return filterRows(clearings, row => !gone.has(row.id));
+  const left = new Set(ids);
+  return filterRows(clearings, row => !left.delete(row.id));
 }
 
 export function withoutOld(clearings: Clearing[], now: number): Clearing[] {
@@ -51,30 +64,49 @@ export function withoutOld(clearings: Clearing[], now: number): Clearing[] {
   return recent.length < clearings.length ? recent : clearings;
 }
 
-/** Newest first. A thread is listed once, under the last action that cleared it. */
+/**
+ * Newest first. An earlier clear of the same version is kept, since it still
+ * stands if this one is undone or refused.
+ */
 export function addClearing(
   clearings: Clearing[],
   added: Clearing,
 ): Clearing[] {
-  const others = withoutThreads(
-    clearings,
-    added.rows.map(row => row.id),
-  );
+  const versions = versionsOf(added.rows);
   let room = MAX_HISTORY_ROWS;
-  return filterRows([added, ...others], () => room-- > 0);
+  return filterRows(
+    [added, ...clearings],
+    ({id, updatedAt}) => updatedAt >= (versions[id] ?? 0) && room-- > 0,
+  );
 }
 
-const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
+/** Accents, invisible characters, and the quotes that a phone's keyboard curls. */
+const IGNORED = /[\u0300-\u036f]|[\u200b-\u200f\ufe0f]|[`'"‘’“”„]/g;
 
-/** Keeps the rows whose title, repository or number holds every word. */
+const normalise = (text: string): string =>
+  withEmoji(text)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED, '')
+    .replace(/[–—]/g, '-');
+
+/** A pasted address stands for its thread or repository. */
+function searchTextOf(query: string, webUrl: string): string {
+  const target = linkTarget(query, webUrl);
+  if (!target) return query;
+  return target.repo + (target.kind === 'thread' ? subjectLabel(target) : '');
+}
+
+/** Keeps the rows whose title, repository and number, as shown, hold every word. */
 export function searchHistory(
   clearings: Clearing[],
   query: string,
+  webUrl: string,
 ): Clearing[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (!words.length) return clearings;
-  return filterRows(clearings, ({title, repo, subjectId}) => {
-    const text = fold(`${title} ${repo}#${subjectId ?? ''}`);
+  const words = normalise(searchTextOf(query, webUrl)).match(/\S+/g);
+  if (!words) return clearings;
+  return filterRows(clearings, row => {
+    const text = normalise(`${titleOf(row)} ${placeOf(row, row.repo)}`);
     return words.every(word => text.includes(word));
   });
 }

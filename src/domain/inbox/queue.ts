@@ -1,3 +1,6 @@
+import {pick} from 'es-toolkit/object';
+
+import type {Filter} from './filters';
 import type {Version} from './notification';
 import type {Reminder} from './reminders';
 import type {Rule} from './rules';
@@ -31,6 +34,10 @@ export type Batch = {
   snooze?: Reminder;
   /** The rule that the same gesture added, which "Undo" removes. */
   addedRule?: Rule;
+  /** The filter that the same gesture left, which "Undo" returns to. */
+  leftFilter?: Filter;
+  /** What a snooze took out of the queue, which "Undo" puts back. */
+  replaced?: Batch[];
 };
 
 export function versionsOf(rows: Version[]): Versions {
@@ -53,4 +60,25 @@ export function withoutRows(
     if (left.length === all.length) return [batch];
     return left.length ? [{...batch, rows: Object.fromEntries(left)}] : [];
   });
+}
+
+/** The parts of the queue that are about one thread. */
+export function batchesAbout(batches: Batch[], id: string): Batch[] {
+  return batches
+    .filter(batch => id in batch.rows || batch.snooze?.row.id === id)
+    .map(batch => ({...batch, scope: 'thread', rows: pick(batch.rows, [id])}));
+}
+
+/** The queue as it was before a batch was added. */
+export function withoutBatch(
+  batches: Batch[],
+  {id, replaced = []}: Batch,
+): Batch[] {
+  const byId = new Map(batches.map(batch => [batch.id, batch]));
+  byId.delete(id);
+  for (const part of replaced) {
+    const rest = byId.get(part.id) ?? part;
+    byId.set(part.id, {...rest, rows: {...rest.rows, ...part.rows}});
+  }
+  return [...byId.values()].sort((a, b) => a.id - b.id);
 }

@@ -4,7 +4,7 @@ import {
   type RowDetails,
   issueOrPullOf,
 } from './notification';
-import type {ThreadRecord} from './records';
+import type {Reminder} from './reminders';
 
 /** Clears what arrives under a filter, everywhere or in one repository. */
 export type Rule = {filter: NoiseFilter; repo?: string};
@@ -35,13 +35,10 @@ export function ruleFor(
   rules: Rule[],
   row: Notification,
   details: RowDetails | undefined,
-  record: ThreadRecord | undefined,
+  reminder: Reminder | undefined,
 ): Rule | undefined {
-  const isUnknown = !details && !!issueOrPullOf(row);
-  const isWanted =
-    !!record?.reminder || (record?.restored ?? -1) >= row.updatedAt;
-  if (isUnknown || isWanted) return undefined;
-  const filters = filtersOf(row, details);
+  if (!details && issueOrPullOf(row)) return undefined;
+  const filters = filtersOf(row, details, reminder);
   return rules.find(
     ({filter, repo}) =>
       filters.includes(filter) &&

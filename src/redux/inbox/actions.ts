@@ -15,7 +15,16 @@ import {selectArrangement, selectUnread} from './selectors';
 import {cardsPinned} from './viewSlice';
 
 type ClearOptions = Partial<
-  Pick<Batch, 'action' | 'scope' | 'cutoff' | 'isHeld' | 'label' | 'addedRule'>
+  Pick<
+    Batch,
+    | 'action'
+    | 'scope'
+    | 'cutoff'
+    | 'isHeld'
+    | 'label'
+    | 'addedRule'
+    | 'leftFilter'
+  >
 > & {cause?: Cause};
 
 /** Holds every row where it now stands. */

@@ -1,4 +1,4 @@
-import {withoutThreads} from 'src/domain/inbox/history';
+import {stillCleared} from 'src/domain/inbox/history';
 import {type Notification, subjectOf} from 'src/domain/inbox/notification';
 import {type SubjectRef, subjectKey} from 'src/domain/subject';
 import type {AccountState} from 'src/redux/store/accountStore';
@@ -14,7 +14,7 @@ import {
 export const selectHistory = derive(
   [state => state.history.clearings, selectUnread, selectSnoozed],
   (clearings, unread, snoozed) =>
-    withoutThreads(
+    stillCleared(
       clearings,
       [...unread, ...snoozed].map(row => row.id),
     ),

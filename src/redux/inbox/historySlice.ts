@@ -3,8 +3,8 @@ import {createSlice, original} from '@reduxjs/toolkit';
 import {
   type Clearing,
   addClearing,
+  withoutLastClears,
   withoutOld,
-  withoutThreads,
 } from 'src/domain/inbox/history';
 
 import {
@@ -39,7 +39,7 @@ export const historySlice = createSlice({
         );
       })
       .addCase(clearsRefused, (state, {payload}) => {
-        state.clearings = withoutThreads(
+        state.clearings = withoutLastClears(
           clearingsOf(state),
           Object.keys(payload.rows),
         );

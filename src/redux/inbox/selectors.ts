@@ -96,7 +96,7 @@ export const selectUnreadCount = (state: AccountState): number =>
 
 // Worked out for each poll and not for each swipe.
 const selectFiltersByRow = derive(
-  [selectInboxRows, state => state.details.byId],
+  [selectInboxRows, state => state.details.byId, selectReminders],
   filtersByRow,
 );
 

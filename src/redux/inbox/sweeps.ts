@@ -1,24 +1,25 @@
 import {FILTERS, type Filter, isNoiseFilter} from 'src/domain/inbox/filters';
-import type {Notification} from 'src/domain/inbox/notification';
-import {type Rule, ruleKey, ruleName} from 'src/domain/inbox/rules';
+import {type Notification, currentDetails} from 'src/domain/inbox/notification';
+import {type Rule, ruleFor, ruleKey, ruleName} from 'src/domain/inbox/rules';
 import type {Staying} from 'src/domain/inbox/sweepWords';
 import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
 import {clearRows} from './actions';
-import {selectRuleMatches} from './rules/applyRules';
 import {ruleAdded} from './rules/rulesSlice';
 import {
   selectCutoff,
   selectFilterCounts,
   selectIsForMe,
   selectListed,
+  selectReminders,
+  selectUnread,
 } from './selectors';
 import {filterChosen} from './viewSlice';
 
 const countForMe = (state: AccountState, rows: Notification[]): number =>
   rows.filter(row => selectIsForMe(state, row)).length;
 
-export const selectHasRule = (state: AccountState, rule: Rule): boolean =>
+const selectHasRule = (state: AccountState, rule: Rule): boolean =>
   state.rules.all.some(other => ruleKey(other) === ruleKey(rule));
 
 /** Clears a card's rows, in one call where that spares the repository's others. */
@@ -41,18 +42,28 @@ export const clearCard =
 export const addRule =
   (rule: Rule): AccountThunk<number> =>
   (dispatch, getState) => {
-    dispatch(ruleAdded(rule));
-    const rows = selectRuleMatches(getState()).get(rule) ?? [];
+    const state = getState();
+    const reminders = selectReminders(state);
+    // The user asks for it, so this also takes rows whose clear they undid.
+    const rows = selectUnread(state).filter(row =>
+      ruleFor(
+        [rule],
+        row,
+        currentDetails(row, state.details.byId),
+        reminders[row.id],
+      ),
+    );
     const name = ruleName(rule);
     dispatch(
       clearRows(rows, {
         scope: 'repository',
-        cutoff: selectCutoff(getState()),
+        cutoff: selectCutoff(state),
         label: `${rows.length} by the new rule: ${name}`,
         cause: {kind: 'rule', name},
-        addedRule: rule,
+        addedRule: selectHasRule(state, rule) ? undefined : rule,
       }),
     );
+    dispatch(ruleAdded(rule));
     return rows.length;
   };
 
@@ -98,10 +109,11 @@ export const prepareSweep = (): AccountThunk<Sweep> => (dispatch, getState) => {
         kind: 'sweep',
         name: filter === 'all' ? 'Mark all' : FILTERS[filter].name,
       } as const;
-      dispatch(clearRows(rows, {scope, cutoff, cause, addedRule}));
-      if (addedRule) dispatch(ruleAdded(addedRule));
       // All that is left is for the user, so show it.
-      if (filter === 'everythingElse') dispatch(filterChosen('all'));
+      const leftFilter = filter === 'everythingElse' ? filter : undefined;
+      dispatch(clearRows(rows, {scope, cutoff, cause, addedRule, leftFilter}));
+      if (addedRule) dispatch(ruleAdded(addedRule));
+      if (leftFilter) dispatch(filterChosen('all'));
     },
   };
 };

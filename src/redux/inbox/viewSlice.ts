@@ -4,6 +4,8 @@ import {xor} from 'es-toolkit/array';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Filter} from 'src/domain/inbox/filters';
 
+import {batchUndone} from './queue/queueSlice';
+
 type ViewState = {
   filter: Filter;
   foldedRepos: string[];
@@ -49,6 +51,10 @@ export const viewSlice = createSlice({
     },
     cardsUnpinned: state => ({...state, ...UNPINNED}),
   },
+  extraReducers: builder =>
+    builder.addCase(batchUndone, (state, {payload: {leftFilter}}) =>
+      leftFilter ? {...state, ...UNPINNED, filter: leftFilter} : state,
+    ),
 });
 
 export const {

@@ -9,7 +9,7 @@ import type {ClearedRow} from 'src/domain/inbox/history';
 import {placeOf, titleOf} from 'src/domain/inbox/rowWords';
 import {plainInlineText} from 'src/domain/inlineText';
 import type {RowActions} from 'src/navigation/screens/inbox/hooks/useRowActions';
-import {rowLook} from 'src/navigation/screens/inbox/rowLook';
+import {rowLook, titleLinesOf} from 'src/navigation/screens/inbox/rowLook';
 import {GUTTER} from 'src/theme/metrics';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 
@@ -27,13 +27,13 @@ export const HistoryRow = memo(function HistoryRow({
     <View style={styles.row}>
       <Touchable
         label={`${name}, ${look.name}, ${place}`}
-        onPress={() => actions.open(row)}
+        onPress={() => actions.reopen(row)}
         style={styles.main}>
         <View style={styles.icon}>
           <Octicon name={look.icon} color={look.color} size={17} />
         </View>
         <View style={styles.words}>
-          <Text numberOfLines={2}>
+          <Text numberOfLines={titleLinesOf(row)}>
             <InlineText text={title} />
           </Text>
           <Text

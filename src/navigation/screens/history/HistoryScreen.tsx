@@ -17,7 +17,7 @@ import {
 import {useNow} from 'src/hooks/useNow';
 import {useRowActions} from 'src/navigation/screens/inbox/hooks/useRowActions';
 import {selectHistory} from 'src/redux/inbox/historySelectors';
-import {useAccountSelector} from 'src/redux/store/hooks';
+import {useAccountSelector, useSession} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
@@ -46,14 +46,14 @@ export function HistoryScreen(): ReactElement {
   const styles = useStyles();
   const actions = useRowActions();
   const history = useAccountSelector(selectHistory);
+  const {webUrl} = useSession().github.host;
   const [query, setQuery] = useState('');
   const items = useMemo(
     () =>
-      searchHistory(groupHistory(history), query).flatMap((group): Item[] => [
-        group,
-        ...group.rows,
-      ]),
-    [history, query],
+      searchHistory(groupHistory(history), query, webUrl).flatMap(
+        (group): Item[] => [group, ...group.rows],
+      ),
+    [history, query, webUrl],
   );
   const renderItem = useCallback(
     ({item}: {item: Item}) =>

@@ -1,3 +1,5 @@
+import {PixelRatio} from 'react-native';
+
 import {type Look, stateLook} from 'src/components/labels/stateLook';
 import {ciRunOf, statusOf} from 'src/domain/inbox/ciTitle';
 import type {Notification} from 'src/domain/inbox/notification';
@@ -20,3 +22,7 @@ export function rowLook(row: Notification, state?: SubjectState): Look {
   const look = stateLook(state, row.type);
   return {...look, name: `${look.name} ${name.toLowerCase()}`};
 }
+
+/** A CI title ends with its result and branch, which must not be cut off. */
+export const titleLinesOf = (row: Notification): number =>
+  Math.ceil((ciRunOf(row) ? 5 : 2) * PixelRatio.getFontScale());

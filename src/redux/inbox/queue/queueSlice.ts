@@ -9,6 +9,7 @@ import {
   type ClearAction,
   type Versions,
   rowCount,
+  withoutBatch,
   withoutRows,
 } from 'src/domain/inbox/queue';
 import {
@@ -137,7 +138,7 @@ export const queueSlice = createSlice({
       });
     },
     batchUndone(state, {payload: batch}: PayloadAction<Batch>) {
-      state.batches = plain(state).batches.filter(({id}) => id !== batch.id);
+      state.batches = withoutBatch(plain(state).batches, batch);
       markRestored(state, batch.rows, batch.at);
     },
     rowPutBack(state, {payload: {row, now}}: Timed<{row: Notification}>) {

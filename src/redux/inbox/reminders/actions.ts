@@ -1,4 +1,5 @@
 import type {Notification} from 'src/domain/inbox/notification';
+import {batchesAbout} from 'src/domain/inbox/queue';
 import {SNOOZE_TIMES, type SnoozeTime} from 'src/domain/inbox/reminders';
 import {titleOf} from 'src/domain/inbox/rowWords';
 import {pinRows} from 'src/redux/inbox/actions';
@@ -34,6 +35,7 @@ export const snooze =
           isHeld: true,
           at,
           snooze: {kind: 'snoozed', row, until},
+          replaced: batchesAbout(getState().queue.batches, row.id),
         },
       }),
     );

@@ -1,6 +1,8 @@
-import {markOpened, undo} from 'src/redux/inbox/actions';
+import {syncBadge} from 'src/redux/badge/badge';
+import {clearRows, markOpened, undo} from 'src/redux/inbox/actions';
 import {selectHistory} from 'src/redux/inbox/historySelectors';
 import {selectReminders, selectSnoozed} from 'src/redux/inbox/selectors';
+import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {simulateInbox} from 'test/simulation';
 import {
   MINUTE,
@@ -151,6 +153,81 @@ describe('a snoozed row', () => {
     ]);
   });
 });
+
+test('rows that were put back or are back from snooze outlast the sweep of Everything else', async () => {
+  const sim = await withIssues(3);
+  const [returned, snoozed] = rows(sim);
+  swipe(sim, returned.id);
+  sim.dispatch(snooze(snoozed, 'laterToday'));
+  await untilSent(sim);
+  sim.dispatch(putBack(returned));
+  await goAway(sim, 3 * HOUR);
+  sim.dispatch(filterChosen('everythingElse'));
+  markAll(sim);
+  await untilSent(sim);
+  expect(ids(sim)).toEqual([returned.id, snoozed.id]);
+});
+
+test('the badge counts a row that was put back, and a snoozed one only once a background run wakes it', async () => {
+  const sim = await withIssues(2);
+  const [returned, snoozed] = rows(sim);
+  sim.dispatch(snooze(snoozed, 'laterToday'));
+  swipe(sim, returned.id);
+  await untilSent(sim);
+  sim.dispatch(putBack(returned));
+  await sim.advance(1000);
+
+  async function badgeAfter(ms: number) {
+    sim.kill();
+    await sim.advance(ms);
+    await sim.launch({isForeground: false});
+    const gateway = {
+      register: () => () => {},
+      isPermitted: async () => true,
+      setBadge: jest.fn(async () => true),
+      onMessage: jest.fn(),
+    };
+    syncBadge(sim.runtime, gateway);
+    await sim.wait(gateway.onMessage.mock.lastCall[0]());
+    return gateway.setBadge.mock.lastCall[0];
+  }
+  expect([await badgeAfter(HOUR), await badgeAfter(2 * HOUR)]).toEqual([1, 2]);
+});
+
+test('Undo of a snooze leaves the clear or snooze that it replaced', async () => {
+  const sim = await withIssues(3);
+  const [snoozed, cleared] = rows(sim);
+  sim.setDevice({isOnline: false});
+  sim.dispatch(snooze(snoozed, 'nextWeek'));
+  markAll(sim);
+  const batches = sim.select(state => state.queue.batches);
+  for (const row of [snoozed, cleared]) {
+    sim.dispatch(snooze(row, 'laterToday'));
+    sim.dispatch(undo());
+  }
+  expect(sim.select(state => state.queue.batches)).toEqual(batches);
+  sim.setDevice({isOnline: true});
+  await untilSent(sim);
+  expect([ids(sim), sim.world.unreadIds('ana')]).toEqual([[], [snoozed.id]]);
+});
+
+test.each([
+  ['undone', sim => sim.dispatch(undo())],
+  ['refused', sim => sim.faults.on({method: 'DELETE'}, 403)],
+])(
+  'an opened thread stays in the history when its Done is %s',
+  async (_how, thwart) => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(markOpened(row));
+    await untilSent(sim);
+    sim.dispatch(clearRows([row], {action: 'done'}));
+    expect(history(sim)).toEqual([`done ${row.id}`]);
+    thwart(sim);
+    await untilSent(sim);
+    expect(history(sim)).toEqual([`opened ${row.id}`]);
+  },
+);
 
 test('the history drops what was undone or refused, and the rest after a week', async () => {
   const sim = await withIssues(3);

@@ -1,13 +1,28 @@
+import {differenceBy} from 'es-toolkit/array';
+import {shallowEqual} from 'react-redux';
+
 import {type Notification, currentDetails} from 'src/domain/inbox/notification';
-import {type Rule, ruleFor, ruleName} from 'src/domain/inbox/rules';
+import {type Rule, ruleFor, ruleKey, ruleName} from 'src/domain/inbox/rules';
 import {clearRows} from 'src/redux/inbox/actions';
 import {derive, selectCutoff, selectUnread} from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
+/** A new rule waits while it can be undone, since its own clears cannot be. */
+const selectActiveRules = derive(
+  [state => state.rules.all, state => state.queue.batches],
+  (rules, batches) =>
+    differenceBy(
+      rules,
+      batches.flatMap(({isHeld, addedRule}) => (isHeld && addedRule) || []),
+      ruleKey,
+    ),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
 /** The unread rows that each rule would clear now. */
 export const selectRuleMatches = derive(
   [
-    state => state.rules.all,
+    selectActiveRules,
     selectUnread,
     state => state.details.byId,
     state => state.queue.records,
@@ -15,12 +30,9 @@ export const selectRuleMatches = derive(
   (rules, unread, details, records) => {
     const matches = new Map<Rule, Notification[]>();
     for (const row of rules.length ? unread : []) {
-      const rule = ruleFor(
-        rules,
-        row,
-        currentDetails(row, details),
-        records[row.id],
-      );
+      const {restored = -1, reminder} = records[row.id] ?? {};
+      if (restored >= row.updatedAt) continue;
+      const rule = ruleFor(rules, row, currentDetails(row, details), reminder);
       if (!rule) continue;
       if (!matches.has(rule)) matches.set(rule, []);
       matches.get(rule)?.push(row);

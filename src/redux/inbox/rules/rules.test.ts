@@ -20,6 +20,8 @@ import {
   untilSent,
 } from 'test/simulation/inbox';
 
+import {ruleAdded} from './rulesSlice';
+
 const CI = {type: 'CheckSuite', reason: 'ci_activity'};
 const rules = sim => sim.select(state => state.rules.all);
 
@@ -116,8 +118,6 @@ test('a rule leaves a row that was put back, undone, refused or marked unread', 
     prepare: world => [1, 2, 3, 4].map(() => notifyOld(world, CI)),
   });
   const [first, undone, refused, markedUnread] = rows(sim);
-  swipe(sim, undone.id);
-  sim.dispatch(undo());
   sim.faults.on(
     {
       path: '/notifications/threads/*',
@@ -126,7 +126,9 @@ test('a rule leaves a row that was put back, undone, refused or marked unread', 
     403,
   );
   sim.faults.on({method: 'PUT'}, 403);
-  sim.dispatch(addRule({filter: 'ci'}));
+  swipe(sim, undone.id);
+  sim.dispatch(undo());
+  sim.dispatch(ruleAdded({filter: 'ci'}));
   await untilSent(sim);
   sim.dispatch(putBack(first));
   sim.world.bump(first.id);
@@ -140,13 +142,36 @@ test('Undo takes back the rule with its sweep, and the filter outlasts a restart
   sweepTheRest(sim, {addsRule: true});
   expect(rules(sim)).toEqual([{filter: 'everythingElse'}]);
   sim.dispatch(undo());
-  sim.dispatch(filterChosen('ci'));
   await restart(sim);
   expect([
     rules(sim),
     ids(sim).length,
     sim.select(state => state.inboxView.filter),
-  ]).toEqual([[], 1, 'ci']);
+  ]).toEqual([[], 1, 'everythingElse']);
+});
+
+test('a rule takes no arrival while it can be undone, and can be chosen again', async () => {
+  const sim = await simulateInbox(0, {prepare: world => notifyOld(world, CI)});
+  sim.dispatch(addRule({filter: 'ci'}));
+  sim.world.notify('ana', CI);
+  await sim.wait(sim.session.inbox.refresh());
+  await sim.advance(1000);
+  sim.dispatch(undo());
+  expect([rules(sim), ids(sim).length]).toEqual([[], 2]);
+
+  expect(sim.dispatch(addRule({filter: 'ci'}))).toBe(2);
+  await untilSent(sim);
+  expect(sim.world.unreadIds('ana')).toEqual([]);
+});
+
+test('Undo keeps a rule that was there before', async () => {
+  const sim = await simulateInbox(0, {prepare: world => notifyOld(world, CI)});
+  swipe(sim, ids(sim)[0]);
+  sim.dispatch(undo());
+  sim.dispatch(ruleAdded({filter: 'ci'}));
+  expect(sim.dispatch(addRule({filter: 'ci'}))).toBe(1);
+  sim.dispatch(undo());
+  expect(rules(sim)).toEqual([{filter: 'ci'}]);
 });
 
 test('with Done chosen in Settings, every kind of clear marks done, but "Mark read" does not', async () => {

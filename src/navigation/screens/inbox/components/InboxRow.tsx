@@ -1,5 +1,5 @@
 import {type ReactElement, memo} from 'react';
-import {PixelRatio, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Octicon} from 'src/components/labels/Icon';
 import {InlineText} from 'src/components/labels/InlineText';
@@ -30,7 +30,7 @@ import {themedStyles} from 'src/theme/useColors';
 
 import type {RowActions} from '../hooks/useRowActions';
 import {type RowCommand, commandsFor} from '../rowCommands';
-import {rowLook} from '../rowLook';
+import {rowLook, titleLinesOf} from '../rowLook';
 import {CARD_GAP} from './CardHeader';
 import {RowFoot} from './RowFoot';
 
@@ -64,8 +64,9 @@ export const InboxRow = memo(function InboxRow({
   const checks = details?.checks && CHECK_LOOKS[details.checks];
   const [title, place] = [titleOf(row), placeOf(row)];
   const note = noteOf(row, details, reminder);
-  const usualColor =
-    reminder || isForMe(row, details) ? 'accentInk' : 'secondary';
+  const usualColor = isForMe(row, details, reminder)
+    ? 'accentInk'
+    : 'secondary';
   const age = row.updatedAt ? shortAge(row.updatedAt, now) : '';
   const preview = details ? previewOf(row, details) : '';
   const label = [
@@ -107,9 +108,7 @@ export const InboxRow = memo(function InboxRow({
         </View>
         <View style={styles.words}>
           <View style={styles.top}>
-            <Text
-              numberOfLines={Math.ceil(2 * PixelRatio.getFontScale())}
-              style={styles.title}>
+            <Text numberOfLines={titleLinesOf(row)} style={styles.title}>
               <InlineText text={title} />
             </Text>
             <Text variant="caption" color="secondary" style={styles.age}>

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
-import type {Notification} from 'src/domain/inbox/notification';
+import {type Notification, subjectOf} from 'src/domain/inbox/notification';
 import {titleOf} from 'src/domain/inbox/rowWords';
 import {plainInlineText} from 'src/domain/inlineText';
 import {clearRows, markOpened, pinRows} from 'src/redux/inbox/actions';
@@ -19,6 +19,8 @@ import {useRowCommand} from './useRowCommand';
 
 export type RowActions = {
   open(row: Notification): void;
+  /** Opens a cleared row, with no "Next" that would clear unread ones. */
+  reopen(row: Notification): void;
   swipe(row: Notification, direction: 'left' | 'right'): void;
   showMenu(row: Notification): void;
   run(command: RowCommand, row: Notification): void;
@@ -49,6 +51,11 @@ export function useRowActions(): RowActions {
         dispatch(pinRows());
         dispatch(readingStarted());
         if (route) navigation.navigate('Thread', route);
+        else void openOutside(row);
+      },
+      reopen(row) {
+        const subject = subjectOf(row);
+        if (subject) navigation.navigate('Thread', subject);
         else void openOutside(row);
       },
       swipe(row, direction) {

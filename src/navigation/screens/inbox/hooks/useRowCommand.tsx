@@ -4,6 +4,7 @@ import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
 import type {Notification} from 'src/domain/inbox/notification';
 import {titleOf} from 'src/domain/inbox/rowWords';
+import {plainInlineText} from 'src/domain/inlineText';
 import {clearRows} from 'src/redux/inbox/actions';
 import {putBack} from 'src/redux/inbox/reminders/actions';
 import {useAccountDispatch} from 'src/redux/store/hooks';
@@ -29,7 +30,7 @@ export function useRowCommand(): (
         sheets.open({title: 'Snooze until', body: <SnoozeSheet row={row} />});
       } else if (command === 'putBack') {
         dispatch(putBack(row));
-        toast(`Back in the inbox: “${titleOf(row)}”`);
+        toast(`Back in the inbox: “${plainInlineText(titleOf(row))}”`);
       } else dispatch(clearRows([row], {action: command}));
     },
     [dispatch, openOnHost, sheets, toast],

@@ -11,8 +11,9 @@ import type {Thread} from 'src/domain/thread/types';
 import {visitOf} from 'src/domain/thread/visits';
 import type {Routes} from 'src/navigation/routes';
 import {markOpened} from 'src/redux/inbox/actions';
+import {selectRowAbout} from 'src/redux/inbox/historySelectors';
 import {useAccountDispatch, useSession} from 'src/redux/store/hooks';
-import {findInboxRow, findLastRead} from 'src/redux/thread/lastRead';
+import {findLastRead} from 'src/redux/thread/lastRead';
 import {
   openThread,
   refreshThread,
@@ -43,7 +44,11 @@ export function useThread(params: Routes['Thread']): ShownThread {
   // Read once, since this visit is about to replace it.
   const [lastRead] = useState(() => {
     const state = store.getState();
-    return findLastRead(state, subject, origin ?? findInboxRow(state, subject));
+    return findLastRead(
+      state,
+      subject,
+      origin ?? selectRowAbout(state, subject),
+    );
   });
   const landing = useMemo(
     (): Landing => ({
