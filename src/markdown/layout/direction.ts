@@ -4,6 +4,7 @@ import type {SourceElement} from '../parse/element';
 const LETTER_OR_MARKUP =
   /([\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u200F])|<[^<>]*>|:[\w+-]+:|&\w+;|[a-zA-Z\u00C0-\u02AF\u0370-\u1FFF\u3040-\uD7FF]/g;
 const SAMPLE_LENGTH = 300;
+const SAMPLE_CHILDREN = 20;
 
 type Direction = 'ltr' | 'rtl' | null;
 
@@ -15,7 +16,7 @@ function firstLetterDirection({text, children}: SourceElement): Direction {
     .matchAll(LETTER_OR_MARKUP)) {
     if (found.length === 1) return rtl ? 'rtl' : 'ltr';
   }
-  for (const child of children) {
+  for (const child of children.slice(0, SAMPLE_CHILDREN)) {
     const direction = directionOf(child);
     if (direction) return direction;
   }

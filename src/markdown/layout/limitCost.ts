@@ -8,7 +8,7 @@ const COSTS: Partial<Record<NodeType, number>> = {
   item: 3,
   details: 8,
   image: 5,
-  table: 10,
+  table: 30,
   code: 20,
   snippet: 20,
 };

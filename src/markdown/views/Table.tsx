@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useDeferredValue} from 'react';
 import {PixelRatio, View} from 'react-native';
 
 import {themedStyles} from 'src/theme/useColors';
@@ -6,6 +6,9 @@ import {themedStyles} from 'src/theme/useColors';
 import type {NodeProps} from './NodeProps';
 import {SyncedScrollView} from './SyncedScrollView';
 import {Paragraph} from './text';
+
+/** More than a screen shows. The rest are drawn after the first paint. */
+const FIRST_COLUMNS = 12;
 
 export function Table({node, children}: NodeProps<'table'>): ReactElement {
   const styles = useStyles();
@@ -20,9 +23,10 @@ export function Table({node, children}: NodeProps<'table'>): ReactElement {
 
 export function Row({node, children}: NodeProps<'row'>): ReactElement {
   const styles = useStyles();
+  const isWhole = useDeferredValue(true, children.length <= FIRST_COLUMNS);
   return (
     <View role="row" style={[styles.row, node.header && styles.header]}>
-      {children}
+      {isWhole ? children : children.slice(0, FIRST_COLUMNS)}
     </View>
   );
 }
