@@ -253,7 +253,7 @@ test('a push while the diff is open is offered, and ticks wait for it', async ({
   world.push(pull, 'Late', {files: [file]});
   await page.getByRole('textbox').fill('Thanks');
   await button(page, /^Send$/).click();
-  await expect(page.getByText('New commits have been pushed.')).toBeVisible();
+  await expect(page.getByText('has newer changes')).toBeVisible();
   await expect(button(page, /^Viewed/)).toHaveCount(0);
   await button(page, /^Show$/).click();
   await expect(button(page, 'Viewed z.ts')).toBeVisible();

@@ -2,9 +2,9 @@ import type {PullThread} from 'src/domain/thread/types';
 
 import type {FileChange} from './fileChange';
 
-/** What a diff compares. `repo` is "owner/name", and the rest are commit hashes. */
+/** What a diff compares. `repo` is "owner/name", and `baseRef` a branch; the rest are commit hashes. */
 export type DiffSource = {repo: string} & (
-  | {kind: 'pull'; number: number; headOid: string}
+  | {kind: 'pull'; number: number; baseRef: string; headOid: string}
   | {kind: 'range'; base: string; head: string}
   | {kind: 'commit'; oid: string}
 );
@@ -32,7 +32,7 @@ export type DiffPage = {
 function revisionOf(source: DiffSource): string {
   switch (source.kind) {
     case 'pull':
-      return `#${source.number}@${source.headOid}`;
+      return `#${source.number}@${source.baseRef}...${source.headOid}`;
     case 'range':
       return `@${source.base}...${source.head}`;
     case 'commit':
@@ -40,14 +40,20 @@ function revisionOf(source: DiffSource): string {
   }
 }
 
-/** A push makes a new key. Pages count from 1. */
+/** A push or a new base branch makes a new key. Pages count from 1. */
 export function diffPageKey(source: DiffSource, page: number): string {
   return `${source.repo.toLowerCase()}${revisionOf(source)}/${page}`;
 }
 
 /** All the changes of a pull request. */
 export function pullSource({repo, number, pull}: PullThread): DiffSource {
-  return {kind: 'pull', repo, number, headOid: pull.headOid};
+  return {
+    kind: 'pull',
+    repo,
+    number,
+    baseRef: pull.baseRef,
+    headOid: pull.headOid,
+  };
 }
 
 export function isSameSource(a: DiffSource, b: DiffSource): boolean {

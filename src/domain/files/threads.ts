@@ -37,7 +37,9 @@ export function matchingSides(
 ): ReviewThread['side'][] {
   switch (source.kind) {
     case 'pull':
-      return source.headOid === pull.headOid ? ['LEFT', 'RIGHT'] : [];
+      return source.headOid === pull.headOid && source.baseRef === pull.baseRef
+        ? ['LEFT', 'RIGHT']
+        : [];
     case 'range':
       return source.head === pull.headOid ? ['RIGHT'] : [];
     case 'commit':

@@ -73,6 +73,8 @@ export function useScrollHold(
   listRef: RefObject<List | null>,
   rows: readonly {key: string}[],
   landing: ScrollTarget,
+  /** Called after each scroll and layout, when other rows may be in view. */
+  onMove: () => void,
 ): ScrollHold {
   const [isHeld, setHeld] = useState(true);
   const [hasLayout, setHasLayout] = useState(false);
@@ -196,10 +198,16 @@ export function useScrollHold(
       initialScrollIndex: startIndex > 0 ? startIndex : undefined,
       overrideProps: isHeld ? NO_NATIVE_ANCHORING : undefined,
       contentContainerStyle: {paddingBottom: space},
-      onCommitLayoutEffect: onLayout,
+      onCommitLayoutEffect() {
+        onLayout();
+        onMove();
+      },
       onContentSizeChange: onLayout,
       onScrollBeginDrag: release,
-      onScroll,
+      onScroll(event) {
+        onScroll(event);
+        onMove();
+      },
     },
   };
 }

@@ -7,10 +7,8 @@ import {
 } from 'src/domain/files/source';
 import {type SubjectRef, subjectKey} from 'src/domain/subject';
 import {isCurrent} from 'src/domain/thread/landing';
-import {pullOf} from 'src/domain/thread/pull';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
-import {selectThread} from './threadApi';
 import {getThreadCache} from './threadCache';
 
 /** A page of a diff, from the offline cache if it was prefetched. */
@@ -18,13 +16,11 @@ export function loadDiffPage(
   source: DiffSource,
   page: number,
 ): AccountThunk<Promise<DiffPage>> {
-  return async (_dispatch, getState, {github, storage}) => {
+  return async (_dispatch, _getState, {github, storage}) => {
     if (source.kind === 'pull') {
       const cache = getThreadCache(storage.cache);
       const stored = await cache.readDiff(diffPageKey(source, page));
-      const thread = selectThread(getState(), {...source, type: 'PullRequest'});
-      const baseRef = thread ? pullOf(thread)?.baseRef : stored?.baseRef;
-      if (stored && stored.baseRef === baseRef) return stored.page;
+      if (stored) return stored.page;
     }
     return fetchDiffPage(github, source, page);
   };
@@ -45,17 +41,16 @@ export function prefetchDiff(
     if (!thread || !isCurrent(thread, {updatedAt})) return false;
     if (thread.type !== 'PullRequest') return true;
     const source = pullSource(thread);
-    const {baseRef} = thread.pull;
 
     for (let number = 1, count = 1; number <= count; number++) {
       const key = diffPageKey(source, number);
       let stored = await cache.readDiff(key);
-      if (stored?.baseRef !== baseRef) {
+      if (!stored) {
         if (!(await cache.hasRoomFor(key))) return false;
         const page = await fetchDiffPage(github, source, number, {
           isBackground: true,
         });
-        stored = {key, baseRef, page};
+        stored = {key, page};
         if (!(await cache.writeDiff(stored, {threadKey, page: number}))) break;
       }
       count = stored.page.pageCount;

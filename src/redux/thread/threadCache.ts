@@ -26,8 +26,7 @@ const MAX_REMEMBERED = 500;
 const ENTRY_BYTES = 1000;
 
 type Stored = {version: number; key: string; thread: Thread};
-/** A change of base changes a diff, and leaves its key as it was. */
-type StoredDiff = {key: string; baseRef: string; page: DiffPage};
+type StoredDiff = {key: string; page: DiffPage};
 type Change = (stored: Thread | null) => Thread | null;
 
 /** The threads and diffs that can be read offline. Calls take effect in order. */

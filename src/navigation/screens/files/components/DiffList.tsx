@@ -79,6 +79,7 @@ export function DiffList(props: Props): ReactElement {
     list,
     rows,
     target,
+    track,
   );
   useEffect(() => hold('landing'), [hold, place]);
 
@@ -156,14 +157,6 @@ export function DiffList(props: Props): ReactElement {
           getItemType={kindOf}
           renderItem={renderRow}
           stickyHeaderIndices={headers}
-          onCommitLayoutEffect={() => {
-            listProps.onCommitLayoutEffect?.();
-            track();
-          }}
-          onScroll={event => {
-            listProps.onScroll?.(event);
-            track();
-          }}
           ListFooterComponent={pages.hasNext && !pages.isError ? Spinner : null}
         />
       </View>

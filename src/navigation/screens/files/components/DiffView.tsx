@@ -142,7 +142,7 @@ export function DiffView(props: Props): ReactElement {
       <DiffNotices page={firstPage} />
       {thread && wasLatest && !isLatest && (
         <Banner
-          message="New commits have been pushed."
+          message="This pull request has newer changes."
           action={{label: 'Show', onPress: onShowLatest}}
         />
       )}

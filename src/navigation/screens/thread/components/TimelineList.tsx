@@ -67,6 +67,7 @@ export function TimelineList(props: Props): ReactElement {
     list,
     rows,
     target,
+    trackDivider,
   );
   const jumpTo = useCallback((key: string) => hold({key}), [hold]);
   useEffect(() => hold('landing'), [hold, landing]);
@@ -122,14 +123,6 @@ export function TimelineList(props: Props): ReactElement {
           getItemType={kindOf}
           renderItem={renderRow}
           refreshControl={control}
-          onCommitLayoutEffect={() => {
-            listProps.onCommitLayoutEffect?.();
-            trackDivider();
-          }}
-          onScroll={event => {
-            listProps.onScroll?.(event);
-            trackDivider();
-          }}
         />
         {isDividerBelow && divider?.kind === 'divider' && (
           <JumpButton
