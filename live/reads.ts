@@ -27,6 +27,7 @@ import {fetchChecks} from 'src/apis/github/thread/checks';
 import {fetchIssueOrPull} from 'src/apis/github/thread/fetchIssueOrPull';
 import {fetchViewedFiles} from 'src/apis/github/viewedFiles';
 import {pullSource} from 'src/domain/files/source';
+import {ageBounds} from 'src/domain/inbox/counting';
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import {issueOrPullOf} from 'src/domain/inbox/notification';
 import {DEFAULT_REF} from 'src/domain/repository/contents';
@@ -66,13 +67,23 @@ export const READS: Record<string, AppRead> = {
     const changed = await fetchSince(github, newest.updatedAt - 5 * 60_000);
     return [changed.hasNext || changed.rows.some(row => row.id === newest.id)];
   },
+  async 'The check before "Mark all"'({github}: Inbox): Promise<boolean[]> {
+    const {rows, hasNext} = await fetchPage(github, FIRST_PAGE);
+    return readEach(
+      hasNext ? [] : ageBounds(rows).slice(0, 3),
+      async before => {
+        const older = rows.filter(row => row.updatedAt < before);
+        return (await fetchUnreadCount(github, {before})) === older.length;
+      },
+    );
+  },
   'The check before clearing a thread': ({
     github,
     threads,
   }: Inbox): Promise<boolean[]> =>
     readEach(threads.slice(0, 3), async ({id, updated_at}) => {
-      const {row} = await fetchNotification(github, id);
-      return row.id === id && row.updatedAt >= Date.parse(updated_at);
+      const row = (await fetchNotification(github, id))?.row;
+      return !row || (row.id === id && row.updatedAt >= Date.parse(updated_at));
     }),
   'The check before clearing a repository': ({
     github,
@@ -80,7 +91,7 @@ export const READS: Record<string, AppRead> = {
   }: Inbox): Promise<boolean[]> =>
     readEach(repos.slice(0, 3), async repo => {
       const {rows, hasNext} = await fetchPage(github, FIRST_PAGE, repo);
-      const count = await fetchUnreadCount(github, repo);
+      const count = await fetchUnreadCount(github, {repo});
       return hasNext ? count > rows.length : count === rows.length;
     }),
   async 'Row details'({github}: Inbox): Promise<boolean[]> {

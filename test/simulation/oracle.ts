@@ -15,13 +15,16 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
   >();
   /** By thread: the version that the user has cleared and not undone. */
   const cleared = new Map<string, number>();
-  /** Threads that the user marked unread elsewhere, which may show again. */
-  const markedUnread = new Set<string>();
+  /** When the user marked a thread unread elsewhere. It may show until they clear it again. */
+  const markedUnread = new Map<string, number>();
+  /** Threads that the user commented on, which a bulk call may then have spared. */
+  const movedByUser = new Set<string>();
   /** Threads that the user snoozed or put back, and has not cleared since. */
   const kept = new Map<string, {kind: string; at: number}>();
   const rules = [];
   let hasClockJumped = false;
-  const readElsewhere = new Set<string>();
+  /** Threads that were read behind the app's back, and that it may still list. */
+  const readElsewhere = new Set();
   const threads = () => logins.flatMap(login => sim.world.inboxOf(login));
   const isSeen = id => (cleared.get(id) ?? -1) >= news.get(id)!.version;
   for (const thread of threads())
@@ -30,13 +33,21 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
   /** The two cases that GitHub's API gives a client no way to prevent. */
   function isUnavoidable(thread, {path, login}) {
     const {at, isLate} = news.get(thread.id)!;
-    const age = sim.now() - at;
+    const markedAt = markedUnread.get(thread.id) ?? -Infinity;
+    const age = sim.now() - Math.max(at, markedAt);
     // A write follows its check by a round trip, and its turn among other writes.
     if (path.includes('/threads/')) return age <= maxLatency + 1500;
-    if (!isLate) return false;
+    // A thread that is marked unread joins the list with an old time too.
+    if (!isLate && markedAt < at) return false;
     if (age <= 2 * maxLatency + 4000) return true;
     // A long list is checked by count, which a row read elsewhere can even out.
-    return unreadBefore.length > 49 && readElsewhere.has(login);
+    const isInList = ({user, repository}) =>
+      user.login === login &&
+      (path === '/notifications' || repository === thread.repository);
+    return (
+      unreadBefore.filter(isInList).length > 49 &&
+      [...readElsewhere].some(isInList)
+    );
   }
 
   /** A rule may take a thread that does not call on the user, by what the host knows. */
@@ -85,23 +96,29 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
         const keptFor = sim.now() - (kept.get(thread.id)?.at ?? -Infinity);
         if (isSeen(thread.id) || keptFor <= maxLatency || isRuleAllowed(thread))
           continue;
-        if (markedUnread.has(thread.id)) continue;
         if (!isUnavoidable(thread, request)) {
           throw new Error(
             `${request.method} ${request.path} cleared ${thread.id} unseen`,
           );
         }
-        readElsewhere.add(request.login);
+        readElsewhere.add(thread);
       }
     },
   };
 
   function remember(rows) {
     const before = rows.map(
-      ({id}) => [id, cleared.get(id) ?? -1, kept.get(id)] as const,
+      ({id}) =>
+        [
+          id,
+          cleared.get(id) ?? -1,
+          kept.get(id),
+          markedUnread.get(id),
+        ] as const,
     );
     return () => {
-      for (const [id, version, keeping] of before) {
+      for (const [id, version, keeping, markedAt] of before) {
+        if (markedAt !== undefined) markedUnread.set(id, markedAt);
         cleared.set(id, version);
         if (keeping) kept.set(id, keeping);
         else kept.delete(id);
@@ -114,8 +131,9 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
     othersActed(thread, isLate = false) {
       news.set(thread.id, {version: timeOf(thread), at: sim.now(), isLate});
     },
-    wasReadElsewhere: thread => readElsewhere.add(thread.user.login),
-    wasMarkedUnread: thread => markedUnread.add(thread.id),
+    userCommented: thread => movedByUser.add(thread.id),
+    wasReadElsewhere: thread => thread.unread && readElsewhere.add(thread),
+    wasMarkedUnread: thread => markedUnread.set(thread.id, sim.now()),
     ruleAdded: (login, rule) => rules.push({login, ...rule}),
     clockJumped: () => (hasClockJumped = true),
     /** This and the next give a function that takes the gesture back. */
@@ -124,6 +142,7 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
       for (const {id, updatedAt} of rows) {
         cleared.set(id, updatedAt);
         kept.delete(id);
+        markedUnread.delete(id);
       }
       return takeBack;
     },
@@ -168,6 +187,8 @@ export function createOracle(sim, logins: string[], maxLatency: number) {
     /** The threads that were cleared here, but that the host still holds as unread. */
     unsent: () =>
       threads()
+        // Only a poll can find these, and an inactive account makes none.
+        .filter(({id}) => !movedByUser.has(id))
         .filter(({id, unread}) => unread && isSeen(id) && !markedUnread.has(id))
         .map(({id}) => id),
   };

@@ -1,4 +1,4 @@
-import {judgeCount} from './counting';
+import {ageBounds, judgeCount} from './counting';
 
 test.each([
   [97, 'rowsStale'],
@@ -10,4 +10,19 @@ test.each([
   expect(judgeCount(count, {listed: 100, unconfirmed: 2, lagging: 5})).toBe(
     verdict,
   );
+});
+
+test.each([
+  [[], []],
+  [
+    [80, 70, 60, 50, 40, 30, 20, 10],
+    [41, 61, 71, 81],
+  ],
+  [
+    [20, 12, 11, 10],
+    [13, 21],
+  ],
+])('rows of the seconds %j are counted before %j', (times, bounds) => {
+  const rows = times.map(time => ({updatedAt: time * 1000}));
+  expect(ageBounds(rows).map(bound => bound / 1000)).toEqual(bounds);
 });

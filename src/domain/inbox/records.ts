@@ -53,6 +53,35 @@ export function listedAfterClear(
 }
 
 /**
+ * True if a cleared thread changed while GitHub may have been catching up with
+ * the clear. Then the user's own comment is enough to have it listed again.
+ */
+export function hasMovedDuringLag(
+  {updatedAt}: Version,
+  record: ThreadRecord | undefined,
+  now: number,
+): boolean {
+  if (record?.cleared === undefined || record.reminder) return false;
+  return updatedAt > record.cleared && mayLag(record, Math.min(updatedAt, now));
+}
+
+/** The clears that GitHub's list may not show yet, the latest first. */
+export function laggingClears(
+  records: ThreadRecords,
+  time: number,
+): (Version & {confirmedAt: number})[] {
+  return Object.entries(records)
+    .filter(([, record]) => mayLag(record, time))
+    .map(([id, {cleared = 0, confirmedAt = 0, isSweeping}]) => ({
+      id,
+      updatedAt: cleared,
+      // After a 202, GitHub may mark the thread at any time to come.
+      confirmedAt: isSweeping ? Number.MAX_SAFE_INTEGER : confirmedAt,
+    }))
+    .sort((a, b) => b.confirmedAt - a.confirmedAt);
+}
+
+/**
  * Drops records after a week, unless they keep a row in the inbox or still hide
  * one in the stored list.
  * Gives back the same object if nothing changes.

@@ -1,5 +1,5 @@
 import {groupByRepo} from './cards';
-import type {Notification} from './notification';
+import type {Notification, Version} from './notification';
 import {type Batch, type Versions, versionsOf} from './queue';
 
 /** One check of what a write touches, followed by that write. */
@@ -19,7 +19,7 @@ export type PlanInput = {
   batches: Batch[];
   /** The rows that GitHub holds as unread, queued ones included. */
   listed: Notification[];
-  /** No row is known to be missing from `listed`. */
+  /** No row is known to be missing from `listed`, or "Mark all" said that it takes those too. */
   isListTrusted: boolean;
   /** The keys of tasks that have begun, whose write may have landed. */
   startedKeys: string[];
@@ -59,6 +59,13 @@ export function planTasks(input: PlanInput): Task[] {
     tasks.push({kind: 'thread', key: threadKey(id), id, rows, batch});
   }
 
+  const isSwept = ({id, updatedAt}: Version, cutoff: number): boolean =>
+    unplanned.has(id) &&
+    batchOf.get(id)?.action === 'read' &&
+    !started.has(threadKey(id)) &&
+    updatedAt > 0 &&
+    updatedAt < cutoff;
+
   /** What one call with a cut-off can clear of `rows`, for the latest of `batches`. */
   function bulkOf(rows: Notification[], batches: Batch[]) {
     const batch = batches[batches.length - 1];
@@ -70,18 +77,10 @@ export function planTasks(input: PlanInput): Task[] {
         isQueued(row) ? time : Math.min(time, row.updatedAt - SECOND),
       batch.cutoff,
     );
-    const swept = rows.filter(
-      ({id, updatedAt}) =>
-        unplanned.has(id) &&
-        batchOf.get(id)?.action === 'read' &&
-        !started.has(threadKey(id)) &&
-        updatedAt > 0 &&
-        updatedAt < cutoff,
-    );
-    return {batch, cutoff, swept};
+    return {batch, cutoff, swept: rows.filter(row => isSwept(row, cutoff))};
   }
 
-  function take(swept: Notification[]): Versions {
+  function take(swept: Version[]): Versions {
     swept.forEach(row => unplanned.delete(row.id));
     return versionsOf(swept);
   }
@@ -97,12 +96,17 @@ export function planTasks(input: PlanInput): Task[] {
     const {batch, cutoff} = inbox;
     const swept = inbox.swept.filter(row => !started.has(repoKey(row.repo)));
     if (swept.length) {
+      // Only the top of a very long list is stored, so a restart drops the rest.
+      const listedIds = new Set(input.listed.map(row => row.id));
+      const unlisted = Object.entries(batch.rows)
+        .map(([id, updatedAt]) => ({id, updatedAt}))
+        .filter(row => !listedIds.has(row.id) && isSwept(row, cutoff));
       tasks.push({
         kind: 'inbox',
         key: 'inbox',
         batch,
         cutoff,
-        rows: take(swept),
+        rows: take([...swept, ...unlisted]),
       });
     }
   }

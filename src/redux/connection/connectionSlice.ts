@@ -33,3 +33,15 @@ export const connectionSlice = createSlice({
 });
 
 export const {reachChanged, rateLimitHit} = connectionSlice.actions;
+
+/** No rate limit lasts over an hour, so a later end means that the clock was set back. */
+const LONGEST_BLOCK = 3_660_000;
+
+export function selectBlockedUntil(
+  {connection}: {connection: ConnectionState},
+  resource: Resource,
+  now: number,
+): number {
+  const until = connection.blockedUntil[resource];
+  return until - now > LONGEST_BLOCK ? 0 : until;
+}

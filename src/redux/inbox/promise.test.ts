@@ -161,13 +161,12 @@ const STEPS = {
       if (id) bump(run, {id});
     }),
   ownComment: (run, n) =>
-    onThread(
-      run,
-      n,
-      ({topic, user}) =>
-        topic &&
-        run.world.addComment(topic, {author: user.login, body: 'Thanks'}),
-    ),
+    onThread(run, n, thread => {
+      const {topic, user} = thread;
+      if (!topic) return;
+      run.oracle.userCommented(thread);
+      run.world.addComment(topic, {author: user.login, body: 'Thanks'});
+    }),
   arrival: ({world, oracle}, n) =>
     oracle.othersActed(
       world.notify(pickOf(LOGINS, n), {repo: 'harbor/engine'}),
@@ -300,6 +299,7 @@ test('nothing cleared comes back, no clear is lost, and nothing unseen is cleare
     {
       seed: Number(process.env.SEED ?? 2027),
       numRuns: Number(process.env.RUNS ?? 40),
+      path: process.env.REPLAY,
       endOnFailure: !process.env.SHRINK,
     },
   );

@@ -3,9 +3,10 @@ import {nextTask} from 'src/domain/inbox/pacing';
 import type {Batch} from 'src/domain/inbox/queue';
 import type {Task} from 'src/domain/inbox/tasks';
 import {TIMING, timeLeft} from 'src/domain/inbox/timing';
+import {selectBlockedUntil} from 'src/redux/connection/connectionSlice';
 import type {AccountState} from 'src/redux/store/accountStore';
 
-import {selectIsDetailsQueryDue} from './details/loadDetails';
+import {selectIsDetailsQueryDue} from './details/selectors';
 import {selectTasks} from './queue/selectors';
 import {selectRuleMatches} from './rules/applyRules';
 
@@ -16,7 +17,7 @@ const MAX_DETAILS_QUERIES = 7;
 
 function connectionWait(state: AccountState, now: number): number {
   if (!state.presence.isOnline) return Infinity;
-  return Math.max(0, state.connection.blockedUntil.core - now);
+  return Math.max(0, selectBlockedUntil(state, 'core', now) - now);
 }
 
 function listJobWait(
@@ -78,7 +79,7 @@ export function detailsWait(
   if (!selectIsDetailsQueryDue(state)) return Infinity;
   return Math.max(
     timeLeft(delay, now),
-    state.connection.blockedUntil.graphql - now,
+    selectBlockedUntil(state, 'graphql', now) - now,
     github.graphqlWait(1, expectedMs),
   );
 }

@@ -9,7 +9,11 @@ import {
   type CredentialStore,
   createCredentialStore,
 } from 'src/redux/accounts/credentials';
-import {rateLimitHit, reachChanged} from 'src/redux/connection/connectionSlice';
+import {
+  rateLimitHit,
+  reachChanged,
+  selectBlockedUntil,
+} from 'src/redux/connection/connectionSlice';
 import {type InboxSync, createInboxSync} from 'src/redux/inbox/inboxSync';
 import {
   type Persistence,
@@ -45,7 +49,7 @@ export function openSession(app: AppStore, opened: Account): Session {
     renew: credentials.renew,
     onSignedOut: credentials.refuse,
     blockedUntil: (resource): number =>
-      store.getState().connection.blockedUntil[resource],
+      selectBlockedUntil(store.getState(), resource, Date.now()),
     onRateLimit(resources, until) {
       store.dispatch(rateLimitHit({resources, until}));
     },

@@ -10,6 +10,7 @@ import {
   timeLeft,
 } from 'src/domain/inbox/timing';
 import {subjectKey} from 'src/domain/subject';
+import {selectBlockedUntil} from 'src/redux/connection/connectionSlice';
 import {detailsWait} from 'src/redux/inbox/schedule';
 import {selectPrefetchOrder} from 'src/redux/inbox/selectors';
 import type {AccountStore, AccountThunk} from 'src/redux/store/accountStore';
@@ -136,7 +137,7 @@ export function createPrefetcher(
     return Math.max(
       areDetailsNext ? TIMING.settle : 0,
       timeLeft(pause.delay, now),
-      state.connection.blockedUntil.graphql - now,
+      selectBlockedUntil(state, 'graphql', now) - now,
       github.graphqlWait(count),
     );
   }

@@ -2,9 +2,9 @@ import {apiPath} from 'src/apis/github/apiPath';
 import type {Call, GitHubClient} from 'src/apis/github/client';
 import {hostTime} from 'src/apis/github/failures';
 import {linkedPage} from 'src/apis/github/links';
-import {FAILURES, RequestError} from 'src/domain/failure';
+import {FAILURES, RequestError, toFailure} from 'src/domain/failure';
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
-import type {Notification} from 'src/domain/inbox/notification';
+import type {Notification, Version} from 'src/domain/inbox/notification';
 import type {PageRange} from 'src/domain/inbox/paging';
 
 type Maybe<T> = {[Field in keyof T]?: T[Field] | null} | null;
@@ -99,12 +99,27 @@ export function fetchSince(
   });
 }
 
+/** Whether the inbox's list may still hold this version of a thread. */
+export async function fetchIsListed(
+  github: GitHubClient,
+  {id, updatedAt}: Version,
+): Promise<boolean> {
+  const {rows, hasNext} = await list(github, {
+    params: {
+      since: toHostTime(updatedAt - 1000),
+      before: toHostTime(updatedAt + 1000),
+    },
+  });
+  return hasNext || rows.some(row => row.id === id);
+}
+
 /** There is no count call, but pages of one row number as many as the rows. */
 export async function fetchUnreadCount(
   github: GitHubClient,
-  repo?: string,
+  {repo, before}: {repo?: string; before?: number} = {},
 ): Promise<number> {
-  const {lastPage, length} = await list(github, {repo, params: {per_page: 1}});
+  const params = {per_page: 1, before: before && toHostTime(before)};
+  const {lastPage, length} = await list(github, {repo, params});
   return lastPage ?? length;
 }
 
@@ -112,13 +127,18 @@ export async function fetchHasHadAny(github: GitHubClient): Promise<boolean> {
   return (await list(github, {params: {per_page: 1, all: true}})).length > 0;
 }
 
-/** One thread as it is now, whether read or not. */
+/** One thread as it is now, whether read or not. Null if it is gone. */
 export async function fetchNotification(
   github: GitHubClient,
   id: string,
-): Promise<{row: Notification; isUnread: boolean}> {
+): Promise<{row: Notification; isUnread: boolean} | null> {
   const path = apiPath`/notifications/threads/${id}`;
-  const {body} = await github.send<Thread>({path});
+  const reply = await github.send<Thread>({path}).catch((error: unknown) => {
+    if (toFailure(error).kind === 'notFound') return null;
+    throw error;
+  });
+  if (!reply) return null;
+  const {body} = reply;
   const [row] = toNotification(body);
   if (!row) throw new RequestError(FAILURES.garbled);
   return {row, isUnread: body?.unread !== false};

@@ -4,11 +4,8 @@ import {selectFilterCounts} from 'src/redux/inbox/selectors';
 import {simulate, simulateInbox} from 'test/simulation';
 import {MINUTE, rows} from 'test/simulation/inbox';
 
-import {
-  loadDetailsFirst,
-  selectDetailsFailure,
-  selectRowsDue,
-} from './loadDetails';
+import {loadDetailsFirst} from './loadDetails';
+import {selectDetailsFailure, selectRowsDue} from './selectors';
 
 const DETAILS = {operation: 'RowDetails'};
 const detailsOf = sim => sim.select(state => state.details.byId);

@@ -3,24 +3,15 @@ import {
   fetchRowDetails,
 } from 'src/apis/github/inbox/details';
 import {fetchCheckStates} from 'src/apis/github/thread/checkStates';
-import {type Failure, toFailure} from 'src/domain/failure';
-import {
-  type Notification,
-  currentDetails,
-  issueOrPullOf,
-} from 'src/domain/inbox/notification';
+import {toFailure} from 'src/domain/failure';
+import type {Notification} from 'src/domain/inbox/notification';
 import {versionsOf} from 'src/domain/inbox/queue';
 import {
   checksArrived,
   detailsArrived,
   detailsNarrowed,
 } from 'src/redux/inbox/detailsSlice';
-import {
-  derive,
-  selectArrangement,
-  selectInboxRows,
-  selectQueuedIds,
-} from 'src/redux/inbox/selectors';
+import {selectArrangement, selectInboxRows} from 'src/redux/inbox/selectors';
 import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
 import {
@@ -28,57 +19,12 @@ import {
   detailsQueryStarted,
   rowsCameIntoView,
 } from './detailsLoadingSlice';
+import {selectChecksDue, selectRowsDue} from './selectors';
 
 /** Details of rows that have left the list are dropped once there are this many. */
 const MAX_UNLISTED = 50;
 /** Each of these pull requests can have a hundred runs. */
 const CHECKS_BATCH = 10;
-
-const selectUnasked = derive(
-  [
-    selectInboxRows,
-    state => state.details.byId,
-    state => state.detailsLoading.asked,
-    state => state.detailsLoading.isRereading,
-  ],
-  (rows, details, asked, isRereading) =>
-    rows.filter(
-      row =>
-        asked[row.id] !== row.updatedAt &&
-        (isRereading || !currentDetails(row, details)) &&
-        issueOrPullOf(row),
-    ),
-);
-
-/** The unread rows whose details have to be asked for. */
-export const selectRowsDue = derive(
-  [selectUnasked, selectQueuedIds],
-  (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
-);
-
-/** The unread rows whose checks need a second query. */
-const selectChecksDue = derive(
-  [selectInboxRows, state => state.details.byId, selectQueuedIds],
-  (rows, details, queuedIds) =>
-    rows.filter(
-      row =>
-        currentDetails(row, details)?.uncheckedPullId && !queuedIds.has(row.id),
-    ),
-);
-
-/** Checks come after all other details, one query at a time. */
-export function selectIsDetailsQueryDue(state: AccountState): boolean {
-  return (
-    selectRowsDue(state).length > 0 ||
-    (!state.detailsLoading.runningCount && selectChecksDue(state).length > 0)
-  );
-}
-
-/** Why some rows are without their details, if that is so. */
-export function selectDetailsFailure(state: AccountState): Failure | null {
-  const {failure, runningCount} = state.detailsLoading;
-  return runningCount || selectIsDetailsQueryDue(state) ? failure : null;
-}
 
 /** Notes which rows are on screen, if any details are still to come. */
 export const loadDetailsFirst =

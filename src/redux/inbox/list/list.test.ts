@@ -120,6 +120,17 @@ describe('a pass', () => {
     ]);
   });
 
+  test('that ends at the limit does not take a queued row beyond it for read', async () => {
+    jest.replaceProperty(INBOX_LIMITS, 'listed', 100);
+    const sim = await simulateInbox(230);
+    const id = ids(sim).pop();
+    for (let i = 0; i < 60; i++) sim.world.notify('ana');
+    swipe(sim, id);
+    await refresh(sim);
+    await untilSent(sim);
+    expect(sim.world.notification(id).unread).toBe(false);
+  });
+
   test('keeps to its budget while rows are read elsewhere every minute', async () => {
     const sim = await simulateInbox(1000);
     for (let minute = 0; minute < 30; minute++) {
@@ -239,6 +250,31 @@ describe.each([3, 1000])('in an inbox of %i, a cleared thread', count => {
     expect(ids(sim)).toContain(id);
   });
 
+  test('stays away when I comment on it while the list lags', async () => {
+    const sim = await simulateInbox(count, {
+      prepare: world => (world.inbox.lagSeconds = 90),
+    });
+    const {id, topic} = sim.world.inboxOf('ana').find(thread => thread.topic);
+    swipe(sim, id);
+    await untilSent(sim);
+    sim.world.addComment(topic, {author: 'ana', body: 'Thanks'});
+    expect(await sim.runUntil(() => ids(sim).includes(id), 3 * MINUTE)).toBe(
+      false,
+    );
+  });
+
+  test('that GitHub still lists but cannot find fails no refresh', async () => {
+    const sim = await simulateInbox(count, {
+      prepare: world => (world.inbox.lagSeconds = 600),
+    });
+    swipe(sim, ids(sim)[0]);
+    await untilSent(sim);
+    sim.faults.on({path: '/notifications/threads/*'}, 404);
+    await sim.advance(130_000);
+    await refresh(sim);
+    expect(sim.select(selectListFailure)).toBeNull();
+  });
+
   test('stays away however long the list lags, and whatever the clock does', async () => {
     const sim = await simulateInbox(count, {
       prepare: world => (world.inbox.lagSeconds = 600),
@@ -253,6 +289,38 @@ describe.each([3, 1000])('in an inbox of %i, a cleared thread', count => {
       );
     }
   });
+});
+
+test.each([0, 5, 40])(
+  'a thread marked unread elsewhere is back at the next poll while I keep clearing, with %i s of lag',
+  async lag => {
+    const sim = await simulateInbox(300, {
+      prepare: world => (world.inbox.lagSeconds = lag),
+    });
+    const id = ids(sim).pop();
+    async function keepClearing(seconds: number) {
+      for (let i = 0; i < seconds / 3; i++) {
+        swipe(sim, ids(sim)[0]);
+        await sim.advance(3000);
+      }
+    }
+    swipe(sim, id);
+    await keepClearing(240);
+    expect(sim.requests.find(LATER_PAGE)).toEqual([]);
+    sim.world.markUnread(id);
+    await keepClearing(66);
+    expect(ids(sim)).toContain(id);
+  },
+);
+
+test('a clock that is set back does not revive a rate limit', async () => {
+  const sim = await simulateInbox(3);
+  sim.faults.once(LIST, 'rate-limit');
+  await sim.advance(70 * MINUTE);
+  sim.jumpPhoneClock(-24 * 60 * MINUTE);
+  swipe(sim, ids(sim)[0]);
+  await untilSent(sim);
+  expect(sim.world.unreadIds('ana')).toHaveLength(2);
 });
 
 test('the stored list is there at launch, before any request', async () => {

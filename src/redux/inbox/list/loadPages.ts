@@ -11,6 +11,7 @@ import {headLoaded, rowsListed, rowsVanished} from 'src/redux/inbox/events';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {findMarkedUnread} from './markedUnread';
+import {requeueMoved} from './requeueMoved';
 
 // One of the client's eight slots stays free for whatever the user taps.
 const AT_ONCE = 7;
@@ -34,6 +35,7 @@ export const loadPages =
 
     const rows = loaded.flatMap(({reply}) => reply.rows);
     const isHead = !repo && ranges.length === 1 && first.range.page === 1;
+    dispatch(requeueMoved(rows));
     dispatch(
       isHead
         ? headLoaded({...first.reply, hasAllChanges: !first.reply.hasNext})
@@ -48,13 +50,13 @@ export const loadPages =
     }));
   };
 
-/** Drops the rows that a whole pass did not meet. */
+/** Drops the rows that a pass did not meet. If it ended at the limit, they may lie beyond. */
 export const dropVanished =
-  (pass: Pass): AccountThunk =>
+  (pass: Pass, {isWhole = true} = {}): AccountThunk =>
   (dispatch, getState) => {
     const rows = vanishedRows(pass);
     if (!rows.length) return;
-    const areKnownRead = !getState().inbox.needsSso;
+    const areKnownRead = isWhole && !getState().inbox.needsSso;
     dispatch(
       rowsVanished({rows: versionsOf(rows), areKnownRead, now: Date.now()}),
     );

@@ -19,19 +19,18 @@ const SAMPLE_SIZE = 5;
 export const findMarkedUnread =
   (listed: Version[], requestedAt: number): AccountThunk<Promise<void>> =>
   async (dispatch, getState, {github}) => {
-    const rows = listedAfterClear(
-      listed,
-      getState().queue.records,
-      requestedAt,
-    );
+    const {records} = getState().queue;
+    const rows = listedAfterClear(listed, records, requestedAt);
     if (!rows.length) return;
-    const sample = await Promise.all(
-      rows.slice(0, SAMPLE_SIZE).map(({id}) => fetchNotification(github, id)),
+    const areUnread = await Promise.all(
+      rows.slice(0, SAMPLE_SIZE).map(async ({id}) => {
+        // After a 202 it may really be unread still, so it gets two more minutes.
+        if (records[id]?.isSweeping) return false;
+        return !!(await fetchNotification(github, id))?.isUnread;
+      }),
     );
-    const isLagging = sample.some(({isUnread}) => !isUnread);
-    const unread = isLagging
-      ? rows.filter((_, i) => sample[i]?.isUnread)
-      : rows;
+    const isLagging = areUnread.includes(false);
+    const unread = isLagging ? rows.filter((_, i) => areUnread[i]) : rows;
     if (isLagging)
       dispatch(listLagNoticed({rows: versionsOf(rows), now: Date.now()}));
     dispatch(threadsMarkedUnread(versionsOf(unread)));

@@ -53,7 +53,8 @@ export const runPass =
           if (current()) dispatch(pagesLoaded(pages));
           continue;
         }
-        if (step.kind !== 'unverified') dispatch(dropVanished(pass));
+        if (step.kind !== 'unverified')
+          dispatch(dropVanished(pass, {isWhole: step.kind === 'whole'}));
         const now = Date.now();
         const didChangeRows = getState().inbox.rows !== pass.known;
         dispatch(passFinished({outcome: step.kind, didChangeRows, now}));

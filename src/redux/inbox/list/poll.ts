@@ -1,4 +1,5 @@
 import {
+  fetchIsListed,
   fetchSince,
   fetchUnreadCount,
 } from 'src/apis/github/inbox/notifications';
@@ -8,7 +9,7 @@ import {PAGE_SIZE, pollSince} from 'src/domain/inbox/listing';
 import {INBOX_LIMITS} from 'src/domain/inbox/notification';
 import {canAffordPass, isPassWanted} from 'src/domain/inbox/passBudget';
 import {versionsOf} from 'src/domain/inbox/queue';
-import {isCleared, mayLag} from 'src/domain/inbox/records';
+import {isCleared, laggingClears, mayLag} from 'src/domain/inbox/records';
 import {headLoaded, mismatchFound, rowsVanished} from 'src/redux/inbox/events';
 import {recordsPruned, sweepsFinished} from 'src/redux/inbox/queue/queueSlice';
 import {selectExpectedCount} from 'src/redux/inbox/queue/selectors';
@@ -19,6 +20,7 @@ import {clearedRowsExpired} from './inboxSlice';
 import {findMarkedUnread} from './markedUnread';
 import {requestPass} from './pass';
 import {pollFailed, pollStarted, pollSucceeded} from './pollingSlice';
+import {requeueMoved} from './requeueMoved';
 
 type Changes = {count: number; verdict: CountVerdict};
 
@@ -28,9 +30,12 @@ export function fitsOnePage(state: AccountState): boolean {
   return state.inbox.isComplete && listed + lagging < PAGE_SIZE;
 }
 
-/** Two small requests: what is new, and how many threads are unread. */
+/**
+ * Two small requests: what is new, and how many threads are unread. The list is
+ * known to have caught up with the clears confirmed up to `caughtUpTo`.
+ */
 export const readChanges =
-  (): AccountThunk<Promise<Changes>> =>
+  (caughtUpTo?: number): AccountThunk<Promise<Changes>> =>
   async (dispatch, getState, {github}) => {
     const known = selectUnconfirmedRows(getState());
     const since = pollSince(
@@ -42,12 +47,16 @@ export const readChanges =
       fetchUnreadCount(github),
     ]);
     if (page.hasNext) dispatch(mismatchFound({areRowsMissing: true}));
+    dispatch(requeueMoved(page.rows));
     // If there are more changes than these, the pass that follows finds them.
     dispatch(headLoaded({...page, hasAllChanges: true}));
     await dispatch(findMarkedUnread(page.rows, page.requestedAt));
 
     const judge = (): CountVerdict =>
-      judgeCount(count, selectExpectedCount(getState(), page.requestedAt));
+      judgeCount(
+        count,
+        selectExpectedCount(getState(), page.requestedAt, caughtUpTo),
+      );
     if (!page.hasNext && judge() === 'rowsStale') {
       // A recent row that the reply lacks was read elsewhere.
       const met = new Set(page.rows.map(row => row.id));
@@ -65,21 +74,42 @@ export const readChanges =
     return {count, verdict: judge()};
   };
 
+const isVerified = ({inbox, polling}: AccountState): boolean =>
+  !polling.pass && inbox.verifiedAt !== null;
+
 function isMismatch({verdict}: Changes, state: AccountState): boolean {
-  if (state.polling.pass || state.inbox.verifiedAt === null) return false;
+  if (!isVerified(state)) return false;
   if (verdict !== 'rowsMissing') return verdict === 'rowsStale';
   // Past the limit, older rows are wanted only once there is room for a page.
   const room = INBOX_LIMITS.listed - selectUnconfirmedRows(state).length;
   return room >= PAGE_SIZE || !state.inbox.isPastLimit;
 }
 
+/**
+ * While the user keeps clearing, lag could always explain a count that is too
+ * high. A surplus of three is lag only if the third latest clear is still
+ * listed. If it is not, this gives the time when that clear was confirmed.
+ */
+const findCaughtUpTime =
+  ({count, verdict}: Changes): AccountThunk<Promise<number | undefined>> =>
+  async (_dispatch, getState, {github}) => {
+    const state = getState();
+    if (verdict !== 'plausible' || !isVerified(state)) return undefined;
+    const now = Date.now();
+    const surplus = count - selectUnconfirmedRows(state).length;
+    const clear = laggingClears(state.queue.records, now)[surplus - 1];
+    if (!clear || clear.confirmedAt > now) return undefined;
+    return (await fetchIsListed(github, clear)) ? undefined : clear.confirmedAt;
+  };
+
 /** Compares the list with GitHub's count, and asks for a pass if it needs one. */
 const pollLongList =
   (): AccountThunk<Promise<void>> => async (dispatch, getState) => {
     let changes = await dispatch(readChanges());
-    // An arrival between the two requests also makes them disagree.
-    if (isMismatch(changes, getState()))
-      changes = await dispatch(readChanges());
+    const caughtUpTo = await dispatch(findCaughtUpTime(changes));
+    // The host may have changed between the requests, so it is asked again.
+    if (caughtUpTo || isMismatch(changes, getState()))
+      changes = await dispatch(readChanges(caughtUpTo));
     if (isMismatch(changes, getState())) {
       const isKnownToDiffer = getState().polling.fruitlessPassCount > 1;
       const areRowsMissing =

@@ -1,3 +1,4 @@
+import {INBOX_LIMITS} from 'src/domain/inbox/notification';
 import {prepareSweep} from 'src/redux/inbox/sweeps';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {simulateInbox} from 'test/simulation';
@@ -34,6 +35,8 @@ const mixed = (count: number) => world => {
   notifyOld(world, {repo: 'a/mixed'}, '2h');
   for (let i = 0; i < count; i++) notifyOld(world, {repo: 'a/mixed', ...MINE});
 };
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('mark all', () => {
   test('is one call, with no full read', async () => {
@@ -89,6 +92,7 @@ describe('mark all', () => {
 
   test.each([
     [120, 0],
+    [120, 1],
     [120, 2],
     [20, 1],
   ])(
@@ -105,6 +109,20 @@ describe('mark all', () => {
       expect([sim.world.unreadIds('ana'), ids(sim)]).toEqual([[late], [late]]);
     },
   );
+
+  test('past the limit is still one call after a restart', async () => {
+    jest.replaceProperty(INBOX_LIMITS, 'listed', 200);
+    jest.replaceProperty(INBOX_LIMITS, 'stored', 100);
+    const sim = await simulateInbox(300);
+    markAll(sim);
+    await restart(sim);
+    await sim.advance(5 * MINUTE);
+    expect([putPaths(sim), sim.requests.find(PATCH)]).toEqual([
+      ['/notifications'],
+      [],
+    ]);
+    expect([sim.world.unreadIds('ana'), rows(sim)]).toEqual([[], []]);
+  });
 
   test('clears only what its question counted, once', async () => {
     const sim = await simulateInbox(5);
@@ -183,6 +201,40 @@ describe('mark all', () => {
     sim.world.addComment(topic, {author: 'ana', body: 'Thanks'});
     expect(await sim.runUntil(() => rows(sim).length, 3 * MINUTE)).toBe(false);
     expect(sim.world.unreadIds('ana')).toEqual([]);
+  });
+
+  test.each([
+    ['ana', 0],
+    ['ines', 1],
+  ])(
+    'meets a comment by %s while the host is still working, and leaves %i',
+    async (author, left) => {
+      const sim = await simulateInbox(300, {
+        prepare: world => (world.inbox.sweepSeconds = 30),
+      });
+      const {id, topic} = sim.world.inboxOf('ana').find(thread => thread.topic);
+      markAll(sim);
+      await untilSent(sim);
+      await sim.advance(2000);
+      if (left) sim.world.bump(id, {author, body: 'Thanks'});
+      else sim.world.addComment(topic, {author, body: 'Thanks'});
+      expect(await sim.runUntil(() => rows(sim).length, 3 * MINUTE)).toBe(
+        !!left,
+      );
+      await sim.advance(MINUTE);
+      expect(sim.world.unreadIds('ana')).toHaveLength(left);
+    },
+  );
+
+  test('keeps rows away if the clock jumps while the host is still working', async () => {
+    const sim = await simulateInbox(300, {
+      prepare: world => (world.inbox.sweepSeconds = 60),
+    });
+    markAll(sim);
+    await untilSent(sim);
+    sim.jumpPhoneClock(120 * MINUTE);
+    void sim.session.inbox.refresh();
+    expect(await sim.runUntil(() => rows(sim).length, 5 * MINUTE)).toBe(false);
   });
 });
 

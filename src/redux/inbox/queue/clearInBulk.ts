@@ -4,6 +4,7 @@ import {
   fetchUnreadCount,
   markReadUpTo,
 } from 'src/apis/github/inbox/notifications';
+import {ageBounds} from 'src/domain/inbox/counting';
 import {PAGE_SIZE, REPOSITORY_PAGE_SIZE} from 'src/domain/inbox/listing';
 import type {Notification} from 'src/domain/inbox/notification';
 import {type Pass, nextPagingStep} from 'src/domain/inbox/paging';
@@ -16,12 +17,16 @@ import type {AccountThunk} from 'src/redux/store/accountStore';
 import type {Attempt, Paced} from './attempt';
 import {clearsConfirmed, inboxCallClosed} from './queueSlice';
 import {selectTasks} from './selectors';
-import {repositoryPassChanged, repositoryRefused} from './sendingSlice';
+import {
+  agesCounted,
+  repositoryPassChanged,
+  repositoryRefused,
+} from './sendingSlice';
 
 type BulkTask = Exclude<Task, {kind: 'thread'}>;
 type Verdict = 'safe' | 'notYet' | 'unsafe';
 
-/** How long the pages that a failed attempt has read are of use to the next. */
+/** How long what a failed attempt has read is of use to the next. */
 const MAX_PASS_AGE = 180_000;
 /** Longer than a write waits for its turn, so the phone must have slept. */
 const MAX_CHECK_AGE = 20_000;
@@ -54,16 +59,39 @@ const checkRepository =
 
     const hasChanged =
       isResumed &&
-      (await fetchUnreadCount(github, repo)) !== rowsInRepo().length;
+      (await fetchUnreadCount(github, {repo})) !== rowsInRepo().length;
     if (step.kind === 'whole' && !hasChanged) return 'safe';
     dispatch(repositoryPassChanged({key}));
     return hasChanged ? dispatch(checkRepository(key, repo)) : 'unsafe';
   };
 
-/** Reads the inbox if it is one page, and otherwise compares it with the count. */
+/** Whether GitHub has as many rows of each age as our list. */
+const checkByAge =
+  (): AccountThunk<Promise<boolean>> =>
+  async (dispatch, getState, {github}) => {
+    const {inbox, sending} = getState();
+    const isRecent =
+      Math.abs(Date.now() - sending.agesMatchedAt) < MAX_PASS_AGE;
+    if (inbox.isPastLimit || (sending.retries.inbox && isRecent)) return true;
+    const rows = selectUnconfirmedRows(getState());
+    const results = await Promise.allSettled(
+      ageBounds(rows).map(
+        async before =>
+          (await fetchUnreadCount(github, {before})) ===
+          rows.filter(row => row.updatedAt < before).length,
+      ),
+    );
+    const matches = results.map(it => ('value' in it ? it.value : null));
+    dispatch(agesCounted(matches.every(Boolean) ? Date.now() : 0));
+    // A lost count is passed over, since on a bad line all seldom arrive.
+    return !matches.includes(false);
+  };
+
+/** Reads the inbox if it is one page, and otherwise compares it with counts. */
 const checkInbox =
   (): AccountThunk<Promise<Verdict>> => async (dispatch, getState) => {
     if (!fitsOnePage(getState())) {
+      const isSameByAge = await dispatch(checkByAge());
       const {count, verdict} = await dispatch(readChanges());
       // The user was told that "Mark all" takes the unlisted rows too.
       if (getState().inbox.isPastLimit) return 'safe';
@@ -72,7 +100,7 @@ const checkInbox =
       const isAlone = selectTasks(getState()).every(
         ({key, kind}) => kind === 'inbox' || !startedKeys.includes(key),
       );
-      if (verdict === 'exact' && isAlone) return 'safe';
+      if (verdict === 'exact' && isSameByAge && isAlone) return 'safe';
       if (count > PAGE_SIZE) {
         return verdict === 'exact' || verdict === 'plausible'
           ? 'notYet'

@@ -3,7 +3,6 @@ import {
   markThread,
   muteThread,
 } from 'src/apis/github/inbox/notifications';
-import {toFailure} from 'src/domain/failure';
 import {versionsOf} from 'src/domain/inbox/queue';
 import type {Task} from 'src/domain/inbox/tasks';
 import {TIMING} from 'src/domain/inbox/timing';
@@ -43,13 +42,8 @@ export const clearThread =
 
     const version = rows[id] ?? 0;
     const requestedAt = Date.now();
-    const current = await fetchNotification(github, id).catch(
-      (error: unknown) => {
-        // Nothing new can be lost in a thread that is gone. The write decides.
-        if (toFailure(error).kind === 'notFound') return null;
-        throw error;
-      },
-    );
+    // Nothing new can be lost in a thread that is gone. The write decides.
+    const current = await fetchNotification(github, id);
     const checkedAt = Date.now();
 
     if (current && !current.isUnread && batch.action === 'read') {

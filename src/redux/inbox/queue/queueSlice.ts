@@ -1,6 +1,6 @@
-import {type PayloadAction, createSlice, original} from '@reduxjs/toolkit';
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 import {sumBy} from 'es-toolkit/math';
-import {mapValues, omit, pickBy} from 'es-toolkit/object';
+import {omit, pickBy} from 'es-toolkit/object';
 
 import type {Clearing} from 'src/domain/inbox/history';
 import type {Notification, Version} from 'src/domain/inbox/notification';
@@ -12,26 +12,18 @@ import {
   withoutBatch,
   withoutRows,
 } from 'src/domain/inbox/queue';
-import {
-  type ThreadRecord,
-  type ThreadRecords,
-  pruneRecords,
-} from 'src/domain/inbox/records';
-import type {Reminder} from 'src/domain/inbox/reminders';
+import type {ThreadRecord} from 'src/domain/inbox/records';
 import {rowsVanished} from 'src/redux/inbox/events';
 
-/** What the user did. One entry, so that a row is never between two fields. */
-export type QueueState = {
-  batches: Batch[];
-  nextId: number;
-  records: ThreadRecords;
-  /** The tasks that have begun. After a crash, their writes may have landed. */
-  startedKeys: string[];
-  /** Why rows came back. It stays until the user has had time to read it. */
-  notice: {message: string} | null;
-  /** Rows settled since the queue was last empty. */
-  sentCount: number;
-};
+import {
+  type QueueState,
+  type Timed,
+  markRestored,
+  plain,
+  setReminder,
+  updateRecords,
+} from './queueState';
+import {recordReducers} from './recordReducers';
 
 const initialState: QueueState = {
   batches: [],
@@ -41,25 +33,6 @@ const initialState: QueueState = {
   notice: null,
   sentCount: 0,
 };
-
-// Reducers read plain objects, since drafting thousands of keys is slow.
-const plain = (state: QueueState): QueueState => original(state) ?? state;
-
-function updateRecords(
-  state: QueueState,
-  versions: Versions,
-  update: (
-    record: ThreadRecord | undefined,
-    version: number,
-    id: string,
-  ) => ThreadRecord,
-): void {
-  const {records} = plain(state);
-  const changed = mapValues(versions, (version, id) =>
-    update(records[id], version, id),
-  );
-  state.records = {...records, ...changed};
-}
 
 /** Moves rows from the queue to their records. */
 function settle(
@@ -83,37 +56,16 @@ function settle(
   }));
 }
 
-function markRestored(state: QueueState, rows: Versions, now: number): void {
-  updateRecords(state, rows, (record, restored) => ({
-    ...record,
-    at: now,
-    restored,
-  }));
-}
-
-function setReminder(state: QueueState, reminder: Reminder, now: number): void {
-  const {id} = reminder.row;
-  state.records[id] = {...state.records[id], at: now, reminder};
-}
-
 function dequeue(state: QueueState, {id}: Version): void {
   const others = plain(state).batches.filter(it => it.snooze?.row.id !== id);
   state.batches = withoutRows(others, {[id]: Infinity});
 }
 
-type Timed<Payload> = PayloadAction<Payload & {now: number}>;
-
 export const queueSlice = createSlice({
   name: 'queue',
   initialState,
   reducers: {
-    threadSeen(state, {payload: {id, updatedAt, now}}: Timed<Version>) {
-      updateRecords(state, {[id]: updatedAt}, (record, version) => ({
-        ...record,
-        at: now,
-        seen: Math.max(version, record?.seen ?? 0),
-      }));
-    },
+    ...recordReducers,
     /** `cleared` is for the history. */
     batchQueued(
       state,
@@ -144,18 +96,6 @@ export const queueSlice = createSlice({
     rowPutBack(state, {payload: {row, now}}: Timed<{row: Notification}>) {
       dequeue(state, row);
       setReminder(state, {kind: 'putBack', row}, now);
-    },
-    snoozesEnded(state, {payload: {ids, now}}: Timed<{ids: string[]}>) {
-      for (const id of ids) {
-        const {kind, row} = plain(state).records[id]?.reminder ?? {};
-        if (row && kind === 'snoozed')
-          setReminder(state, {kind: 'backFromSnooze', row}, now);
-      }
-    },
-    /** Only the user has been active in a snoozed thread, which does not wake it. */
-    snoozeRenewed(state, {payload: row}: PayloadAction<Notification>) {
-      const reminder = state.records[row.id]?.reminder;
-      if (reminder) reminder.row = row;
     },
     /** The whole-inbox call is made, or is not safe. The rest go by repository. */
     inboxCallClosed(state, {payload: lastId}: PayloadAction<number>) {
@@ -205,46 +145,6 @@ export const queueSlice = createSlice({
     },
     noticeSeen(state) {
       state.notice = null;
-    },
-    /** GitHub's list no longer holds the rows of any bulk call answered with 202. */
-    sweepsFinished(state, {payload}: Timed<{requestedAt: number}>) {
-      const swept = pickBy(
-        plain(state).records,
-        it => !!it.isSweeping && (it.confirmedAt ?? 0) < payload.requestedAt,
-      );
-      if (!Object.keys(swept).length) return;
-      const versions = mapValues(swept, record => record?.cleared ?? 0);
-      updateRecords(state, versions, record => ({
-        at: payload.now,
-        ...record,
-        confirmedAt: payload.now,
-        isSweeping: undefined,
-      }));
-    },
-    listLagNoticed(state, {payload: {rows, now}}: Timed<{rows: Versions}>) {
-      updateRecords(state, rows, record => ({
-        at: now,
-        ...record,
-        confirmedAt: now,
-      }));
-    },
-    threadsMarkedUnread(state, {payload}: PayloadAction<Versions>) {
-      for (const [id, version] of Object.entries(payload)) {
-        const record = state.records[id];
-        if (record?.cleared !== version) continue;
-        state.records[id] = {
-          ...omit(record, ['cleared', 'confirmedAt', 'isSweeping']),
-          restored: version,
-        };
-      }
-    },
-    recordsPruned(state, {payload}: Timed<{listedIds: string[]}>) {
-      const listedIds = new Set(payload.listedIds);
-      state.records = pruneRecords(
-        plain(state).records,
-        listedIds,
-        payload.now,
-      );
     },
   },
   extraReducers: builder =>

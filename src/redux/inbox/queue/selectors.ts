@@ -3,7 +3,7 @@ import {sumBy} from 'es-toolkit/math';
 import type {Failure} from 'src/domain/failure';
 import type {ExpectedCount} from 'src/domain/inbox/counting';
 import {type Batch, rowCount} from 'src/domain/inbox/queue';
-import {mayLag} from 'src/domain/inbox/records';
+import {laggingClears} from 'src/domain/inbox/records';
 import {planTasks} from 'src/domain/inbox/tasks';
 import {derive, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
 import type {AccountState} from 'src/redux/store/accountStore';
@@ -14,7 +14,8 @@ export const selectTasks = derive(
   [
     selectBatches,
     selectUnconfirmedRows,
-    ({inbox}) => inbox.verifiedAt !== null && !inbox.needsSso,
+    ({inbox}) =>
+      (inbox.verifiedAt !== null || inbox.isPastLimit) && !inbox.needsSso,
     state => state.queue.startedKeys,
     state => state.sending.refusedRepos,
   ],
@@ -26,13 +27,16 @@ export const selectTasks = derive(
 export function selectExpectedCount(
   state: AccountState,
   time: number,
+  caughtUpTo = 0,
 ): ExpectedCount {
   const {records, startedKeys} = state.queue;
   const started = selectTasks(state).filter(it => startedKeys.includes(it.key));
   return {
     listed: selectUnconfirmedRows(state).length,
     unconfirmed: sumBy(started, rowCount),
-    lagging: Object.values(records).filter(it => mayLag(it, time)).length,
+    lagging: laggingClears(records, time).filter(
+      it => it.confirmedAt > caughtUpTo,
+    ).length,
   };
 }
 

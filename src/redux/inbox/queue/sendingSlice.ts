@@ -19,6 +19,8 @@ type SendingState = Pace & {
   isCheckingSnoozes: boolean;
   /** By task key: a long list that a failed attempt has read, whole or in part. */
   passes: Record<string, Pass | undefined>;
+  /** When the inbox's counts by age all matched our list, or 0. */
+  agesMatchedAt: number;
 };
 
 const initialState: SendingState = {
@@ -32,6 +34,7 @@ const initialState: SendingState = {
   refusedRepos: [],
   isCheckingSnoozes: false,
   passes: {},
+  agesMatchedAt: 0,
 };
 
 const MAX_RETRY_DELAY = 15_000;
@@ -89,6 +92,9 @@ export const sendingSlice = createSlice({
     snoozeCheckChanged(state, {payload}: PayloadAction<boolean>) {
       state.isCheckingSnoozes = payload;
     },
+    agesCounted(state, {payload: matchedAt}: PayloadAction<number>) {
+      state.agesMatchedAt = matchedAt;
+    },
     repositoryRefused(state, {payload}: PayloadAction<string>) {
       state.refusedRepos.push(payload);
     },
@@ -125,6 +131,7 @@ export const {
   taskInterrupted,
   taskPostponed,
   taskFailed,
+  agesCounted,
   repositoryRefused,
   snoozeCheckChanged,
   repositoryPassChanged,

@@ -3,7 +3,8 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {Banner} from 'src/components/indicators/Banner';
 import {FAILURES, type Failure, rateLimited} from 'src/domain/failure';
 import {counted} from 'src/domain/wording';
-import {selectDetailsFailure} from 'src/redux/inbox/details/loadDetails';
+import {selectBlockedUntil} from 'src/redux/connection/connectionSlice';
+import {selectDetailsFailure} from 'src/redux/inbox/details/selectors';
 import {
   selectQueuedCount,
   selectSendingFailure,
@@ -16,8 +17,11 @@ import {
 } from 'src/redux/store/hooks';
 
 function useRateLimit(): Failure | null {
-  const until = useAccountSelector(({connection: {blockedUntil}}) =>
-    Math.max(blockedUntil.core, blockedUntil.graphql),
+  const until = useAccountSelector(state =>
+    Math.max(
+      selectBlockedUntil(state, 'core', Date.now()),
+      selectBlockedUntil(state, 'graphql', Date.now()),
+    ),
   );
   const [checkedAt, setCheckedAt] = useState(Date.now);
   useEffect(() => {

@@ -1,0 +1,54 @@
+import type {Failure} from 'src/domain/failure';
+import {currentDetails, issueOrPullOf} from 'src/domain/inbox/notification';
+import {
+  derive,
+  selectInboxRows,
+  selectQueuedIds,
+} from 'src/redux/inbox/selectors';
+import type {AccountState} from 'src/redux/store/accountStore';
+
+const selectUnasked = derive(
+  [
+    selectInboxRows,
+    state => state.details.byId,
+    state => state.detailsLoading.asked,
+    state => state.detailsLoading.isRereading,
+  ],
+  (rows, details, asked, isRereading) =>
+    rows.filter(
+      row =>
+        asked[row.id] !== row.updatedAt &&
+        (isRereading || !currentDetails(row, details)) &&
+        issueOrPullOf(row),
+    ),
+);
+
+/** The unread rows whose details have to be asked for. */
+export const selectRowsDue = derive(
+  [selectUnasked, selectQueuedIds],
+  (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
+);
+
+/** The unread rows whose checks need a second query. */
+export const selectChecksDue = derive(
+  [selectInboxRows, state => state.details.byId, selectQueuedIds],
+  (rows, details, queuedIds) =>
+    rows.filter(
+      row =>
+        currentDetails(row, details)?.uncheckedPullId && !queuedIds.has(row.id),
+    ),
+);
+
+/** Checks come after all other details, one query at a time. */
+export function selectIsDetailsQueryDue(state: AccountState): boolean {
+  return (
+    selectRowsDue(state).length > 0 ||
+    (!state.detailsLoading.runningCount && selectChecksDue(state).length > 0)
+  );
+}
+
+/** Why some rows are without their details, if that is so. */
+export function selectDetailsFailure(state: AccountState): Failure | null {
+  const {failure, runningCount} = state.detailsLoading;
+  return runningCount || selectIsDetailsQueryDue(state) ? failure : null;
+}
