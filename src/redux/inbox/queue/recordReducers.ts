@@ -18,7 +18,7 @@ export const recordReducers = {
   threadSeen(
     state: QueueState,
     {payload: {id, updatedAt, now}}: Timed<Version>,
-  ) {
+  ): void {
     updateRecords(state, {[id]: updatedAt}, (record, version) => ({
       ...record,
       at: now,
@@ -28,7 +28,7 @@ export const recordReducers = {
   snoozesEnded(
     state: QueueState,
     {payload: {ids, now}}: Timed<{ids: string[]}>,
-  ) {
+  ): void {
     for (const id of ids) {
       const {kind, row} = plain(state).records[id]?.reminder ?? {};
       if (row && kind === 'snoozed')
@@ -39,12 +39,15 @@ export const recordReducers = {
   snoozeRenewed(
     state: QueueState,
     {payload: row}: PayloadAction<Notification>,
-  ) {
+  ): void {
     const reminder = state.records[row.id]?.reminder;
     if (reminder) reminder.row = row;
   },
   /** GitHub's list no longer holds the rows of any bulk call answered with 202. */
-  sweepsFinished(state: QueueState, {payload}: Timed<{requestedAt: number}>) {
+  sweepsFinished(
+    state: QueueState,
+    {payload}: Timed<{requestedAt: number}>,
+  ): void {
     const swept = pickBy(
       plain(state).records,
       it => !!it.isSweeping && (it.confirmedAt ?? 0) < payload.requestedAt,
@@ -61,7 +64,7 @@ export const recordReducers = {
   listLagNoticed(
     state: QueueState,
     {payload: {rows, now}}: Timed<{rows: Versions}>,
-  ) {
+  ): void {
     updateRecords(state, rows, record => ({
       at: now,
       ...record,
@@ -69,7 +72,10 @@ export const recordReducers = {
       isSweeping: undefined,
     }));
   },
-  threadsMarkedUnread(state: QueueState, {payload}: PayloadAction<Versions>) {
+  threadsMarkedUnread(
+    state: QueueState,
+    {payload}: PayloadAction<Versions>,
+  ): void {
     for (const [id, version] of Object.entries(payload)) {
       const record = state.records[id];
       if (record?.cleared !== version) continue;
@@ -79,7 +85,10 @@ export const recordReducers = {
       };
     }
   },
-  recordsPruned(state: QueueState, {payload}: Timed<{listedIds: string[]}>) {
+  recordsPruned(
+    state: QueueState,
+    {payload}: Timed<{listedIds: string[]}>,
+  ): void {
     const listedIds = new Set(payload.listedIds);
     state.records = pruneRecords(plain(state).records, listedIds, payload.now);
   },
