@@ -166,6 +166,17 @@ const SECTIONS = {
     await stop('reply', control('Send'));
   },
 
+  async 'a review'({page, control, tap, stop, enter, open}: TourHelpers) {
+    await enter();
+    await open(/^Retry uploads/);
+    await tap('Actions');
+    await tap('Review');
+    await page.getByRole('radio', {name: 'Approve'}).click();
+    await stop('review', control('Send'));
+    await tap('Send');
+    await stop('approved', 'Review sent');
+  },
+
   async 'managing and merging'({
     page,
     control,

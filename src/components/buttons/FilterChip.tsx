@@ -7,16 +7,30 @@ import {themedStyles} from 'src/theme/useColors';
 import {Touchable} from './Touchable';
 import {toggleStateProps} from './toggleStateProps';
 
-type Props = {label: string; isOn: boolean; onPress: () => void};
+type Props = {
+  label: string;
+  isOn: boolean;
+  /** One of a radio group, and not a filter. */
+  isRadio?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+};
 
-export function FilterChip({label, isOn, onPress}: Props): ReactElement {
+export function FilterChip({
+  label,
+  isOn,
+  isRadio,
+  ...touch
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
-      onPress={onPress}
+      {...touch}
       style={styles.target}
-      {...toggleStateProps(isOn)}>
+      {...(isRadio
+        ? {role: 'radio', 'aria-checked': isOn}
+        : toggleStateProps(isOn))}>
       <View style={[styles.chip, isOn && styles.on]}>
         <Text variant="label" color={isOn ? 'onButton' : 'ink'}>
           {label}

@@ -1,7 +1,8 @@
 import {isWriter} from 'src/domain/manage/rights';
-import {isIssueOrPull, refOf} from 'src/domain/subject';
+import {isFinished, isIssueOrPull, refOf} from 'src/domain/subject';
 import type {
   Comment,
+  PullThread,
   ReviewThread,
   Thread,
   ThreadHeader,
@@ -38,6 +39,25 @@ export function replyTo(
     firstCommentId,
     threadTitle: thread.title,
     quote,
+  };
+}
+
+/** `headOid` is the commit that the user is looking at. */
+export function reviewOf(
+  thread: PullThread,
+  headOid = thread.pull.headOid,
+): ComposerTarget | null {
+  if (isFinished(thread.state) || !commentOn(thread)) return null;
+  const {type, repo, number, id, title, opening} = thread;
+  return {
+    kind: 'review',
+    type,
+    repo,
+    number,
+    subjectId: id,
+    threadTitle: title,
+    headOid,
+    isAuthor: opening.viewerDidAuthor,
   };
 }
 

@@ -8,7 +8,12 @@ export function answeredComment(
   thread: Thread,
   target: ComposerTarget,
 ): Comment | undefined {
-  if (target.kind === 'issue' || target.kind === 'edit') return undefined;
+  if (
+    target.kind === 'issue' ||
+    target.kind === 'edit' ||
+    target.kind === 'review'
+  )
+    return undefined;
   const comments =
     target.kind === 'reply'
       ? thread.reviewThreads.find(({id}) => id === target.reviewThreadId)

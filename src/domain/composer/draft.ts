@@ -1,9 +1,16 @@
-import {clamp, sumBy} from 'es-toolkit';
+import {clamp, pick, sumBy} from 'es-toolkit';
 
+import type {ReviewVerdict} from './review';
 import type {ComposerTarget} from './target';
 
-/** Only a new issue has a title. */
-export type Writing = {title: string; body: string};
+export type Writing = {
+  /** Only a new issue has one. */
+  title: string;
+  body: string;
+  /** Only a review has a verdict, and the commit that it is about. */
+  verdict?: ReviewVerdict;
+  headOid?: string;
+};
 
 /** The newest post on the host just before a send, by the host's clock. */
 export type Baseline = {id: string | null; createdAt: number};
@@ -35,8 +42,9 @@ function characters(text: string): number {
 }
 
 /** The text as it is sent. Leading spaces stay, since they make a code block. */
-export function normalizeWriting({title, body}: Writing): Writing {
+export function normalizeWriting({title, body, ...review}: Writing): Writing {
   return {
+    ...review,
     title: title.replace(/\s*[\r\n]\s*/g, ' ').trim(),
     body: withUnixLines(body).trimEnd(),
   };
@@ -44,11 +52,32 @@ export function normalizeWriting({title, body}: Writing): Writing {
 
 export function isSameWriting(one: Writing, other: Writing): boolean {
   const [a, b] = [normalizeWriting(one), normalizeWriting(other)];
-  return a.title === b.title && a.body.trimStart() === b.body.trimStart();
+  return (
+    a.title === b.title &&
+    a.verdict === b.verdict &&
+    a.body.trimStart() === b.body.trimStart()
+  );
+}
+
+/** Whether a post on GitHub is what a send of `writing` would have made. */
+export function isPostOf(post: Writing, writing: Writing): boolean {
+  if (!writing.verdict) return isSameWriting(post, writing);
+  // A dismissed review has lost its verdict.
+  if (post.verdict && post.verdict !== writing.verdict) return false;
+  // A pending review's summary may come before the text.
+  const {body} = normalizeWriting(writing);
+  return !body || `\n\n${normalizeWriting(post).body}`.endsWith(`\n\n${body}`);
+}
+
+/** A draft without what is stored beside its writing. */
+export function writingOf(draft: Writing): Writing {
+  return pick(draft, ['title', 'body', 'verdict', 'headOid']);
 }
 
 /** What the composer holds when there is no draft. */
 export function initialWriting(target: ComposerTarget): Writing {
+  if (target.kind === 'review')
+    return {title: '', body: '', verdict: 'commented', headOid: target.headOid};
   const body = target.kind === 'edit' ? withUnixLines(target.body) : '';
   return {title: '', body};
 }
@@ -85,9 +114,10 @@ export function validateDraft(
     titleLength > MAX_TITLE
       ? `A title can have ${MAX_TITLE} characters. This one has ${titleLength}.`
       : null;
-  // Only a comment needs a body: an issue or a pull request has its title.
+  // An issue or a pull request has its title, and an approval speaks for itself.
   const isOpening = target.kind === 'edit' && target.post === target.type;
-  const isFilled = target.kind === 'issue' ? !!title : isOpening || !!body;
+  const needsBody = !isOpening && writing.verdict !== 'approved';
+  const isFilled = target.kind === 'issue' ? !!title : !needsBody || !!body;
   const isChanged =
     target.kind !== 'edit' ||
     body !== normalizeWriting(initialWriting(target)).body;

@@ -3,6 +3,7 @@ import {findKey} from 'es-toolkit';
 import {type IssueOrPullRef, subjectKey} from 'src/domain/subject';
 
 import type {Draft} from './draft';
+import {VERDICT_NAMES} from './review';
 import {
   type ComposerTarget,
   TARGET_NAMES,
@@ -48,8 +49,10 @@ export function parseDraftKey(key: string): ParsedKey {
 }
 
 /** Such as "Reply · owner/name #12". */
-export function describeDraft({key, target}: ListedDraft): string {
-  if (target) return `${TARGET_NAMES[target.kind]} · ${targetPlace(target)}`;
+export function describeDraft({key, target, verdict}: ListedDraft): string {
+  const choice = verdict ? `: ${VERDICT_NAMES[verdict]}` : '';
+  if (target)
+    return `${TARGET_NAMES[target.kind]}${choice} · ${targetPlace(target)}`;
   const parsed = parseDraftKey(key);
   const name = TARGET_NAMES[parsed.kind];
   if ('id' in parsed) return name;

@@ -17,7 +17,16 @@ export type EditTarget = SubjectRef & {
   body: string;
 };
 
+export type ReviewTarget = PullRef & {
+  kind: 'review';
+  subjectId: string;
+  /** The head commit on the screen that led to the composer. */
+  headOid: string;
+  isAuthor: boolean;
+};
+
 export type NewPostTarget =
+  | ReviewTarget
   | {kind: 'issue'; repo: string}
   | (SubjectRef & {kind: 'comment'; subjectId: string; quote?: string})
   | (PullRef & {
@@ -37,6 +46,7 @@ export const TARGET_NAMES: Record<ComposerTarget['kind'], string> = {
   issue: 'New issue',
   comment: 'New comment',
   reply: 'Reply',
+  review: 'Review',
   edit: 'Edit',
 };
 
@@ -56,6 +66,8 @@ export function draftKey(target: ComposerTarget): string {
       return subjectKey(target);
     case 'reply':
       return `reply:${target.reviewThreadId}`;
+    case 'review':
+      return `review:${target.subjectId}`;
     case 'edit':
       return `edit:${target.id}`;
   }

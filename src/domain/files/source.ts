@@ -56,6 +56,12 @@ export function pullSource({repo, number, pull}: PullThread): DiffSource {
   };
 }
 
+/** The newest commit whose changes the diff shows. */
+export function lastCommitOf(source: DiffSource): string {
+  if (source.kind === 'pull') return source.headOid;
+  return source.kind === 'range' ? source.head : source.oid;
+}
+
 export function isSameSource(a: DiffSource, b: DiffSource): boolean {
   return diffPageKey(a, 1) === diffPageKey(b, 1);
 }

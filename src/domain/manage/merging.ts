@@ -11,6 +11,8 @@ export type Mergeability = {
   /** GitHub's `MergeableState`, which reports only conflicts. */
   mergeable: string;
   mergeStateStatus: string;
+  /** The base branch requires reviews, and they do not yet allow the merge. */
+  needsApproval: boolean;
   hasQueue: boolean;
   isStacked: boolean;
   /** Those that the repository allows. */
@@ -42,6 +44,8 @@ export const MERGE_BLOCKERS = {
     'The base branch was changed since you looked. Close this sheet to review it.',
   conflicts: 'This branch has conflicts that must be resolved first.',
   unknown: 'GitHub is still working out whether this can be merged.',
+  unapproved:
+    'This pull request needs an approving review before it can be merged.',
   blocked:
     'Merging is blocked by the rules of the base branch, such as a required review or check.',
   behind: 'This branch is behind its base branch, and must be updated first.',
@@ -63,7 +67,8 @@ export function findMergeBlocker(
   if (pull.baseRef !== seen.baseRef) return 'retargeted';
   if (mergeable === 'CONFLICTING' || status === 'DIRTY') return 'conflicts';
   if (mergeable !== 'MERGEABLE' || status === 'UNKNOWN') return 'unknown';
-  if (status === 'BLOCKED') return 'blocked';
+  if (status === 'BLOCKED')
+    return pull.needsApproval ? 'unapproved' : 'blocked';
   return status === 'BEHIND' ? 'behind' : null;
 }
 

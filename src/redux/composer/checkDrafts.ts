@@ -2,7 +2,7 @@ import {isEqual} from 'es-toolkit';
 
 import {fetchOwnPostsSince} from 'src/apis/github/composer/history';
 import {locateDraft} from 'src/apis/github/composer/locateDraft';
-import {isSameWriting} from 'src/domain/composer/draft';
+import {isPostOf} from 'src/domain/composer/draft';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {selectDrafts} from './drafts';
@@ -50,7 +50,7 @@ export function clearSentDrafts(): AccountThunk<Promise<number>> {
         .catch(() => []);
       const {byKey, openCount} = getState().drafts;
       const now = byKey[key];
-      const sent = now && posts.find(post => isSameWriting(post, now));
+      const sent = now && posts.find(post => isPostOf(post, now));
       if (!sent || openCount || dispatch(runningSend(target))) continue;
       dispatch(addToThread(target, sent));
       dispatch(draftCleared({key}));

@@ -1,6 +1,10 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
-import type {Baseline, Writing} from 'src/domain/composer/draft';
+import {
+  type Baseline,
+  type Writing,
+  writingOf,
+} from 'src/domain/composer/draft';
 import type {Drafts} from 'src/domain/composer/draftList';
 import type {ComposerTarget} from 'src/domain/composer/target';
 
@@ -16,8 +20,11 @@ export const draftsSlice = createSlice({
   },
   reducers: {
     draftSaved({byKey}, {payload: {key, writing, ...rest}}: For<Saved>) {
-      const {title, body} = writing;
-      byKey[key] = {...rest, title, body, unconfirmed: byKey[key]?.unconfirmed};
+      const old = byKey[key];
+      // A review of another commit does not repeat the earlier send.
+      const unconfirmed =
+        old?.headOid === writing.headOid ? old?.unconfirmed : undefined;
+      byKey[key] = {...rest, ...writingOf(writing), unconfirmed};
     },
     /** The same text may be pasted back, so an unconfirmed send is remembered. */
     draftDiscarded({byKey}, {payload: {key}}: For) {

@@ -6,6 +6,7 @@ import {
 import {type Posted, post} from 'src/apis/github/composer/posts';
 import {
   type Writing,
+  isPostOf,
   isSameWriting,
   normalizeWriting,
 } from 'src/domain/composer/draft';
@@ -23,6 +24,7 @@ import {editThread} from 'src/redux/thread/editing';
 
 import {selectDraft, selectDraftKey, storeDraft} from './drafts';
 import {draftCleared, unconfirmedSendChanged} from './draftsSlice';
+import {selectReviewStatus} from './reviewStatusApi';
 
 type SendRequest = {
   target: ComposerTarget;
@@ -41,18 +43,21 @@ export function addToThread(
   return dispatch => {
     if (target.kind === 'issue' || !comment) return;
     const edit: ThreadEdit =
-      target.kind === 'comment'
-        ? {type: 'addComment', comment}
-        : {type: 'addReply', reviewThreadId: target.reviewThreadId, comment};
+      target.kind === 'reply'
+        ? {type: 'addReply', reviewThreadId: target.reviewThreadId, comment}
+        : {type: 'addComment', comment};
     dispatch(editThread(target, edit, {willRefetch: true}));
   };
 }
 
-function postedWithOtherText({issueNumber}: Posted): RequestError {
-  const what = issueNumber ? `issue #${issueNumber}` : 'a comment';
+function postedWithOtherText({issueNumber, comment}: Posted): RequestError {
+  const isReview = comment?.kind === 'review';
+  const noun = isReview ? 'a review' : 'a comment';
+  const what = issueNumber ? `issue #${issueNumber}` : noun;
+  const other = isReview ? 'another verdict or text' : 'other text';
   return new RequestError({
     kind: 'rejected',
-    message: `Since your last try, GitHub has ${what} of yours with other text. Send again to post this as well.`,
+    message: `Since your last try, GitHub has ${what} of yours with ${other}. Send again to post this as well.`,
   });
 }
 
@@ -67,10 +72,14 @@ function postOnce(
   return async (dispatch, getState, {github, account, flushStorage}) => {
     const key = selectDraftKey(getState(), target);
     const location = {target, author: account().login};
+    const shown =
+      target.kind === 'review'
+        ? selectReviewStatus(getState(), target.subjectId)
+        : undefined;
     const unconfirmedSend = selectDraft(getState(), target)?.unconfirmed;
     if (unconfirmedSend) {
       const since = await fetchOwnPostsSince(github, location, unconfirmedSend);
-      const same = since.find(one => isSameWriting(one, writing));
+      const same = since.find(one => isPostOf(one, writing));
       if (same) return same;
       if (since[0]) {
         dispatch(unconfirmedSendChanged({key}));
@@ -83,7 +92,7 @@ function postOnce(
       await flushStorage();
     }
     try {
-      return await post(github, target, writing);
+      return await post(github, target, writing, shown);
     } catch (error) {
       // A refusal says nothing of an earlier try, which may still arrive.
       if (!unconfirmedSend && !mayHaveLanded(toFailure(error)))

@@ -62,7 +62,7 @@ it.each([
   [{mergeStateStatus: 'UNSTABLE'}, null],
   [{mergeStateStatus: 'HAS_HOOKS'}, null],
   [{mergeStateStatus: 'DIRTY'}, 'conflicts'],
-  [{mergeStateStatus: 'BLOCKED'}, 'blocked'],
+  [{mergeStateStatus: 'BLOCKED'}, 'unapproved'],
   [{mergeStateStatus: 'BEHIND'}, 'behind'],
   [{unknownReads: 1}, 'unknown'],
   [{isDraft: true}, 'draft'],

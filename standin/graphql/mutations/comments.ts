@@ -6,7 +6,6 @@ import {canComment, canEdit, requireAllowed} from '../../permissions';
 import type {
   AnyPost,
   Comment,
-  Pull,
   Review,
   ReviewComment,
   ReviewThread,
@@ -21,18 +20,11 @@ type CommentInput = Record<
   | 'subjectId'
   | 'body'
   | 'content'
-  | 'pullRequestId'
   | 'pullRequestReviewId'
   | 'pullRequestReviewCommentId'
   | 'pullRequestReviewThreadId',
   string
 >;
-
-const VERDICTS: Record<string, Review['state']> = {
-  APPROVE: 'APPROVED',
-  REQUEST_CHANGES: 'CHANGES_REQUESTED',
-  COMMENT: 'COMMENTED',
-};
 
 function editableNode<T extends AnyPost>(
   call: ApiCall,
@@ -130,13 +122,6 @@ export const commentMutations: Mutations = {
     return {pullRequestReview, pullRequestReviewComment: comment};
   },
 
-  addPullRequestReview(call, input: CommentInput & {event?: string}) {
-    const pull = nodeOf<Pull>(call, input.pullRequestId, 'PullRequest');
-    requireAllowed(call, pull.repository, canComment(call, pull));
-    const state = VERDICTS[input.event ?? ''] ?? 'PENDING';
-    const seed = {author: call.viewer, body: input.body, state};
-    return {pullRequestReview: call.world.addReview(pull, seed)};
-  },
   updatePullRequestReview(call, {pullRequestReviewId: id, body}: CommentInput) {
     const review = editableNode(call, id, 'PullRequestReview');
     return {pullRequestReview: editBody(call, review, body)};

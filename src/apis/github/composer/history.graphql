@@ -68,3 +68,25 @@ query IssueHistory(
     }
   }
 }
+
+query ReviewHistory($id: ID!, $author: String!, $size: Int!, $before: String) {
+  node(id: $id) {
+    __typename
+    ... on PullRequest {
+      reviews(
+        last: $size
+        before: $before
+        author: $author
+        states: [APPROVED, CHANGES_REQUESTED, COMMENTED, DISMISSED]
+      ) {
+        pageInfo {
+          ...EarlierPage
+        }
+        nodes {
+          ...ReviewFields
+          ...ReactionFields
+        }
+      }
+    }
+  }
+}

@@ -1,6 +1,7 @@
 import type {Baseline, Writing} from 'src/domain/composer/draft';
 import type {NewPostTarget} from 'src/domain/composer/target';
 import {splitRepo} from 'src/domain/subject';
+import type {Comment} from 'src/domain/thread/types';
 
 import type {GitHubClient} from '../client';
 import {nodesOf, query} from '../graphql';
@@ -8,6 +9,7 @@ import {
   CommentHistoryDocument,
   type EarlierPageFragment,
   IssueHistoryDocument,
+  ReviewHistoryDocument,
 } from '../operations.generated';
 import {toComment} from '../thread/comments';
 import type {Posted} from './posts';
@@ -21,6 +23,12 @@ type Paging = {size: number; before: string | null};
 type PostPage = {posts: PastPost[]; pageInfo: EarlierPageFragment};
 
 const PAGE_SIZE = 30;
+
+function toPastPost(comment: Comment): PastPost {
+  const {id, body, createdAt, viewerDidAuthor} = comment;
+  const verdict = comment.verdict === 'dismissed' ? undefined : comment.verdict;
+  return {id, title: '', body, verdict, createdAt, viewerDidAuthor, comment};
+}
 
 async function fetchPage(
   github: GitHubClient,
@@ -41,6 +49,17 @@ async function fetchPage(
     }));
     return {posts, pageInfo: issues.pageInfo};
   }
+  if (target.kind === 'review') {
+    const {data, required} = await query(github, ReviewHistoryDocument, {
+      id: target.subjectId,
+      ...paging,
+      author,
+    });
+    const node = required(data.node);
+    const page = required('reviews' in node ? node.reviews : null);
+    const posts = nodesOf(page).map(toComment).map(toPastPost);
+    return {posts, pageInfo: page.pageInfo};
+  }
   const id = target.kind === 'reply' ? target.reviewThreadId : target.subjectId;
   const {data, required} = await query(github, CommentHistoryDocument, {
     id,
@@ -56,7 +75,7 @@ async function fetchPage(
   );
   const posts = nodesOf<Parameters<typeof toComment>[0]>(page)
     .map(toComment)
-    .map(comment => ({...comment, title: '', comment}));
+    .map(toPastPost);
   return {posts, pageInfo: page.pageInfo};
 }
 
@@ -85,7 +104,9 @@ export async function fetchOwnPostsSince(
       // Compare times too, since the baseline's post may have been deleted.
       if (one.id === baseline.id || one.createdAt < baseline.createdAt)
         return found;
-      if (one.viewerDidAuthor) found.push(one);
+      // GitHub wraps each lone reply in an empty review.
+      const isWrapper = one.verdict === 'commented' && !one.body;
+      if (one.viewerDidAuthor && !isWrapper) found.push(one);
     }
     before = pageInfo.hasPreviousPage ? pageInfo.startCursor : null;
   } while (before);

@@ -1,4 +1,5 @@
 import type {Writing} from 'src/domain/composer/draft';
+import type {ReviewStatus} from 'src/domain/composer/review';
 import type {NewPostTarget} from 'src/domain/composer/target';
 import {FAILURES, RequestError} from 'src/domain/failure';
 import {splitRepo} from 'src/domain/subject';
@@ -14,6 +15,7 @@ import {
   PostedReplyDocument,
 } from '../operations.generated';
 import {toComment} from '../thread/comments';
+import {postReview} from './reviews';
 
 /** Empty for a comment that was posted but could not be read back. */
 export type Posted = {comment?: Comment; issueNumber?: number};
@@ -72,13 +74,16 @@ async function postReply(
     : {};
 }
 
-/** Every call makes a new post. */
-export function post(
+/** Every call makes a new post. `shown` is what a review's composer showed. */
+export async function post(
   github: GitHubClient,
   target: NewPostTarget,
   writing: Writing,
+  shown?: ReviewStatus,
 ): Promise<Posted> {
   switch (target.kind) {
+    case 'review':
+      return {comment: await postReview(github, target, writing, shown)};
     case 'issue':
       return postIssue(github, target.repo, writing);
     case 'comment':

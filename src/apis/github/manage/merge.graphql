@@ -14,6 +14,7 @@ query Mergeability($owner: String!, $name: String!, $number: Int!) {
       }
       mergeable
       mergeStateStatus
+      reviewDecision
       isMergeQueueEnabled
       stack {
         id

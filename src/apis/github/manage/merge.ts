@@ -38,6 +38,7 @@ export async function fetchMergeability(
       pull.statusCheckRollup && toCheckState(pull.statusCheckRollup.state),
     mergeable: pull.mergeable,
     mergeStateStatus: pull.mergeStateStatus,
+    needsApproval: !!pull.reviewDecision && pull.reviewDecision !== 'APPROVED',
     hasQueue: pull.isMergeQueueEnabled,
     isStacked: !!pull.stack,
     methods,

@@ -13,6 +13,7 @@ import {
   isSameWriting,
   validateDraft,
 } from 'src/domain/composer/draft';
+import type {ComposerTarget} from 'src/domain/composer/target';
 import type {ScreenProps} from 'src/navigation/routes';
 import {useIsOnline} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
@@ -22,11 +23,23 @@ import {BodyEditor} from './components/BodyEditor';
 import {ComposerHeader} from './components/ComposerHeader';
 import {Notices} from './components/Notices';
 import {Preview} from './components/Preview';
+import {ReviewOptions} from './components/ReviewOptions';
 import {SourceText} from './components/SourceText';
 import {useDraft} from './hooks/useDraft';
 import {useSelection} from './hooks/useSelection';
 import {useSend} from './hooks/useSend';
 import {useTargetThread} from './hooks/useTargetThread';
+
+const COMMENT_FIELD = {label: 'Comment', placeholder: 'Write a comment'};
+const BODY_FIELDS: Partial<
+  Record<ComposerTarget['kind'], typeof COMMENT_FIELD>
+> = {
+  issue: {label: 'Description', placeholder: 'Describe the issue'},
+  review: {
+    label: 'Summary',
+    placeholder: 'Write a summary. An approval needs none.',
+  },
+};
 
 export function ComposerScreen({
   navigation,
@@ -119,6 +132,14 @@ export function ComposerScreen({
             <SourceText text={newerBody} />
           </>
         )}
+        {target.kind === 'review' && (
+          <ReviewOptions
+            target={target}
+            writing={writing}
+            disabled={isSending}
+            onChange={change}
+          />
+        )}
         {isIssue && (
           <View style={styles.title}>
             <Field
@@ -138,8 +159,7 @@ export function ComposerScreen({
         ) : (
           <BodyEditor
             repo={target.repo}
-            label={isIssue ? 'Description' : 'Comment'}
-            placeholder={isIssue ? 'Describe the issue' : 'Write a comment'}
+            {...(BODY_FIELDS[target.kind] ?? COMMENT_FIELD)}
             thread={thread}
             editor={editor}
             counter={counter}

@@ -59,9 +59,11 @@ export function DraftRow({draft}: {draft: ListedDraft}): ReactElement {
         <Text variant="small" color="secondary">
           {place}
         </Text>
-        <Text numberOfLines={isExpanded ? undefined : 5}>
-          {isExpanded ? text : excerpt}
-        </Text>
+        {!!text && (
+          <Text numberOfLines={isExpanded ? undefined : 5}>
+            {isExpanded ? text : excerpt}
+          </Text>
+        )}
         {unconfirmed && (
           <Text variant="small" color="warning">
             GitHub has not confirmed the last send.
@@ -69,12 +71,14 @@ export function DraftRow({draft}: {draft: ListedDraft}): ReactElement {
         )}
       </Touchable>
       <View style={styles.actions}>
-        <Button
-          compact
-          kind="link"
-          label="Copy"
-          onPress={() => void copy(text, 'Draft copied')}
-        />
+        {!!text && (
+          <Button
+            compact
+            kind="link"
+            label="Copy"
+            onPress={() => void copy(text, 'Draft copied')}
+          />
+        )}
         <Button compact kind="link" label="Discard" onPress={discard} />
       </View>
     </View>

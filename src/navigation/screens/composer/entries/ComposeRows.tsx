@@ -13,7 +13,7 @@ import {selectThread} from 'src/redux/thread/threadApi';
 
 type RowProps = {label: string; icon: IconName; target: ComposerTarget | null};
 
-function ComposeRow({target, ...row}: RowProps): ReactElement | null {
+export function ComposeRow({target, ...row}: RowProps): ReactElement | null {
   const sheets = useSheetHost();
   const {hasDraft, open} = useComposerLink(target);
   function choose(): void {

@@ -8,6 +8,7 @@ import {
   initialWriting,
   sizeOf,
   withQuote,
+  writingOf,
 } from 'src/domain/composer/draft';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import {
@@ -32,9 +33,8 @@ type DraftEditor = {
 export function useDraft(target: ComposerTarget): DraftEditor {
   const session = useSession();
   const stored = useCallback((): Writing => {
-    const {title, body} =
-      selectDraft(session.store.getState(), target) ?? initialWriting(target);
-    return {title, body};
+    const draft = selectDraft(session.store.getState(), target);
+    return draft ? writingOf(draft) : initialWriting(target);
   }, [session, target]);
   const save = useMemo(
     () =>

@@ -48,7 +48,11 @@ export function useSend(target: ComposerTarget): Sender {
           number: data.issueNumber,
         };
         navigation.dispatch(StackActions.replace('Thread', issue));
-      } else if (isSent) navigation.goBack();
+      } else if (isSent) {
+        // A diff shows no reviews.
+        if (target.kind === 'review') toast('Review sent');
+        navigation.goBack();
+      }
     });
     return () => {
       hasLeft = true;

@@ -3,13 +3,23 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from 'src/components/buttons/Button';
+import type {ComposerTarget} from 'src/domain/composer/target';
+import {ReviewButton} from 'src/navigation/screens/composer/entries/ReviewButton';
 
 const MARGIN = 12;
 
-type Props = {threadCount: number; onNextThread(): void};
+type Props = {
+  threadCount: number;
+  review: ComposerTarget | null;
+  onNextThread(): void;
+};
 
 /** The row of buttons under a diff. */
-export function DiffBar({threadCount, onNextThread}: Props): ReactElement {
+export function DiffBar({
+  threadCount,
+  review,
+  onNextThread,
+}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.bar, {paddingBottom: bottom}]}>
@@ -21,6 +31,7 @@ export function DiffBar({threadCount, onNextThread}: Props): ReactElement {
           style={styles.next}
         />
       )}
+      <ReviewButton target={review} style={styles.review} />
     </View>
   );
 }
@@ -33,5 +44,6 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: MARGIN,
   },
+  review: {marginVertical: MARGIN},
   next: {flex: 1, marginVertical: MARGIN},
 });

@@ -10,6 +10,7 @@ import {View} from 'react-native';
 
 import {Spinner} from 'src/components/indicators/Spinner';
 import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
+import type {ComposerTarget} from 'src/domain/composer/target';
 import {findFile} from 'src/domain/files/findFile';
 import {type DiffRow, type FileHeaderRow, fileKey} from 'src/domain/files/rows';
 import {type ThreadPlace, nextThread} from 'src/domain/files/threads';
@@ -37,6 +38,8 @@ type Props = {
   /** The list goes here whenever this is a new object. */
   place: Place;
   threads: ThreadPlace[];
+  /** Where the Review button leads. */
+  review: ComposerTarget | null;
   setOpen(key: string, isOpen: boolean): void;
   setViewed: ViewedFiles['setViewed'];
   onGo(place: Place): void;
@@ -61,7 +64,7 @@ function topIndex(list: FlashListRef<DiffRow<Cell>>): number {
 }
 
 export function DiffList(props: Props): ReactElement {
-  const {repo, subject, pages, rows, place, threads} = props;
+  const {repo, subject, pages, rows, place, threads, review} = props;
   const {setOpen, setViewed, onGo, onFileChange} = props;
   const list = useRef<FlashListRef<DiffRow<Cell>>>(null);
   const headers = useMemo(
@@ -160,7 +163,11 @@ export function DiffList(props: Props): ReactElement {
           ListFooterComponent={pages.hasNext && !pages.isError ? Spinner : null}
         />
       </View>
-      <DiffBar threadCount={threads.length} onNextThread={goToNextThread} />
+      <DiffBar
+        threadCount={threads.length}
+        review={review}
+        onNextThread={goToNextThread}
+      />
     </RowContext>
   );
 }

@@ -10,10 +10,11 @@ import {ScrollView} from 'react-native';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {EmptyState} from 'src/components/indicators/EmptyState';
+import {reviewOf} from 'src/domain/composer/allowedTargets';
 import {MAX_FILES, fileName} from 'src/domain/files/fileChange';
 import {findFile} from 'src/domain/files/findFile';
 import {diffRows, fileKey} from 'src/domain/files/rows';
-import {diffPagePath} from 'src/domain/files/source';
+import {diffPagePath, lastCommitOf} from 'src/domain/files/source';
 import {matchingSides, threadsToVisit} from 'src/domain/files/threads';
 import type {PullThread, ReviewThread} from 'src/domain/thread/types';
 import {QueryState, RetryBanner} from 'src/navigation/components/QueryState';
@@ -163,6 +164,7 @@ export function DiffView(props: Props): ReactElement {
           rows={rows}
           place={place}
           threads={toVisit}
+          review={thread && reviewOf(thread, lastCommitOf(source))}
           setOpen={setOpen}
           setViewed={viewed.setViewed}
           onGo={go}

@@ -1,15 +1,17 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import type {IconName} from 'src/components/labels/Icon';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useToast} from 'src/contexts/ToastHost';
+import {reviewOf} from 'src/domain/composer/allowedTargets';
 import {type PickerKind, chosenIn} from 'src/domain/manage/choices';
 import {type StateAction, canDo} from 'src/domain/manage/rights';
 import {refOf} from 'src/domain/subject';
 import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
 import type {Thread} from 'src/domain/thread/types';
+import {ComposeRow} from 'src/navigation/screens/composer/entries/ComposeRows';
 import {changeState} from 'src/redux/manage/writesApi';
 import {useIsOnline} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
@@ -38,6 +40,10 @@ export function ManageRows({thread}: {thread: Thread}): ReactElement {
   const {run, isBusy, error, lastArg} = useSheetMutation(
     changeState.useMutation(),
   );
+  // A push that arrives behind the sheet has not been seen.
+  const [review] = useState(() =>
+    thread.type === 'PullRequest' ? reviewOf(thread) : null,
+  );
   const disabled = !useIsOnline() || isBusy;
   const kinds = (Object.keys(PICKERS) as PickerKind[]).filter(kind =>
     canDo(thread, kind),
@@ -57,6 +63,11 @@ export function ManageRows({thread}: {thread: Thread}): ReactElement {
   return (
     <>
       <SheetNote error={error} />
+      <ComposeRow
+        label="Review"
+        icon="checkmark-circle-outline"
+        target={review}
+      />
       {thread.type === 'PullRequest' && canDo(thread, 'merge') && (
         <MenuRow
           label="Merge"

@@ -6,9 +6,11 @@ import {AlertText} from 'src/components/indicators/AlertText';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {openOutside} from 'src/device/browser';
+import {reviewOf} from 'src/domain/composer/allowedTargets';
 import {toFailure} from 'src/domain/failure';
 import {MERGE_BLOCKERS, findMergeBlocker} from 'src/domain/manage/merging';
 import type {PullThread} from 'src/domain/thread/types';
+import {ReviewButton} from 'src/navigation/screens/composer/entries/ReviewButton';
 import {useMergeabilityQuery} from 'src/redux/manage/mergeabilityApi';
 import {useAccountDispatch} from 'src/redux/store/hooks';
 import {refreshThread} from 'src/redux/thread/threadApi';
@@ -33,6 +35,8 @@ export function MergeSheet({thread}: Props): ReactElement {
   const isWaiting = blocker === 'unknown' && !isFetching && !error;
   const isOutdated =
     blocker === 'moved' || blocker === 'retargeted' || blocker === 'finished';
+  const canApprove =
+    blocker === 'unapproved' && !thread.opening.viewerDidAuthor;
   // Once shown, the form stays, with its title and the reason for a refusal.
   const [hasForm, setHasForm] = useState(false);
   if (blocker === null && !hasForm) setHasForm(true);
@@ -46,7 +50,7 @@ export function MergeSheet({thread}: Props): ReactElement {
     if (isOutdated) void dispatch(refreshThread({type, repo, number}));
   }, [isOutdated, dispatch, type, repo, number]);
 
-  if (data && hasForm && !(error && blocker === 'unknown')) {
+  if (data && hasForm && !canApprove && !(error && blocker === 'unknown')) {
     return <MergeForm thread={thread} options={data} isChecking={isFetching} />;
   }
   if (error && !isFetching) {
@@ -57,6 +61,7 @@ export function MergeSheet({thread}: Props): ReactElement {
     <View style={styles.body}>
       <AlertText>{MERGE_BLOCKERS[blocker]}</AlertText>
       {blocker === 'unknown' && <Spinner />}
+      {canApprove && <ReviewButton target={reviewOf(thread)} />}
       <Button
         kind="outline"
         label="Open on GitHub"
