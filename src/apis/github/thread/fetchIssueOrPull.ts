@@ -23,8 +23,9 @@ import {type PartOptions, queryPart} from './parts';
 import {fetchReviewThreads, toReviewThreads} from './reviewThreads';
 import {fetchTimelinePage, toTimelinePage} from './timeline';
 
-/** Timeline items. With half as many review threads, the query costs 2 points. */
+/** With 40 timeline items and 16 review threads, the query costs 2 points. */
 const FIRST_PAGE = 40;
+const THREADS_PER_ITEM = 0.4;
 const MAX_PAGES = 30;
 /** How much of a never-read thread is fetched while the user waits. */
 const MAX_UNREAD_ITEMS = 500;
@@ -98,7 +99,12 @@ export async function fetchIssueOrPull(
     queryPart(
       github,
       ThreadDocument,
-      {...splitRepo(repo), number, last, threads: Math.ceil(last / 2)},
+      {
+        ...splitRepo(repo),
+        number,
+        last,
+        threads: Math.ceil(last * THREADS_PER_ITEM),
+      },
       options,
       data => data.repository?.issueOrPullRequest,
     ),

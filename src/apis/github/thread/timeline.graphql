@@ -3,7 +3,6 @@ fragment TimelineNode on PullRequestTimelineItems {
   ...CommentFields
   ...ReviewFields
   ...ReactionFields
-  ...CommitCommentThreadFields
 }
 
 # Only the types that are drawn are asked for, so that a gap's count is true.
@@ -102,6 +101,8 @@ fragment PullTimeline on PullRequest {
     }
     nodes {
       ...TimelineNode
+      # Not in TimelineNode, where GitHub would charge for it in issues too.
+      ...CommitCommentThreadFields
     }
   }
 }

@@ -6,7 +6,6 @@ import {nodesOf} from '../graphql';
 import {
   type IssueTimelineFragment,
   type PullTimelineFragment,
-  type TimelineNodeFragment,
   TimelinePageDocument,
 } from '../operations.generated';
 import {toComment} from './comments';
@@ -14,6 +13,10 @@ import {toCommitComments} from './commitComments';
 import {toEvent} from './events';
 import {FULL_PAGE, withSmallerRetry} from './paging';
 import {type PartOptions, queryPart} from './parts';
+
+type TimelineNode = NonNullable<
+  NonNullable<PullTimelineFragment['pullItems']['nodes']>[number]
+>;
 
 export function toTimelinePage(
   subject: IssueTimelineFragment | PullTimelineFragment,
@@ -23,7 +26,7 @@ export function toTimelinePage(
 ): TimelinePage {
   const isPull = 'pullItems' in subject;
   const page = isPull ? subject.pullItems : subject.issueItems;
-  const items = nodesOf<TimelineNodeFragment>(page).flatMap(
+  const items = nodesOf<TimelineNode>(page).flatMap(
     (node): TimelineItem | TimelineItem[] => {
       if (node.__typename === 'PullRequestCommitCommentThread')
         return toCommitComments(node);
