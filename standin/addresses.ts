@@ -2,10 +2,13 @@ import type {HostContext} from './call';
 import type {AnyPost, Repo} from './world/types';
 
 const ANCHORS = {
+  DiscussionComment: 'discussioncomment-',
   IssueComment: 'issuecomment-',
   PullRequestReview: 'pullrequestreview-',
   PullRequestReviewComment: 'discussion_r',
 };
+
+const PATHS = {Issue: 'issues', PullRequest: 'pull', Discussion: 'discussions'};
 
 export const avatarUrl = ({webUrl}: HostContext, login: string): string =>
   `${webUrl}/avatars/${encodeURIComponent(login)}?v=4`;
@@ -21,8 +24,12 @@ export function postUrl(site: HostContext, post: AnyPost): string {
     const anchor = ANCHORS[post.__typename] + post.databaseId;
     return `${postUrl(site, post.topic)}#${anchor}`;
   }
-  const kind = post.__typename === 'Issue' ? 'issues' : 'pull';
-  return `${repoUrl(site, post.repository)}/${kind}/${post.number}`;
+  const repo = repoUrl(site, post.repository);
+  if (post.__typename !== 'CommitComment')
+    return `${repo}/${PATHS[post.__typename]}/${post.number}`;
+  // GitHub gives a comment on a line the shorter anchor.
+  const anchor = post.path ? 'r' : 'commitcomment-';
+  return `${repo}/commit/${post.commit.oid}#${anchor}${post.databaseId}`;
 }
 
 export const encodePath = (path: string): string =>

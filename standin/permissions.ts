@@ -1,6 +1,13 @@
 import {ApiError} from './apiError';
 import type {ApiCall} from './call';
-import type {Actor, AnyPost, Permission, Repo, Topic} from './world/types';
+import type {
+  Actor,
+  AnyPost,
+  Discussion,
+  Permission,
+  Repo,
+  Topic,
+} from './world/types';
 
 const RANKS: (Permission | null)[] = [
   null,
@@ -28,12 +35,14 @@ export const canSee = ({viewer, token}: ApiCall, repo: Repo): boolean =>
 export const can = ({viewer}: ApiCall, repo: Repo, role: Permission): boolean =>
   !repo.isArchived && hasRole(viewer, repo, role);
 
-export const topicOf = (post: AnyPost): Topic =>
-  'topic' in post ? post.topic : post;
+export function topicOf(post: AnyPost): Topic | Discussion | null {
+  if (post.__typename === 'CommitComment') return null;
+  return 'topic' in post ? post.topic : post;
+}
 
 /** Whether the viewer may comment and react. */
 export const canComment = (call: ApiCall, post: AnyPost): boolean =>
-  can(call, post.repository, topicOf(post).locked ? 'WRITE' : 'READ');
+  can(call, post.repository, topicOf(post)?.locked ? 'WRITE' : 'READ');
 
 /** Users with write access may edit anyone's post. */
 export const canEdit = (call: ApiCall, post: AnyPost): boolean =>

@@ -4,6 +4,7 @@ import {canComment, hasRole, requireAllowed, requireRole} from './permissions';
 import {isReview} from './world/post';
 import type {
   Actor,
+  Discussion,
   MergeMethod,
   Pull,
   Review,
@@ -46,7 +47,7 @@ export function checkText(
 /** Checks that the viewer may post `body` in `topic`, and returns the post's seed. */
 export function checkedPost(
   call: ApiCall,
-  topic: Topic,
+  topic: Topic | Discussion,
   body: string,
 ): {author: Actor; body: string} {
   requireRole(call, topic.repository, 'READ');

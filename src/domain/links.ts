@@ -19,7 +19,7 @@ const RESERVED = new Set(
 );
 
 const REPOSITORY_OR_SUBJECT =
-  /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(\w+)\/(\w+)(\/(?:files|changes))?)?\/?$/i;
+  /^\/([\w-]+)\/([\w.-]+?)(?:\.git)?(?:\/(\w+)\/(.+?)(\/(?:files|changes))?)?\/?$/i;
 const CODE =
   /^(\/[^/]+\/[^/]+)\/(?:blob|tree|raw)\/(?:refs\/(?:heads|tags)\/)?([^/]+)\/?(.*?)\/?$/;
 
@@ -69,7 +69,7 @@ export function linkTarget(url: string, webUrl: string): LinkTarget | null {
   const type = Object.keys(SUBJECT_TYPES).find(
     one => describeType(one).itemPath === section.toLowerCase(),
   );
-  const subject = type && parseSubject(type, repo, id);
+  const subject = type && parseSubject(type, repo, decoded(id));
   if (!subject) return null;
   // A link to a review comment reads best in the conversation.
   const tab = files && !/^r\d/.test(anchor ?? '') ? 'files' : undefined;

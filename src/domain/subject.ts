@@ -14,8 +14,12 @@ export type SubjectRef = {
     : never;
 }[keyof Types];
 
-export type PullRef = Extract<SubjectRef, {type: 'PullRequest'}>;
-export type IssueOrPullRef = Extract<SubjectRef, {type: 'Issue'}> | PullRef;
+export type RefOf<Type extends SubjectRef['type']> = Extract<
+  SubjectRef,
+  {type: Type}
+>;
+export type PullRef = RefOf<'PullRequest'>;
+export type IssueOrPullRef = RefOf<'Issue' | 'PullRequest'>;
 
 export type SubjectState =
   | 'open'
@@ -77,11 +81,18 @@ export function subjectLabel(subject: SubjectRef): string {
   return addressOf(subject.type)!.label(subject);
 }
 
-/** The subject's page on GitHub. */
+/** Such as "owner/name #12". */
+export function subjectName(subject: SubjectRef): string {
+  return `${subject.repo} ${subjectLabel(subject)}`.trim();
+}
+
+/** The subject's page on GitHub, or else the list that it is in. */
 export function subjectUrl(webUrl: string, subject: SubjectRef): string {
   const {itemPath, listPath} = describeType(subject.type);
-  const [field] = addressOf(subject.type)!.fields;
-  const path = itemPath ? `${itemPath}/${subject[field!]}` : listPath;
+  const id = addressOf(subject.type)!.pageId(subject);
+  const path = id
+    ? `${itemPath}/${id.split('/').map(encodeURIComponent).join('/')}`
+    : listPath;
   return `${webUrl}/${subject.repo}/${path}`;
 }
 

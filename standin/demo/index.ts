@@ -1,9 +1,11 @@
 import type {World} from '../world';
 import {sha} from '../world/state';
 import {seedPeople} from './common';
+import {seedDiscussions} from './discussions';
 import {seedIssues} from './issues';
 import {OPEN_THREADS} from './openThreads';
 import {seedProjects} from './projects';
+import {seedCommit, seedReleases} from './releases';
 import {seedReview} from './review';
 import {FINISHED_AND_BOT_THREADS, seedOtherSubjects} from './routineThreads';
 import {seedShortThreads} from './shortThreads';
@@ -27,6 +29,9 @@ export function seedDemo(world: World): void {
     ...OPEN_THREADS,
     ...FINISHED_AND_BOT_THREADS,
   ]);
+  seedDiscussions(world);
+  seedReleases(world);
+  seedCommit(world);
   seedOtherSubjects(world);
   seedWork(world);
 }

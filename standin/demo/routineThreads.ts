@@ -123,7 +123,6 @@ const OTHER_SUBJECTS: [
   reason: string,
   age: Duration,
 ][] = [
-  ['lantern/docs', 'Release', 'v3.0.0', 'subscribed', '1d'],
   [
     'lantern/docs',
     'CheckSuite',
@@ -131,8 +130,6 @@ const OTHER_SUBJECTS: [
     'ci_activity',
     '7h',
   ],
-  ['harbor/engine', 'Discussion', 'What should 3.0 drop?', 'subscribed', '19h'],
-  ['harbor/engine', 'Commit', 'Lower the default time-out', 'comment', '2d'],
   [
     'harbor/cli',
     'RepositoryDependabotAlertsThread',
@@ -155,31 +152,15 @@ const OTHER_SUBJECTS: [
     '3d',
   ],
   [
-    'tidepool/react-tide-charts',
-    'Release',
-    'v5.2.0: stacked areas',
-    'subscribed',
-    '2d',
-  ],
-  [
-    'tidepool/react-tide-charts',
-    'Discussion',
-    'Show us your dashboards',
-    'subscribed',
-    '3d',
-  ],
-  [
     'tidepool/react-gestures',
     'RepositoryInvitation',
     'Invitation to join tidepool/react-gestures from noor',
     'invitation',
     '4d',
   ],
-  ['tidepool/react-gestures', 'Release', 'v1.0.0', 'subscribed', '5d'],
-  ['harbor/cli', 'Release', 'v0.9.2', 'subscribed', '4d'],
 ];
 
-/** The notifications that are about neither an issue nor a pull request. */
+/** The notifications that open on GitHub. */
 export function seedOtherSubjects(world: World): void {
   for (const [repo, type, title, reason, age] of OTHER_SUBJECTS) {
     world.notify('demo', {repo, type, title, reason, at: world.clock.ago(age)});

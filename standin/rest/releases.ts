@@ -1,40 +1,40 @@
 import type {Context} from 'hono';
 
-import {repoApiUrl, repoUrl} from '../addresses';
+import {encodePath, repoApiUrl, repoUrl, withAddresses} from '../addresses';
 import {orNotFound} from '../apiError';
 import type {Env} from '../call';
 import {repoOf} from './request';
 import {userJson} from './shapes/user';
 
-/** Releases exist only as notifications. The tag is the title's first word. */
+/** By its id or by its tag. A draft has no tag yet. */
 export function release(c: Context<Env>): Response {
   const {call} = c.var;
   const repo = repoOf(c);
-  const id = Number(c.req.param('id'));
-  const {title, path, updatedAt} = orNotFound(
-    [...call.world.notifications.values()].find(
-      thread => thread.repository === repo && thread.path === `releases/${id}`,
+  const {id, tag} = c.req.param();
+  const found = orNotFound(
+    repo.releases.find(one =>
+      tag ? one.tagName === tag && !one.isDraft : String(one.databaseId) === id,
     ),
   );
-  const tag = title.split(/[\s:]/)[0] ?? title;
-  const url = `${repoApiUrl(call, repo)}/${path}`;
+  const url = `${repoApiUrl(call, repo)}/releases/${found.databaseId}`;
   return c.json({
-    id,
-    node_id: `RE_${id}`,
+    id: found.databaseId,
+    node_id: found.id,
     url,
-    html_url: `${repoUrl(call, repo)}/releases/tag/${encodeURIComponent(tag)}`,
+    html_url: `${repoUrl(call, repo)}/releases/tag/${encodePath(found.tagName)}`,
     assets_url: `${url}/assets`,
     upload_url: `${url}/assets{?name,label}`,
     tarball_url: null,
     zipball_url: null,
-    tag_name: tag,
+    tag_name: found.tagName,
     target_commitish: repo.defaultBranch,
-    name: title,
-    draft: false,
-    prerelease: false,
-    created_at: updatedAt,
-    published_at: updatedAt,
-    author: userJson(call, repo.owner),
+    name: found.name,
+    body: withAddresses(call, found.body) || null,
+    draft: found.isDraft,
+    prerelease: found.isPrerelease,
+    created_at: found.createdAt,
+    published_at: found.isDraft ? null : found.createdAt,
+    author: found.author && userJson(call, found.author),
     assets: [],
   });
 }

@@ -28,6 +28,7 @@ export const repos = new Hono<Env>()
     return c.body(null, 204);
   })
   .get('/releases/:id', release)
+  .get('/releases/tags/:tag{.+}', release)
   .get('/rules/branches/*', c => c.json([]))
   .route('/', commits)
   .route('/', contents)

@@ -85,6 +85,7 @@ export const headCommit = (repository: Repo): Commit => ({
   pull: null,
   parentOid: null,
   files: [],
+  comments: [],
 });
 
 /** GitHub lists no more of a pull request's or a commit's files. */

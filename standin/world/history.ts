@@ -17,6 +17,7 @@ export function resolveCommit(
   return ref === headOid(repo) ? ref : null;
 }
 
+/** The hash may be shortened to seven digits or more. */
 export function findCommit(
   store: WorldState,
   repo: Repo,
@@ -26,7 +27,7 @@ export function findCommit(
     node =>
       node.__typename === 'Commit' &&
       node.repository === repo &&
-      node.oid === oid,
+      (node.oid === oid || (!!oid?.[6] && node.oid.startsWith(oid))),
   );
 }
 

@@ -1,8 +1,10 @@
 import * as changes from './changes';
+import * as discussions from './discussions';
 import * as history from './history';
 import * as notifications from './notifications';
 import * as people from './people';
 import * as populate from './populate';
+import * as releases from './releases';
 import * as repos from './repos';
 import * as reviews from './reviews';
 import {WorldState} from './state';
@@ -12,6 +14,8 @@ const operations = {
   ...people,
   ...repos,
   ...topics,
+  ...discussions,
+  ...releases,
   ...reviews,
   ...changes,
   ...history,

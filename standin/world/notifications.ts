@@ -1,26 +1,66 @@
 import {type Time, timeOf} from './clock';
+import {addDiscussion} from './discussions';
 import {addUser} from './people';
 import type {PostSeed} from './post';
+import {addRelease} from './releases';
 import {addRepo} from './repos';
-import {type WorldState, fractionOf, sha} from './state';
-import {addComment, addIssue, addPull} from './topics';
-import type {Notification, Repo, Topic} from './types';
+import {type WorldState, fractionOf} from './state';
+import {addComment, addCommit, addIssue, addPull} from './topics';
+import type {
+  Commit,
+  Discussion,
+  Notification,
+  Release,
+  Repo,
+  Topic,
+} from './types';
+
+type OtherSubject = Discussion | Release | Commit;
 
 type NotificationSeed = Partial<
   Pick<Notification, 'id' | 'type' | 'title' | 'path' | 'reason' | 'unread'>
 > & {
   /** Without one, an Issue or PullRequest notification makes its own. */
   topic?: Topic;
+  /** Without one or a `path`, a notification of these types makes its own. */
+  subject?: OtherSubject;
   repo?: string | Repo;
   at?: Time;
   lastReadAt?: Time | null;
 };
 
-const PATHS: Record<string, (id: number) => string> = {
-  Release: id => `releases/${id}`,
-  Commit: id => `commits/${sha(String(id))}`,
-  Discussion: id => `discussions/${id % 1000}`,
-};
+function addOtherSubject(
+  store: WorldState,
+  {type, repo, title = type, at}: NotificationSeed,
+): OtherSubject | undefined {
+  if (!title) return undefined;
+  if (type === 'Discussion') return addDiscussion(store, repo, {title, at});
+  if (type === 'Commit')
+    return addCommit(store, addRepo(store, repo), title, {at});
+  if (type !== 'Release') return undefined;
+  return addRelease(store, repo, {
+    name: title,
+    tagName: title.split(/[\s:]/)[0],
+    at,
+  });
+}
+
+function describe(subject: OtherSubject): Pick<Notification, 'title' | 'path'> {
+  switch (subject.__typename) {
+    case 'Discussion':
+      return {title: subject.title, path: `discussions/${subject.number}`};
+    case 'Release':
+      return {
+        title: subject.name ?? subject.tagName,
+        path: `releases/${subject.databaseId}`,
+      };
+    case 'Commit':
+      return {
+        title: subject.message.split('\n')[0]!,
+        path: `commits/${subject.oid}`,
+      };
+  }
+}
 
 /** Moves the clock on, so that activity is later than any reply so far. */
 function nextSecond(store: WorldState): Time {
@@ -32,9 +72,12 @@ function nextSecond(store: WorldState): Time {
 export function notify(
   store: WorldState,
   login: string,
-  {repo, at = nextSecond(store), ...seed}: NotificationSeed = {},
+  {repo, subject, at = nextSecond(store), ...seed}: NotificationSeed = {},
 ): Notification {
-  const type = seed.topic?.__typename ?? seed.type ?? 'Issue';
+  const type = (seed.topic ?? subject)?.__typename ?? seed.type ?? 'Issue';
+  const other =
+    subject ??
+    ('path' in seed ? undefined : addOtherSubject(store, {...seed, repo, at}));
   const add = {Issue: addIssue, PullRequest: addPull}[type];
   const topic =
     seed.topic ??
@@ -44,11 +87,12 @@ export function notify(
   const notification: Notification = {
     id: String(id),
     user: addUser(store, login),
-    repository: topic?.repository ?? addRepo(store, repo),
+    repository: (topic ?? other)?.repository ?? addRepo(store, repo),
     title: topic?.title ?? type,
     path: topic
       ? `${type === 'Issue' ? 'issues' : 'pulls'}/${topic.number}`
-      : (PATHS[type]?.(id) ?? null),
+      : null,
+    ...(other && describe(other)),
     reason: 'subscribed',
     unread: true,
     isDone: false,

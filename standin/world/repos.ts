@@ -46,6 +46,8 @@ export function addRepo(
     labels: [],
     milestones: [],
     topics: new Map(),
+    discussions: new Map(),
+    releases: [],
     lastNumber: 0,
     createdAt: store.clock.ago('900d'),
     ...fields,

@@ -129,12 +129,12 @@ export function addEvent(
   );
 }
 
-/** A commit for events to refer to. */
+/** A commit outside any pull request. */
 export function addCommit(
   store: WorldState,
   repo: Repo,
   message: string,
-  {actor, at = store.clock.now()}: EventSeed = {},
+  {actor, at = store.clock.now(), files = []}: PushSeed = {},
 ): Commit {
   return register(store, 'Commit', {
     repository: repo,
@@ -144,26 +144,28 @@ export function addCommit(
     committedDate: at,
     pull: null,
     parentOid: headOid(repo),
-    files: [],
+    files,
+    comments: [],
   });
 }
 
-/** Comments on a pull request's commit, or on one file of it. */
+/** Comments on a commit, or on one file of it. Its pull request shows them too. */
 export function commentOnCommit(
   store: WorldState,
   commit: Commit,
   seeds: PostSeed[],
   path: string | null = null,
-): TimelineEvent {
+): void {
   const comments = seeds.map(seed =>
     register(store, 'CommitComment', {
       ...postFields(store, commit.repository, seed),
-      topic: commit.pull!,
       commit,
       path,
     }),
   );
-  return addEvent(store, commit.pull!, 'PullRequestCommitCommentThread', {
+  commit.comments.push(...comments);
+  if (!commit.pull) return;
+  addEvent(store, commit.pull, 'PullRequestCommitCommentThread', {
     actor: seeds[0]?.author,
     at: seeds[0]?.at,
     commit,

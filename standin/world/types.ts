@@ -74,6 +74,9 @@ export type Repo = GraphNode<'Repository'> & {
   labels: Label[];
   milestones: Milestone[];
   topics: Map<number, Topic>;
+  /** They take their numbers from the same series as `topics`. */
+  discussions: Map<number, Discussion>;
+  releases: Release[];
   lastNumber: number;
   createdAt: Time;
 };
@@ -89,7 +92,14 @@ type Post<Name extends string> = GraphNode<Name> & {
   minimizedReason: string | null;
   reactions: {content: string; user: Actor}[];
 };
-export type AnyPost = Topic | Comment | Review | ReviewComment;
+export type AnyPost =
+  | Topic
+  | Comment
+  | Review
+  | ReviewComment
+  | Discussion
+  | DiscussionComment
+  | CommitComment;
 
 type TopicFields = {
   number: number;
@@ -165,6 +175,41 @@ export type ReviewComment = Post<'PullRequestReviewComment'> & {
   pullRequestReview: Review;
 };
 
+export type Discussion = Post<'Discussion'> & {
+  number: number;
+  title: string;
+  closed: boolean;
+  locked: boolean;
+  category: {name: string; isAnswerable: boolean};
+  labels: Label[];
+  poll: {
+    question: string;
+    options: {option: string; totalVoteCount: number}[];
+  } | null;
+  answer: DiscussionComment | null;
+  /** Only those at the top level. */
+  comments: DiscussionComment[];
+};
+
+export type DiscussionComment = Post<'DiscussionComment'> & {
+  topic: Discussion;
+  replyTo: DiscussionComment | null;
+  replies: DiscussionComment[];
+  deletedAt: Time | null;
+};
+
+export type CommitComment = Post<'CommitComment'> & {
+  commit: Commit;
+  path: string | null;
+};
+
+export type Release = Post<'Release'> & {
+  tagName: string;
+  name: string | null;
+  isDraft: boolean;
+  isPrerelease: boolean;
+};
+
 /** Any other member of the timeline unions, with that type's own fields. */
 export type TimelineEvent = GraphNode & {
   topic: Topic;
@@ -187,6 +232,7 @@ export type Commit = GraphNode<'Commit'> & {
   /** A merge commit's second parent. */
   mergedOid?: string;
   files: ChangedFile[];
+  comments: CommitComment[];
 };
 
 export type ChangedFile = {

@@ -4,5 +4,8 @@ query RenderedBody($id: ID!) {
     ... on Comment {
       bodyHTML
     }
+    ... on Release {
+      descriptionHTML
+    }
   }
 }

@@ -1,5 +1,7 @@
 import {isWriter} from 'src/domain/manage/rights';
 import {isFinished, isIssueOrPull, refOf} from 'src/domain/subject';
+import {describeType} from 'src/domain/subjectTypes';
+import {groupIdOf} from 'src/domain/thread/replies';
 import type {
   Comment,
   PullThread,
@@ -17,6 +19,7 @@ export function commentOn(
   quote?: string,
 ): ComposerTarget | null {
   const {id, title: threadTitle, isArchived, locked} = thread;
+  if (!describeType(thread.type).takesComments) return null;
   if (isArchived || (locked && !isWriter(thread))) return null;
   return {...refOf(thread), kind: 'comment', subjectId: id, threadTitle, quote};
 }
@@ -61,12 +64,34 @@ export function reviewOf(
   };
 }
 
-/** A review comment is answered in its own thread. */
+/** A reply to a reply goes under the same top-level comment. */
+export function nestedReplyTo(
+  thread: ThreadHeader,
+  comment: Comment,
+  quote?: string,
+): ComposerTarget | null {
+  if (thread.type !== 'Discussion' || !commentOn(thread)) return null;
+  const {type, repo, number, id: discussionId, title: threadTitle} = thread;
+  return {
+    kind: 'nestedReply',
+    type,
+    repo,
+    number,
+    discussionId,
+    parentId: groupIdOf(comment),
+    threadTitle,
+    quote,
+  };
+}
+
+/** A comment that takes replies of its own is answered there. */
 export function quoteOf(
   thread: Thread,
-  {id, body}: Comment,
+  quoted: Comment,
 ): ComposerTarget | null {
+  const {id, kind, body} = quoted;
   if (!body.trim()) return null;
+  if (kind === 'discussionComment') return nestedReplyTo(thread, quoted, body);
   const home = thread.reviewThreads.find(({comments}) =>
     comments.some(comment => comment.id === id),
   );
@@ -79,7 +104,8 @@ export function editOf(
 ): ComposerTarget | null {
   const {kind, id, body, viewerDidAuthor, viewerCanUpdate} = comment;
   if (thread.isArchived || !viewerDidAuthor || !viewerCanUpdate) return null;
-  const opening = isIssueOrPull(thread) ? thread.type : null;
+  const opening =
+    isIssueOrPull(thread) || thread.type === 'Discussion' ? thread.type : null;
   const post = kind === 'opening' ? opening : kind;
   const threadTitle = thread.title;
   return post && {...refOf(thread), kind: 'edit', post, id, body, threadTitle};

@@ -1,13 +1,15 @@
 import {
-  type IssueOrPullRef,
   type PullRef,
+  type RefOf,
   type SubjectRef,
   subjectKey,
-  subjectLabel,
+  subjectName,
 } from 'src/domain/subject';
+import type {Comment} from 'src/domain/thread/types';
 
 /** What can be edited. An opening post goes by its subject's type. */
-type PostKind = IssueOrPullRef['type'] | 'comment' | 'review' | 'reviewComment';
+type PostKind =
+  'Issue' | 'PullRequest' | 'Discussion' | Exclude<Comment['kind'], 'opening'>;
 
 export type EditTarget = SubjectRef & {
   kind: 'edit';
@@ -29,6 +31,12 @@ export type NewPostTarget =
   | ReviewTarget
   | {kind: 'issue'; repo: string}
   | (SubjectRef & {kind: 'comment'; subjectId: string; quote?: string})
+  | (RefOf<'Discussion'> & {
+      kind: 'nestedReply';
+      discussionId: string;
+      parentId: string;
+      quote?: string;
+    })
   | (PullRef & {
       kind: 'reply';
       reviewThreadId: string;
@@ -47,14 +55,13 @@ export const TARGET_NAMES: Record<ComposerTarget['kind'], string> = {
   comment: 'New comment',
   reply: 'Reply',
   review: 'Review',
+  nestedReply: 'Reply',
   edit: 'Edit',
 };
 
 /** Such as "owner/name #12". */
 export function targetPlace(target: ComposerTarget): string {
-  return target.kind === 'issue'
-    ? target.repo
-    : `${target.repo} ${subjectLabel(target)}`;
+  return target.kind === 'issue' ? target.repo : subjectName(target);
 }
 
 export function draftKey(target: ComposerTarget): string {
@@ -68,6 +75,8 @@ export function draftKey(target: ComposerTarget): string {
       return `reply:${target.reviewThreadId}`;
     case 'review':
       return `review:${target.subjectId}`;
+    case 'nestedReply':
+      return `reply:${target.parentId}`;
     case 'edit':
       return `edit:${target.id}`;
   }

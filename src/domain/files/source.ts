@@ -1,4 +1,4 @@
-import type {PullThread} from 'src/domain/thread/types';
+import type {PullThread, Thread} from 'src/domain/thread/types';
 
 import type {FileChange} from './fileChange';
 
@@ -60,6 +60,17 @@ export function pullSource({repo, number, pull}: PullThread): DiffSource {
 export function lastCommitOf(source: DiffSource): string {
   if (source.kind === 'pull') return source.headOid;
   return source.kind === 'range' ? source.head : source.oid;
+}
+
+/** A subject's own changes. GitHub may not have counted a large commit's files. */
+export type SubjectDiff = {source: DiffSource; changedFiles: number | null};
+
+export function diffOf(thread: Thread): SubjectDiff | null {
+  if (thread.type === 'PullRequest')
+    return {source: pullSource(thread), changedFiles: thread.pull.changedFiles};
+  if (thread.type !== 'Commit') return null;
+  const {repo, oid, changedFiles} = thread;
+  return {source: {kind: 'commit', repo, oid}, changedFiles};
 }
 
 export function isSameSource(a: DiffSource, b: DiffSource): boolean {

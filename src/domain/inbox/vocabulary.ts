@@ -1,9 +1,10 @@
 import {capitalize, lowerCase} from 'es-toolkit/string';
 
+import {subjectUrl} from 'src/domain/subject';
 import {describeType} from 'src/domain/subjectTypes';
 
 import {ciRunOf, runsQuery} from './ciTitle';
-import type {Notification} from './notification';
+import {type Notification, subjectOf} from './notification';
 
 const NAMES = new Map([
   ['approval_requested', 'Approval requested'],
@@ -29,8 +30,12 @@ export function pageOf(row: Notification, webUrl: string): string {
   const run = ciRunOf(row);
   if (run)
     return `${webUrl}/${row.repo}/actions?query=${encodeURIComponent(runsQuery(run))}`;
-  const {itemPath, listPath} = describeType(row.type);
-  const path =
-    itemPath && row.subjectId ? [itemPath, row.subjectId] : [listPath];
-  return [webUrl, row.repo, ...path].filter(Boolean).join('/');
+  const subject = subjectOf(row);
+  if (subject) return subjectUrl(webUrl, subject);
+  const {listPath, searchParam} = describeType(row.type);
+  const list = [webUrl, row.repo, listPath].filter(Boolean).join('/');
+  if (!searchParam) return list;
+  // In quotes, so that no word of the title is taken for a qualifier.
+  const search = `"${row.title.replace(/["\\]/g, ' ').trim()}" in:title`;
+  return `${list}?${searchParam}=${encodeURIComponent(search)}`;
 }

@@ -38,6 +38,6 @@ export function canDo(thread: ThreadHeader, action: ThreadAction): boolean {
 /** Neither an opening post nor a review's summary can be deleted alone. */
 export function canDelete(comment: Comment): boolean {
   const {kind, viewerDidAuthor, viewerCanDelete} = comment;
-  const isDeletable = kind === 'comment' || kind === 'reviewComment';
+  const isDeletable = kind !== 'opening' && kind !== 'review';
   return isDeletable && viewerDidAuthor && viewerCanDelete;
 }

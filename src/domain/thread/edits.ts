@@ -1,3 +1,4 @@
+import {nestingComments} from './replies';
 import {type TimelinePage, isComment, itemsOf, withPage} from './timeline';
 import type {
   Comment,
@@ -18,6 +19,15 @@ export type ThreadEdit =
   | {type: 'addComment'; comment: Comment}
   | {type: 'addReply'; reviewThreadId: string; comment: Comment}
   | {type: 'fillGap'; page: TimelinePage};
+
+/** GitHub keeps this much of a deleted comment that has replies. */
+export const DELETED = {
+  isDeleted: true,
+  body: '',
+  viewerCanReact: false,
+  viewerCanUpdate: false,
+  viewerCanDelete: false,
+} satisfies Partial<Comment>;
 
 /** Replaces a comment, wherever it lies, with none or one. */
 function replaceComment(
@@ -69,7 +79,11 @@ export function applyEdit(thread: Thread, edit: ThreadEdit): Thread {
     case 'patchComment':
       return replaceComment(thread, edit.id, old => [{...old, ...edit.patch}]);
     case 'removeComment':
-      return replaceComment(thread, edit.id, () => []);
+      return replaceComment(thread, edit.id, old =>
+        nestingComments(thread).some(({parentId}) => parentId === old.id)
+          ? [{...old, ...DELETED}]
+          : [],
+      );
     case 'addComment': {
       const {comment} = edit;
       if (itemsOf(timeline).some(({id}) => id === comment.id)) return thread;

@@ -2,6 +2,7 @@ import {groupBy, partition} from 'es-toolkit';
 
 import {newCommits} from './newCommits';
 import {pullOf} from './pull';
+import {nestingComments, replyGroups} from './replies';
 import {hasReliableTime, isComment, itemsOf, lastIndexUpTo} from './timeline';
 import type {Comment, ReviewThread, Thread, TimelineItem} from './types';
 import type {LastRead} from './visits';
@@ -12,6 +13,8 @@ export type Entry =
   | {kind: 'gap'; count: number}
   | {kind: 'divider'; count: number; isAtLeast: boolean}
   | {kind: 'reviewThread'; thread: ReviewThread}
+  /** A comment, then its nested replies. */
+  | {kind: 'replyGroup'; comments: Comment[]}
   /** Marks where a review thread was before its new replies moved it down. */
   | {kind: 'pointer'; thread: ReviewThread};
 
@@ -79,6 +82,16 @@ function withDivider(
  * so that all that is new lies under the divider.
  */
 export function entriesOf(thread: Thread, reading: Reading): Entry[] {
+  const isUnread = (comment: Comment): boolean => isNew(comment, reading);
+  const groups = replyGroups(nestingComments(thread), isUnread);
+  if (groups.length) {
+    return withDivider(
+      groups.map(comments => ({kind: 'replyGroup', comments})),
+      groups.map(comments => comments.filter(isUnread).length),
+      false,
+    );
+  }
+
   const {head, gap, tail} = thread.timeline;
   const items = itemsOf(thread.timeline);
   const pushed = new Set<Entry>(
@@ -96,7 +109,7 @@ export function entriesOf(thread: Thread, reading: Reading): Entry[] {
   /** The comment whose time positions a review thread; none if it follows its review. */
   function placedBy({comments, reviewId}: ReviewThread): Comment | undefined {
     const [first] = comments;
-    const firstNew = comments.find(comment => isNew(comment, reading));
+    const firstNew = comments.find(isUnread);
     const hasReview = ids.has(reviewId ?? '');
     if (firstNew) return hasReview && firstNew === first ? undefined : firstNew;
     if (hasReview || !first) return undefined;

@@ -19,8 +19,10 @@ export function anchoredComment(
 ): Comment | undefined {
   if (!anchor) return undefined;
   // The files page calls a review comment "r12".
-  const ending = `#${anchor.replace(/^r(?=\d)/, 'discussion_r')}`;
-  return commentsOf(thread).find(({url}) => url.endsWith(ending));
+  const endings = [anchor, anchor.replace(/^r(?=\d)/, 'discussion_r')];
+  return commentsOf(thread).find(({url}) =>
+    endings.some(ending => url.endsWith(`#${ending}`)),
+  );
 }
 
 function mayBeInGap(thread: Thread, anchor = ''): boolean {
@@ -41,7 +43,7 @@ export function readUpTo(
 ): number | null {
   const ownTimes = itemsOf(thread.timeline)
     .filter(isComment)
-    .filter(one => one.viewerDidAuthor && !one.isPending)
+    .filter(one => one.viewerDidAuthor && !one.isPending && !one.parentId)
     // A reply to one remark arrives as an empty review, and proves little.
     .filter(one => one.verdict !== 'commented' || one.body.trim())
     .map(one => one.createdAt)

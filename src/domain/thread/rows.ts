@@ -12,10 +12,12 @@ export type Row<Cell> = {key: string} & (
   | {kind: 'threadHead'; thread: ReviewThread; isFolded?: boolean}
   /** `comment` is the last one, whose reactions share the row with Reply. */
   | {kind: 'threadFoot'; thread: ReviewThread; comment?: Comment}
-  | {kind: 'earlierReplies'; count: number; isFolded: boolean}
+  /** A reply group has no head, so this row quotes its `first` comment. */
+  | {kind: 'earlierReplies'; count: number; isFolded: boolean; first?: Comment}
   | {kind: 'byline'; comment: Comment; isNew: boolean; isFolded?: boolean}
   | {kind: 'cell'; comment: Comment; cell: Cell}
-  | {kind: 'reactions'; comment: Comment}
+  /** The last in a reply group also has its Reply button. */
+  | {kind: 'reactions'; comment: Comment; hasReply?: boolean}
 );
 
 export type Layout<Cell> = Reading & {
@@ -65,9 +67,9 @@ function withFoot<Cell>(thread: ReviewThread, rows: Row<Cell>[]): Row<Cell>[] {
     : [...rows, foot];
 }
 
-/** A review thread's comments, with those before its first new one folded. */
+/** A run of replies, with those before its first new one folded. */
 function replyRows<Cell extends Keyed>(
-  {id, comments}: ReviewThread,
+  {id, comments}: Pick<ReviewThread, 'id' | 'comments'>,
   layout: Layout<Cell>,
 ): Row<Cell>[] {
   const rowsFrom = (start: number): Row<Cell>[] =>
@@ -79,12 +81,25 @@ function replyRows<Cell extends Keyed>(
   const key = `${id}/earlier`;
   const hasFocus = comments
     .slice(0, count)
-    .some(one => one.id === layout.focusId);
+    .some(one => one.id === layout.focusId || one.isAnswer);
   const isFolded = !(layout.opened.get(key) ?? hasFocus);
   return [
     {kind: 'earlierReplies', key, count, isFolded},
     ...rowsFrom(isFolded ? count : 0),
   ];
+}
+
+function replyGroupRows<Cell extends Keyed>(
+  comments: Comment[],
+  layout: Layout<Cell>,
+): Row<Cell>[] {
+  const first = comments[0]!;
+  const rows = replyRows({id: first.id, comments}, layout);
+  const last = rows.findLast(({kind}) => kind === 'reactions');
+  return rows.map(row => {
+    if (row.kind === 'earlierReplies') return {...row, first};
+    return row === last ? {...row, hasReply: true} : row;
+  });
 }
 
 export function reviewThreadRows<Cell extends Keyed>(
@@ -150,6 +165,8 @@ export function threadRows<Cell extends Keyed>(
         return [{...group, key: group.kind}];
       case 'pointer':
         return [{...group, key: `${group.thread.id}/pointer`}];
+      case 'replyGroup':
+        return replyGroupRows(group.comments, layout);
       case 'reviewThread':
         return reviewThreadRows(group.thread, layout);
       default:

@@ -51,7 +51,9 @@ export function withPage(timeline: Timeline, page: TimelinePage): Timeline {
 
 /** A commit's date is set by its author, and may be long before its push. */
 export function hasReliableTime(item: TimelineItem): boolean {
-  return isComment(item) ? !item.isPending : item.type !== 'committed';
+  return isComment(item)
+    ? !item.isPending && !item.isCommitMessage
+    : item.type !== 'committed';
 }
 
 /** The place of the last item that is known to be no later than `time`, or -1. */

@@ -3,6 +3,7 @@ import type {
   Actor,
   CheckState,
   PullRef,
+  RefOf,
   SubjectRef,
   SubjectState,
 } from 'src/domain/subject';
@@ -18,9 +19,10 @@ export type Reactions = {
 };
 
 export type Comment = Reactions & {
-  /** An opening post has the id of its issue or pull request. */
+  /** An opening post has the id of its subject. */
   id: string;
-  kind: 'opening' | 'comment' | 'review' | 'reviewComment';
+  kind:
+    'opening' | 'comment' | 'review' | 'reviewComment' | 'discussionComment';
   /** A review comment's id in REST. */
   fullDatabaseId?: string;
   url: string;
@@ -36,6 +38,14 @@ export type Comment = Reactions & {
   isPending?: boolean;
   /** For a comment on a commit, such as "pool.js in 0a1b2c3". */
   commentedOn?: string;
+  /** The discussion comment that it replies to. Replies nest one deep. */
+  parentId?: string;
+  /** It was chosen as its discussion's answer. */
+  isAnswer?: boolean;
+  /** Its text is gone, and it stays to hold its replies. */
+  isDeleted?: boolean;
+  /** Its body is not Markdown, and its time is whatever its author set. */
+  isCommitMessage?: boolean;
   /** Only a review has one. */
   verdict?: Verdict;
   /** The head commit that a review was written on. */
@@ -139,6 +149,10 @@ export type CommonHeader = {
   url: string;
   title: string;
   state: SubjectState;
+  /** Shown in place of the state, by a type that has words of its own. */
+  status?: {name: string; color: 'open' | 'merged' | 'secondary'};
+  /** More lines for the details, such as `{Category: 'Ideas'}`. */
+  facts?: Record<string, string>;
   updatedAt: number;
   labels: Label[];
   assignees: Assignee[];
@@ -158,7 +172,11 @@ export type CommonHeader = {
  * from those asked for: a link to issue 7 can lead to pull request 7.
  */
 export type ThreadHeader = CommonHeader &
-  (Exclude<SubjectRef, PullRef> | (PullRef & {pull: PullDetails}));
+  (
+    | Exclude<SubjectRef, PullRef | RefOf<'Commit'>>
+    | (PullRef & {pull: PullDetails})
+    | (RefOf<'Commit'> & {changedFiles: number | null})
+  );
 
 /** Why a response was partial. A retry can help only with `failed`. */
 export type Missing = 'failed' | 'withheld';

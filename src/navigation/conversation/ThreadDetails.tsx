@@ -4,6 +4,7 @@ import {View, useWindowDimensions} from 'react-native';
 import {Octicon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import {plainInlineText, withEmoji} from 'src/domain/inlineText';
+import {isIssueOrPull} from 'src/domain/subject';
 import {pullOf} from 'src/domain/thread/pull';
 import type {Label, Reviewer, Thread} from 'src/domain/thread/types';
 import {themedStyles} from 'src/theme/useColors';
@@ -49,14 +50,19 @@ export function ThreadDetails({thread, isFull}: Props): ReactElement {
   const {fontScale} = useWindowDimensions();
   const {labels, assignees, milestone} = thread;
   const pull = pullOf(thread);
+  const hasPickers = isIssueOrPull(thread);
   const details: Record<string, string | ReactNode[] | null | undefined> = {
     Title: isFull ? plainInlineText(thread.title) : null,
     Author: isFull ? thread.opening.author.login : null,
     Branches: isFull && pull ? `${pull.headRef} → ${pull.baseRef}` : null,
     Changes: isFull && pull ? `+${pull.additions} −${pull.deletions}` : null,
-    Labels: labels.map(label => <LabelChip key={label.id} {...label} />),
-    Assignees: assignees.map(({login}) => login).join(', '),
-    Milestone: milestone?.title ?? '',
+    ...thread.facts,
+    Labels:
+      hasPickers || labels.length > 0
+        ? labels.map(label => <LabelChip key={label.id} {...label} />)
+        : null,
+    Assignees: hasPickers ? assignees.map(({login}) => login).join(', ') : null,
+    Milestone: hasPickers ? (milestone?.title ?? '') : null,
     Reviewers: pull?.reviewers.map(one => (
       <ReviewerLine key={one.id} {...one} />
     )),

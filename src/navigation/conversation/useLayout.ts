@@ -3,6 +3,7 @@ import {useCallback, useMemo, useState} from 'react';
 import type {Layout} from 'src/domain/thread/rows';
 import {type Cell, markdownCells} from 'src/markdown/cells';
 import {useFolds} from 'src/markdown/folds';
+import {escapeMarkdown} from 'src/markdown/plainText';
 import {foldQuotedEmail} from 'src/markdown/quotedEmail';
 import {useSession} from 'src/redux/store/hooks';
 
@@ -25,7 +26,12 @@ export function useLayout(
       viewer,
       focusId,
       opened,
-      cellsOf: ({id, body}) => markdownCells(id, foldQuotedEmail(body), folds),
+      cellsOf: ({id, body, isCommitMessage}) =>
+        markdownCells(
+          id,
+          isCommitMessage ? escapeMarkdown(body) : foldQuotedEmail(body),
+          folds,
+        ),
     }),
     [lastReadAt, viewer, focusId, opened, folds],
   );

@@ -59,7 +59,9 @@ export const {changeState, deleteComment, mergePull, saveChoices} =
             return {type: 'removeComment', id: comment.id};
           },
           isApplied: (thread, {comment}) =>
-            !commentsOf(thread).some(({id}) => id === comment.id),
+            !commentsOf(thread).some(
+              one => one.id === comment.id && !one.isDeleted,
+            ),
         }),
       ),
 

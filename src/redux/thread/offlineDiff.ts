@@ -2,8 +2,8 @@ import {fetchDiffPage} from 'src/apis/github/diffs';
 import {
   type DiffPage,
   type DiffSource,
+  diffOf,
   diffPageKey,
-  pullSource,
 } from 'src/domain/files/source';
 import {type SubjectRef, subjectKey} from 'src/domain/subject';
 import {isCurrent} from 'src/domain/thread/landing';
@@ -17,17 +17,14 @@ export function loadDiffPage(
   page: number,
 ): AccountThunk<Promise<DiffPage>> {
   return async (_dispatch, _getState, {github, storage}) => {
-    if (source.kind === 'pull') {
-      const cache = getThreadCache(storage.cache);
-      const stored = await cache.readDiff(diffPageKey(source, page));
-      if (stored) return stored.page;
-    }
-    return fetchDiffPage(github, source, page);
+    const cache = getThreadCache(storage.cache);
+    const stored = await cache.readDiff(diffPageKey(source, page));
+    return stored?.page ?? fetchDiffPage(github, source, page);
   };
 }
 
 /**
- * Stores the diff of a stored pull request, for as long as there is room. Resolves
+ * Stores the diff of a stored thread, for as long as there is room. Resolves
  * to false if it has to wait for room, or for the thread.
  */
 export function prefetchDiff(
@@ -39,8 +36,8 @@ export function prefetchDiff(
     const threadKey = subjectKey(ref);
     const thread = await cache.read(threadKey);
     if (!thread || !isCurrent(thread, {updatedAt})) return false;
-    if (thread.type !== 'PullRequest') return true;
-    const source = pullSource(thread);
+    const source = diffOf(thread)?.source;
+    if (!source) return true;
 
     for (let number = 1, count = 1; number <= count; number++) {
       const key = diffPageKey(source, number);

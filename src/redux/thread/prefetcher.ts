@@ -80,7 +80,9 @@ export function createPrefetcher(
       })
       .slice(0, MAX_THREADS);
     cache.setOrder(next.map(({key}) => key));
-    const reviews = next.filter(({row}) => row.reason === 'review_requested');
+    const withDiffs = next.filter(
+      ({row}) => row.reason === 'review_requested' || row.type === 'Commit',
+    );
     return [
       ...next.map(({row, ref, key}) => ({
         kind: 'thread' as const,
@@ -88,7 +90,7 @@ export function createPrefetcher(
         version: row.updatedAt,
         action: prefetchThread(ref, row),
       })),
-      ...reviews.map(({row, ref, key}) => ({
+      ...withDiffs.map(({row, ref, key}) => ({
         kind: 'diff' as const,
         id: diffTaskId(key),
         version: row.updatedAt,

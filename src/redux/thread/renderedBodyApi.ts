@@ -11,6 +11,7 @@ const {endpoints} = githubApi.injectEndpoints({
     renderedBody: build.query<string, string>({
       query: id => async github => {
         const {node} = (await query(github, RenderedBodyDocument, {id})).data;
+        if (node?.__typename === 'Release') return node.descriptionHTML ?? '';
         return node && 'bodyHTML' in node ? node.bodyHTML : '';
       },
     }),

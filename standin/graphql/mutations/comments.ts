@@ -26,7 +26,7 @@ type CommentInput = Record<
   string
 >;
 
-function editableNode<T extends AnyPost>(
+export function editableNode<T extends AnyPost>(
   call: ApiCall,
   id: string,
   type: T['__typename'],

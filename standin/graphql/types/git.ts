@@ -81,6 +81,7 @@ export const Commit: Resolvers<world.Commit> = {
   committer: gitActor,
   authors: (...given) => [gitActor(...given)],
   authoredDate: ({committedDate}) => committedDate,
+  changedFilesIfAvailable: ({files}) => files.length,
   messageHeadline: ({message}) => message.split('\n')[0],
   messageBody: ({message}) => message.split('\n').slice(2).join('\n'),
   statusCheckRollup: ({pull, oid}) =>

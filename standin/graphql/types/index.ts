@@ -1,9 +1,12 @@
-import type {Milestone} from '../../world/types';
+import {withAddresses} from '../../addresses';
+import type {Milestone, Release} from '../../world/types';
+import {htmlOf} from '../html';
 import type {Resolvers} from '../resolvers';
 import {StatusCheckRollup} from './checks';
+import {Discussion, DiscussionComment} from './discussions';
 import {Blob, Commit, Tree, TreeEntry} from './git';
 import {Actor, Team} from './people';
-import {CommitComment, IssueComment} from './post';
+import {IssueComment, postResolvers} from './post';
 import {PullRequest} from './pull';
 import {Query} from './query';
 import {Repository} from './repository';
@@ -30,7 +33,13 @@ export const resolversByType: Record<string, Resolvers<never>> = {
   PullRequestReviewThread,
   StatusCheckRollup,
   Commit,
-  CommitComment,
+  CommitComment: postResolvers,
+  Discussion,
+  DiscussionComment,
+  Release: {
+    descriptionHTML: ({body}: Release, call) =>
+      htmlOf(call, withAddresses(call, body)),
+  },
   Tree,
   TreeEntry,
   Blob,

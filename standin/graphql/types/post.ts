@@ -1,4 +1,4 @@
-import {postUrl, repoUrl, withAddresses} from '../../addresses';
+import {postUrl, withAddresses} from '../../addresses';
 import type {ApiCall} from '../../call';
 import {
   authorAssociation,
@@ -7,7 +7,7 @@ import {
   canEdit,
   topicOf,
 } from '../../permissions';
-import type {AnyPost, Comment, Commit} from '../../world/types';
+import type {AnyPost, Comment} from '../../world/types';
 import {htmlOf, textOf} from '../html';
 import type {Resolvers} from '../resolvers';
 
@@ -50,7 +50,7 @@ export const postResolvers: Resolvers<AnyPost> = {
     reactions.filter(reaction => !content || reaction.content === content),
   pullRequest(post) {
     const topic = topicOf(post);
-    return topic.__typename === 'PullRequest' ? topic : null;
+    return topic?.__typename === 'PullRequest' ? topic : null;
   },
   viewerDidAuthor: ({author}, {viewer}) => author === viewer,
   viewerCanReact: (post, call) => canComment(call, post),
@@ -62,10 +62,4 @@ export const postResolvers: Resolvers<AnyPost> = {
 export const IssueComment: Resolvers<Comment> = {
   ...postResolvers,
   issue: ({topic}) => ({...topic, __typename: 'Issue'}),
-};
-
-export const CommitComment: Resolvers<Comment & {commit: Commit}> = {
-  ...postResolvers,
-  url: ({repository, commit, databaseId}, call) =>
-    `${repoUrl(call, repository)}/commit/${commit.oid}#commitcomment-${databaseId}`,
 };

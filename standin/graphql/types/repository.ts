@@ -71,7 +71,11 @@ export const Repository: Resolvers<Repo> = {
           prefix: 'refs/heads/',
           target: headCommit(repo),
         },
-  object(repo, _, {expression}: {expression?: string}) {
+  object(repo, {world}, {expression}: {expression?: string}) {
+    const commit =
+      /^[\da-f]+$/.test(expression ?? '') &&
+      world.findCommit(repo, expression!);
+    if (commit) return commit;
     const [, ref = '', path] =
       /^([^:]*)(?::(.*))?$/s.exec(expression ?? '') ?? [];
     if (isEmpty(repo) || !hasRef(repo, ref)) return null;
@@ -91,6 +95,11 @@ export const Repository: Resolvers<Repo> = {
   issueOrPullRequest: byNumber('an issue or pull request'),
   issue: byNumber('an Issue', 'Issue'),
   pullRequest: byNumber('a PullRequest', 'PullRequest'),
+  discussion: (repo, _, {number}: {number: number}) =>
+    orNotFound(
+      repo.discussions.get(number),
+      `Could not resolve to a Discussion with the number of ${number}.`,
+    ),
   issues: (repo, _, args: ListArgs) => listTopics(repo, 'Issue', args),
   pullRequests: (repo, _, args: ListArgs) =>
     listTopics(repo, 'PullRequest', args),

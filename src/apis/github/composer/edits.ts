@@ -6,6 +6,8 @@ import {mutate, query} from '../graphql';
 import {
   CurrentBodyDocument,
   EditCommentDocument,
+  EditDiscussionCommentDocument,
+  EditDiscussionDocument,
   EditIssueDocument,
   EditPullDocument,
   EditReviewCommentDocument,
@@ -15,7 +17,9 @@ import {
 const DOCUMENTS = {
   Issue: EditIssueDocument,
   PullRequest: EditPullDocument,
+  Discussion: EditDiscussionDocument,
   comment: EditCommentDocument,
+  discussionComment: EditDiscussionCommentDocument,
   review: EditReviewDocument,
   reviewComment: EditReviewCommentDocument,
 };

@@ -13,6 +13,15 @@ fragment LatestComments on IssueCommentConnection {
   }
 }
 
+fragment LatestDiscussionComments on DiscussionCommentConnection {
+  pageInfo {
+    ...EarlierPage
+  }
+  nodes {
+    ...DiscussionCommentFields
+  }
+}
+
 query CommentHistory($id: ID!, $size: Int!, $before: String) {
   node(id: $id) {
     __typename
@@ -24,6 +33,16 @@ query CommentHistory($id: ID!, $size: Int!, $before: String) {
     ... on PullRequest {
       comments(last: $size, before: $before) {
         ...LatestComments
+      }
+    }
+    ... on Discussion {
+      discussionComments: comments(last: $size, before: $before) {
+        ...LatestDiscussionComments
+      }
+    }
+    ... on DiscussionComment {
+      discussionComments: replies(last: $size, before: $before) {
+        ...LatestDiscussionComments
       }
     }
     ... on PullRequestReviewThread {

@@ -30,6 +30,12 @@ function toPastPost(comment: Comment): PastPost {
   return {id, title: '', body, verdict, createdAt, viewerDidAuthor, comment};
 }
 
+/** The node whose comments a post joins. */
+function parentIdOf(target: Exclude<NewPostTarget, {kind: 'issue'}>): string {
+  if (target.kind === 'reply') return target.reviewThreadId;
+  return target.kind === 'nestedReply' ? target.parentId : target.subjectId;
+}
+
 async function fetchPage(
   github: GitHubClient,
   {target, author}: PostLocation,
@@ -60,7 +66,7 @@ async function fetchPage(
     const posts = nodesOf(page).map(toComment).map(toPastPost);
     return {posts, pageInfo: page.pageInfo};
   }
-  const id = target.kind === 'reply' ? target.reviewThreadId : target.subjectId;
+  const id = parentIdOf(target);
   const {data, required} = await query(github, CommentHistoryDocument, {
     id,
     ...paging,
@@ -71,7 +77,9 @@ async function fetchPage(
       ? node.replies
       : 'comments' in node
         ? node.comments
-        : null,
+        : 'discussionComments' in node
+          ? node.discussionComments
+          : null,
   );
   const posts = nodesOf<Parameters<typeof toComment>[0]>(page)
     .map(toComment)

@@ -29,6 +29,12 @@ query LocateDraftById($id: ID!) {
     ... on UniformResourceLocatable {
       url
     }
+    ... on Discussion {
+      url
+    }
+    ... on DiscussionComment {
+      url
+    }
     ... on IssueComment {
       url
     }

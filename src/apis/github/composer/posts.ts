@@ -11,6 +11,7 @@ import {mutate, query} from '../graphql';
 import {
   IssueHomeDocument,
   PostCommentDocument,
+  PostDiscussionCommentDocument,
   PostIssueDocument,
   PostedReplyDocument,
 } from '../operations.generated';
@@ -52,6 +53,20 @@ async function postComment(
   return node ? {comment: toComment(node)} : {};
 }
 
+async function postInDiscussion(
+  github: GitHubClient,
+  {discussionId, parentId}: {discussionId: string; parentId?: string},
+  body: string,
+): Promise<Posted> {
+  const {addDiscussionComment} = await mutate(
+    github,
+    PostDiscussionCommentDocument,
+    {discussionId, parentId, body},
+  );
+  const node = addDiscussionComment?.comment;
+  return node ? {comment: toComment(node)} : {};
+}
+
 /** By REST: GraphQL would hide the reply in the user's pending review. */
 async function postReply(
   github: GitHubClient,
@@ -87,7 +102,15 @@ export async function post(
     case 'issue':
       return postIssue(github, target.repo, writing);
     case 'comment':
-      return postComment(github, target.subjectId, writing.body);
+      return target.type === 'Discussion'
+        ? postInDiscussion(
+            github,
+            {discussionId: target.subjectId},
+            writing.body,
+          )
+        : postComment(github, target.subjectId, writing.body);
+    case 'nestedReply':
+      return postInDiscussion(github, target, writing.body);
     case 'reply':
       return postReply(github, target, writing.body);
   }

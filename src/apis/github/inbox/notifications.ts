@@ -188,12 +188,3 @@ export async function markReadUpTo(
   });
   return {isFinished: status !== 202};
 }
-
-/** A release's notification has its id, but its page goes by its tag. */
-export async function fetchReleasePage(
-  github: GitHubClient,
-  {repo, subjectId}: Notification,
-): Promise<string> {
-  const path = apiPath`/repos/${repo}/releases/${subjectId ?? ''}`;
-  return (await github.send<{html_url: string}>({path})).body.html_url;
-}

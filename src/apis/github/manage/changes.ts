@@ -14,6 +14,7 @@ import {
   CloseIssueDocument,
   ClosePullDocument,
   DeleteCommentDocument,
+  DeleteDiscussionCommentDocument,
   DeleteReviewCommentDocument,
   LockDocument,
   RemoveReactionDocument,
@@ -40,6 +41,8 @@ export async function sendDeletion(
   {id, kind}: Comment,
 ): Promise<void> {
   if (kind === 'comment') await mutate(github, DeleteCommentDocument, {id});
+  else if (kind === 'discussionComment')
+    await mutate(github, DeleteDiscussionCommentDocument, {id});
   else await mutate(github, DeleteReviewCommentDocument, {id});
 }
 

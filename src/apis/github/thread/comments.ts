@@ -1,10 +1,12 @@
 import {invert} from 'es-toolkit';
 
 import type {ReactionType} from 'src/domain/reaction';
+import {DELETED} from 'src/domain/thread/edits';
 import type {Comment, Reactions, Verdict} from 'src/domain/thread/types';
 
 import type {
   CommentFieldsFragment,
+  DiscussionCommentFieldsFragment,
   PostFieldsFragment,
   ReactionContent,
   ReactionFieldsFragment,
@@ -69,7 +71,12 @@ export function toOpening(post: Post): Comment {
 }
 
 type CommentNode = ReactionFieldsFragment &
-  (CommentFieldsFragment | ReviewFieldsFragment | ReviewCommentFieldsFragment);
+  (
+    | CommentFieldsFragment
+    | DiscussionCommentFieldsFragment
+    | ReviewFieldsFragment
+    | ReviewCommentFieldsFragment
+  );
 
 export function toComment(node: CommentNode): Comment {
   const comment: Comment = {
@@ -82,6 +89,14 @@ export function toComment(node: CommentNode): Comment {
   switch (node.__typename) {
     case 'IssueComment':
       return {...comment, kind: 'comment'};
+    case 'DiscussionComment':
+      return {
+        ...comment,
+        kind: 'discussionComment',
+        parentId: node.replyTo?.id,
+        isAnswer: node.isAnswer,
+        ...(node.deletedAt && DELETED),
+      };
     case 'PullRequestReview':
       return {
         ...comment,

@@ -1,7 +1,6 @@
 import type {GitHubClient} from 'src/apis/github/client';
 import {ThreadDocument} from 'src/apis/github/operations.generated';
 import {type IssueOrPullRef, splitRepo} from 'src/domain/subject';
-import {worstMissing} from 'src/domain/thread/edits';
 import {
   type Landing,
   includesAllUnread,
@@ -14,12 +13,12 @@ import {
   countKnownInGap,
   withPage,
 } from 'src/domain/thread/timeline';
-import type {Missing, Thread, Timeline} from 'src/domain/thread/types';
+import type {Thread, Timeline} from 'src/domain/thread/types';
 
 import {toOpening} from './comments';
 import {fetchHeader, toHeader} from './header';
 import {FULL_PAGE, withSmallerRetry} from './paging';
-import {type PartOptions, queryPart} from './parts';
+import {type PartOptions, queryPart, trackParts} from './parts';
 import {fetchReviewThreads, toReviewThreads} from './reviewThreads';
 import {fetchTimelinePage, toTimelinePage} from './timeline';
 
@@ -90,11 +89,7 @@ export async function fetchIssueOrPull(
   {repo, number}: IssueOrPullRef,
   wanted: FetchThreadOptions,
 ): Promise<Thread> {
-  let missing: Missing | undefined;
-  const options: PartOptions = {
-    isBackground: wanted.isBackground,
-    onMissing: next => (missing = worstMissing(missing, next)),
-  };
+  const {options, finish} = trackParts(wanted);
   const node = await withSmallerRetry(FIRST_PAGE, last =>
     queryPart(
       github,
@@ -129,15 +124,5 @@ export async function fetchIssueOrPull(
   ]);
   const thread = {...first, ...wholeHeader, reviewThreads};
   const timeline = await extendTimeline(github, thread, wanted, options);
-  return {
-    ...thread,
-    timeline,
-    missing,
-    // The notification was known before the request was sent.
-    currentAsOf: Math.max(
-      header.updatedAt,
-      wanted.updatedAt ?? 0,
-      wanted.known?.currentAsOf ?? 0,
-    ),
-  };
+  return finish({...thread, timeline});
 }

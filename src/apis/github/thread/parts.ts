@@ -1,6 +1,7 @@
 import {delay} from 'es-toolkit/promise';
 
-import type {Missing} from 'src/domain/thread/types';
+import {worstMissing} from 'src/domain/thread/edits';
+import type {Missing, Thread} from 'src/domain/thread/types';
 
 import type {Call, GitHubClient} from '../client';
 import type {GraphqlError} from '../failures';
@@ -11,6 +12,37 @@ export type PartOptions = Pick<Call, 'isBackground'> & {
   /** Called for each partial response. */
   onMissing(missing: Missing): void;
 };
+
+/** Gathers what the parts of one thread lacked. */
+type PartTracker = {
+  options: PartOptions;
+  /** Says how current the thread is, once all of its parts have arrived. */
+  finish(thread: Thread): Thread;
+};
+
+export function trackParts(wanted: {
+  isBackground?: boolean;
+  updatedAt?: number;
+  known?: Thread;
+}): PartTracker {
+  let missing: Missing | undefined;
+  return {
+    options: {
+      isBackground: wanted.isBackground,
+      onMissing: next => (missing = worstMissing(missing, next)),
+    },
+    finish: thread => ({
+      ...thread,
+      missing,
+      // The notification was known before the request was sent.
+      currentAsOf: Math.max(
+        thread.updatedAt,
+        wanted.updatedAt ?? 0,
+        wanted.known?.currentAsOf ?? 0,
+      ),
+    }),
+  };
+}
 
 const LASTING_ERRORS = ['FORBIDDEN', 'NOT_FOUND', 'INSUFFICIENT_SCOPES'];
 

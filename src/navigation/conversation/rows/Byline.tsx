@@ -72,8 +72,11 @@ export function Byline({comment, isNew, isFolded}: Props): ReactElement {
           </Text>
           {!!badge && !verdict && <Tag name={badge} />}
           {!!comment.commentedOn && <Tag name={`On ${comment.commentedOn}`} />}
+          {comment.isAnswer && <Tag name="Answer" color="open" />}
           {isPending && <Tag name="Pending, not sent" color="warning" />}
-          {isNew && isReply && <Tag name="New" color="accentInk" />}
+          {isNew && (isReply || !!comment.parentId) && (
+            <Tag name="New" color="accentInk" />
+          )}
           {hiddenReason !== undefined && (
             <Tag name={hiddenReason ? `Hidden as ${hiddenReason}` : 'Hidden'} />
           )}

@@ -3,6 +3,7 @@ import {
   Pressable,
   type StyleProp,
   StyleSheet,
+  View,
   type ViewStyle,
 } from 'react-native';
 
@@ -14,6 +15,7 @@ import {MarkdownCell} from 'src/markdown/MarkdownCell';
 import type {Cell} from 'src/markdown/cells';
 import {useCommentMenu} from 'src/navigation/conversation/CommentMenu';
 import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
+import {ReplyButton} from 'src/navigation/screens/composer/entries/ReplyButton';
 
 import {useRowContext} from './RowContext';
 import {useBubbleStyles} from './bubble';
@@ -38,7 +40,7 @@ export function CommentPart({
         hapticTick();
         openMenu();
       }}
-      style={[bubble.part, style]}>
+      style={[bubble.part, !!comment.parentId && bubble.nested, style]}>
       {children}
     </Pressable>
   );
@@ -60,25 +62,35 @@ export function BodyRow({comment, cell}: Props & {cell: Cell}): ReactElement {
   );
 }
 
-export function ReactionsRow({comment}: Props): ReactElement {
+export function ReactionsRow({
+  comment,
+  hasReply,
+}: Props & {hasReply?: boolean}): ReactElement {
   const bubble = useBubbleStyles();
   const {subject} = useRowContext();
-  const {kind, body} = comment;
+  const {kind, body, isDeleted} = comment;
   return (
     <CommentPart
       comment={comment}
       style={kind === 'reviewComment' ? styles.betweenReplies : bubble.bottom}>
-      {kind === 'opening' && !body.trim() && (
+      {(isDeleted || (kind === 'opening' && !body.trim())) && (
         <Text color="secondary" style={styles.blank}>
-          No description.
+          {isDeleted ? 'This comment was deleted.' : 'No description.'}
         </Text>
       )}
-      <ReactionBar subject={subject} comment={comment} />
+      <View style={styles.foot}>
+        <View style={styles.reactions}>
+          <ReactionBar subject={subject} comment={comment} />
+        </View>
+        {hasReply && <ReplyButton subject={subject} to={comment} />}
+      </View>
     </CommentPart>
   );
 }
 
 const styles = StyleSheet.create({
   betweenReplies: {minHeight: 2},
+  foot: {flexDirection: 'row', alignItems: 'flex-end'},
+  reactions: {flex: 1},
   blank: {paddingBottom: 10},
 });

@@ -4,24 +4,42 @@ import {StyleSheet, View} from 'react-native';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
+import type {Comment} from 'src/domain/thread/types';
+import {counted} from 'src/domain/wording';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 
 import {useRowContext} from './RowContext';
 import {useBubbleStyles} from './bubble';
 
-type Props = {foldKey: string; count: number; isFolded: boolean};
+const EXCERPT_LENGTH = 300;
 
-/** Folds what was read in a review thread, so that its new reply is on screen. */
+type Props = {
+  foldKey: string;
+  count: number;
+  isFolded: boolean;
+  first?: Comment;
+};
+
+/** Folds what was read in a run of replies, so that its new reply is on screen. */
 export function EarlierRepliesRow({
   foldKey,
   count,
   isFolded,
+  first,
 }: Props): ReactElement {
   const bubble = useBubbleStyles();
   const {setOpen} = useRowContext();
-  const label = `${count} earlier ${count === 1 ? 'reply' : 'replies'}`;
+  const label = first
+    ? counted(count, 'earlier comment')
+    : `${count} earlier ${count === 1 ? 'reply' : 'replies'}`;
+  const quoted = isFolded && first?.hiddenReason === undefined && first;
   return (
-    <View style={bubble.part}>
+    <View style={[bubble.part, first && [bubble.top, bubble.bottom]]}>
+      {quoted && (
+        <Text variant="small" numberOfLines={2} style={styles.excerpt}>
+          {`${quoted.author.login}: ${quoted.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}`}
+        </Text>
+      )}
       <Touchable
         label={label}
         aria-expanded={!isFolded}
@@ -41,6 +59,7 @@ export function EarlierRepliesRow({
 }
 
 const styles = StyleSheet.create({
+  excerpt: {paddingTop: 10},
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {Button} from 'src/components/buttons/Button';
 import {Text} from 'src/components/labels/Text';
+import {nestingComments} from 'src/domain/thread/replies';
 import {ThreadDetails} from 'src/navigation/conversation/ThreadDetails';
 import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadApi';
@@ -11,11 +13,22 @@ import {themedStyles} from 'src/theme/useColors';
 import {useRowContext} from './RowContext';
 
 export function DetailsRow(): ReactElement {
-  const {subject} = useRowContext();
+  const {subject, jumpTo} = useRowContext();
   const thread = useAccountSelector(state => selectThread(state, subject));
+  const styles = useStyles();
+  const answer = thread && nestingComments(thread).find(one => one.isAnswer);
   return (
-    <View style={useStyles().details}>
+    <View style={styles.details}>
       {thread && <ThreadDetails thread={thread} />}
+      {answer && (
+        <Button
+          compact
+          kind="link"
+          label={`Go to ${answer.author.login}'s answer`}
+          style={styles.answer}
+          onPress={() => jumpTo(answer.id)}
+        />
+      )}
     </View>
   );
 }
@@ -37,6 +50,7 @@ export function DividerRow({count, isAtLeast}: DividerProps): ReactElement {
 
 const useStyles = themedStyles(colors => ({
   details: {paddingHorizontal: GUTTER, paddingBottom: 7},
+  answer: {alignSelf: 'flex-start', paddingHorizontal: 0},
   divider: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,7 +18,7 @@ export function ReviewThreadFoot({thread, comment}: Props): ReactElement {
       <View style={styles.reactions}>
         {comment && <ReactionBar subject={subject} comment={comment} />}
       </View>
-      <ReplyButton subject={subject} reviewThread={thread} />
+      <ReplyButton subject={subject} to={thread} />
     </View>
   );
 }

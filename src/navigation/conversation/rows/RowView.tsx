@@ -43,6 +43,7 @@ export const RowView = memo(function RowView({
           foldKey={row.key}
           count={row.count}
           isFolded={row.isFolded}
+          first={row.first}
         />
       );
     case 'byline':
@@ -56,6 +57,6 @@ export const RowView = memo(function RowView({
     case 'cell':
       return <BodyRow comment={row.comment} cell={row.cell} />;
     case 'reactions':
-      return <ReactionsRow comment={row.comment} />;
+      return <ReactionsRow comment={row.comment} hasReply={row.hasReply} />;
   }
 });

@@ -13,6 +13,8 @@ export const useBubbleStyles = themedStyles(colors => ({
     paddingHorizontal: PADDING,
     backgroundColor: colors.card,
   },
+  /** A nested reply is a bubble of its own, set in under its comment. */
+  nested: {marginLeft: 3 * MARGIN},
   top: {marginTop: GAP, borderTopRightRadius: RADIUS},
   bottom: {
     minHeight: RADIUS,

@@ -16,7 +16,7 @@ import {NextButton} from './components/NextButton';
 import {useOpenOnHost} from './hooks/useOpenOnHost';
 import {rowLook} from './rowLook';
 
-/** Lets "Next" pass through a release or an alert without leaving the app. */
+/** Lets "Next" pass through a CI run or an alert without leaving the app. */
 export function NoticeScreen({
   navigation,
   route,

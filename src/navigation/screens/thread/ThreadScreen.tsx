@@ -5,7 +5,8 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {TopTabs} from 'src/components/layout/TopTabs';
-import {subjectKey, subjectLabel, subjectUrl} from 'src/domain/subject';
+import {diffOf} from 'src/domain/files/source';
+import {subjectKey, subjectName, subjectUrl} from 'src/domain/subject';
 import type {ScreenProps} from 'src/navigation/routes';
 import {useSession} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
@@ -31,8 +32,7 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
     setTabLanding(landing);
     setTab(route.params.tab ?? 'conversation');
   }
-  const named = thread ?? subject;
-  const title = `${named.repo} ${subjectLabel(named)}`;
+  const title = subjectName(thread ?? subject);
   const isShown = !!thread;
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -61,7 +61,8 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
     );
   }
 
-  const isOnFiles = thread.type === 'PullRequest' && tab === 'files';
+  const diff = diffOf(thread);
+  const isOnFiles = !!diff && tab === 'files';
   const conversation = (
     <LinearGradient
       colors={[colors.conversationTop, colors.conversationBottom]}
@@ -82,16 +83,20 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
     <View style={styles.fill}>
       <Summary thread={thread} />
       {isOnFiles && <ThreadBanner {...open} />}
-      {thread.type === 'PullRequest' ? (
+      {diff ? (
         <TopTabs
           tabs={[
             {key: 'conversation', title: 'Conversation'},
-            {key: 'files', title: `Files ${thread.pull.changedFiles}`},
+            {key: 'files', title: `Files ${diff.changedFiles ?? ''}`.trim()},
           ]}
           active={tab}
           onChange={setTab}
           renderTab={key =>
-            key === 'files' ? <FilesTab thread={thread} /> : conversation
+            key === 'files' ? (
+              <FilesTab thread={thread} diff={diff} />
+            ) : (
+              conversation
+            )
           }
         />
       ) : (

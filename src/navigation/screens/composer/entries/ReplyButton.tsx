@@ -2,21 +2,20 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
-import {replyTo} from 'src/domain/composer/allowedTargets';
+import {nestedReplyTo, replyTo} from 'src/domain/composer/allowedTargets';
 import type {SubjectRef} from 'src/domain/subject';
-import type {ReviewThread} from 'src/domain/thread/types';
+import type {Comment, ReviewThread} from 'src/domain/thread/types';
 import {useComposerLink} from 'src/navigation/screens/composer/hooks/useComposerLink';
 import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadApi';
 
-type Props = {subject: SubjectRef; reviewThread: ReviewThread};
+type Props = {subject: SubjectRef; to: ReviewThread | Comment};
 
-export function ReplyButton({
-  subject,
-  reviewThread,
-}: Props): ReactElement | null {
+export function ReplyButton({subject, to}: Props): ReactElement | null {
   const thread = useAccountSelector(state => selectThread(state, subject));
-  const target = thread && replyTo(thread, reviewThread);
+  const target =
+    thread &&
+    ('comments' in to ? replyTo(thread, to) : nestedReplyTo(thread, to));
   const {hasDraft, open} = useComposerLink(target);
   return (
     target && (

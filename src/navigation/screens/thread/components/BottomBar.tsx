@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {describeType} from 'src/domain/subjectTypes';
 import type {Thread} from 'src/domain/thread/types';
 import type {ThreadOrigin} from 'src/navigation/routes';
 import {CommentButton} from 'src/navigation/screens/composer/entries/CommentButton';
@@ -19,7 +20,9 @@ export function BottomBar({thread, origin}: Props): ReactElement {
   const {bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.bar, {paddingBottom: bottom + MARGIN}]}>
-      {thread && <CommentButton thread={thread} />}
+      {thread && describeType(thread.type).takesComments && (
+        <CommentButton thread={thread} />
+      )}
       {origin && <NextButton origin={origin} />}
     </View>
   );

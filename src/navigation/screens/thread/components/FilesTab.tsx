@@ -4,9 +4,10 @@ import {type ReactElement, useMemo} from 'react';
 import {Banner} from 'src/components/indicators/Banner';
 import {EmptyState} from 'src/components/indicators/EmptyState';
 import {type FileChange, MAX_FILES} from 'src/domain/files/fileChange';
-import {pullSource} from 'src/domain/files/source';
+import type {SubjectDiff} from 'src/domain/files/source';
 import {threadsByFile} from 'src/domain/files/threads';
-import type {PullThread} from 'src/domain/thread/types';
+import {refOf} from 'src/domain/subject';
+import type {Thread} from 'src/domain/thread/types';
 import {QueryList} from 'src/navigation/components/QueryList';
 import {useDiffInfiniteQuery} from 'src/redux/files/filesApi';
 
@@ -14,10 +15,13 @@ import {FileRow} from './FileRow';
 
 const pathOf = ({path}: FileChange): string => path;
 
-export function FilesTab({thread}: {thread: PullThread}): ReactElement {
-  const {type, repo, number, pull, reviewThreads} = thread;
+type Props = {thread: Thread; diff: SubjectDiff};
+
+export function FilesTab({thread, diff}: Props): ReactElement {
+  const {source, changedFiles} = diff;
+  const {reviewThreads} = thread;
+  const subject = refOf(thread);
   const navigation = useNavigation();
-  const source = pullSource(thread);
   const query = useDiffInfiniteQuery({source});
   const pages = query.currentData?.pages;
   const files = useMemo(() => pages?.flatMap(page => page.files), [pages]);
@@ -27,7 +31,7 @@ export function FilesTab({thread}: {thread: PullThread}): ReactElement {
   );
   return (
     <>
-      {pull.changedFiles > MAX_FILES && (
+      {(changedFiles ?? 0) > MAX_FILES && (
         <Banner message={`GitHub lists only the first ${MAX_FILES} files.`} />
       )}
       <QueryList
@@ -44,7 +48,7 @@ export function FilesTab({thread}: {thread: PullThread}): ReactElement {
             onPress={() =>
               navigation.navigate('Diff', {
                 source,
-                pull: {type, repo, number},
+                pull: subject.type === 'PullRequest' ? subject : undefined,
                 path: file.path,
                 fileIndex: index,
               })

@@ -7,6 +7,7 @@ import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
 import {useSheetHost} from 'src/contexts/SheetHost';
+import {diffOf} from 'src/domain/files/source';
 import {refOf} from 'src/domain/subject';
 import {pullOf} from 'src/domain/thread/pull';
 import type {Thread} from 'src/domain/thread/types';
@@ -24,7 +25,9 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
   const sheets = useSheetHost();
   const {title, opening, locked} = thread;
   const pull = pullOf(thread);
-  const state = stateLook(thread.state, thread.type);
+  const state = thread.status
+    ? {...stateLook('open', thread.type), ...thread.status}
+    : stateLook(thread.state, thread.type);
   const checks = pull?.checks && CHECK_LOOKS[pull.checks.state];
   const about = [
     opening.author.login,
@@ -48,7 +51,7 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
   }
 
   return (
-    <View style={[styles.summary, !pull && styles.ruled]}>
+    <View style={[styles.summary, !diffOf(thread) && styles.ruled]}>
       <Text
         role="heading"
         variant="heading"
