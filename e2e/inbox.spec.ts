@@ -274,20 +274,23 @@ test('an arrival waits below the rows being swiped, then takes its place', async
     .toBe(y);
 });
 
-test('a release opens its page on GitHub and is marked read', async ({
+test('a discussion with no address opens a search on GitHub and is marked read', async ({
   page,
   github,
   context,
 }) => {
   const {id} = github.world.notify('ana', {
-    type: 'Release',
-    title: 'v3.0.0',
+    type: 'Discussion',
+    path: null,
+    title: 'Ideas',
     repo: 'lantern/docs',
   });
   await openInbox(page, github, 1);
   const opened = context.waitForEvent('page');
   await inboxRow(page, id).click();
-  await expect(await opened).toHaveURL(/lantern\/docs\/releases\/tag\//);
+  await expect(await opened).toHaveURL(
+    /lantern\/docs\/discussions\?discussions_q=%22Ideas%22/,
+  );
   await expect.poll(() => github.world.unreadIds('ana'), SENT).toEqual([]);
 });
 

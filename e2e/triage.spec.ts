@@ -17,19 +17,22 @@ test('Next goes through every unread row and ends on Inbox zero', async ({
   seedIssue(world, 'First body', 1);
   const second = seedIssue(world, 'Second body', 2);
   world.notify('ana', {
-    type: 'Release',
-    title: 'v3.0.0',
+    type: 'RepositoryAdvisory',
     at: world.clock.ago('3m'),
   });
-  await openInbox(page, github, 3);
+  const subject = world.addRelease(undefined, {body: 'Release notes'});
+  world.notify('ana', {subject, at: world.clock.ago('4m')});
+  await openInbox(page, github, 4);
 
   await inboxRow(page, second).click();
   await expect(page.getByTestId('timeline')).toContainText('Second body');
-  await expect(next(page)).toHaveText('Next · 2');
+  await expect(next(page)).toHaveText('Next · 3');
   await next(page).click();
   await expect(
     page.getByRole('button', {name: 'Open on GitHub'}),
   ).toBeVisible();
+  await page.getByRole('button', {name: 'Next · 2'}).click();
+  await expect(page.getByTestId('timeline')).toContainText('Release notes');
   await page.getByRole('button', {name: 'Next · 1'}).click();
   await expect(page.getByTestId('timeline')).toContainText('First body');
   await page.getByRole('button', {name: 'Next', exact: true}).click();

@@ -7,6 +7,7 @@ import type {Reply} from 'src/apis/http';
 import {RequestError} from 'src/domain/failure';
 import {
   type IssueOrPullRef,
+  type SubjectRef,
   isIssueOrPull,
   parseSubject,
   splitRepo,
@@ -28,6 +29,8 @@ export type Inbox = {
   threads: RawThread[];
   issues: IssueOrPullRef[];
   pulls: IssueOrPullRef[];
+  /** The subjects of every other type that opens in the app. */
+  others: SubjectRef[];
   repos: string[];
 };
 
@@ -42,11 +45,12 @@ export const listThreads = (
 
 export async function sampleInbox(github: GitHubClient): Promise<Inbox> {
   const {body: threads} = await listThreads(github);
-  const subjects = compact(
+  const all = compact(
     threads.map(({subject: {type, url}, repository}) =>
       parseSubject(type, repository.full_name, url?.split('/').pop() ?? ''),
     ),
-  ).filter(isIssueOrPull);
+  );
+  const subjects = all.filter(isIssueOrPull);
   const sample = (type: IssueOrPullRef['type']): IssueOrPullRef[] =>
     subjects.filter(subject => subject.type === type).slice(0, SAMPLE_SIZE);
   return {
@@ -54,6 +58,7 @@ export async function sampleInbox(github: GitHubClient): Promise<Inbox> {
     threads,
     issues: sample('Issue'),
     pulls: sample('PullRequest'),
+    others: all.filter(subject => !isIssueOrPull(subject)),
     repos: uniq(subjects.map(subject => subject.repo)).slice(0, 5),
   };
 }

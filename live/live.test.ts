@@ -47,6 +47,8 @@ function seedPrivateInbox(): string {
   });
   world.notify(SECRET, {topic: pull});
   world.notify(SECRET, {topic: world.addIssue(repo, post)});
+  for (const type of ['Discussion', 'Release', 'Commit'])
+    world.notify(SECRET, {type, repo, title: SECRET});
   return world.addToken(SECRET);
 }
 
@@ -66,6 +68,7 @@ test('reads an inbox, writes nothing and prints nothing private', async () => {
   const token = seedPrivateInbox();
   const {code, output} = await runLive(` ${token}\n`);
   expect(output).not.toMatch(/FAILED|a read failed/);
+  expect(output).not.toMatch(/skipped.*(Discussions|Releases|Commits)/);
   expect(code).toBe(0);
   expectNothingPrivate(output, token);
   for (const claim of [
@@ -88,7 +91,7 @@ test('reads an inbox, writes nothing and prints nothing private', async () => {
       ({method, body}) => method !== 'GET' && !/^\s*query /.test(body.query),
     );
   expect(writes).toEqual([]);
-  expect(s.world.unreadIds(SECRET)).toHaveLength(2);
+  expect(s.world.unreadIds(SECRET)).toHaveLength(5);
   expect(s.requests.find('/status.json')[0].token).toBeUndefined();
 });
 

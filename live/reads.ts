@@ -25,13 +25,14 @@ import {fetchCheckFailure} from 'src/apis/github/thread/checkFailure';
 import {fetchCheckStates} from 'src/apis/github/thread/checkStates';
 import {fetchChecks} from 'src/apis/github/thread/checks';
 import {fetchIssueOrPull} from 'src/apis/github/thread/fetchIssueOrPull';
+import {fetchThread} from 'src/apis/github/thread/fetchThread';
 import {fetchViewedFiles} from 'src/apis/github/viewedFiles';
-import {pullSource} from 'src/domain/files/source';
+import {diffOf, pullSource} from 'src/domain/files/source';
 import {ageBounds} from 'src/domain/inbox/counting';
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import {issueOrPullOf} from 'src/domain/inbox/notification';
 import {DEFAULT_REF} from 'src/domain/repository/contents';
-import type {IssueOrPullRef} from 'src/domain/subject';
+import type {IssueOrPullRef, SubjectRef} from 'src/domain/subject';
 import type {Thread} from 'src/domain/thread/types';
 
 import {type Inbox, readEach} from './inbox';
@@ -47,6 +48,19 @@ const open = ({github}: Inbox, subject: IssueOrPullRef): Promise<Thread> =>
 
 const isWhole = (thread: Thread): boolean =>
   !!thread.id && !!thread.title && thread.missing !== 'failed';
+
+const readOthers =
+  (type: SubjectRef['type']): AppRead =>
+  ({github, others}) =>
+    readEach(
+      others.filter(one => one.type === type).slice(0, 5),
+      async subject => {
+        const thread = await fetchThread(github, subject, {});
+        const diff = diffOf(thread);
+        if (diff) await fetchDiffPage(github, diff.source, 1);
+        return isWhole(thread);
+      },
+    );
 
 /** The app's own read functions, under the names that the report gives them. */
 export const READS: Record<string, AppRead> = {
@@ -116,6 +130,9 @@ export const READS: Record<string, AppRead> = {
     readEach(inbox.issues, async issue => isWhole(await open(inbox, issue))),
   'Pull requests': (inbox: Inbox): Promise<boolean[]> =>
     readEach(inbox.pulls, async pull => isWhole(await open(inbox, pull))),
+  Discussions: readOthers('Discussion'),
+  Releases: readOthers('Release'),
+  Commits: readOthers('Commit'),
   'Checks, files and mergeability': (inbox: Inbox): Promise<boolean[]> =>
     readEach(inbox.pulls.slice(0, 3), async subject => {
       const {github} = inbox;

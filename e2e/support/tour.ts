@@ -273,6 +273,21 @@ const SECTIONS = {
     await stop('locked', 'This conversation is locked');
   },
 
+  async 'a discussion, a release and a commit'(helpers: TourHelpers) {
+    const {control, tap, stop, enter, open, scrollTo} = helpers;
+    await enter();
+    await open(/^What should 3.0 drop/);
+    await stop('discussion', control('2 earlier comments'));
+    await scrollTo(control(/^Go to mira/), -400);
+    await stop('discussion-top', control(/^Go to mira/));
+    await tap('Back');
+    await open(/^Lower the default time-out/);
+    await stop('commit', control('Files 1', 'tab'));
+    await tap('Back');
+    await open(/^v3.0.0/);
+    await stop('release', 'Highlights');
+  },
+
   async 'search and bookmarks'({page, control, tap, stop, enter}: TourHelpers) {
     await enter();
     await tap('Bookmarks', 'tab');

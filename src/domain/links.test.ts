@@ -54,6 +54,22 @@ test.each([
     'https://github.com/a/b/tree/main',
     {kind: 'code', repo: 'a/b', ref: 'main', path: ''},
   ],
+  [
+    'https://github.com/harbor/engine/discussions/12#discussioncomment-3',
+    {...thread, type: 'Discussion', anchor: 'discussioncomment-3'},
+  ],
+  [
+    'https://github.com/a/b/commit/0A1b2c3',
+    {kind: 'thread', type: 'Commit', repo: 'a/b', oid: '0a1b2c3'},
+  ],
+  [
+    'https://github.com/a/b/releases/tag/%40a%2Fb%401.0/',
+    {kind: 'thread', type: 'Release', repo: 'a/b', release: 'tag/@a/b@1.0'},
+  ],
+  ['https://github.com/a/b/releases/download/v1/a.zip', null],
+  ['https://github.com/a/b/commit/0a1b2c3.patch', null],
+  ['https://github.com/a/b/discussions/categories/ideas', null],
+  ['https://github.com/a/b/pull/12/checks', null],
   ['https://github.com/harbor', null],
   ['https://github.com/harbor/engine/issues/new', null],
   ['https://github.com/harbor/engine/milestone/12', null],

@@ -72,3 +72,16 @@ test.each([
     expect(whatStays({forMe, others, snoozed})).toBe(words);
   },
 );
+
+test('a discussion with no address leads to a search for its title', () => {
+  const row = rowOf({
+    type: 'Discussion',
+    subjectId: null,
+    title: 'Is "is:open" & #2 a bug?',
+  });
+  const {pathname, searchParams} = new URL(pageOf(row, 'https://github.com'));
+  expect([pathname, searchParams.get('discussions_q')]).toEqual([
+    '/a/b/discussions',
+    '"Is  is:open  & #2 a bug?" in:title',
+  ]);
+});

@@ -31,16 +31,19 @@ test.each(lists)('$file becomes the right rows', async ({file, headers}) => {
     });
     expect(plainName(reason)).toMatch(/^[A-Z][^_]+$/);
 
-    const [, kind, number] =
-      subject.url?.match(/\/(issues|pulls)\/(\d+)$/) ?? [];
+    const id = subject.url?.split('/').pop();
+    const [fields, page] = {
+      Issue: [{number: Number(id)}, `issues/${id}`],
+      PullRequest: [{number: Number(id)}, `pull/${id}`],
+      Commit: [{oid: id}, `commit/${id}`],
+      Release: [{release: id}, 'releases'],
+      RepositoryInvitation: [null, 'invitations'],
+    }[subject.type];
     expect(subjectOf(row)).toEqual(
-      kind ? {repo: repository.full_name, number: Number(number)} : null,
+      fields && {type: subject.type, repo: repository.full_name, ...fields},
     );
-    const page = kind
-      ? `${kind.replace('pulls', 'pull')}/${number}$`
-      : '(commit/\\w{40}|releases|invitations)$';
     expect(pageOf(row, 'https://github.com')).toMatch(
-      new RegExp(`^https://github.com/${repository.full_name}/${page}`),
+      new RegExp(`^https://github.com/${repository.full_name}/${page}$`),
     );
   }
 });

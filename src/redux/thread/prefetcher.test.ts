@@ -1,4 +1,6 @@
 import {pullSource} from 'src/domain/files/source';
+import {subjectOf} from 'src/domain/inbox/notification';
+import {subjectKey} from 'src/domain/subject';
 import {selectPrefetchOrder} from 'src/redux/inbox/selectors';
 import {swipe, unreadIds} from 'test/inbox';
 import {simulate, simulateInbox} from 'test/simulation';
@@ -195,4 +197,29 @@ test('stores every page of a diff that I am asked to review, and no other diff',
   const source = pullSource(await stored(sim, 1));
   const page = await sim.wait(sim.dispatch(loadDiffPage(source, 2)));
   expect(page.files).toHaveLength(20);
+});
+
+test("stores a discussion, a release, a commit and the commit's diff", async () => {
+  const sim = await launchInBackground(0);
+  const {world} = sim;
+  const commit = world.addCommit(world.addRepo('o/n'), 'Commit', {
+    files: [{filename: 'a.ts'}],
+  });
+  world.notify('ana', {subject: commit});
+  world.notify('ana', {type: 'Discussion'});
+  world.notify('ana', {type: 'Release'});
+  sim.setDevice({isForeground: true});
+  await sim.advance(5 * MINUTE);
+
+  sim.faults.on({}, 'drop');
+  const cache = getThreadCache(sim.session.storage.cache);
+  const copies = selectPrefetchOrder(sim.session.store.getState()).map(row =>
+    cache.read(subjectKey(subjectOf(row)!)),
+  );
+  expect(
+    (await sim.wait(Promise.all(copies))).map(copy => copy?.title).sort(),
+  ).toEqual(['Commit', 'Discussion', 'Release']);
+  const source = {kind: 'commit', repo: 'o/n', oid: commit.oid} as const;
+  const {files} = await sim.wait(sim.dispatch(loadDiffPage(source, 1)));
+  expect(files).toMatchObject([{path: 'a.ts'}]);
 });
