@@ -31,12 +31,12 @@ test.each(lists)('$file becomes the right rows', async ({file, headers}) => {
     });
     expect(plainName(reason)).toMatch(/^[A-Z][^_]+$/);
 
-    const id = subject.url?.split('/').pop();
+    const end = subject.url?.split('/').pop();
     const [fields, page] = {
-      Issue: [{number: Number(id)}, `issues/${id}`],
-      PullRequest: [{number: Number(id)}, `pull/${id}`],
-      Commit: [{oid: id}, `commit/${id}`],
-      Release: [{release: id}, 'releases'],
+      Issue: [{number: Number(end)}, `issues/${end}`],
+      PullRequest: [{number: Number(end)}, `pull/${end}`],
+      Commit: [{oid: end}, `commit/${end}`],
+      Release: [{release: end}, 'releases'],
       RepositoryInvitation: [null, 'invitations'],
     }[subject.type];
     expect(subjectOf(row)).toEqual(
