@@ -11,6 +11,21 @@ export type Remedy =
   | 'restoreRows'
   | 'restoreBatch';
 
+/** An unbroken run of server errors: how long it has lasted, and when the last came. */
+export type ErrorRun = {ms: number; lastAt: number};
+
+/** Retries come sooner than this, so a longer gap means that the clock jumped. */
+const MAX_ERROR_GAP = 30_000;
+
+export function extendErrorRun(
+  run: ErrorRun | undefined,
+  now: number,
+): ErrorRun {
+  if (!run) return {ms: 0, lastAt: now};
+  const gap = Math.min(Math.abs(now - run.lastAt), MAX_ERROR_GAP);
+  return {ms: run.ms + gap, lastAt: now};
+}
+
 /** `serverErrorsFor` is how long the task's batch has met nothing but 5xx. */
 export function remedyFor(
   taskKind: Task['kind'],

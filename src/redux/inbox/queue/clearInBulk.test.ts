@@ -167,6 +167,16 @@ describe('mark all', () => {
     },
   );
 
+  test('does not take a jump of the clock for minutes of server errors', async () => {
+    const sim = await simulateInbox(20);
+    sim.faults.on(PUT, 502, 3);
+    markAll(sim);
+    await sim.until(() => sim.select(selectSendingFailure));
+    sim.jumpPhoneClock(60 * MINUTE);
+    await untilSent(sim);
+    expect(sim.world.unreadIds('ana')).toEqual([]);
+  });
+
   test.each([403, 500])(
     'is restored with the reason if %i lasts',
     async status => {

@@ -1,5 +1,9 @@
 import {type Failure, toFailure} from 'src/domain/failure';
-import {remedyFor, restoreMessage} from 'src/domain/inbox/failedTask';
+import {
+  extendErrorRun,
+  remedyFor,
+  restoreMessage,
+} from 'src/domain/inbox/failedTask';
 import type {Task} from 'src/domain/inbox/tasks';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
@@ -20,8 +24,8 @@ const handleFailure =
   (dispatch, getState) => {
     const {key, batch} = task;
     const now = Date.now();
-    const since = getState().sending.serverErrorsSince[batch.id] ?? now;
-    const remedy = remedyFor(task.kind, failure, now - since);
+    const run = extendErrorRun(getState().sending.serverErrors[batch.id], now);
+    const remedy = remedyFor(task.kind, failure, run.ms);
     if (remedy === 'retry') {
       dispatch(taskFailed({key, batchId: batch.id, failure, now}));
       return;

@@ -2,6 +2,7 @@ import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 import {mapValues, pick} from 'es-toolkit/object';
 
 import type {Failure} from 'src/domain/failure';
+import {type ErrorRun, extendErrorRun} from 'src/domain/inbox/failedTask';
 import {MAX_WRITES_PER_MINUTE, type Pace} from 'src/domain/inbox/pacing';
 import type {Pass} from 'src/domain/inbox/paging';
 import {NO_DELAY, backOff} from 'src/domain/inbox/timing';
@@ -12,8 +13,8 @@ import {taskEnded, taskStarted} from './queueSlice';
 type SendingState = Pace & {
   /** The latest failure of a task that is to be tried again. */
   failure: Failure | null;
-  /** For each batch, when its unbroken run of server errors began. */
-  serverErrorsSince: Record<number, number | undefined>;
+  /** By batch id. */
+  serverErrors: Record<number, ErrorRun | undefined>;
   refusedRepos: string[];
   /** Asking whose activity has moved a snoozed thread. */
   isCheckingSnoozes: boolean;
@@ -30,7 +31,7 @@ const initialState: SendingState = {
   writeTimes: [],
   failureCount: 0,
   failure: null,
-  serverErrorsSince: {},
+  serverErrors: {},
   refusedRepos: [],
   isCheckingSnoozes: false,
   passes: {},
@@ -86,8 +87,10 @@ export const sendingSlice = createSlice({
       postpone(state, key, now);
       state.failureCount++;
       state.failure = failure;
-      if (failure.kind === 'server') state.serverErrorsSince[batchId] ??= now;
-      else delete state.serverErrorsSince[batchId];
+      state.serverErrors[batchId] =
+        failure.kind === 'server'
+          ? extendErrorRun(state.serverErrors[batchId], now)
+          : undefined;
     },
     snoozeCheckChanged(state, {payload}: PayloadAction<boolean>) {
       state.isCheckingSnoozes = payload;
@@ -114,7 +117,7 @@ export const sendingSlice = createSlice({
         stop(state, key);
         delete state.retries[key];
         delete state.passes[key];
-        delete state.serverErrorsSince[batchId];
+        delete state.serverErrors[batchId];
         state.failureCount = 0;
         if (!Object.keys(state.retries).length) state.failure = null;
       })
@@ -122,7 +125,7 @@ export const sendingSlice = createSlice({
       .addCase(presenceChanged, state => {
         endDelays(state);
         // Time spent suspended or offline was not spent meeting errors.
-        state.serverErrorsSince = {};
+        state.serverErrors = {};
       }),
 });
 
