@@ -24,6 +24,8 @@ export type InboxState = {
   cutoff: number | null;
   /** The same, of any poll. Storing it would rewrite the rows every minute. */
   latestCutoff: number | null;
+  /** GitHub's time of the last first page. It counts once its pass is whole. */
+  headCutoff: number | null;
   hasHadAny: boolean | null;
   isPastLimit: boolean;
   needsSso: boolean;
@@ -36,6 +38,7 @@ const initialState: InboxState = {
   verifiedAt: null,
   cutoff: null,
   latestCutoff: null,
+  headCutoff: null,
   hasHadAny: null,
   isPastLimit: false,
   needsSso: false,
@@ -70,8 +73,9 @@ export const inboxSlice = createSlice({
       })
       .addCase(headLoaded, (state, {payload}) => {
         const rows = mergeRows(rowsOf(state), payload.rows);
+        state.headCutoff = cutoffOf(rows, payload.hostTime);
         if (payload.hasAllChanges || state.cutoff === null) {
-          state.latestCutoff = cutoffOf(rows, payload.hostTime);
+          state.latestCutoff = state.headCutoff;
           const isNews = rows !== rowsOf(state) || state.cutoff === null;
           if (isNews) state.cutoff = state.latestCutoff;
         }
@@ -87,7 +91,12 @@ export const inboxSlice = createSlice({
         state.verifiedAt = null;
         if (payload.areRowsMissing) state.isComplete = false;
       })
-      .addCase(passFinished, (state, {payload: {outcome, now}}) => {
+      .addCase(passFinished, (state, {payload}) => {
+        const {outcome, didChangeRows, now} = payload;
+        if (outcome === 'whole' && state.headCutoff) {
+          state.latestCutoff = state.headCutoff;
+          if (didChangeRows) state.cutoff = state.headCutoff;
+        }
         state.isComplete = true;
         state.verifiedAt = outcome === 'unverified' ? null : now;
         state.isPastLimit = outcome === 'pastLimit';

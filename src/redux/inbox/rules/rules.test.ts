@@ -12,7 +12,10 @@ import {addMorning} from 'test/morning';
 import {simulateInbox} from 'test/simulation';
 import {
   MINUTE,
+  PATCH,
+  PUT,
   ids,
+  markAll,
   notifyOld,
   restart,
   rows,
@@ -71,6 +74,18 @@ test('three taps leave only what needs me, and background runs clear the next mo
     kind: 'rule',
     name: 'Everything else',
   });
+});
+
+test('after a night that brought many pages, "Mark all" is still one write', async () => {
+  const sim = await simulateInbox(0);
+  sim.setDevice({isForeground: false});
+  await sim.advance(24 * 60 * MINUTE);
+  addMorning(sim.world);
+  sim.setDevice({isForeground: true});
+  await sim.advance(5000);
+  markAll(sim);
+  await sim.until(() => !sim.world.unreadIds('ana').length);
+  expect([PUT, PATCH].map(it => sim.requests.find(it).length)).toEqual([1, 0]);
 });
 
 test.each([
