@@ -5,8 +5,8 @@ import {pullOf} from 'src/domain/thread/pull';
 import {commentsOf} from 'src/domain/thread/timeline';
 import type {Thread} from 'src/domain/thread/types';
 
-import {MAX_MATCHES, folded} from './references';
-import {type Editing, replaced} from './shortcuts';
+import {MAX_MATCHES, folded, withChoice} from './references';
+import type {Editing} from './shortcuts';
 
 // Not an e-mail address, a part of a link or the start of inline code.
 const TYPED = /(?:^|[^\w`/@])@([\w-]{0,39})$/;
@@ -17,10 +17,8 @@ export function mentionAt({text, start, end}: Editing): string | null {
   return TYPED.exec(text.slice(Math.max(0, end - 41), end))?.[1] ?? null;
 }
 
-export function withMention({text, end}: Editing, login: string): Editing {
-  const start = text.lastIndexOf('@', end - 1);
-  const rest = text.slice(end).match(/^[\w-]* ?/)?.[0] ?? '';
-  return replaced({text, start, end: end + rest.length}, `@${login} `);
+export function withMention(editing: Editing, login: string): Editing {
+  return withChoice(editing, `@${login}`, login);
 }
 
 /** Those who wrote last come first. Bots and deleted users cannot be mentioned. */

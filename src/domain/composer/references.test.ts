@@ -1,3 +1,4 @@
+import {withMention} from './mentions';
 import {matchReferences, numbersFor, termAt, withReference} from './references';
 
 const atEnd = (text: string) => ({text, start: text.length, end: text.length});
@@ -27,11 +28,30 @@ test.each([
 });
 
 test('a choice replaces the whole word at the cursor', () => {
-  expect(withReference({text: 'a #crash b', start: 5, end: 5}, 12)).toEqual({
+  expect(
+    withReference({text: 'a #crash b', start: 5, end: 5}, issue(12, 'Crash')),
+  ).toEqual({
     text: 'a #12 b',
     start: 6,
     end: 6,
   });
+});
+
+test.each([
+  ['@|can you look', '@tomas can you look'],
+  ['@|a cat', '@tomas a cat'],
+  ['@to|can you', '@tomas can you'],
+  ['@to|mas hi', '@tomas hi'],
+  ['see #1|and more', 'see #12 and more'],
+  ['see #1|2 too', 'see #12 too'],
+  ['#crash on|again', '#12 again'],
+])('a choice in %j keeps the words after it', (marked, expected) => {
+  const cursor = marked.indexOf('|');
+  const editing = {text: marked.replace('|', ''), start: cursor, end: cursor};
+  const {text} = marked.includes('@')
+    ? withMention(editing, 'tomas')
+    : withReference(editing, issue(12, 'Crash on start'));
+  expect(text).toBe(expected);
 });
 
 test('numbers match by prefix, the exact one first, ten at most', () => {

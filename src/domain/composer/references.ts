@@ -34,11 +34,29 @@ export function termAt({text, start, end}: Editing): string | null {
   return words.length > MAX_WORDS ? null : words.join(' ');
 }
 
-export function withReference(editing: Editing, number: number): Editing {
-  const {text, end} = editing;
-  const start = text.lastIndexOf('#', end - 1);
-  const rest = text.slice(end).match(/^\w* ?/)?.[0] ?? '';
-  return replaced({text, start, end: end + rest.length}, `#${number} `);
+/**
+ * Puts `choice` in place of what was typed from its sign on. The word after the
+ * cursor goes too only if it continues that, and is a part of `name`.
+ */
+export function withChoice(
+  {text, end}: Editing,
+  choice: string,
+  name: string,
+): Editing {
+  const start = text.lastIndexOf(choice[0]!, end - 1);
+  const typed = text.slice(start + 1, end);
+  const word = /^[\w-]*/.exec(text.slice(end))![0];
+  const isContinued = !!typed && folded(name).includes(folded(typed + word));
+  const wordEnd = isContinued ? end + word.length : end;
+  const space = Number(text[wordEnd] === ' ');
+  return replaced({text, start, end: wordEnd + space}, `${choice} `);
+}
+
+export function withReference(
+  editing: Editing,
+  {number, title}: Reference,
+): Editing {
+  return withChoice(editing, `#${number}`, `${number} ${title}`);
 }
 
 /** Without case, and with full-width digits and letters as plain ones. */

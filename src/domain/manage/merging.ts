@@ -72,11 +72,15 @@ export function findMergeBlocker(
   return status === 'BEHIND' ? 'behind' : null;
 }
 
-/** What to know about checks that do not block the merge. */
-export function findMergeWarning({
-  checks,
-  mergeStateStatus,
-}: Mergeability): string | null {
+/**
+ * What to know about checks that do not block the merge. GitHub's rollup counts
+ * failed runs that were rerun since, so `latestRuns` overrules a failing one.
+ */
+export function findMergeWarning(
+  {checks: rollup, mergeStateStatus}: Mergeability,
+  latestRuns?: CheckState,
+): string | null {
+  const checks = rollup === 'failing' ? (latestRuns ?? rollup) : rollup;
   if (checks === 'pending') return 'Some checks are still running.';
   return checks === 'failing' || mergeStateStatus === 'UNSTABLE'
     ? 'Some checks are failing, though they are not required.'

@@ -99,7 +99,6 @@ describe.each([...POSTS, ...EDITS])('%s', name => {
     const {github, session, writes} = await setUp();
     const {target, write, read} = writes[name]!;
     const before = read();
-    jest.replaceProperty(HTTP, 'timeoutMs', 700);
     for (const [fault, message] of [
       [{status: 403, message: 'Blocked'}, 'No permission: Blocked'],
       [404, 'Not found or no access'],
@@ -108,9 +107,13 @@ describe.each([...POSTS, ...EDITS])('%s', name => {
       ['hang', 'The request timed out.'],
     ] as const) {
       github.faults.once(write, fault);
+      // On a busy machine, any other call could outlast a short time-out.
+      if (fault === 'hang') jest.replaceProperty(HTTP, 'timeoutMs', 700);
       expect((await send(session, target, 'New')).failure?.message).toBe(
         message,
       );
+      jest.restoreAllMocks();
+      github.faults.clear();
       expect(draftOf(session, target)?.body).toBe('New');
       expect(read()).toEqual(before);
     }
@@ -289,7 +292,7 @@ test('a reply is not hidden in a pending review', async () => {
   const {github, session, writes, pull} = await setUp();
   github.world.addReview(pull, {author: 'ana', state: 'PENDING'});
   const {failure} = await send(session, writes.reply!.target);
-  expect(failure?.message).toMatch(/pending review/);
+  expect(failure?.message).toMatch(/pending review. Submit that first/);
 });
 
 test("one account's draft is not another's", async () => {

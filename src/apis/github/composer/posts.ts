@@ -1,7 +1,12 @@
 import type {Writing} from 'src/domain/composer/draft';
 import type {ReviewStatus} from 'src/domain/composer/review';
 import type {NewPostTarget} from 'src/domain/composer/target';
-import {FAILURES, RequestError} from 'src/domain/failure';
+import {
+  FAILURES,
+  type Failure,
+  RequestError,
+  toFailure,
+} from 'src/domain/failure';
 import {splitRepo} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
 
@@ -20,6 +25,12 @@ import {postReview} from './reviews';
 
 /** Empty for a comment that was posted but could not be read back. */
 export type Posted = {comment?: Comment; issueNumber?: number};
+
+const PENDING_REVIEW: Failure = {
+  kind: 'rejected',
+  message:
+    'GitHub takes no reply while you have a pending review. Submit that first, with Review in Actions.',
+};
 
 async function postIssue(
   github: GitHubClient,
@@ -73,11 +84,16 @@ async function postReply(
   {repo, number, firstCommentId}: Extract<NewPostTarget, {kind: 'reply'}>,
   body: string,
 ): Promise<Posted> {
-  const reply = await github.send<{node_id?: string} | undefined>({
-    method: 'POST',
-    path: apiPath`/repos/${repo}/pulls/${number}/comments/${firstCommentId}/replies`,
-    body: {body},
-  });
+  const reply = await github
+    .send<{node_id?: string} | undefined>({
+      method: 'POST',
+      path: apiPath`/repos/${repo}/pulls/${number}/comments/${firstCommentId}/replies`,
+      body: {body},
+    })
+    .catch((error: unknown) => {
+      const isPending = /one pending review/.test(toFailure(error).message);
+      throw isPending ? new RequestError(PENDING_REVIEW) : error;
+    });
   const id = reply.body?.node_id;
   if (!id) throw new RequestError(FAILURES.garbled);
   const answer = await query(github, PostedReplyDocument, {id}).catch(

@@ -81,7 +81,7 @@ export function BodyEditor({
       <ReferenceSuggestions
         repo={repo}
         term={(!field.readOnly && mention === null && termAt(editing)) || ''}
-        onChoose={number => edit(withReference(editing, number))}
+        onChoose={reference => edit(withReference(editing, reference))}
       />
       <Toolbar
         disabled={field.readOnly}

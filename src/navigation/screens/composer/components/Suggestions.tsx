@@ -8,7 +8,7 @@ import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {stateLook} from 'src/components/labels/stateLook';
 import {matchPeople, peopleIn} from 'src/domain/composer/mentions';
-import {matchReferences} from 'src/domain/composer/references';
+import {type Reference, matchReferences} from 'src/domain/composer/references';
 import {toFailure} from 'src/domain/failure';
 import type {Thread} from 'src/domain/thread/types';
 import {useDebounced} from 'src/hooks/useDebounced';
@@ -39,7 +39,7 @@ type ReferenceProps = {
   repo: string;
   /** What follows the "#" at the cursor; empty when there is none. */
   term: string;
-  onChoose: (number: number) => void;
+  onChoose: (reference: Reference) => void;
 };
 
 export function ReferenceSuggestions({
@@ -70,7 +70,8 @@ export function ReferenceSuggestions({
   }
   return (
     <SuggestionList>
-      {matches.map(({number, title, state, type}) => {
+      {matches.map(reference => {
+        const {number, title, state, type} = reference;
         const {name, icon, color} = stateLook(state, type);
         return (
           <Touchable
@@ -78,7 +79,7 @@ export function ReferenceSuggestions({
             label={`#${number} ${title}`}
             accessibilityHint={name}
             style={styles.row}
-            onPress={() => onChoose(number)}>
+            onPress={() => onChoose(reference)}>
             <Octicon name={icon} color={color} />
             <Text variant="label" color="secondary">
               #{number}

@@ -41,7 +41,9 @@ export function MergeForm({thread, options, isChecking}: Props): ReactElement {
   // A 409 says that the head has moved, even while reads still lag behind.
   const hasMoved = toFailure(mutation[1].error).status === 409;
   const blocker = hasMoved ? 'moved' : findMergeBlocker(options, pull);
-  const note = blocker ? MERGE_BLOCKERS[blocker] : findMergeWarning(options);
+  const note = blocker
+    ? MERGE_BLOCKERS[blocker]
+    : findMergeWarning(options, pull.checks?.state);
   const [method, setMethod] = useState(options.defaultMethod);
   // Until the user types, the title follows the method.
   const [typed, setTyped] = useState<string | null>(null);

@@ -107,6 +107,20 @@ it('leaves a newer milestone, and clears it only when asked again', async () => 
   expect(pull.milestone).toBeNull();
 });
 
+it('does not warn of a failed check whose rerun passed', async () => {
+  await openPull({
+    checks: [
+      {name: 'test', state: 'FAILURE', startedAt: '2026-01-01T00:00:00Z'},
+      {name: 'test', state: 'SUCCESS', startedAt: '2026-01-01T01:00:00Z'},
+    ],
+  });
+  await screen.findByLabelText(/^Checks pass/);
+  await press('Actions');
+  await press('Merge');
+  await screen.findByLabelText('Confirm merge');
+  expect(screen.queryAllByText(/checks are failing/).length).toBe(0);
+});
+
 it('mentions failing checks, and does not merge into a branch unseen', async () => {
   const {pull} = await openPull({mergeStateStatus: 'UNSTABLE'});
   await press('Actions');
