@@ -49,18 +49,21 @@ export function describeMovedHead(headOid: string): string {
   return `This review is of ${headOid.slice(0, 7)}. New commits have been pushed since.`;
 }
 
+/** A pending review keeps the commit that it began on, whatever `headOid` is. */
 export function describePending(
   {body, commentCount, commitOid}: PendingReview,
   headOid: string,
+  latestOid: string,
 ): string {
   const parts = [
     commentCount > 0 && counted(commentCount, 'comment'),
     !!body.trim() && 'the summary below',
   ].filter(Boolean);
   const contents = parts.length ? `, with ${parts.join(' and ')}` : '';
-  const commit =
-    commitOid && commitOid !== headOid
-      ? ` Both will count for ${commitOid.slice(0, 7)}, the commit that it began on.`
-      : '';
-  return `Send also submits your pending review from GitHub${contents}.${commit}`;
+  const sending = `Send also submits your pending review from GitHub${contents}.`;
+  const oid = commitOid ?? headOid;
+  if (oid !== latestOid) return `${sending} ${describeMovedHead(oid)}`;
+  return oid === headOid
+    ? sending
+    : `${sending} It is of ${oid.slice(0, 7)}, a newer commit than the one you saw here.`;
 }

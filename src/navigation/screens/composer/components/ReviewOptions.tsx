@@ -41,14 +41,17 @@ export function ReviewOptions({
   };
   return (
     <>
-      {headOid !== latestOid && (
+      {!pending && headOid !== latestOid && (
         <Banner
           message={describeMovedHead(headOid)}
           action={canMove ? move : undefined}
         />
       )}
-      {pending && <Banner message={describePending(pending, headOid)} />}
-      {!!pending?.body.trim() && <SourceText text={pending.body} />}
+      {pending && (
+        <SourceText text={pending.body.trim()}>
+          <Banner message={describePending(pending, headOid, latestOid)} />
+        </SourceText>
+      )}
       <View role="radiogroup" aria-label="Verdict" style={styles.verdicts}>
         {allowedVerdicts(target.isAuthor).map(one => (
           <FilterChip

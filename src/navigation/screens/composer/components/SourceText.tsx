@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
@@ -6,8 +6,11 @@ import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
+/** `children` go above the text, and scroll with it. */
+type Props = {text: string; children?: ReactNode};
+
 /** A post's Markdown source above the editor, to read and to copy from. */
-export function SourceText({text}: {text: string}): ReactElement {
+export function SourceText({text, children}: Props): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -15,9 +18,12 @@ export function SourceText({text}: {text: string}): ReactElement {
       tabIndex={0}
       keyboardShouldPersistTaps="always"
       style={styles.box}>
-      <Text selectable variant="small" style={styles.text}>
-        {text}
-      </Text>
+      {children}
+      {!!text && (
+        <Text selectable variant="small" style={styles.text}>
+          {text}
+        </Text>
+      )}
     </ScrollView>
   );
 }
