@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import {picture} from 'standin/web/pictures';
 
-import {expect, signIn, tapAfterPause, test} from './support';
+import {expect, signIn, test} from './support';
 import {openRepository} from './support/repository';
 
 const button = (page, name) => page.getByRole('button', {name, exact: true});
@@ -78,7 +78,7 @@ test('a new issue is in the list on the way back', async ({page, github}) => {
   await expect(page.getByText('No open issues')).toBeVisible();
   await button(page, 'New issue').click();
   await page.getByRole('textbox', {name: 'Title'}).fill('It leaks');
-  await tapAfterPause(button(page, 'Send'));
+  await button(page, 'Send').click();
   await expect(page.getByTestId('timeline')).toBeVisible();
   await button(page, 'Back').last().click();
   await expect(button(page, 'It leaks')).toBeVisible();
