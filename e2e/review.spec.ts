@@ -29,7 +29,10 @@ test('a long repository keeps its number, and a long path its file and lines', a
   page,
 }) => {
   await page.setViewportSize({width: 320, height: 844});
-  for (const end of [/^\s#48213$/, '…/internal/retries/upload.ts, lines 2–3']) {
+  for (const end of [
+    /^\s#48213$/,
+    '…/internal/retries/upload.ts, lines 2–\u20603',
+  ]) {
     const text = page.getByText(end);
     await expect(text).toBeInViewport({ratio: 1});
     expect(await text.evaluate(one => one.scrollWidth - one.clientWidth)).toBe(

@@ -61,3 +61,11 @@ export function wholeCodeLines(text: string, id: string): string[] {
   }
   return [];
 }
+
+/** The code of each `suggestion` block. */
+export function suggestedCode(text: string): string[] {
+  const document = wholeDocument(text);
+  return [...elementsOf(document.root, document)]
+    .filter(({attributes}) => attributes.lang?.toLowerCase() === 'suggestion')
+    .map(element => textOf(element, document.definitions).replace(/\n$/, ''));
+}

@@ -5,6 +5,7 @@ import {useSheetHost} from 'src/contexts/SheetHost';
 import type {SubjectRef} from 'src/domain/subject';
 import type {Comment} from 'src/domain/thread/types';
 import {useShare} from 'src/hooks/useShare';
+import {suggestedCode} from 'src/markdown/parse/find';
 import {ComposeRows} from 'src/navigation/screens/composer/entries/ComposeRows';
 
 import {DeleteRow} from './DeleteRow';
@@ -15,6 +16,8 @@ type Props = {subject: SubjectRef; comment: Comment};
 function CommentMenu({subject, comment}: Props): ReactElement {
   const sheets = useSheetHost();
   const {copy, share} = useShare();
+  const suggested =
+    comment.kind === 'reviewComment' && suggestedCode(comment.body).join('\n');
   const closing = (act: () => unknown) => (): void => {
     sheets.close();
     act();
@@ -28,6 +31,13 @@ function CommentMenu({subject, comment}: Props): ReactElement {
           label="Copy text"
           icon="copy-outline"
           onPress={closing(() => copy(comment.body, 'Text copied'))}
+        />
+      )}
+      {!!suggested && (
+        <MenuRow
+          label="Copy suggested code"
+          icon="code-slash-outline"
+          onPress={closing(() => copy(suggested, 'Code copied'))}
         />
       )}
       <MenuRow

@@ -17,9 +17,11 @@ export function PathLabel({
   color = 'accentInk',
 }: Props): ReactElement {
   const end = lines && `, ${lines}`;
+  // A no-break space and a word joiner keep "lines 8–9" on one line.
+  const unbroken = end.replace(/ (?=\d)/, '\u00a0').replace('–', '–\u2060');
   return (
     <Text variant="code" color={color} style={styles.label}>
-      {shortPath(path, COLUMNS - end.length) + end}
+      {shortPath(path, COLUMNS - end.length) + unbroken}
     </Text>
   );
 }

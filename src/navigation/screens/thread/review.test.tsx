@@ -1,4 +1,5 @@
-import {screen, within} from '@testing-library/react-native';
+import Clipboard from '@react-native-clipboard/clipboard';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {goTo, openApp, shown, tap} from 'test/screens';
 
@@ -36,6 +37,15 @@ test('a suggestion longer than a cell is one diff, shown in steps', async () => 
   await tap('Show 67 more lines');
   const box = screen.getByLabelText('Suggested change');
   expect(within(box).getAllByTestId('diff-line')).toHaveLength(91);
+});
+
+test("a comment's menu copies only the code that it suggests", async () => {
+  const body = 'Try:\r\n```suggestion\r\n  two();\r\n```\r\n```\r\nlog\r\n```';
+  await openPull({}, [{line: 2, body}]);
+  fireEvent(await screen.findByText('Try:'), 'longPress');
+  await tap('Copy suggested code');
+  await shown('Code copied');
+  expect(Clipboard.setString).toHaveBeenLastCalledWith('  two();');
 });
 
 test('a failing check says why, after a failed try too', async () => {
