@@ -15,7 +15,7 @@ type CommentSource = {
   pageUrl: string;
   /** Absent in a preview, where other sites' pictures load only on a tap. */
   commentId?: string;
-} & Pick<MarkdownOptions, 'onJump' | 'suggestionBase'>;
+} & Pick<MarkdownOptions, 'onJump' | 'suggestionBase' | 'newestNumber'>;
 
 /** Stable options for drawing a comment, or a preview of one. */
 export function useMarkdownOptions({
@@ -24,6 +24,7 @@ export function useMarkdownOptions({
   commentId,
   onJump,
   suggestionBase,
+  newestNumber,
 }: CommentSource): MarkdownOptions {
   const dispatch = useAccountDispatch();
   const onLink = useOpenLink();
@@ -47,6 +48,7 @@ export function useMarkdownOptions({
       onJump,
       loadFile,
       suggestionBase,
+      newestNumber,
       async resolveImage(src) {
         if (!commentId) return null;
         const find = async (maxAgeSeconds?: number): Promise<string | null> =>
@@ -62,6 +64,7 @@ export function useMarkdownOptions({
       commentId,
       dispatch,
       loadFile,
+      newestNumber,
       onJump,
       onLink,
       pageUrl,

@@ -29,18 +29,18 @@ function openHref(
 }
 
 function Blocks({cell: {id, text, from, to}, options}: Props): ReactNode {
-  const {mode, webUrl, repository, pageUrl} = options;
+  const {mode, webUrl, repository, pageUrl, newestNumber} = options;
   const toggled = useFoldsOf(id);
   const views = useMemo(
     () =>
       renderLayout(
         layoutCell(
           {text, from, to},
-          {mode, webUrl, repository, pageUrl},
+          {mode, webUrl, repository, pageUrl, newestNumber},
           toggled,
         ),
       ),
-    [text, from, to, mode, webUrl, repository, pageUrl, toggled],
+    [text, from, to, mode, webUrl, repository, pageUrl, newestNumber, toggled],
   );
   const context = useMemo(
     (): CellContextValue => ({

@@ -28,7 +28,7 @@ test.each([
   ['[#12 @mira](HTTPS://Example.com)', ['https://example.com/']],
   ['[up](../pull/3)', [`${REPO}/pull/3`]],
   ['`#12 @mira` C#1 #12px #0 1234567 defaced README.md a/@b', []],
-  ['#123456 #000000 #12345678 #1a2b3c #1a2b3c4d', []],
+  ['#000000 #1a2b3c #1a2b3c4d', []],
   ['GH-123456', [`${REPO}/issues/123456`]],
   ['123e4567-e89b-12d3-a456-426614174000', []],
 ])('links in %j', (body, links) => {
@@ -53,11 +53,18 @@ test('shortens hashes and pasted links to issues', () => {
   expect(visibleText()).toBe('0a1b2c3! #3 (comment) a/b#4');
 });
 
-test('six digits are a reference where the numbers are that high', () => {
-  expect(linksIn('#123456', {pageUrl: `${REPO}/pull/98000`})).toEqual([
-    `${REPO}/issues/123456`,
-  ]);
-});
+test.each([
+  [900, []],
+  [120_000, [123456]],
+  [undefined, [123456, 12345678]],
+])(
+  'where the newest issue is %s, digits link to %j',
+  (newestNumber, linked) => {
+    expect(linksIn('#123456 #12345678', {newestNumber})).toEqual(
+      linked.map(number => `${REPO}/issues/${number}`),
+    );
+  },
+);
 
 test.each([
   [`${REPO}/issues/3?from=mail#event-5`, '#3 (comment)'],

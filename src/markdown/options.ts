@@ -9,6 +9,8 @@ export type MarkdownOptions = {
   webUrl: string;
   /** `owner/name`. */
   repository: string;
+  /** The repository's highest issue number, which tells `#123456` from a colour. */
+  newestNumber?: number;
   /** Where a README lives, for its relative links and images. */
   file?: {ref: string; path: string};
   /** The text's own page on GitHub. */

@@ -110,7 +110,14 @@ export function diffRows<Cell extends {key: string}>(
         comments.some(comment => isNew(comment, layout)),
       ),
     };
-    if (!isOpen) return [header];
+    if (!isOpen) {
+      // A remark on a lock file would otherwise start hidden with its lines.
+      const remarks = isViewed ? [] : threads.filter(isWholeFile);
+      return [
+        header,
+        ...remarks.flatMap(thread => threadPartRows(thread, false, layout)),
+      ];
+    }
     const body = withThreads(
       lineRows(file),
       threads,

@@ -1,7 +1,9 @@
+import {compact, maxBy} from 'es-toolkit';
+
 import {newCommits} from 'src/domain/thread/newCommits';
 import {hasReliableTime, isComment, itemsOf} from 'src/domain/thread/timeline';
 import type {
-  Comment,
+  OwnReview,
   PullThread,
   TimelineEvent,
   TimelineItem,
@@ -18,18 +20,17 @@ export function isPush(item: TimelineItem): item is TimelineEvent {
 }
 
 /** GitHub also wraps each reply in a review, which does not count as one. */
-function lastOwnReview(thread: PullThread): Comment | undefined {
-  return itemsOf(thread.timeline)
+function lastOwnReview(thread: PullThread): OwnReview | undefined {
+  const loaded = itemsOf(thread.timeline)
     .filter(isComment)
-    .findLast(
-      ({id, verdict, body, viewerDidAuthor, isPending}) =>
-        verdict &&
-        viewerDidAuthor &&
-        !isPending &&
-        (verdict !== 'commented' ||
-          body.trim() ||
-          thread.reviewThreads.some(({reviewId}) => reviewId === id)),
-    );
+    .filter(one => one.verdict && one.viewerDidAuthor && !one.isPending);
+  const reviews = compact([...loaded, thread.pull.ownReview]).filter(
+    ({id, verdict, body}) =>
+      verdict !== 'commented' ||
+      body.trim() ||
+      thread.reviewThreads.some(({reviewId}) => reviewId === id),
+  );
+  return maxBy(reviews.reverse(), ({createdAt}) => createdAt);
 }
 
 /** The last read, with the user's last review counted as one. */

@@ -132,6 +132,11 @@ export type Check = {
 
 export type CheckList = {checks: Check[]; isPartial: boolean};
 
+export type OwnReview = Pick<
+  Comment,
+  'id' | 'verdict' | 'body' | 'createdAt' | 'commitOid'
+>;
+
 export type PullDetails = {
   baseRef: string;
   headRef: string;
@@ -140,6 +145,8 @@ export type PullDetails = {
   additions: number;
   deletions: number;
   reviewers: Reviewer[];
+  /** The viewer's latest review, which may lie in the timeline's gap. */
+  ownReview?: OwnReview;
   checks: {state: CheckState; total: number} | null;
 };
 
@@ -188,6 +195,8 @@ export type Thread = ThreadHeader & {
   /** The thread includes all activity up to this time. 0 for a first page. */
   currentAsOf: number;
   missing?: Missing;
+  /** The repository's highest issue or pull request number, if it is known. */
+  newestNumber?: number;
 };
 
 export type PullThread = Extract<Thread, PullRef>;

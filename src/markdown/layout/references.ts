@@ -19,14 +19,14 @@ const LOGIN = '[a-z\\d][\\w-]{0,38}';
 const REPOSITORY = `${LOGIN}/[\\w.-]{1,100}`;
 const HASH = '[\\da-f]{7,40}(?![\\w-])';
 
-/** How far past a thread's own number its comments are taken to refer. */
-const MAX_NUMBER_RATIO = 20;
-
-/** `#123456` is a colour, unless the repository has numbers near that size. */
-function isColor(text: string, pageUrl: string): boolean {
-  if (!/^#\d{6}(?:\d\d)?$/.test(text)) return false;
-  const own = /\/(?:issues|pull|discussions)\/(\d+)/.exec(pageUrl)?.[1];
-  return Number(text.slice(1)) > MAX_NUMBER_RATIO * Number(own ?? 0);
+/**
+ * `#123456` is a colour only where no such issue can exist. The margin covers
+ * discussions, and issues opened since the thread was fetched.
+ */
+function isColor(text: string, newestNumber = Infinity): boolean {
+  return (
+    /^#\d{6}(?:\d\d)?$/.test(text) && Number(text.slice(1)) > 2 * newestNumber
+  );
 }
 
 const RULES: AutolinkRule[] = [
@@ -40,8 +40,8 @@ const RULES: AutolinkRule[] = [
   {
     pattern: `(?:${REPOSITORY}#|#|GH-)[1-9]\\d{0,8}(?!\\w)`,
     commentsOnly: true,
-    read(text, {webUrl, repository, pageUrl}) {
-      if (isColor(text, pageUrl)) return undefined;
+    read(text, {webUrl, repository, newestNumber}) {
+      if (isColor(text, newestNumber)) return undefined;
       const [named, number] = text.replace(/^GH-/i, '#').split('#');
       return {text, href: `${webUrl}/${named || repository}/issues/${number}`};
     },

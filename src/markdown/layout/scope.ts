@@ -6,7 +6,7 @@ import type {TextFormat} from './nodes';
 
 export type LayoutOptions = Pick<
   MarkdownOptions,
-  'mode' | 'webUrl' | 'repository' | 'pageUrl'
+  'mode' | 'webUrl' | 'repository' | 'pageUrl' | 'newestNumber'
 >;
 
 /** What laying out one cell needs to know, at one depth of the tree. */

@@ -1,4 +1,5 @@
 import type {GitHubClient} from 'src/apis/github/client';
+import {nodesOf} from 'src/apis/github/graphql';
 import {ThreadDocument} from 'src/apis/github/operations.generated';
 import {type IssueOrPullRef, splitRepo} from 'src/domain/subject';
 import {
@@ -101,13 +102,21 @@ export async function fetchIssueOrPull(
         threads: Math.ceil(last * THREADS_PER_ITEM),
       },
       options,
-      data => data.repository?.issueOrPullRequest,
+      ({repository}) =>
+        repository?.issueOrPullRequest && {
+          ...repository.issueOrPullRequest,
+          newest: [
+            ...nodesOf(repository.issues),
+            ...nodesOf(repository.pullRequests),
+          ],
+        },
     ),
   );
   const header = toHeader(node);
   const threads = 'reviewThreads' in node ? node.reviewThreads : null;
   const first: Thread = {
     ...header,
+    newestNumber: Math.max(number, ...node.newest.map(one => one.number)),
     opening: toOpening(node),
     timeline: withPage(
       {head: [], gap: UNFETCHED_GAP, tail: []},

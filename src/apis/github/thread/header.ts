@@ -1,4 +1,5 @@
 import type {
+  OwnReview,
   PullDetails,
   Reviewer,
   ThreadHeader,
@@ -57,6 +58,19 @@ function toReviewers(pull: PullFields): Reviewer[] {
   return [...reviewers.values()];
 }
 
+function toOwnReview({
+  viewerLatestReview: review,
+}: PullFields): OwnReview | undefined {
+  if (!review?.submittedAt) return undefined;
+  return {
+    id: review.id,
+    verdict: toVerdict(review.state),
+    body: review.body,
+    createdAt: Date.parse(review.submittedAt),
+    commitOid: review.commit?.oid,
+  };
+}
+
 function toPullDetails(pull: PullFields): PullDetails {
   const fork = pull.isCrossRepository && pull.headRepositoryOwner?.login;
   const rollup = pull.statusCheckRollup;
@@ -68,6 +82,7 @@ function toPullDetails(pull: PullFields): PullDetails {
     additions: pull.additions,
     deletions: pull.deletions,
     reviewers: toReviewers(pull),
+    ownReview: toOwnReview(pull),
     checks:
       rollup && isRollupReliable(rollup)
         ? {state: toCheckState(rollup.state), total: rollup.contexts.totalCount}

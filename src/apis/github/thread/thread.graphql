@@ -132,11 +132,33 @@ fragment HeaderFields on IssueOrPullRequest {
     latestOpinionatedReviews(first: 100) {
       ...VerdictFields
     }
+    viewerLatestReview {
+      id
+      state
+      body
+      submittedAt
+      commit {
+        oid
+      }
+    }
     statusCheckRollup {
       state
       contexts {
         totalCount
       }
+    }
+  }
+}
+
+fragment NewestNumbers on Repository {
+  issues(last: 1) {
+    nodes {
+      number
+    }
+  }
+  pullRequests(last: 1) {
+    nodes {
+      number
     }
   }
 }
@@ -162,5 +184,6 @@ query Thread(
         }
       }
     }
+    ...NewestNumbers
   }
 }

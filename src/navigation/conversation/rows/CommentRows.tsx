@@ -16,6 +16,8 @@ import type {Cell} from 'src/markdown/cells';
 import {useCommentMenu} from 'src/navigation/conversation/CommentMenu';
 import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
 import {ReplyButton} from 'src/navigation/screens/composer/entries/ReplyButton';
+import {useAccountSelector} from 'src/redux/store/hooks';
+import {selectThread} from 'src/redux/thread/threadApi';
 
 import {useRowContext} from './RowContext';
 import {useBubbleStyles} from './bubble';
@@ -47,12 +49,16 @@ export function CommentPart({
 }
 
 export function BodyRow({comment, cell}: Props & {cell: Cell}): ReactElement {
-  const {repo, jumpTo} = useRowContext();
+  const {subject, repo, jumpTo} = useRowContext();
+  const newestNumber = useAccountSelector(
+    state => selectThread(state, subject)?.newestNumber,
+  );
   const options = useMarkdownOptions({
     repo,
     pageUrl: comment.url,
     commentId: comment.id,
     onJump: jumpTo,
+    newestNumber,
     suggestionBase: useSuggestionBase(comment),
   });
   return (

@@ -109,3 +109,12 @@ test('a pull request shows deployments and comments on its commits', async () =>
   expect(screen.getAllByText(/^On pool.js in \w{7}$/)).toHaveLength(2);
   screen.getByText(/^mira deployed this to staging and production/);
 });
+
+test('an old thread links to a six-digit issue, and not to a colour', async () => {
+  await open(({world}) => {
+    world.addIssue(repo, {body: 'As in #123456, the text is #999999'});
+    world.addPull(repo, {number: 123456});
+  });
+  await screen.findByRole('link', {name: '#123456'});
+  expect(screen.queryByRole('link', {name: '#999999'})).toBeNull();
+});

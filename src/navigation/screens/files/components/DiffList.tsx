@@ -17,6 +17,7 @@ import {type ThreadPlace, nextThread} from 'src/domain/files/threads';
 import type {SubjectRef} from 'src/domain/subject';
 import {type ScrollTarget, indexOf} from 'src/hooks/scrollHold/scrollTarget';
 import {useScrollHold} from 'src/hooks/scrollHold/useScrollHold';
+import {useIsScreenReaderOn} from 'src/hooks/useIsScreenReaderOn';
 import type {Cell} from 'src/markdown/cells';
 import {RowContext} from 'src/navigation/conversation/rows/RowContext';
 
@@ -67,6 +68,7 @@ export function DiffList(props: Props): ReactElement {
   const {repo, subject, pages, rows, place, threads, review} = props;
   const {setOpen, setViewed, onGo, onFileChange} = props;
   const list = useRef<FlashListRef<DiffRow<Cell>>>(null);
+  const isScreenReaderOn = useIsScreenReaderOn();
   const headers = useMemo(
     () => [...rows.keys()].filter(index => rows[index]!.kind === 'file'),
     [rows],
@@ -159,7 +161,8 @@ export function DiffList(props: Props): ReactElement {
           keyExtractor={keyOf}
           getItemType={kindOf}
           renderItem={renderRow}
-          stickyHeaderIndices={headers}
+          // A sticky header is a second copy, which a screen reader would read too.
+          stickyHeaderIndices={isScreenReaderOn ? undefined : headers}
           ListFooterComponent={pages.hasNext && !pages.isError ? Spinner : null}
         />
       </View>
