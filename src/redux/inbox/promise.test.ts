@@ -100,15 +100,21 @@ function bump({world, oracle}, {id}) {
   );
 }
 
+const showsSnoozed = ({sim}) =>
+  sim.select(state => state.inboxView.filter) === 'snoozed';
+
 const STEPS = {
   swipe: (run, n) => onRow(run, n, row => clearRows([row])),
   done: (run, n) =>
     onRow(run, n, row =>
       clearRows([row], {action: pickOf(['done', 'mute'], n)}),
     ),
-  open: (run, n) => onRow(run, n, markOpened),
+  open(run, n) {
+    // Opening a snoozed row does not clear it.
+    if (!showsSnoozed(run)) onRow(run, n, markOpened);
+  },
   markAll(run) {
-    if (run.sim.select(state => state.inboxView.filter) === 'snoozed') return;
+    if (showsSnoozed(run)) return;
     clear(run, run.sim.select(selectListed), () =>
       run.sim.dispatch(prepareSweep()).confirm(),
     );
