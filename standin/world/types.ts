@@ -198,7 +198,7 @@ export type DiscussionComment = Post<'DiscussionComment'> & {
   deletedAt: Time | null;
 };
 
-export type CommitComment = Post<'CommitComment'> & {
+type CommitComment = Post<'CommitComment'> & {
   commit: Commit;
   path: string | null;
 };
