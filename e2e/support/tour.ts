@@ -265,7 +265,7 @@ const SECTIONS = {
     await scrollTo(control('Show newest'), -1500);
     await stop('gap', control(/^Jump to/));
     await tap('Back');
-    await open(/^Bump checksum/);
+    await open(/^Rewrite the install guide/);
     await tap(/^Next/);
     await stop('notice', control('Open on GitHub'));
     await tap('Back');
