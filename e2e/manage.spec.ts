@@ -272,5 +272,14 @@ test('a read-only account is offered no change', async ({page, github}) => {
   await button(page, 'Actions').click();
   await expect(
     sheet(page).getByRole('button').filter({hasText: /\w/}),
-  ).toHaveText([/Bookmark/, /Share/, /Open on GitHub/]);
+  ).toHaveText([
+    /Put back/,
+    /Snooze/,
+    /Done/,
+    /Mute/,
+    /Review/,
+    /Bookmark/,
+    /Share/,
+    /Open on GitHub/,
+  ]);
 });
