@@ -24,7 +24,7 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
   const colors = useColors();
   const {webUrl} = useSession().github.host;
   const [tab, setTab] = useState(route.params.tab ?? 'conversation');
-  const open = useThread(route.params);
+  const open = useThread(route.params, tab);
   const {subject, thread, landing, failure, refresh} = open;
   // A link to this same thread may lead to its other tab.
   const [tabLanding, setTabLanding] = useState(landing);

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {selectThread} from 'src/redux/thread/threadApi';
+import {refreshThread, selectThread} from 'src/redux/thread/threadApi';
 import {withQuickTiming} from 'test/inbox';
 import {goTo, openApp, shown, tap} from 'test/screens';
 
@@ -60,6 +60,29 @@ test('the header and the inbox row agree with the checks sheet', async () => {
   await tap('Checks fail');
   await shown(/lint/);
   await screen.findByLabelText('Checks pass', COVERED);
-  expect(screen.queryByText('Checks fail', COVERED)).toBeNull();
+  expect(screen.queryByLabelText('Checks fail', COVERED)).toBeNull();
   expect(rowLabel(id)).toMatch(/Checks pass/);
+});
+
+test('a comment that loads behind the Files tab is new at the next visit', async () => {
+  let topic;
+  const {github, session} = await openApp(world => {
+    topic = world.addPull(repo, {number: 1, body: 'Opening post'});
+  });
+  const subject = {type: 'PullRequest', repo, number: 1} as const;
+  goTo('Thread', subject);
+  await shown('Opening post');
+  await waitFor(() =>
+    expect(session.store.getState().visits.byKey).not.toEqual({}),
+  );
+  await tap(/^Files/);
+  github.world.clock.advance(60);
+  github.world.addComment(topic, {author: 'bo'});
+  await act(() => session.store.dispatch(refreshThread(subject, {})));
+  await tap('Back');
+  await waitFor(() =>
+    expect(screen.queryByTestId('timeline', COVERED)).toBeNull(),
+  );
+  goTo('Thread', subject);
+  await shown('1 new');
 });

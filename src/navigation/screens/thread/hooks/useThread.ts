@@ -36,8 +36,11 @@ export type ShownThread = {
 };
 
 /** Loads a route's thread, and marks its notification once it has been shown. */
-export function useThread(params: Routes['Thread']): ShownThread {
-  const {origin, tab} = params;
+export function useThread(
+  params: Routes['Thread'],
+  tab: Routes['Thread']['tab'],
+): ShownThread {
+  const {origin} = params;
   const dispatch = useAccountDispatch();
   const {store} = useSession();
   const [subject] = useState(() => refOf(params));
@@ -81,6 +84,7 @@ export function useThread(params: Routes['Thread']): ShownThread {
     if (isSeen && origin) dispatch(markOpened(origin));
   }, [dispatch, isSeen, origin]);
   useEffect(() => {
+    // What arrives behind the Files tab is still new at the next visit.
     if (!isSeen || tab === 'files') return;
     dispatch(threadVisited({key: subjectKey(subject), ...visitOf(thread)}));
   }, [dispatch, isSeen, subject, tab, thread]);
