@@ -126,6 +126,26 @@ test('a thread read here before lands on its new comment, past an outdated copy'
   await expect(inList(page, 'The new one')).toBeInViewport();
 });
 
+test('an outdated copy moves to the new comment when that arrives 2.5 seconds later', async ({
+  page,
+  github: {world, faults},
+}) => {
+  const {id} = world.notify('ana', {topic: seedIssue(world, 30)});
+  await signIn(page, world.addToken('ana'));
+  await rowOf(page, id).click();
+  await expect.poll(() => world.unreadIds('ana')).toEqual([]);
+  await goBack(page);
+
+  world.bump(id, {body: 'The new one'});
+  faults.latency = 2500;
+  await page.reload();
+  await rowOf(page, id).click();
+  await expect(page.getByTestId('thread-banner')).toContainText('Updating…');
+  await expect(inList(page, 'Comment 29')).toBeInViewport();
+  expect(await watchDivider(page, async () => {})).toEqual(AT_REST);
+  await expect(inList(page, 'The new one')).toBeInViewport();
+});
+
 test("a link into the same thread's gap scrolls there, and opens no second copy", async ({
   page,
   github: {world},
