@@ -188,6 +188,25 @@ test('Next thread visits remarks on lines, on whole files and on renamed files',
   }
 });
 
+test('a long remark on a long file name fits, and leads to all its lines', async ({
+  page,
+  github,
+}) => {
+  const path = `src/${'VeryLong'.repeat(7)}.tsx`;
+  const pull = github.world.addPull('harbor/engine', {
+    files: [{filename: path, patch: added(200)}],
+  });
+  github.world.addReview(pull, {threads: [{path, startLine: 92, line: 99}]});
+  await openPull(page, github, pull);
+  const label = page.getByTestId('timeline').getByText(/VeryLong\.tsx/);
+  await expect(label).toBeInViewport({ratio: 1});
+  await label.click();
+  const first = diffOf(page).getByText('line 92', {exact: true});
+  await expect(first).toBeInViewport();
+  const stuck = await header(page, path).boundingBox();
+  expect((await first.boundingBox()).y).toBeGreaterThan(stuck.y + stuck.height);
+});
+
 function reviewedPull(world) {
   const at = span => ({at: world.clock.ago(span)});
   const files = ['one', 'three', 'two'].map(name => ({

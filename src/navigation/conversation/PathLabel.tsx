@@ -26,4 +26,5 @@ export function PathLabel({
   );
 }
 
-const styles = StyleSheet.create({label: {flexShrink: 1}});
+// A browser would otherwise keep the label as wide as a long file name.
+const styles = StyleSheet.create({label: {flexShrink: 1, minWidth: 0}});

@@ -1,4 +1,5 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {clamp} from 'es-toolkit';
 import {
   type ReactElement,
   useCallback,
@@ -48,14 +49,24 @@ type Props = {
   onFileChange(index: number): void;
 };
 
-/** Leaves a few of the lines above a thread in view. */
-const THREAD_INSET = FILE_HEADER_HEIGHT + 110;
+const LINE_HEIGHT = 22;
+/** How many of the lines above a thread stay in view. */
+const LINES_ABOVE = {min: 5, max: 14};
 /** Another page is loaded this many rows before it is needed. */
 const ROWS_AHEAD = 80;
 
 const keyOf = ({key}: DiffRow<Cell>): string => key;
 const kindOf = (row: DiffRow<Cell>): string =>
   row.kind === 'thread' ? `thread ${row.row?.kind}` : row.kind;
+
+/** Leaves room above a thread for the lines that it is on. */
+function threadInset(first: DiffRow<Cell>): number {
+  const head = first.kind === 'thread' ? first.row : null;
+  const {line, start} = head?.kind === 'threadHead' ? head.thread : {};
+  const count = line && start ? line - start.line + 1 : 1;
+  const lines = clamp(count, LINES_ABOVE.min, LINES_ABOVE.max);
+  return FILE_HEADER_HEIGHT + lines * LINE_HEIGHT;
+}
 
 /** The first row of which more than a rounding error shows. */
 function topIndex(list: FlashListRef<DiffRow<Cell>>): number {
@@ -76,7 +87,8 @@ export function DiffList(props: Props): ReactElement {
 
   const target = useMemo((): ScrollTarget => {
     const {path, threadId: key} = place;
-    if (key && indexOf(rows, {key}) >= 0) return {key, inset: THREAD_INSET};
+    const first = key && rows[indexOf(rows, {key})];
+    if (first) return {key, inset: threadInset(first)};
     const file = path && findFile(pages.files, path);
     return file ? {key: fileKey(file.path)} : 'top';
   }, [place, rows, pages.files]);
