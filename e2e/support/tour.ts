@@ -146,8 +146,8 @@ const SECTIONS = {
     await enter();
     await open(/^Retry uploads/);
     await stop('thread', /^\d+ new$/);
-    await tap('Details');
-    await stop('details', 'Branches');
+    await tap(/, details$/);
+    await stop('details', /^Changes$/);
     await tap('Dismiss');
     await tap(/^Checks/);
     await stop('checks', page.getByRole('dialog').getByRole('link').first());

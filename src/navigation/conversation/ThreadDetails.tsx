@@ -11,6 +11,9 @@ import {themedStyles} from 'src/theme/useColors';
 
 import {REQUESTED_LOOK, VERDICT_LOOKS} from './verdictLook';
 
+/** The summary above the list has room for about this many characters. */
+const SHORT_TITLE = 50;
+
 function LabelChip({name, color}: Label): ReactElement {
   const styles = useStyles();
   // A wash of the label's colour keeps ink readable, whatever the colour.
@@ -50,11 +53,12 @@ export function ThreadDetails({thread, isFull}: Props): ReactElement {
   const {fontScale} = useWindowDimensions();
   const {labels, assignees, milestone} = thread;
   const pull = pullOf(thread);
+  const title = plainInlineText(thread.title);
   const hasPickers = isIssueOrPull(thread);
   const details: Record<string, string | ReactNode[] | null | undefined> = {
-    Title: isFull ? plainInlineText(thread.title) : null,
+    Title: isFull || title.length > SHORT_TITLE ? title : null,
     Author: isFull ? thread.opening.author.login : null,
-    Branches: isFull && pull ? `${pull.headRef} → ${pull.baseRef}` : null,
+    Branches: pull ? `${pull.headRef} → ${pull.baseRef}` : null,
     Changes: isFull && pull ? `+${pull.additions} −${pull.deletions}` : null,
     ...thread.facts,
     Labels:

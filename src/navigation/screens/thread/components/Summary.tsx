@@ -8,6 +8,7 @@ import {Text} from 'src/components/labels/Text';
 import {CHECK_LOOKS, stateLook} from 'src/components/labels/stateLook';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {diffOf} from 'src/domain/files/source';
+import {plainInlineText} from 'src/domain/inlineText';
 import {refOf} from 'src/domain/subject';
 import {pullOf} from 'src/domain/thread/pull';
 import type {Thread} from 'src/domain/thread/types';
@@ -18,22 +19,17 @@ import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {ChecksSheet} from './ChecksSheet';
 
-/** Stays above the list, since a thread often opens far from its top. */
+/** One row that stays above the list, since a thread often opens far from its top. */
 export function Summary({thread}: {thread: Thread}): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const sheets = useSheetHost();
-  const {title, opening, locked} = thread;
+  const {title, locked} = thread;
   const pull = pullOf(thread);
   const state = thread.status
     ? {...stateLook('open', thread.type), ...thread.status}
     : stateLook(thread.state, thread.type);
   const checks = pull?.checks && CHECK_LOOKS[pull.checks.state];
-  const about = [
-    opening.author.login,
-    pull && `${pull.headRef} → ${pull.baseRef}`,
-    locked && 'Locked',
-  ].filter(Boolean);
 
   function showDetails(): void {
     const body = (
@@ -52,67 +48,59 @@ export function Summary({thread}: {thread: Thread}): ReactElement {
 
   return (
     <View style={[styles.summary, !diffOf(thread) && styles.ruled]}>
-      <Text
-        role="heading"
-        variant="heading"
-        maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        numberOfLines={2}>
-        <InlineText text={title} />
-      </Text>
-      <View style={styles.line}>
-        <View style={[styles.chip, {backgroundColor: colors[state.color]}]}>
-          <Octicon name={state.icon} size={13} color="onState" />
-          <Text
-            testID="thread-state"
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            variant="small"
-            color="onState">
-            {state.name}
-          </Text>
-        </View>
-        <Touchable
-          label="Details"
-          onPress={showDetails}
-          style={[styles.target, styles.about]}>
-          <Text
-            variant="small"
-            color="secondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            style={styles.shrink}>
-            {about.join(' · ')}
-          </Text>
-          <Octicon name="chevron-down" size={14} />
-        </Touchable>
-        {checks && (
-          <Touchable
-            label={checks.name}
-            onPress={showChecks}
-            style={styles.target}>
-            <Octicon name={checks.icon} size={14} color={checks.color} />
-            <Text
-              variant="small"
-              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-              color={checks.color}>
-              {checks.name}
-            </Text>
-          </Touchable>
-        )}
+      <View style={[styles.chip, {backgroundColor: colors[state.color]}]}>
+        <Octicon name={state.icon} size={13} color="onState" />
+        <Text
+          testID="thread-state"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          variant="small"
+          color="onState">
+          {state.name}
+        </Text>
       </View>
+      <Touchable
+        label={`${plainInlineText(title)}, ${locked ? 'locked, ' : ''}details`}
+        onPress={showDetails}
+        style={styles.details}>
+        <Text
+          role="heading"
+          variant="small"
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          numberOfLines={2}
+          style={styles.title}>
+          <InlineText text={title} />
+        </Text>
+        {locked && <Octicon name="lock" size={14} />}
+        <Octicon name="chevron-down" size={14} />
+      </Touchable>
+      {checks && (
+        <Touchable
+          label={checks.name}
+          onPress={showChecks}
+          style={styles.checks}>
+          <Octicon name={checks.icon} size={16} color={checks.color} />
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            color={checks.color}>
+            Checks
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  summary: {paddingHorizontal: GUTTER, backgroundColor: colors.page},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    backgroundColor: colors.page,
+  },
   // With no tabs below it, it would run into a white bubble.
   ruled: {borderBottomWidth: 1, borderBottomColor: colors.border},
-  line: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 8,
-  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -121,13 +109,19 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: 10,
     borderRadius: 999,
   },
-  target: {
+  details: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
     minHeight: TOUCH_TARGET,
   },
-  about: {flex: 1, minWidth: 80},
-  shrink: {flexShrink: 1},
+  title: {flexShrink: 1, fontWeight: '600'},
+  checks: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   sheet: {paddingHorizontal: GUTTER},
 }));
