@@ -23,13 +23,14 @@ export class App {
     readonly device: Device,
     yoga: Yoga,
     appState: Instance['appState'],
+    bundle = loadBundle(device.platform),
   ) {
     this.instance = new Instance(device);
     this.surface = new Surface(this.instance.js, yoga);
     this.native = installNativeSide(this.instance, this.surface);
     this.setAppState(appState);
     const {js} = this.instance;
-    js.run(() => js.evaluate(loadBundle(device.platform)));
+    js.run(() => js.evaluate(bundle));
   }
 
   mount(): void {

@@ -14,9 +14,9 @@ const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
 
 export const readAppConfig = (): object => readJson(APP_CONFIG);
 
-export function bundlePath(platform: Platform): string {
-  const {fileMetadata} = readJson(join(BUNDLES, 'metadata.json'));
-  return join(BUNDLES, fileMetadata[platform].bundle);
+export function bundlePath(platform: Platform, folder = BUNDLES): string {
+  const {fileMetadata} = readJson(join(folder, 'metadata.json'));
+  return join(folder, fileMetadata[platform].bundle);
 }
 
 export const loadBundle = memoize(
