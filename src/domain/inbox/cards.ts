@@ -21,31 +21,55 @@ export type Arrangement = {
   loose: Card[];
 };
 
-/**
- * Keeps rows in the places that they had when the user touched the list. What
- * has come since goes below them, so nothing moves under the thumb.
- */
-export function arrange(
+type Placement = {
+  /** The pinned cards, with the rows that still have a place in them. */
+  placed: Card[];
+  /** The card of each of those rows, by the row's id. */
+  cardOf: Map<string, Card>;
+  unplaced: Notification[];
+};
+
+/** Keeps rows in the places that they had when the user touched the list. */
+export function placeRows(
   listed: Notification[],
   pinned: Card[],
   isCleared: (row: Notification) => boolean,
-): Arrangement {
+): Placement {
   const unplaced = new Map<string, Notification>();
   for (const row of listed) unplaced.set(row.id, row);
 
-  const cards: Card[] = [];
-  for (const card of pinned) {
-    const rows: Notification[] = [];
-    for (const asPinned of card.rows) {
+  const cardOf = new Map<string, Card>();
+  const placed = pinned.map(pinnedCard => {
+    const card: Card = {...pinnedCard, rows: []};
+    for (const asPinned of pinnedCard.rows) {
       const row = unplaced.get(asPinned.id);
       // A cleared row that is back with new activity counts as an arrival.
       if (!row || (row !== asPinned && isCleared(asPinned))) continue;
       unplaced.delete(row.id);
-      rows.push(row);
+      cardOf.set(row.id, card);
+      card.rows.push(row);
     }
-    if (rows.length) cards.push({...card, rows});
-  }
-  const loose = groupByRepo([...unplaced.values()], String(pinned.length));
+    return card;
+  });
+  return {placed, cardOf, unplaced: [...unplaced.values()]};
+}
+
+/**
+ * Leaves out the hidden rows, and reads only the cards that hold one. Rows with
+ * no place go below the others, so nothing moves under the thumb.
+ */
+export function arrange(
+  {placed, cardOf, unplaced}: Placement,
+  hiddenIds: Set<string>,
+): Arrangement {
+  const isShown = (row: Notification): boolean => !hiddenIds.has(row.id);
+  const affected = new Set([...hiddenIds].map(id => cardOf.get(id)));
+  const cards = placed
+    .map(card =>
+      affected.has(card) ? {...card, rows: card.rows.filter(isShown)} : card,
+    )
+    .filter(card => card.rows.length);
+  const loose = groupByRepo(unplaced.filter(isShown), String(placed.length));
   return {cards: [...cards, ...loose], loose};
 }
 

@@ -58,15 +58,21 @@ export function filtersOf(
   return filters;
 }
 
-export function filtersByRow(
+/** Every filter that shows each row, by the row's id. */
+export function filtersById(
   rows: Notification[],
   details: DetailsById,
   reminders: Reminders,
-): Map<Notification, Filter[]> {
-  return new Map(
-    rows.map(row => [
-      row,
-      filtersOf(row, currentDetails(row, details), reminders[row.id]),
-    ]),
-  );
+): Map<string, Filter[]> {
+  const filters = new Map<string, Filter[]>();
+  for (const row of rows) {
+    const reminder = reminders[row.id];
+    filters.set(
+      row.id,
+      reminder?.kind === 'snoozed'
+        ? ['snoozed']
+        : ['all', ...filtersOf(row, currentDetails(row, details), reminder)],
+    );
+  }
+  return filters;
 }

@@ -35,7 +35,7 @@ import {
   rulesWait,
   undoWait,
 } from './schedule';
-import {selectListed} from './selectors';
+import {selectListedCount, selectListedWithQueued} from './selectors';
 
 /** The one owner of an account's polling and of sending its queue. */
 export type InboxSync = {
@@ -114,7 +114,12 @@ export function createInboxSync(
       updatePresence();
       stops.push(
         app.subscribe(updatePresence),
-        watch(store, () => selectListed(getState()), prefetch.restart),
+        watch(
+          store,
+          () => selectListedWithQueued(getState()),
+          prefetch.restart,
+        ),
+        watch(store, () => selectListedCount(getState()), prefetch.restart),
         watch(store, () => getState().polling.poll, prefetch.restart),
       );
 

@@ -4,12 +4,14 @@ import {mapValues} from 'es-toolkit/object';
 import {shallowEqual} from 'react-redux';
 
 import type {Failure} from 'src/domain/failure';
-import {arrange, rowAfter} from 'src/domain/inbox/cards';
-import {FILTERS, type Filter, filtersByRow} from 'src/domain/inbox/filters';
+import {arrange, placeRows, rowAfter} from 'src/domain/inbox/cards';
+import {FILTERS, type Filter, filtersById} from 'src/domain/inbox/filters';
 import type {Notification} from 'src/domain/inbox/notification';
 import {isCleared} from 'src/domain/inbox/records';
 import {type Reminders, withReminders} from 'src/domain/inbox/reminders';
 import type {AccountState} from 'src/redux/store/accountStore';
+
+type RowsSelector = (state: AccountState) => Notification[];
 
 // The default memoiser would keep a whole list for every state still alive.
 export const derive = createSelectorCreator({
@@ -73,67 +75,80 @@ export const selectQueuedIds = derive(
   batches => new Set(batches.flatMap(batch => Object.keys(batch.rows))),
 );
 
-const selectUncleared = (
-  isSnoozed: boolean,
-): ((state: AccountState) => Notification[]) =>
+// Whatever reads every row ignores the queue, so that a swipe does not rerun it.
+// The counts and the cards then take the queued rows out.
+const selectFiltersById = derive(
+  [selectInboxRows, state => state.details.byId, selectReminders],
+  filtersById,
+);
+
+const selectCountsWithQueued = derive([selectFiltersById], filters => {
+  const counts = mapValues(FILTERS, () => 0);
+  filters.forEach(ofRow => ofRow.forEach(filter => counts[filter]++));
+  return counts;
+});
+
+const selectWithQueued = (
+  filterOf: (state: AccountState) => Filter,
+): RowsSelector =>
   derive(
-    [selectInboxRows, selectQueuedIds, selectReminders],
-    (rows, queuedIds, reminders) =>
-      rows.filter(
-        ({id}) =>
-          (reminders[id]?.kind === 'snoozed') === isSnoozed &&
-          !queuedIds.has(id),
-      ),
+    [selectInboxRows, selectFiltersById, filterOf],
+    (rows, filters, filter) =>
+      rows.filter(row => filters.get(row.id)?.includes(filter)),
     SAME_ROWS,
   );
 
-/** The one source of the list, its counts and the badge. */
-export const selectUnread = selectUncleared(false);
-export const selectSnoozed = selectUncleared(true);
-
-export const selectUnreadCount = (state: AccountState): number =>
-  selectUnread(state).length;
-
-// Worked out for each poll and not for each swipe.
-const selectFiltersByRow = derive(
-  [selectInboxRows, state => state.details.byId, selectReminders],
-  filtersByRow,
+export const selectUnreadWithQueued = selectWithQueued(() => 'all');
+export const selectListedWithQueued = selectWithQueued(
+  state => state.inboxView.filter,
 );
+
+export const withoutQueued = (selectRows: RowsSelector): RowsSelector =>
+  derive(
+    [selectRows, selectQueuedIds],
+    (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
+    SAME_ROWS,
+  );
+
+export const selectUnread = withoutQueued(selectUnreadWithQueued);
+export const selectSnoozed = withoutQueued(selectWithQueued(() => 'snoozed'));
+/** The rows under the chosen filter. */
+export const selectListed = withoutQueued(selectListedWithQueued);
 
 export const selectFilterCounts = derive(
-  [selectFiltersByRow, selectUnread, selectSnoozed],
-  (filters, unread, snoozed): Record<Filter, number> => {
-    const counts = mapValues(FILTERS, () => 0);
-    for (const row of unread)
-      filters.get(row)?.forEach(filter => counts[filter]++);
-    return {...counts, all: unread.length, snoozed: snoozed.length};
+  [selectCountsWithQueued, selectFiltersById, selectQueuedIds],
+  (withQueued, filters, queuedIds): Record<Filter, number> => {
+    const counts = {...withQueued};
+    for (const id of queuedIds)
+      filters.get(id)?.forEach(filter => counts[filter]--);
+    return counts;
   },
 );
+
+export const selectUnreadCount = (state: AccountState): number =>
+  selectFilterCounts(state).all;
+
+export const selectListedCount = (state: AccountState): number =>
+  selectFilterCounts(state)[state.inboxView.filter];
 
 export const selectIsForMe = (
   state: AccountState,
   row: Notification,
-): boolean => !!selectFiltersByRow(state).get(row)?.includes('forMe');
+): boolean => !!selectFiltersById(state).get(row.id)?.includes('forMe');
 
-/** The rows under the chosen filter. */
-export const selectListed = derive(
+const selectPlacement = derive(
   [
-    state => state.inboxView.filter,
-    selectUnread,
-    selectSnoozed,
-    selectFiltersByRow,
+    selectListedWithQueued,
+    state => state.inboxView.pinned,
+    state => state.queue.records,
   ],
-  (filter, unread, snoozed, filters) => {
-    if (filter === 'all') return unread;
-    if (filter === 'snoozed') return snoozed;
-    return unread.filter(row => filters.get(row)?.includes(filter));
-  },
+  (listed, pinned, records) =>
+    placeRows(listed, pinned, row => isCleared(row, records)),
 );
 
 export const selectArrangement = derive(
-  [selectListed, state => state.inboxView.pinned, state => state.queue.records],
-  (listed, pinned, records) =>
-    arrange(listed, pinned, row => isCleared(row, records)),
+  [selectPlacement, selectQueuedIds],
+  arrange,
 );
 
 /** The rows that are for the user first, then the rest, each from the top of the list. */
@@ -145,8 +160,13 @@ export function selectPrefetchOrder(state: AccountState): Notification[] {
 
 /** The rows that "Next" has yet to show, after the one with this id. */
 export function selectRowsAhead(state: AccountState, id: string): number {
-  const passed = new Set([id, ...state.inboxView.passedIds]);
-  return selectListed(state).filter(row => !passed.has(row.id)).length;
+  const {filter, passedIds} = state.inboxView;
+  const listed = [...new Set([id, ...passedIds])].filter(
+    passed =>
+      !selectQueuedIds(state).has(passed) &&
+      selectFiltersById(state).get(passed)?.includes(filter),
+  );
+  return selectListedCount(state) - listed.length;
 }
 
 export function selectRowAfter(

@@ -3,7 +3,7 @@ import {currentDetails, issueOrPullOf} from 'src/domain/inbox/notification';
 import {
   derive,
   selectInboxRows,
-  selectQueuedIds,
+  withoutQueued,
 } from 'src/redux/inbox/selectors';
 import type {AccountState} from 'src/redux/store/accountStore';
 
@@ -24,19 +24,13 @@ const selectUnasked = derive(
 );
 
 /** The unread rows whose details have to be asked for. */
-export const selectRowsDue = derive(
-  [selectUnasked, selectQueuedIds],
-  (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
-);
+export const selectRowsDue = withoutQueued(selectUnasked);
 
 /** The unread rows whose checks need a second query. */
-export const selectChecksDue = derive(
-  [selectInboxRows, state => state.details.byId, selectQueuedIds],
-  (rows, details, queuedIds) =>
-    rows.filter(
-      row =>
-        currentDetails(row, details)?.uncheckedPullId && !queuedIds.has(row.id),
-    ),
+export const selectChecksDue = withoutQueued(
+  derive([selectInboxRows, state => state.details.byId], (rows, details) =>
+    rows.filter(row => currentDetails(row, details)?.uncheckedPullId),
+  ),
 );
 
 /** Checks come after all other details, one query at a time. */

@@ -1,4 +1,5 @@
 import {sumBy} from 'es-toolkit/math';
+import {shallowEqual} from 'react-redux';
 
 import type {Failure} from 'src/domain/failure';
 import type {ExpectedCount} from 'src/domain/inbox/counting';
@@ -10,9 +11,16 @@ import type {AccountState} from 'src/redux/store/accountStore';
 
 const selectBatches = (state: AccountState): Batch[] => state.queue.batches;
 
+// A swipe only adds a held batch, which changes no plan.
+const selectReleased = derive(
+  [selectBatches],
+  batches => batches.filter(batch => !batch.isHeld),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
 export const selectTasks = derive(
   [
-    selectBatches,
+    selectReleased,
     selectUnconfirmedRows,
     ({inbox}) =>
       (inbox.verifiedAt !== null || inbox.isPastLimit) && !inbox.needsSso,

@@ -4,7 +4,12 @@ import {shallowEqual} from 'react-redux';
 import {type Notification, currentDetails} from 'src/domain/inbox/notification';
 import {type Rule, ruleFor, ruleKey, ruleName} from 'src/domain/inbox/rules';
 import {clearRows} from 'src/redux/inbox/actions';
-import {derive, selectCutoff, selectUnread} from 'src/redux/inbox/selectors';
+import {
+  derive,
+  selectCutoff,
+  selectQueuedIds,
+  selectUnreadWithQueued,
+} from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 /** A new rule waits while it can be undone, since its own clears cannot be. */
@@ -19,21 +24,29 @@ const selectActiveRules = derive(
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-/** The unread rows that each rule would clear now. */
-export const selectRuleMatches = derive(
+const selectMatchesWithQueued = derive(
   [
     selectActiveRules,
-    selectUnread,
+    selectUnreadWithQueued,
     state => state.details.byId,
     state => state.queue.records,
   ],
-  (rules, unread, details, records) => {
-    const matches = new Map<Rule, Notification[]>();
-    for (const row of rules.length ? unread : []) {
+  (rules, unread, details, records) =>
+    (rules.length ? unread : []).flatMap(row => {
       const {restored = -1, reminder} = records[row.id] ?? {};
-      if (restored >= row.updatedAt) continue;
+      if (restored >= row.updatedAt) return [];
       const rule = ruleFor(rules, row, currentDetails(row, details), reminder);
-      if (!rule) continue;
+      return rule ? {rule, row} : [];
+    }),
+);
+
+/** The unread rows that each rule would clear now. */
+export const selectRuleMatches = derive(
+  [selectMatchesWithQueued, selectQueuedIds],
+  (all, queuedIds) => {
+    const matches = new Map<Rule, Notification[]>();
+    for (const {rule, row} of all) {
+      if (queuedIds.has(row.id)) continue;
       if (!matches.has(rule)) matches.set(rule, []);
       matches.get(rule)?.push(row);
     }

@@ -8,7 +8,7 @@ import {Text} from 'src/components/labels/Text';
 import {TabHeader} from 'src/navigation/components/TabHeader';
 import {
   selectIsArriving,
-  selectListed,
+  selectListedCount,
   selectUnreadCount,
 } from 'src/redux/inbox/selectors';
 import {useAccountSelector} from 'src/redux/store/hooks';
@@ -41,7 +41,7 @@ export function InboxHeader(): ReactElement {
   const markAll = useMarkAll();
   const hasRows = useAccountSelector(
     state =>
-      state.inboxView.filter !== 'snoozed' && selectListed(state).length > 0,
+      state.inboxView.filter !== 'snoozed' && selectListedCount(state) > 0,
   );
   // Until the last page is in, the confirmation would count too few.
   const isArriving = useAccountSelector(selectIsArriving);
