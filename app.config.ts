@@ -101,10 +101,11 @@ const BACKGROUND_START = `  public override func application(
     performFetchWithCompletionHandler completionHandler: @escaping (UIBackgroundFetchResult) -> Void
   ) {
     if let factory = reactNativeFactory {
+      // The default is nil in a release build, and Swift would stop on unwrapping it.
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+        devMenuConfiguration: RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration())
     }
     super.application(application, performFetchWithCompletionHandler: completionHandler)
   }

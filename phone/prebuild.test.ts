@@ -43,6 +43,8 @@ test('the iOS project has the scene life cycle', () => {
   // The scene makes the window, but a background fetch has no scene.
   assert.doesNotMatch(delegate, /UIWindow\(/);
   assert.match(delegate, /initializeReactHost/);
+  // RCTDevMenu.mm returns nil from `defaultConfiguration` in a release build.
+  assert.match(delegate, /Configuration\.default\(\) \?\? /);
 });
 
 test('the iOS project asks for background fetch and nothing else', () => {
