@@ -7,7 +7,7 @@ import {clearRows, expectUnread, signIn} from './support/inbox';
 import {setUp} from './support/stage';
 
 const NEW_DATA = 2;
-const SPARE_ROWS = 6;
+const UNTOUCHED_ROWS = 6;
 
 /** Signs in to an inbox of `count` rows, all in one repository. */
 async function openInbox(t, platform, count) {
@@ -26,19 +26,19 @@ for (const count of [5, 30]) {
     const {app, ids, world, faults, launch} = await openInbox(
       t,
       'android',
-      count + SPARE_ROWS,
+      count + UNTOUCHED_ROWS,
     );
     const unread = () => world.unreadIds('ana').sort();
     const cleared = await clearRows(app, count);
     assert.ok(unread().includes(cleared.at(-1)), 'The last was already sent.');
 
     app.moveTo('background');
-    await app.until('every write', () => unread().length <= SPARE_ROWS);
+    await app.until('every write', () => unread().length <= UNTOUCHED_ROWS);
     assert.deepEqual(unread(), difference(ids, cleared).sort());
 
     await app.settle();
     faults.on({}, 'drop');
-    await expectUnread(launch(), SPARE_ROWS);
+    await expectUnread(launch(), UNTOUCHED_ROWS);
   });
 }
 

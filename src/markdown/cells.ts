@@ -39,7 +39,7 @@ export function cellLimitEnd(text: string, from: number): number {
 
 /** With more headings than this allows, they do not each get a cell. */
 const CHARACTERS_PER_HEADING = 300;
-const SPARE_HEADINGS = 100;
+const FREE_HEADINGS = 100;
 
 /** A cell ends before a heading, so that a link to the heading lands on it. */
 function cellEnd(text: string, from: number): number {
@@ -56,7 +56,7 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
   const length = Math.min(text.length, MAX_CHARACTERS);
   const closed = collapsedRanges(text, folds?.get(id));
   const headings = text.match(/\n\n#/g)?.length ?? 0;
-  const isCrowded = headings > SPARE_HEADINGS + length / CHARACTERS_PER_HEADING;
+  const isCrowded = headings > FREE_HEADINGS + length / CHARACTERS_PER_HEADING;
   const endOf = isCrowded ? cellLimitEnd : cellEnd;
   const cells: Cell[] = [];
   for (let from = 0; from < length;) {

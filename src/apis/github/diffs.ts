@@ -11,7 +11,7 @@ import {apiPath} from './apiPath';
 import type {GitHubClient} from './client';
 import {linkedPage} from './links';
 
-type Entry = Partial<{
+type RestFile = Partial<{
   filename: string;
   previous_filename: string;
   status: string;
@@ -21,7 +21,7 @@ type Entry = Partial<{
   sha: string | null;
 }> | null;
 
-function toFileChange(entry: Entry): FileChange[] {
+function toFileChange(entry: RestFile): FileChange[] {
   if (!entry?.filename) return [];
   return [
     {
@@ -39,12 +39,12 @@ function toFileChange(entry: Entry): FileChange[] {
 type Comparison = Partial<{
   status: string;
   commits: {parents?: unknown[]}[];
-  files: Entry[];
+  files: RestFile[];
 }> | null;
 
-type Commit = Partial<{commit: {message?: string}; files: Entry[]}> | null;
+type Commit = Partial<{commit: {message?: string}; files: RestFile[]}> | null;
 
-function toFiles(entries: Entry[] | undefined): FileChange[] {
+function toFiles(entries: RestFile[] | undefined): FileChange[] {
   if (!Array.isArray(entries)) throw new RequestError(FAILURES.garbled);
   return entries.flatMap(toFileChange);
 }
@@ -68,7 +68,9 @@ export async function fetchDiffPage(
 
   switch (source.kind) {
     case 'pull': {
-      const reply = await get<Entry[]>(apiPath`/pulls/${source.number}/files`);
+      const reply = await get<RestFile[]>(
+        apiPath`/pulls/${source.number}/files`,
+      );
       return {files: toFiles(reply.body), pageCount: pageCountOf(reply)};
     }
     case 'commit': {

@@ -48,7 +48,7 @@ export function matchingSides(
 }
 
 /** A review thread, with the current path of its file. */
-export type ThreadPlace = {
+export type ThreadPosition = {
   threadId: string;
   path: string;
   /** Its file comes after those that are loaded. */
@@ -65,7 +65,7 @@ export function threadsToVisit(
   {files, hasPrevious, hasNext}: Loaded,
   threads: ReviewThread[],
   reading: Reading,
-): ThreadPlace[] {
+): ThreadPosition[] {
   const wanted = threads.filter(
     ({isResolved, isOutdated, comments}) =>
       !(isResolved || isOutdated) || comments.some(one => isNew(one, reading)),
@@ -90,10 +90,10 @@ export function threadsToVisit(
 
 /** The first thread below the row at `index`; after the last, the first again. */
 export function nextThread(
-  places: ThreadPlace[],
+  places: ThreadPosition[],
   rows: {key: string; kind: string; file?: FileChange}[],
   index: number,
-): ThreadPlace | undefined {
+): ThreadPosition | undefined {
   const below = rows.slice(index + 1);
   const keys = new Set(below.map(({key}) => key));
   const paths = new Set(

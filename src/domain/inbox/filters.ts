@@ -10,7 +10,7 @@ import {
 } from './notification';
 import type {Reminder, Reminders} from './reminders';
 
-type Description = {
+type FilterDefinition = {
   name: string;
   /** Fills "Mark 14 … as read?". */
   noun?: string;
@@ -28,7 +28,7 @@ export const FILTERS = {
   ci: {name: 'CI', noun: 'from CI', isOptional: true},
   releases: {name: 'Releases', noun: 'about releases', isOptional: true},
   snoozed: {name: 'Snoozed', isOptional: true},
-} satisfies Record<string, Description>;
+} satisfies Record<string, FilterDefinition>;
 
 export type Filter = keyof typeof FILTERS;
 
@@ -37,7 +37,8 @@ export type NoiseFilter = Exclude<Filter, 'all' | 'forMe' | 'snoozed'>;
 
 export const FILTER_KEYS = Object.keys(FILTERS) as Filter[];
 
-export const describeFilter = (filter: Filter): Description => FILTERS[filter];
+export const describeFilter = (filter: Filter): FilterDefinition =>
+  FILTERS[filter];
 
 export function isNoiseFilter(filter: Filter): filter is NoiseFilter {
   return filter !== 'all' && filter !== 'forMe' && filter !== 'snoozed';

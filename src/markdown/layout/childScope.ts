@@ -31,17 +31,17 @@ export function childScope(
   const {tag, attributes} = element;
   const direction =
     BLOCK_TAGS.has(tag) && !scope.isInList && directionOf(element);
-  const turns = direction === (scope.format.isRtl ? 'ltr' : 'rtl');
+  const changesDirection = direction === (scope.format.isRtl ? 'ltr' : 'rtl');
   const align = attributes.align?.toLowerCase();
   const href =
     tag === '#math'
       ? scope.options.pageUrl
       : tag === 'a' && attributes.href?.trim();
   const heading = /^h\d$/.test(tag);
-  if (!TAG_FORMATS.has(tag) && !heading && !align && !href && !turns)
+  if (!TAG_FORMATS.has(tag) && !heading && !align && !href && !changesDirection)
     return scope;
   const format = {...scope.format, ...TAG_FORMATS.get(tag)};
-  if (turns) format.isRtl = direction === 'rtl';
+  if (changesDirection) format.isRtl = direction === 'rtl';
   if (heading) format.heading = Number(tag[1]);
   if (align === 'left' || align === 'center' || align === 'right')
     format.align = align;

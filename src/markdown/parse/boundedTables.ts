@@ -5,7 +5,7 @@ import {MAX_COLUMNS} from '../limits';
 
 /** A table that writes out its cells takes at least this much source for each. */
 const CHARACTERS_PER_CELL = 1.5;
-const SPARE_CELLS = 100;
+const FREE_CELLS = 100;
 
 /** The length of a row up to one cell past the limit, which shows that there are more. */
 function shownLength(row: string): number {
@@ -43,7 +43,7 @@ export function boundedTables(md: MarkdownIt): void {
     let end = from + 2;
     for (; end < to && !state.isEmpty(end) && !startsBlock(end); end++) {
       const written = (eMarks[end]! - startOf(from)) / CHARACTERS_PER_CELL;
-      if (columns * (end - from) > written + SPARE_CELLS) return false;
+      if (columns * (end - from) > written + FREE_CELLS) return false;
     }
     if (silent || columns <= MAX_COLUMNS) return table(state, from, to, silent);
 

@@ -6,18 +6,18 @@ import {selectThread} from 'src/redux/thread/threadApi';
 
 import {useRowContext} from './rows/RowContext';
 
-type Place = {source?: DiffSource; path?: string; threadId?: string};
+type DiffLink = {source?: DiffSource; path?: string; threadId?: string};
 
 /** Opens a diff of the row's pull request: all its changes, unless `source` is given. */
-export function useOpenDiff(): (place: Place) => void {
+export function useOpenDiff(): (link: DiffLink) => void {
   const navigation = useNavigation();
   const {store} = useSession();
   const {subject} = useRowContext();
-  return place => {
+  return link => {
     const thread = selectThread(store.getState(), subject);
     if (thread?.type !== 'PullRequest') return;
     const {type, repo, number} = thread;
-    const source = place.source ?? pullSource(thread);
-    navigation.navigate('Diff', {...place, source, pull: {type, repo, number}});
+    const source = link.source ?? pullSource(thread);
+    navigation.navigate('Diff', {...link, source, pull: {type, repo, number}});
   };
 }

@@ -17,14 +17,14 @@ export type DiffRequest = {
   fileIndex?: number;
 };
 
-export type LoadedPage = DiffPage & {number: number; key: string};
+export type NumberedDiffPage = DiffPage & {number: number; key: string};
 
 /** Null stands for the page with the requested file. */
 type PageParam = number | null;
 
 const filesApi = githubApi.injectEndpoints({
   endpoints: build => ({
-    diff: build.infiniteQuery<LoadedPage, DiffRequest, PageParam>({
+    diff: build.infiniteQuery<NumberedDiffPage, DiffRequest, PageParam>({
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: ({number, pageCount}) =>
@@ -45,7 +45,10 @@ const filesApi = githubApi.injectEndpoints({
 export const {useDiffInfiniteQuery} = filesApi;
 
 /** A page that some screen already has, such as the Files tab. */
-function selectPage(state: AccountState, key: string): LoadedPage | undefined {
+function selectPage(
+  state: AccountState,
+  key: string,
+): NumberedDiffPage | undefined {
   return filesApi.util
     .selectCachedArgsForQuery(state, 'diff')
     .flatMap(
@@ -57,7 +60,7 @@ function selectPage(state: AccountState, key: string): LoadedPage | undefined {
 function loadPage(
   source: DiffSource,
   number: number,
-): AccountThunk<Promise<LoadedPage>> {
+): AccountThunk<Promise<NumberedDiffPage>> {
   return async (dispatch, getState) => {
     const key = diffPageKey(source, number);
     const page =
@@ -71,15 +74,15 @@ function loadPage(
 function loadFirstPage(
   {source, path, fileIndex = 0}: DiffRequest,
   signal: AbortSignal,
-): AccountThunk<Promise<LoadedPage>> {
+): AccountThunk<Promise<NumberedDiffPage>> {
   return async dispatch => {
     const lastPaths = new Map<number, string>();
     const hasFile = (files: FileChange[]): boolean =>
       path === undefined || !!findFile(files, path);
-    let top: LoadedPage | undefined;
+    let top: NumberedDiffPage | undefined;
     let next: number | undefined = Math.floor(fileIndex / FILES_PER_PAGE) + 1;
     while (next && !signal.aborted) {
-      const page: LoadedPage = await dispatch(loadPage(source, next));
+      const page: NumberedDiffPage = await dispatch(loadPage(source, next));
       if (hasFile(page.files)) return page;
       if (next === 1) top = page;
       lastPaths.set(next, page.files.at(-1)?.path ?? '');

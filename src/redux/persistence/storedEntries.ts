@@ -177,7 +177,7 @@ export const STORED_DIFF = z.object({
   page: z.object({files: listOf('path'), pageCount: number}),
 });
 
-export const STORED_COPY = z.object({
+export const STORED_THREAD = z.object({
   thread: z.object({
     title: text,
     opening: z.object({body: text}),

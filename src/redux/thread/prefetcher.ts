@@ -26,7 +26,7 @@ export type Prefetcher = {
   stop(): void;
 };
 
-type Task = {
+type PrefetchTask = {
   kind: 'thread' | 'diff';
   id: string;
   /** The notification's `updatedAt`. Each version is fetched once. */
@@ -72,7 +72,7 @@ export function createPrefetcher(
     progress.delete(diff ? diffTaskId(diff.threadKey) : key);
 
   /** Threads come before diffs, here as in the cache. */
-  function planTasks(): Task[] {
+  function planTasks(): PrefetchTask[] {
     const next = selectPrefetchOrder(store.getState())
       .flatMap(row => {
         const ref = subjectOf(row);
@@ -99,13 +99,13 @@ export function createPrefetcher(
     ];
   }
 
-  function waitOf({id, version}: Task): number {
+  function waitOf({id, version}: PrefetchTask): number {
     const known = progress.get(id);
     if (known?.version !== version) return 0;
     return known.isClaimed ? Infinity : timeLeft(known.delay, Date.now());
   }
 
-  async function runTask({id, version, action}: Task): Promise<void> {
+  async function runTask({id, version, action}: PrefetchTask): Promise<void> {
     const known = progress.get(id);
     const failureCount =
       known?.version === version ? known.failureCount + 1 : 1;
@@ -148,7 +148,7 @@ export function createPrefetcher(
     const startedIn = generation;
     const tasks = planTasks();
     /** Those that found no room wait for the inbox to change. */
-    const tried = new Set<Task>();
+    const tried = new Set<PrefetchTask>();
     for (;;) {
       await running;
       await github.whenIdle();

@@ -5,9 +5,9 @@ import type {KeyValueStore} from 'src/device/storage';
 import type {DiffPage} from 'src/domain/files/source';
 import type {PullDetails, Thread} from 'src/domain/thread/types';
 import {
-  STORED_COPY,
   STORED_DIFF,
   STORED_INDEX,
+  STORED_THREAD,
 } from 'src/redux/persistence/storedEntries';
 
 import {
@@ -89,7 +89,7 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
   }
 
   async function read(key: string): Promise<Thread | null> {
-    const stored = await readEntry<Stored>(key, STORED_COPY);
+    const stored = await readEntry<Stored>(key, STORED_THREAD);
     return stored && migrate(stored);
   }
 

@@ -16,7 +16,10 @@ import {splitRepo} from 'src/domain/subject';
 
 import {toRowDetails} from './toRowDetails';
 
-type Reply = Record<string, {subject: RowSubjectFragment | null} | null>;
+type SubjectsByAlias = Record<
+  string,
+  {subject: RowSubjectFragment | null} | null
+>;
 type Variables = Record<string, string | number>;
 
 export type RowDetailsReply = {
@@ -45,7 +48,7 @@ export async function fetchRowDetails(
       subject: issueOrPullRequest(number: $n${i}) { ...RowSubject }
     }`;
   });
-  const document = new TypedDocumentString<Reply, Variables>(
+  const document = new TypedDocumentString<SubjectsByAlias, Variables>(
     `query RowDetails(${declarations.join(', ')}) { ${lookups.join(' ')} }
     ${RowSubjectFragmentDoc}`,
   );

@@ -9,7 +9,7 @@ import type {
 import {toActor, toLogin} from '../subjects';
 import {reviewerName} from './header';
 
-type EventSummary = [EventType, (string | null)?, TimelineEvent['link']?];
+type EventFields = [EventType, (string | null)?, TimelineEvent['link']?];
 type Linked = LinkedCommitFragment | LinkedSubjectFragment;
 
 function toLink(node: Linked | null): TimelineEvent['link'] {
@@ -44,7 +44,7 @@ const WITHOUT_DETAIL: Record<string, EventType> = {
 function summarize(
   node: EventFieldsFragment,
   isPull: boolean,
-): EventSummary | undefined {
+): EventFields | undefined {
   switch (node.__typename) {
     case 'LabeledEvent':
       return ['labeled', `“${node.label.name}”`];

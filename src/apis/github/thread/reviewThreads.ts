@@ -16,12 +16,12 @@ type Node = NonNullable<NonNullable<ReviewThreadsPageFragment['nodes']>[0]>;
 
 const THREADS_PAGE = 40;
 
-type Place = Pick<
+type LineAnchor = Pick<
   ReviewThread,
   'line' | 'originalLine' | 'side' | 'start' | 'hunk'
 >;
 
-function toPlace(node: Node, diffHunk: string): Place {
+function toLineAnchor(node: Node, diffHunk: string): LineAnchor {
   const {line, originalLine, diffSide: side} = node;
   if (node.subjectType === 'FILE') {
     return {line: null, originalLine: null, side, start: null, hunk: []};
@@ -31,7 +31,7 @@ function toPlace(node: Node, diffHunk: string): Place {
   const startAt = (
     first: number | null,
     last: number | null,
-  ): Place['start'] =>
+  ): LineAnchor['start'] =>
     first && (first !== last || startSide !== side)
       ? {line: first, side: startSide}
       : null;
@@ -55,7 +55,7 @@ function toReviewThread(node: Node): ReviewThread | [] {
     id: node.id,
     reviewId: start?.pullRequestReview?.id ?? null,
     path: node.path,
-    ...toPlace(node, start?.diffHunk ?? ''),
+    ...toLineAnchor(node, start?.diffHunk ?? ''),
     isResolved: node.isResolved,
     isOutdated: node.isOutdated,
     viewerCanReply: node.viewerCanReply,

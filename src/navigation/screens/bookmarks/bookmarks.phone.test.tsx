@@ -12,7 +12,7 @@ import {renderApp} from 'test/screens';
 const LOCATE = {operation: 'LocateBookmarks'};
 const EMPTY = 'Tap the bookmark icon on any repository, issue or pull request';
 const row = name => screen.findByRole('button', {name});
-const kept = session => session.store.getState().bookmarks.all;
+const bookmarksOf = session => session.store.getState().bookmarks.all;
 
 function bookmark(session, node) {
   const {
@@ -85,11 +85,11 @@ test('Undo puts a bookmark back in its place, with its last known state', async 
   issue.state = 'CLOSED';
   await openTab(runtime);
   await row('Axis is off, Issue · tide/charts#1 · Closed');
-  const before = kept(session);
+  const before = bookmarksOf(session);
   fireEvent.press(await row('Remove Axis is off'));
-  expect(kept(session)).toHaveLength(2);
+  expect(bookmarksOf(session)).toHaveLength(2);
   fireEvent.press(await row('Undo'));
-  expect(kept(session)).toEqual(before);
+  expect(bookmarksOf(session)).toEqual(before);
   expect(screen.queryByText('Bookmark removed')).toBeNull();
 });
 
@@ -97,7 +97,7 @@ test('a bookmark takes the state of its thread when that is read or changed', as
   const t = await openedThreads();
   bookmark(t.session, t.pull);
   await t.write(changeState.initiate({subject: PULL, action: 'close'}));
-  expect(kept(t.session)).toMatchObject([{state: 'closed'}]);
+  expect(bookmarksOf(t.session)).toMatchObject([{state: 'closed'}]);
 });
 
 test('locating asks for 100 at a time, and keeps what it cannot reach', async () => {
@@ -111,7 +111,7 @@ test('locating asks for 100 at a time, and keeps what it cannot reach', async ()
     .map(call => call.variables.ids.length);
   expect(sizes).toEqual([100, 3]);
   expect(
-    kept(session)
+    bookmarksOf(session)
       .slice(99)
       .map(one => one.repo),
   ).toEqual(['many/first', ...Array(3).fill('tide/charts')]);
@@ -122,6 +122,10 @@ test('bookmarks are unique by id and by place, and belong to one account', async
   bookmark(session, issue);
   bookmark(session, {...repo, nameWithOwner: 'tide/renamed'});
   bookmark(session, {...repo, id: 'R_other', nameWithOwner: 'Tide/Charts'});
-  expect(kept(session).map(one => one.kind)).toEqual(['pr', 'issue', 'repo']);
-  expect(kept(await signIn(runtime, github, 'ben'))).toEqual([]);
+  expect(bookmarksOf(session).map(one => one.kind)).toEqual([
+    'pr',
+    'issue',
+    'repo',
+  ]);
+  expect(bookmarksOf(await signIn(runtime, github, 'ben'))).toEqual([]);
 });

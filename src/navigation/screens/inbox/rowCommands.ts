@@ -6,7 +6,7 @@ export type RowCommand = ClearAction | 'snooze' | 'putBack' | 'browse';
 /** Where a notification's row is at the moment. */
 export type RowStatus = 'unread' | 'snoozed' | 'cleared';
 
-type Entry = {
+type CommandDefinition = {
   name: RowCommand;
   label: string;
   icon: IconName;
@@ -15,7 +15,7 @@ type Entry = {
   notWhen?: RowStatus;
 };
 
-const ROW_COMMANDS: Entry[] = [
+const ROW_COMMANDS: CommandDefinition[] = [
   {
     name: 'putBack',
     label: 'Put back',
@@ -41,5 +41,5 @@ const ROW_COMMANDS: Entry[] = [
   {name: 'browse', label: 'Open on GitHub', icon: 'open-outline'},
 ];
 
-export const commandsFor = (status: RowStatus): Entry[] =>
+export const commandsFor = (status: RowStatus): CommandDefinition[] =>
   ROW_COMMANDS.filter(({notWhen}) => notWhen !== status);

@@ -24,7 +24,7 @@ import {
 } from './sendingSlice';
 
 type BulkTask = Exclude<Task, {kind: 'thread'}>;
-type Verdict = 'safe' | 'notYet' | 'unsafe';
+type BulkSafety = 'safe' | 'notYet' | 'unsafe';
 
 /** How long what a failed attempt has read is of use to the next. */
 const MAX_PASS_AGE = 180_000;
@@ -35,7 +35,7 @@ const MAX_POSTPONEMENTS = 3;
 
 /** Reads a repository's list, going on from where a failed attempt stopped. */
 const checkRepository =
-  (key: string, repo: string): AccountThunk<Promise<Verdict>> =>
+  (key: string, repo: string): AccountThunk<Promise<BulkSafety>> =>
   async (dispatch, getState, {github}) => {
     const rowsInRepo = (): Notification[] =>
       selectUnconfirmedRows(getState()).filter(row => row.repo === repo);
@@ -89,7 +89,7 @@ const checkByAge =
 
 /** Reads the inbox if it is one page, and otherwise compares it with counts. */
 const checkInbox =
-  (): AccountThunk<Promise<Verdict>> => async (dispatch, getState) => {
+  (): AccountThunk<Promise<BulkSafety>> => async (dispatch, getState) => {
     if (!fitsOnePage(getState())) {
       const isSameByAge = await dispatch(checkByAge());
       const {count, verdict} = await dispatch(readChanges());

@@ -14,7 +14,7 @@ import {useAccountDispatch} from 'src/redux/store/hooks';
 
 const CHANGED_ON_GITHUB = 'The text has changed on GitHub.';
 
-type Sender = {
+type SendControls = {
   isSending: boolean;
   failure: Failure | null;
   /** The text on GitHub that stopped an edit from being saved. */
@@ -23,7 +23,7 @@ type Sender = {
 };
 
 /** Success leaves the composer. If the user left first, a toast gives the result. */
-export function useSend(target: ComposerTarget): Sender {
+export function useSend(target: ComposerTarget): SendControls {
   const dispatch = useAccountDispatch();
   const navigation = useNavigation();
   const toast = useToast();

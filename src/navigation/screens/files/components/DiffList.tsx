@@ -14,7 +14,7 @@ import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import type {ComposerTarget} from 'src/domain/composer/target';
 import {findFile} from 'src/domain/files/findFile';
 import {type DiffRow, type FileHeaderRow, fileKey} from 'src/domain/files/rows';
-import {type ThreadPlace, nextThread} from 'src/domain/files/threads';
+import {type ThreadPosition, nextThread} from 'src/domain/files/threads';
 import type {SubjectRef} from 'src/domain/subject';
 import {type ScrollTarget, indexOf} from 'src/hooks/scrollHold/scrollTarget';
 import {useScrollHold} from 'src/hooks/scrollHold/useScrollHold';
@@ -29,7 +29,7 @@ import {DiffRowView} from './DiffRowView';
 import {FILE_HEADER_HEIGHT} from './FileHeader';
 
 /** A file, or a review thread in it. With neither, the top of the diff. */
-export type Place = {path?: string; threadId?: string};
+export type DiffPosition = {path?: string; threadId?: string};
 
 type Props = {
   repo: string;
@@ -38,13 +38,13 @@ type Props = {
   pages: DiffPages;
   rows: DiffRow<Cell>[];
   /** The list goes here whenever this is a new object. */
-  place: Place;
-  threads: ThreadPlace[];
+  place: DiffPosition;
+  threads: ThreadPosition[];
   /** Where the Review button leads. */
   review: ComposerTarget | null;
   setOpen(key: string, isOpen: boolean): void;
   setViewed: ViewedFiles['setViewed'];
-  onGo(place: Place): void;
+  onGo(place: DiffPosition): void;
   /** Gives the position in the whole diff of the file at the top, from 0. */
   onFileChange(index: number): void;
 };

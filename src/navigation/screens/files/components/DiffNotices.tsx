@@ -6,11 +6,11 @@ import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import {MAX_FILES} from 'src/domain/files/fileChange';
 import {FILES_PER_PAGE, MAX_RANGE_FILES} from 'src/domain/files/source';
-import type {LoadedPage} from 'src/redux/files/filesApi';
+import type {NumberedDiffPage} from 'src/redux/files/filesApi';
 import {GUTTER} from 'src/theme/metrics';
 
 /** A commit's headline, and the ways in which a diff may be inexact. */
-export function DiffNotices({page}: {page: LoadedPage}): ReactElement {
+export function DiffNotices({page}: {page: NumberedDiffPage}): ReactElement {
   const {range, message, files, pageCount} = page;
   const limit = range ? MAX_RANGE_FILES : MAX_FILES;
   const isCut = (range ? files.length : pageCount * FILES_PER_PAGE) >= limit;

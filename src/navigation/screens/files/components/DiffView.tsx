@@ -25,7 +25,7 @@ import {useIsOnline, useSession} from 'src/redux/store/hooks';
 
 import {useDiffPages} from '../hooks/useDiffPages';
 import {useViewedFiles} from '../hooks/useViewedFiles';
-import {DiffList, type Place} from './DiffList';
+import {DiffList, type DiffPosition} from './DiffList';
 import {DiffMenu} from './DiffMenu';
 import {DiffNotices} from './DiffNotices';
 
@@ -50,7 +50,7 @@ export function DiffView(props: Props): ReactElement {
     path,
     fileIndex,
   });
-  const [place, setPlace] = useState<Place>(params);
+  const [place, setPlace] = useState<DiffPosition>(params);
   const pages = useDiffPages(request);
   const {firstPage, files, hasPrevious, hasNext} = pages;
 
@@ -88,7 +88,7 @@ export function DiffView(props: Props): ReactElement {
   );
 
   const go = useCallback(
-    (to: Place) => {
+    (to: DiffPosition) => {
       const file = to.path && findFile(files, to.path);
       if (to.path) setOpen(fileKey(file ? file.path : to.path), true);
       if (to.path && !file) setRequest({source, path: to.path});

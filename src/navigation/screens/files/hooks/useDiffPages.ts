@@ -5,13 +5,13 @@ import type {FileChange} from 'src/domain/files/fileChange';
 import {FILES_PER_PAGE} from 'src/domain/files/source';
 import {
   type DiffRequest,
-  type LoadedPage,
+  type NumberedDiffPage,
   useDiffInfiniteQuery,
 } from 'src/redux/files/filesApi';
 
 export type DiffPages = {
   /** The first page that is loaded; undefined until there is one. */
-  firstPage: LoadedPage | undefined;
+  firstPage: NumberedDiffPage | undefined;
   files: FileChange[];
   /** How many files come before those that are loaded. */
   skipped: number;
