@@ -81,9 +81,12 @@ export const SEARCH_ASSUMPTIONS: Assumption[] = [
   {
     claim: 'Search does not match the start of a number',
     async check(inbox: Inbox): Promise<Finding> {
-      const results = await missesPrefix(inbox, ({number}) =>
-        number < 100 ? null : [`${number}`, `${Math.floor(number / 10)}`],
-      );
+      const results = await missesPrefix(inbox, ({number, title}) => {
+        const start = String(Math.floor(number / 10));
+        // A body or a title may hold those digits for a reason of its own.
+        if (number < 100 || title.includes(start)) return null;
+        return [`in:title ${number}`, `in:title ${start}`];
+      });
       return tally(results, 'numbers of three digits or more');
     },
   },
