@@ -52,7 +52,7 @@ export function MarkdownDocument({
       ...options,
       onJump: key => {
         const index = cells.findIndex(cell => cell.key === key);
-        void list.current?.scrollToIndex({index});
+        void list.current?.scrollToIndex({index, animated: false});
       },
     }),
     [options, cells],

@@ -46,7 +46,13 @@ export function DoubleTapGuard({
     <ReportTapContext value={reportTap}>
       {children}
       <View style={styles.layer}>
-        {spot && <View collapsable={false} style={[styles.cover, spot]} />}
+        {spot && (
+          <View
+            testID="double-tap-cover"
+            collapsable={false}
+            style={[styles.cover, spot]}
+          />
+        )}
       </View>
     </ReportTapContext>
   );

@@ -13,6 +13,7 @@ import {Text} from 'src/components/labels/Text';
 import {GUTTER} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
+import {STILL_ON_TAP} from './stillOnTap';
 import {useDismissKey} from './useDismissKey';
 
 export type SheetContent = {
@@ -103,7 +104,9 @@ export function Sheet({
         {isTall ? (
           content
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            {...STILL_ON_TAP}
+            keyboardShouldPersistTaps="handled">
             {content}
           </BottomSheetScrollView>
         )}

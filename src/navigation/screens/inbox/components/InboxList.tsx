@@ -78,7 +78,10 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
   const actions = useRowActions();
   const {touches, onScroll} = useSteadyRows();
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToOffset({offset: 0}), [filter]);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [filter],
+  );
 
   const {control, isRefreshing, refresh} = usePullToRefresh(async () => {
     await inbox.refresh();
@@ -103,7 +106,7 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
           // The list would otherwise stay scrolled past the cards that move up.
           onCollapse={
             target === 'StickyHeader'
-              ? () => void list.current?.scrollToIndex({index})
+              ? () => void list.current?.scrollToIndex({index, animated: false})
               : undefined
           }
         />
