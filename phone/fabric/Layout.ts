@@ -5,7 +5,7 @@ import {WINDOW} from '../Device';
 import type {Props, View} from './View';
 import {applyStyle} from './style';
 
-const TEXT_VIEWS = /^RCT(Selectable)?Text$|TextInput/;
+export const TEXT_VIEWS = /^RCT(Selectable)?Text$|TextInput/;
 
 type Size = {width: number; height: number};
 type Entry = {node: Node; props?: Props; animated?: Props; children: View[]};

@@ -4,6 +4,7 @@ import type {Instance} from '../engine/Instance';
 import type {Surface} from '../fabric/Surface';
 import {addComponentBehavior} from '../fabric/components';
 import {createDom} from '../fabric/dom';
+import {findMisuse} from '../fabric/misuse';
 import {createUiManager} from '../fabric/uiManager';
 import {createReanimatedModule} from '../worklets/reanimatedModule';
 import {createWorkletsModule} from '../worklets/workletsModule';
@@ -49,6 +50,10 @@ export function installNativeSide(
   }).filter(([name]) => !device.isExpoGo || name in inExpoGo);
 
   addComponentBehavior(surface);
+  surface.on('layout', view => {
+    const misuse = findMisuse(view, device.platform);
+    if (misuse) instance.problems.push(`${misuse}: ${view.text}`);
+  });
   Object.assign(js.global, {
     nativeFabricUIManager: createUiManager(surface),
     __nativeComponentRegistry__hasComponent: () => true,

@@ -54,8 +54,8 @@ export function find(app: App, query: Query): Promise<View> {
   );
 }
 
-export async function tap(app: App, query: Query): Promise<void> {
-  const view = await find(app, query);
+/** Puts a finger on a view, and returns a function that lifts it. */
+function touchDown(app: App, view: View): () => void {
   const {x, y, width, height} = view.frameIn();
   const touch = {
     ...{identifier: 0, target: view.tag, timestamp: app.device.clock.uptime()},
@@ -64,7 +64,41 @@ export async function tap(app: App, query: Query): Promise<void> {
   };
   const event = {...touch, changedTouches: [touch]};
   app.surface.send(view, 'TouchStart', {...event, touches: [touch]});
-  app.surface.send(view, 'TouchEnd', {...event, touches: []});
+  return () => app.surface.send(view, 'TouchEnd', {...event, touches: []});
+}
+
+export async function tap(app: App, query: Query): Promise<void> {
+  touchDown(app, await find(app, query))();
+}
+
+/** Holds a view until its menu opens. */
+export async function openMenu(app: App, query: Query): Promise<void> {
+  const lift = touchDown(app, await find(app, query));
+  await find(app, {role: 'dialog'});
+  lift();
+}
+
+/** Drags the list inside a view down to an offset, and returns that list. */
+export async function scroll(app: App, query: Query, y: number): Promise<View> {
+  const frame = await find(app, query);
+  const list = app.surface.views.find(
+    view => view.name === 'RCTScrollView' && view.lineage.includes(frame),
+  )!;
+  app.surface.send(list, 'ScrollBeginDrag');
+  app.surface.emit('command', list, 'scrollTo', [0, y, false]);
+  app.surface.send(list, 'ScrollEndDrag');
+  return list;
+}
+
+/** Waits for a button that is drawn over a list, as a sticky header is. */
+export function findSticky(app: App, list: View, name: Pattern): Promise<View> {
+  return app.until(`${name} to stick`, () =>
+    findAll(app, {role: 'button', name}).find(
+      view =>
+        !view.lineage.includes(list) &&
+        Math.abs(view.frameIn().y - list.frameIn().y) <= 1,
+    ),
+  );
 }
 
 export const press = (app: App, name: Pattern): Promise<void> =>
