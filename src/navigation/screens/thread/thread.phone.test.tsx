@@ -100,6 +100,7 @@ test('an outdated copy is readable offline, and marks nothing until it is curren
   await tap('Back');
   world.bump(id, {body: 'Unseen'});
   await act(() => session.inbox.refresh());
+  await screen.findByTestId(`inbox-row-${id}`);
 
   github.faults.on({}, 'drop');
   act(() => void setDevice(runtime, {isOnline: false}));
