@@ -67,6 +67,25 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: [...tests, 'src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ObjectExpression > Property[key.name=/^(font[A-Z].*|lineHeight|letterSpacing|textDecorationLine|textTransform)$/]:not([key.name="fontScale"])',
+          message: 'Take text styles from src/theme/type.ts.',
+        },
+        {
+          selector:
+            'Literal[value=/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i], Property[key.name=/Color$/] > Literal.value',
+          message: 'Take colours from src/theme/colors.ts.',
+        },
+      ],
+    },
+  },
+  {
     files: ['*.js', 'test/**/*.js'],
     languageOptions: {globals: {__dirname: 'readonly'}},
   },

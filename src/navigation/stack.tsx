@@ -13,7 +13,7 @@ import {ShortenedText, splitEnding} from 'src/components/labels/ShortenedText';
 import {AppErrorBoundary} from 'src/components/layout/AppErrorBoundary';
 import {inertIf} from 'src/components/layout/inertIf';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE, fonts} from 'src/theme/type';
 
 import type {Routes} from './routes';
 
@@ -81,5 +81,5 @@ export function renderScreenLayout({
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  title: {fontWeight: '500'},
+  title: fonts.medium,
 });

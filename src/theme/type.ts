@@ -1,6 +1,6 @@
 import {Platform, type TextStyle} from 'react-native';
 
-export const monospace = Platform.select({
+const monospace = Platform.select({
   ios: 'Menlo',
   android: 'monospace',
   default: 'ui-monospace, Menlo, "DejaVu Sans Mono", monospace',
@@ -19,6 +19,48 @@ export const textStyles = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Each changes one thing about a text style, and keeps its size. */
+export const fonts = {
+  regular: {fontWeight: '400'},
+  medium: {fontWeight: '500'},
+  semibold: {fontWeight: '600'},
+  italic: {fontStyle: 'italic'},
+  strike: {textDecorationLine: 'line-through'},
+  underline: {textDecorationLine: 'underline'},
+  monospace: {fontFamily: monospace},
+  tabular: {fontVariant: ['tabular-nums']},
+} satisfies Record<string, TextStyle>;
+
+/** Laid over a text style by the one component that each is named for. */
+export const componentText = {
+  field: {fontSize: textStyles.large.fontSize},
+  emoji: {fontSize: 22, lineHeight: 28},
+  lineNumber: {fontSize: 11},
+  signInCode: {
+    fontFamily: monospace,
+    fontSize: 30,
+    lineHeight: 38,
+    fontWeight: '700',
+    letterSpacing: 2,
+  },
+} satisfies Record<string, TextStyle>;
+
+/** Laid over the body style in Markdown. */
+export const markdownText = {
+  body: {lineHeight: 22},
+  h1: {fontSize: 23, lineHeight: 29, fontWeight: '600'},
+  h2: {fontSize: 19, lineHeight: 25, fontWeight: '600'},
+  h3: {fontSize: 17, lineHeight: 23, fontWeight: '600'},
+  code: {fontSize: 13},
+  script: {fontSize: 12},
+  raised: {verticalAlign: 'top', lineHeight: 14},
+} satisfies Record<string, TextStyle>;
+
+/** The letter that fills an avatar of this size. */
+export function avatarText(size: number): TextStyle {
+  return {fontSize: size / 2, lineHeight: size};
+}
 
 /**
  * The largest font scale in a fixed bar, so that the content keeps its room.

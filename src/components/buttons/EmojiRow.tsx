@@ -8,6 +8,7 @@ import {
   type ReactionType,
 } from 'src/domain/reaction';
 import {TOUCH_TARGET} from 'src/theme/metrics';
+import {componentText} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Touchable} from './Touchable';
@@ -83,5 +84,5 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentWash,
   },
-  glyph: {fontSize: 22, lineHeight: 28},
+  glyph: componentText.emoji,
 }));

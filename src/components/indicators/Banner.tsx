@@ -5,6 +5,7 @@ import {Button} from 'src/components/buttons/Button';
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Text} from 'src/components/labels/Text';
 import {GUTTER} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useAnnouncement} from './useAnnouncement';
@@ -72,6 +73,6 @@ const useStyles = themedStyles(colors => ({
     flexShrink: 1,
     flexBasis: 150 * PixelRatio.getFontScale(),
     paddingVertical: 10,
-    fontWeight: '500',
+    ...fonts.medium,
   },
 }));

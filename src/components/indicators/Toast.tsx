@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useAnnouncement} from './useAnnouncement';
@@ -58,12 +59,12 @@ const useStyles = themedStyles(colors => ({
   inert: {pointerEvents: 'none'},
   words: {flexShrink: 1, paddingVertical: 12},
   twoLines: {paddingVertical: 7},
-  message: {fontWeight: '400'},
+  message: fonts.regular,
   action: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: 20,
     marginRight: -20,
   },
-  bold: {fontWeight: '600'},
+  bold: fonts.semibold,
 }));

@@ -4,7 +4,7 @@ import {TextInput, type TextInputProps, View} from 'react-native';
 import {AlertText} from 'src/components/indicators/AlertText';
 import {Text} from 'src/components/labels/Text';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {textStyles} from 'src/theme/type';
+import {componentText} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 export type FieldProps = TextInputProps & {
@@ -72,7 +72,7 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: 6,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    fontSize: textStyles.large.fontSize,
+    ...componentText.field,
     color: colors.ink,
     outlineWidth: 0,
     outlineStyle: 'solid',

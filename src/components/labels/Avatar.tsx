@@ -3,6 +3,7 @@ import {type ReactElement, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {OnlineContext} from 'src/components/OnlineContext';
+import {avatarText} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Text} from './Text';
@@ -30,7 +31,7 @@ export function Avatar({name, url, size, square}: Props): ReactElement {
         variant="label"
         color="accentInk"
         allowFontScaling={false}
-        style={{fontSize: size / 2, lineHeight: size}}>
+        style={avatarText(size)}>
         {name.charAt(0).toUpperCase()}
       </Text>
       {/* A picture that failed is mounted afresh when the connection returns. */}

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Text as NativeText} from 'react-native';
 
 import {inlineParts, withEmoji} from 'src/domain/inlineText';
-import {monospace} from 'src/theme/type';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 function CodeSpan({text}: {text: string}): ReactElement {
@@ -21,5 +21,5 @@ export function InlineText({text}: {text: string}): ReactNode {
 }
 
 const useStyles = themedStyles(colors => ({
-  code: {fontFamily: monospace, backgroundColor: colors.code},
+  code: {...fonts.monospace, backgroundColor: colors.code},
 }));

@@ -6,6 +6,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon, type IconName} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {type SwipeAction, useSwipe} from './useSwipe';
@@ -92,7 +93,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.accentInk,
   },
   hint: {width: 84, alignItems: 'center', justifyContent: 'center'},
-  bold: {fontWeight: '600'},
+  bold: fonts.semibold,
   trailing: {
     position: 'absolute',
     top: 0,

@@ -4,6 +4,7 @@ import {Text as NativeText, View, useWindowDimensions} from 'react-native';
 import {Text} from 'src/components/labels/Text';
 import {changedWords} from 'src/domain/files/changedWords';
 import type {DiffLine} from 'src/domain/files/diff';
+import {componentText} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {colorLines} from './colorLines';
@@ -89,7 +90,7 @@ export const DiffLineRow = memo(function DiffLineRow({
 
 const useStyles = themedStyles(colors => ({
   line: {flexDirection: 'row', paddingRight: 8, paddingVertical: 1},
-  number: {fontSize: 11, textAlign: 'right', userSelect: 'none'},
+  number: {...componentText.lineNumber, textAlign: 'right', userSelect: 'none'},
   sign: {paddingHorizontal: 5, userSelect: 'none'},
   indent: {maxWidth: '40%'},
   // A browser would otherwise keep the line as wide as its longest word.

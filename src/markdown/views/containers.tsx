@@ -6,6 +6,7 @@ import {Icon, Octicon, type OcticonName} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import type {ColorName} from 'src/theme/colors';
 import {TOUCH_TARGET} from 'src/theme/metrics';
+import {fonts, markdownText} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {toggleFold} from '../folds';
@@ -146,7 +147,7 @@ const useStyles = themedStyles(colors => ({
   },
   deepMarker: {minWidth: 0},
   unseen: {opacity: 0},
-  number: {lineHeight: 22, fontVariant: ['tabular-nums']},
+  number: {...markdownText.body, ...fonts.tabular},
   box: {minHeight: 22, justifyContent: 'center'},
   rest: {flex: 1},
   summary: {

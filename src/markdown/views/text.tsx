@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
-import {monospace} from 'src/theme/type';
+import {fonts, markdownText} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import type {TextFormat} from '../layout/nodes';
@@ -68,11 +68,11 @@ export function Paragraph({
 }
 
 const sizes = StyleSheet.create({
-  body: {lineHeight: 22, maxWidth: '100%'},
-  h1: {fontSize: 23, lineHeight: 29, fontWeight: '600', paddingTop: 4},
-  h2: {fontSize: 19, lineHeight: 25, fontWeight: '600', paddingTop: 4},
-  h3: {fontSize: 17, lineHeight: 23, fontWeight: '600', paddingTop: 2},
-  h4: {fontWeight: '600'},
+  body: {...markdownText.body, maxWidth: '100%'},
+  h1: {...markdownText.h1, paddingTop: 4},
+  h2: {...markdownText.h2, paddingTop: 4},
+  h3: {...markdownText.h3, paddingTop: 2},
+  h4: fonts.semibold,
   rtl: {writingDirection: 'rtl', textAlign: 'right'},
   left: {textAlign: 'left'},
   center: {textAlign: 'center'},
@@ -81,19 +81,18 @@ const sizes = StyleSheet.create({
 const HEADINGS = [sizes.h1, sizes.h2, sizes.h3, sizes.h4];
 
 // Only a browser can draw superscript and subscript.
-const RAISED: TextStyle =
-  Platform.OS === 'web' ? {verticalAlign: 'top', lineHeight: 14} : {};
+const RAISED: TextStyle = Platform.OS === 'web' ? markdownText.raised : {};
 
 const useStyles = themedStyles(colors => ({
-  bold: {fontWeight: '600'},
-  italic: {fontStyle: 'italic'},
-  strike: {textDecorationLine: 'line-through'},
-  underline: {textDecorationLine: 'underline'},
+  bold: fonts.semibold,
+  italic: fonts.italic,
+  strike: fonts.strike,
+  underline: fonts.underline,
   link: {color: colors.accentInk},
-  code: {fontFamily: monospace, backgroundColor: colors.code},
-  codeSize: {fontSize: 13},
-  key: {fontWeight: '600', backgroundColor: colors.field},
-  script: {fontSize: 12},
+  code: {...fonts.monospace, backgroundColor: colors.code},
+  codeSize: markdownText.code,
+  key: {...fonts.semibold, backgroundColor: colors.field},
+  script: markdownText.script,
   raised: RAISED,
-  footnote: {...RAISED, fontWeight: '600', backgroundColor: colors.accentWash},
+  footnote: {...RAISED, ...fonts.semibold, backgroundColor: colors.accentWash},
 }));

@@ -10,6 +10,7 @@ import {useNow} from 'src/hooks/useNow';
 import {useCommentMenu} from 'src/navigation/conversation/CommentMenu';
 import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
 import {VERDICT_LOOKS} from 'src/navigation/conversation/verdictLook';
+import {fonts} from 'src/theme/type';
 
 import {BylineButton, ReactButton} from './BylineButtons';
 import {CommentPart} from './CommentRows';
@@ -122,6 +123,6 @@ const styles = StyleSheet.create({
     marginBottom: 4,
     paddingLeft: 8,
   },
-  login: {flexShrink: 1, fontWeight: '600'},
+  login: {flexShrink: 1, ...fonts.semibold},
   end: {minHeight: 4},
 });

@@ -10,6 +10,7 @@ import type {TimelineEvent} from 'src/domain/thread/types';
 import {useOpenDiff} from 'src/navigation/conversation/useOpenDiff';
 import {useSinceLooked} from 'src/navigation/conversation/useSinceLooked';
 import {TOUCH_TARGET} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 
 import {EventsRow} from './EventRows';
 import {useRowContext} from './RowContext';
@@ -73,12 +74,12 @@ const styles = StyleSheet.create({
     paddingRight: 4,
   },
   words: {flexShrink: 1},
-  actor: {fontWeight: '600'},
+  actor: fonts.semibold,
   link: {
     justifyContent: 'center',
     maxWidth: '45%',
     minHeight: TOUCH_TARGET,
     paddingRight: MARGIN + 4,
   },
-  linkText: {fontWeight: '500', textAlign: 'right'},
+  linkText: {...fonts.medium, textAlign: 'right'},
 });

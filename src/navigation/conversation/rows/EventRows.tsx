@@ -13,7 +13,7 @@ import {useNow} from 'src/hooks/useNow';
 import {useOpenLink} from 'src/hooks/useOpenLink';
 import {useOpenDiff} from 'src/navigation/conversation/useOpenDiff';
 import {TOUCH_TARGET} from 'src/theme/metrics';
-import {monospace} from 'src/theme/type';
+import {fonts} from 'src/theme/type';
 
 import {useRowContext} from './RowContext';
 import {MARGIN, PADDING} from './bubble';
@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
   target: {minHeight: TOUCH_TARGET, paddingVertical: 2},
   link: {marginLeft: 26},
   words: {flex: 1},
-  actor: {fontWeight: '600'},
-  name: {fontFamily: monospace},
+  actor: fonts.semibold,
+  name: fonts.monospace,
 });

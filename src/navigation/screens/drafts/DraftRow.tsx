@@ -13,6 +13,7 @@ import {useShare} from 'src/hooks/useShare';
 import {draftDiscarded} from 'src/redux/composer/draftsSlice';
 import {useAccountDispatch} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 const EXCERPT_LENGTH = 500;
@@ -96,6 +97,6 @@ const useStyles = themedStyles(colors => ({
     paddingTop: 12,
     paddingHorizontal: GUTTER,
   },
-  title: {fontWeight: '500'},
+  title: fonts.medium,
   actions: {flexDirection: 'row', justifyContent: 'flex-end'},
 }));

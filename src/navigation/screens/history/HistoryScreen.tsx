@@ -19,6 +19,7 @@ import {useRowActions} from 'src/navigation/screens/inbox/hooks/useRowActions';
 import {selectHistory} from 'src/redux/inbox/historySelectors';
 import {useAccountSelector, useSession} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {HistoryRow} from './HistoryRow';
@@ -112,7 +113,7 @@ const useStyles = themedStyles(colors => ({
     paddingHorizontal: GUTTER,
     paddingTop: 20,
     paddingBottom: 8,
-    fontWeight: '600',
+    ...fonts.semibold,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

@@ -13,6 +13,7 @@ import {subjectLabel} from 'src/domain/subject';
 import {SUBJECT_TYPES} from 'src/domain/subjectTypes';
 import {useRemoveBookmark} from 'src/hooks/useBookmark';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 const REPOSITORY = {name: 'Repository', icon: 'repo'} as const;
@@ -79,5 +80,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.page,
   },
   words: {flex: 1},
-  title: {fontWeight: '500'},
+  title: fonts.medium,
 }));

@@ -15,6 +15,7 @@ import {clearCard} from 'src/redux/inbox/sweeps';
 import {foldToggled} from 'src/redux/inbox/viewSlice';
 import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {CardMenu} from './CardMenu';
@@ -134,5 +135,5 @@ const useStyles = themedStyles(colors => ({
     minHeight: TOUCH_TARGET,
     paddingLeft: 10,
   },
-  name: {flexShrink: 1, fontWeight: '600'},
+  name: {flexShrink: 1, ...fonts.semibold},
 }));

@@ -12,7 +12,7 @@ import {
   selectUnreadCount,
 } from 'src/redux/inbox/selectors';
 import {useAccountSelector} from 'src/redux/store/hooks';
-import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE, fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useMarkAll} from './SweepSheet';
@@ -75,8 +75,8 @@ const useStyles = themedStyles(colors => ({
   },
   quiet: {backgroundColor: colors.chip},
   count: {
-    fontWeight: '600',
+    ...fonts.semibold,
     textAlign: 'center',
-    fontVariant: ['tabular-nums'],
+    ...fonts.tabular,
   },
 }));

@@ -26,6 +26,7 @@ import {
   useIsOnline,
 } from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import type {RowActions} from '../hooks/useRowActions';
@@ -168,8 +169,8 @@ const useStyles = themedStyles(colors => ({
   icon: {width: 18, paddingTop: 2},
   words: {flex: 1, gap: 1},
   top: {flexDirection: 'row', gap: 8},
-  title: {flex: 1, fontWeight: '500'},
+  title: {flex: 1, ...fonts.medium},
   age: {minWidth: 28, paddingTop: 2, textAlign: 'right'},
   latest: {position: 'absolute', left: 0, right: 0},
-  actor: {fontWeight: '600'},
+  actor: fonts.semibold,
 }));

@@ -8,6 +8,7 @@ import {Text} from 'src/components/labels/Text';
 import type {FoundRepository} from 'src/domain/search';
 import {counted} from 'src/domain/wording';
 import {GUTTER} from 'src/theme/metrics';
+import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 type Props = {found: FoundRepository; onPress: () => void};
@@ -56,6 +57,6 @@ const useStyles = themedStyles(colors => ({
     borderBottomColor: colors.border,
   },
   words: {flex: 1, gap: 2},
-  name: {fontWeight: '600'},
+  name: fonts.semibold,
   facts: {flexDirection: 'row', alignItems: 'center', gap: 4},
 }));

@@ -10,7 +10,7 @@ import {openOutside} from 'src/device/browser';
 import {copyText} from 'src/device/clipboard';
 import type {DeviceReply} from 'src/domain/backendContract';
 import {counted} from 'src/domain/wording';
-import {monospace} from 'src/theme/type';
+import {componentText} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import {Note, SignInPage} from './SignInPage';
@@ -89,12 +89,5 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 15,
     backgroundColor: colors.card,
   },
-  code: {
-    flexShrink: 1,
-    fontFamily: monospace,
-    fontSize: 30,
-    lineHeight: 38,
-    fontWeight: '700',
-    letterSpacing: 2,
-  },
+  code: {...componentText.signInCode, flexShrink: 1},
 }));

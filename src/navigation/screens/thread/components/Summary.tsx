@@ -14,7 +14,7 @@ import {pullOf} from 'src/domain/thread/pull';
 import type {Thread} from 'src/domain/thread/types';
 import {ThreadDetails} from 'src/navigation/conversation/ThreadDetails';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
-import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
+import {BAR_MAX_FONT_SCALE, fonts} from 'src/theme/type';
 import {themedStyles, useColors} from 'src/theme/useColors';
 
 import {ChecksSheet} from './ChecksSheet';
@@ -116,7 +116,7 @@ const useStyles = themedStyles(colors => ({
     gap: 4,
     minHeight: TOUCH_TARGET,
   },
-  title: {flexShrink: 1, fontWeight: '600'},
+  title: {flexShrink: 1, ...fonts.semibold},
   checks: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
