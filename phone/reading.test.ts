@@ -51,7 +51,7 @@ for (const platform of PLATFORMS) {
     const app = launch();
     await signIn(app, world.addToken('ana'));
     await tap(app, {testID: `inbox-row-${id}`});
-    await press(app, 'Details');
+    await press(app, /, details$/);
     await find(app, {role: 'dialog', text: /Branches/});
     await press(app, 'Dismiss');
     await tap(app, {role: 'tab', name: /^Files/});
