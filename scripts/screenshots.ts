@@ -8,17 +8,16 @@ import {startServer} from 'server/index';
 import {launchOptions} from '../e2e/support/chromium';
 import {type TourSection, runTourSection} from '../e2e/support/tour';
 
-/** For each tour section and theme, the file name for each screen. */
-const SCREENSHOTS: [TourSection, 'light' | 'dark', Record<string, string>][] = [
-  ['the inbox', 'light', {inbox: 'inbox', sweep: 'sweep'}],
-  ['a pull request', 'light', {thread: 'thread', diff: 'diff'}],
-  ['the inbox', 'dark', {inbox: 'inbox-dark'}],
+/** For each tour section, the screens to keep, which also name the files. */
+const SCREENSHOTS: [TourSection, string[]][] = [
+  ['the inbox', ['inbox', 'sweep', 'recently-cleared']],
+  ['a pull request', ['thread', 'diff']],
 ];
 
 /** Writes the README's pictures from the tour of the demo account. */
 async function main(): Promise<void> {
   const browser = await chromium.launch(launchOptions);
-  for (const [section, colorScheme, files] of SCREENSHOTS) {
+  for (const [section, screens] of SCREENSHOTS) {
     // A tour section clears the inbox, so each gets a fresh demo.
     const dataDir = mkdtempSync(join(tmpdir(), 'notifications-shots-'));
     const server = await startServer({PORT: '0', DATA_DIR: dataDir});
@@ -26,11 +25,10 @@ async function main(): Promise<void> {
       baseURL: server.url,
       viewport: {width: 390, height: 844},
       hasTouch: true,
-      colorScheme,
     });
     await runTourSection(page, section, async screen => {
-      const file = files[screen];
-      if (file) await page.screenshot({path: `docs/screenshots/${file}.png`});
+      if (screens.includes(screen))
+        await page.screenshot({path: `docs/screenshots/${screen}.png`});
     });
     await page.close();
     await server.close();
