@@ -19,6 +19,18 @@ const REPO = {scope: 'repository'};
 
 test.each([
   ['everything', [batchOf(LISTED)], {}, ['inbox<100 a1 a3 a5 b2 b4']],
+  [
+    'older rows past the limit',
+    [batchOf('a3 a5 b4')],
+    {isPastLimit: true, reminders: {}},
+    ['inbox<100 a3 a5 b4'],
+  ],
+  [
+    'a snoozed older row past the limit',
+    [batchOf('a3 a5')],
+    {isPastLimit: true, reminders: {a1: {}}},
+    ['thread:a3', 'thread:a5'],
+  ],
   ['nothing while held', [batchOf(LISTED, {isHeld: true})], {}, []],
   [
     'an untrusted list',

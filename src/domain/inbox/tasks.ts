@@ -1,6 +1,7 @@
 import {groupByRepo} from './cards';
 import type {Notification, Version} from './notification';
 import {type Batch, type Versions, versionsOf} from './queue';
+import type {Reminders} from './reminders';
 
 /** One check of what a write touches, followed by that write. */
 export type Task = {
@@ -21,6 +22,9 @@ export type PlanInput = {
   listed: Notification[];
   /** No row is known to be missing from `listed`, or "Mark all" said that it takes those too. */
   isListTrusted: boolean;
+  /** GitHub holds more rows than are listed. */
+  isPastLimit: boolean;
+  reminders: Reminders;
   /** The keys of tasks that have begun, whose write may have landed. */
   startedKeys: string[];
   /** Repositories whose bulk call was refused, as after a rename. */
@@ -33,6 +37,19 @@ const MAX_ROWS_READ_PER_CLEAR = 25;
 
 const threadKey = (id: string): string => `thread:${id}`;
 const repoKey = (repo: string): string => `repository:${repo}`;
+
+/**
+ * Past the limit, the user agreed that "Mark all" takes all older rows too. So
+ * one of those that has been listed since holds nothing back, unless it is snoozed.
+ */
+function rowsToConsider(
+  {listed, isPastLimit, reminders}: PlanInput,
+  markAlls: Batch[],
+): Notification[] {
+  if (!isPastLimit || !markAlls.length) return listed;
+  const oldest = Math.min(...markAlls.flatMap(({rows}) => Object.values(rows)));
+  return listed.filter(row => row.updatedAt >= oldest || reminders[row.id]);
+}
 
 /**
  * Divides the released queue into as few writes as can clear no other row.
@@ -91,7 +108,8 @@ export function planTasks(input: PlanInput): Task[] {
     ({scope, action}) => scope !== 'thread' && action === 'read',
   );
   const markAlls = sweeps.filter(({scope}) => scope === 'inbox');
-  const inbox = input.isListTrusted && bulkOf(input.listed, markAlls);
+  const inbox =
+    input.isListTrusted && bulkOf(rowsToConsider(input, markAlls), markAlls);
   if (inbox) {
     const {batch, cutoff} = inbox;
     const swept = inbox.swept.filter(row => !started.has(repoKey(row.repo)));

@@ -4,7 +4,12 @@ import {counted} from 'src/domain/wording';
 
 /** Version 1 never proved a list whole, so it is read again in the background. */
 export function inboxToVersion2(inbox: {cutoff: number | null}): object {
-  return {...inbox, isComplete: inbox.cutoff !== null, verifiedAt: null};
+  return {
+    ...inbox,
+    isComplete: inbox.cutoff !== null,
+    verifiedAt: null,
+    isPastLimit: false,
+  };
 }
 
 /** A finished row's line is how it ended, unless something was said after that. */

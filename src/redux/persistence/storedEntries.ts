@@ -73,6 +73,7 @@ export const STORED_ENTRIES = {
       rows: listOf('title'),
       hasLoaded: flag,
       isComplete: flag,
+      isPastLimit: flag,
       verifiedAt: z.nullable(number),
       cutoff: z.nullable(number),
       hasHadAny: z.nullable(flag),

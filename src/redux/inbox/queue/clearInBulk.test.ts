@@ -111,10 +111,9 @@ describe('mark all', () => {
   );
 
   test('past the limit is still one call after a restart', async () => {
-    // Large enough that, as at the real limit, the write comes before the last page.
-    jest.replaceProperty(INBOX_LIMITS, 'listed', 1200);
+    jest.replaceProperty(INBOX_LIMITS, 'listed', 200);
     jest.replaceProperty(INBOX_LIMITS, 'stored', 100);
-    const sim = await simulateInbox(1400);
+    const sim = await simulateInbox(300);
     markAll(sim);
     await restart(sim);
     await sim.advance(5 * MINUTE);

@@ -11,7 +11,7 @@ import {type Pass, nextPagingStep} from 'src/domain/inbox/paging';
 import type {Task} from 'src/domain/inbox/tasks';
 import {dropVanished, loadPages} from 'src/redux/inbox/list/loadPages';
 import {fitsOnePage, readChanges} from 'src/redux/inbox/list/poll';
-import {selectUnconfirmedRows} from 'src/redux/inbox/selectors';
+import {selectCutoff, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import type {Attempt, Paced} from './attempt';
@@ -90,6 +90,8 @@ const checkByAge =
 /** Reads the inbox if it is one page, and otherwise compares it with counts. */
 const checkInbox =
   (): AccountThunk<Promise<BulkSafety>> => async (dispatch, getState) => {
+    // A list that was cut short in storage needs its first page again.
+    if (selectCutoff(getState()) === null) return 'notYet';
     if (!fitsOnePage(getState())) {
       const isSameByAge = await dispatch(checkByAge());
       const {count, verdict} = await dispatch(readChanges());

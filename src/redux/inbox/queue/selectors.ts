@@ -6,7 +6,11 @@ import type {ExpectedCount} from 'src/domain/inbox/counting';
 import {type Batch, rowCount} from 'src/domain/inbox/queue';
 import {laggingClears} from 'src/domain/inbox/records';
 import {planTasks} from 'src/domain/inbox/tasks';
-import {derive, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
+import {
+  derive,
+  selectReminders,
+  selectUnconfirmedRows,
+} from 'src/redux/inbox/selectors';
 import type {AccountState} from 'src/redux/store/accountStore';
 
 const selectBatches = (state: AccountState): Batch[] => state.queue.batches;
@@ -24,11 +28,29 @@ export const selectTasks = derive(
     selectUnconfirmedRows,
     ({inbox}) =>
       (inbox.verifiedAt !== null || inbox.isPastLimit) && !inbox.needsSso,
+    state => state.inbox.isPastLimit,
+    selectReminders,
     state => state.queue.startedKeys,
     state => state.sending.refusedRepos,
   ],
-  (batches, listed, isListTrusted, startedKeys, refusedRepos) =>
-    planTasks({batches, listed, isListTrusted, startedKeys, refusedRepos}),
+  (
+    batches,
+    listed,
+    isListTrusted,
+    isPastLimit,
+    reminders,
+    startedKeys,
+    refusedRepos,
+  ) =>
+    planTasks({
+      batches,
+      listed,
+      isListTrusted,
+      isPastLimit,
+      reminders,
+      startedKeys,
+      refusedRepos,
+    }),
 );
 
 /** What a count of GitHub's unread, requested at `time`, can be. */
