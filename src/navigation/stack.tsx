@@ -4,7 +4,7 @@ import {
   type StackNavigationOptions,
   createStackNavigator,
 } from '@react-navigation/stack';
-import {type ReactElement, Suspense} from 'react';
+import {type ReactElement, Suspense, memo} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
@@ -19,12 +19,12 @@ import type {Routes} from './routes';
 
 export const Stack = createStackNavigator<Routes>();
 
-export function BackButton(): ReactElement {
+export const BackButton = memo(function BackButton(): ReactElement {
   const navigation = useNavigation();
   return (
     <IconButton label="Back" icon="chevron-back" onPress={navigation.goBack} />
   );
-}
+});
 
 function Title({children}: {children: string}): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit/predicate';
 import {type ReactElement, memo} from 'react';
 
 import {isPush} from 'src/domain/files/since';
@@ -13,6 +14,7 @@ import {DetailsRow, DividerRow} from './MarkerRows';
 import {ReviewThreadFoot} from './ReviewThreadFoot';
 import {ReviewThreadHead} from './ReviewThreadHead';
 
+// Rows are rebuilt whenever the thread is fetched, and most come out the same.
 export const RowView = memo(function RowView({
   row,
 }: {
@@ -59,4 +61,4 @@ export const RowView = memo(function RowView({
     case 'reactions':
       return <ReactionsRow comment={row.comment} hasReply={row.hasReply} />;
   }
-});
+}, isEqual);

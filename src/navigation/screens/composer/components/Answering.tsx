@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, memo, useState} from 'react';
 import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
@@ -17,7 +17,10 @@ const EXCERPT_LENGTH = 300;
 type Props = {title?: string; comment?: Comment};
 
 /** The thread and the post that the text answers. A tap shows all of the post. */
-export function Answering({title, comment}: Props): ReactElement | null {
+export const Answering = memo(function Answering({
+  title,
+  comment,
+}: Props): ReactElement | null {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   if (!title) return null;
@@ -64,7 +67,7 @@ export function Answering({title, comment}: Props): ReactElement | null {
       {isExpanded && <SourceText text={text} />}
     </>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   row: {

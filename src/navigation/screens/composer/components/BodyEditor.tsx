@@ -1,11 +1,20 @@
 import {type ReactElement, useRef} from 'react';
 import {TextInput, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {Text} from 'src/components/labels/Text';
 import {MAX_BODY} from 'src/domain/composer/draft';
 import {mentionAt, withMention} from 'src/domain/composer/mentions';
-import {termAt, withReference} from 'src/domain/composer/references';
-import {type Editing, SHORTCUTS} from 'src/domain/composer/shortcuts';
+import {
+  type Reference,
+  termAt,
+  withReference,
+} from 'src/domain/composer/references';
+import {
+  type Editing,
+  SHORTCUTS,
+  type Shortcut,
+} from 'src/domain/composer/shortcuts';
 import type {Thread} from 'src/domain/thread/types';
 import {GUTTER} from 'src/theme/metrics';
 import {textStyles} from 'src/theme/type';
@@ -57,6 +66,13 @@ export function BodyEditor({
     input.current?.focus();
     apply(result);
   }
+  // Stable, so that a keystroke redraws neither the toolbar nor the suggestions.
+  const insertReference = useLatestCallback((reference: Reference) =>
+    edit(withReference(editing, reference)),
+  );
+  const applyShortcut = useLatestCallback((shortcut: Shortcut) =>
+    edit(SHORTCUTS[shortcut](editing)),
+  );
 
   return (
     <View style={styles.editor}>
@@ -81,12 +97,9 @@ export function BodyEditor({
       <ReferenceSuggestions
         repo={repo}
         term={(!field.readOnly && mention === null && termAt(editing)) || ''}
-        onChoose={reference => edit(withReference(editing, reference))}
+        onChoose={insertReference}
       />
-      <Toolbar
-        disabled={field.readOnly}
-        onPress={shortcut => edit(SHORTCUTS[shortcut](editing))}
-      />
+      <Toolbar disabled={field.readOnly} onPress={applyShortcut} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, type ReactNode, memo} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
@@ -42,7 +42,7 @@ type ReferenceProps = {
   onChoose: (reference: Reference) => void;
 };
 
-export function ReferenceSuggestions({
+export const ReferenceSuggestions = memo(function ReferenceSuggestions({
   repo,
   term,
   onChoose,
@@ -92,7 +92,7 @@ export function ReferenceSuggestions({
       })}
     </SuggestionList>
   );
-}
+});
 
 type MentionProps = {
   repo: string;

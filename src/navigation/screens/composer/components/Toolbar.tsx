@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
@@ -19,7 +19,10 @@ const BUTTONS: {shortcut: Shortcut; label: string; icon: OcticonName}[] = [
 
 type Props = {disabled: boolean; onPress: (shortcut: Shortcut) => void};
 
-export function Toolbar({disabled, onPress}: Props): ReactElement {
+export const Toolbar = memo(function Toolbar({
+  disabled,
+  onPress,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View role="toolbar" aria-label="Formatting" style={styles.bar}>
@@ -35,7 +38,7 @@ export function Toolbar({disabled, onPress}: Props): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   bar: {

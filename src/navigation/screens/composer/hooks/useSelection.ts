@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit/predicate';
 import {useState} from 'react';
 import type {TextInputProps} from 'react-native';
 
@@ -45,11 +46,13 @@ export function useSelection(
       },
       onSelectionChange({nativeEvent: {selection: moved}}) {
         // Android reports a backwards drag with its ends swapped.
-        setSelection({
+        const next = {
           start: Math.min(moved.start, moved.end),
           end: Math.max(moved.start, moved.end),
-        });
-        setIsImposed(false);
+        };
+        // After a keystroke it is as expected, and needs no second render.
+        if (!isEqual(next, selection)) setSelection(next);
+        if (isImposed) setIsImposed(false);
       },
     },
   };

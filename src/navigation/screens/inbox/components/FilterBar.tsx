@@ -1,6 +1,7 @@
 import {sumBy} from 'es-toolkit/math';
 import {
   type ReactElement,
+  memo,
   useEffect,
   useEffectEvent,
   useRef,
@@ -29,8 +30,24 @@ export function FilterBar(): ReactElement | null {
   return counts.all || counts.snoozed ? <Chips counts={counts} /> : null;
 }
 
-function Chips({counts}: {counts: Record<Filter, number>}): ReactElement {
+type ChipProps = {filter: Filter; count: number; isOn: boolean};
+
+const Chip = memo(function Chip({
+  filter,
+  count,
+  isOn,
+}: ChipProps): ReactElement {
   const dispatch = useAccountDispatch();
+  return (
+    <FilterChip
+      label={`${FILTERS[filter].name} ${count}`}
+      isOn={isOn}
+      onPress={() => dispatch(filterChosen(filter))}
+    />
+  );
+});
+
+function Chips({counts}: {counts: Record<Filter, number>}): ReactElement {
   const chosen = useAccountSelector(state => state.inboxView.filter);
   const filters = FILTER_KEYS.filter(
     filter =>
@@ -64,10 +81,10 @@ function Chips({counts}: {counts: Record<Filter, number>}): ReactElement {
             onLayout={({nativeEvent: {layout}}) =>
               setWidths(known => ({...known, [filter]: layout.width}))
             }>
-            <FilterChip
-              label={`${FILTERS[filter].name} ${counts[filter]}`}
+            <Chip
+              filter={filter}
+              count={counts[filter]}
               isOn={filter === chosen}
-              onPress={() => dispatch(filterChosen(filter))}
             />
           </View>
         ))}
