@@ -14,8 +14,6 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import {DRAW_AT_ONCE} from 'src/components/layout/drawAtOnce';
-
 import {
   BOTTOM_PADDING,
   type List,
@@ -53,10 +51,7 @@ type ScrollHold = {
 };
 
 /** A phone's own anchoring would add its correction to that of the hold. */
-const NO_NATIVE_ANCHORING = {
-  ...DRAW_AT_ONCE,
-  maintainVisibleContentPosition: undefined,
-};
+const NO_NATIVE_ANCHORING = {maintainVisibleContentPosition: undefined};
 
 /** One frame, which is also later than the scrolls that FlashList defers. */
 const CHECK_DELAY_MS = 16;
@@ -201,7 +196,7 @@ export function useScrollHold(
     },
     listProps: {
       initialScrollIndex: startIndex > 0 ? startIndex : undefined,
-      overrideProps: isHeld ? NO_NATIVE_ANCHORING : DRAW_AT_ONCE,
+      overrideProps: isHeld ? NO_NATIVE_ANCHORING : undefined,
       contentContainerStyle: {paddingBottom: space},
       onCommitLayoutEffect() {
         onLayout();

@@ -16,7 +16,6 @@ import {
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
-import {DRAW_AT_ONCE} from 'src/components/layout/drawAtOnce';
 import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
@@ -136,7 +135,6 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
         ListHeaderComponent={<View style={styles.gap} />}
         // Rows are held still by pinning their order, not by moving the scroll.
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        overrideProps={DRAW_AT_ONCE}
         onScroll={onScroll}
         onViewableItemsChanged={onViewableItemsChanged}
         // Room for the last row to scroll clear of the toast.
