@@ -1,6 +1,6 @@
 import type {Cell} from '../cells';
 import {type ParsedDocument, wholeDocument} from './document';
-import type {SourceElement} from './element';
+import {BLOCK_TAGS, type SourceElement} from './element';
 import {expandInline, textOf} from './inline';
 
 function* elementsOf(
@@ -62,10 +62,32 @@ export function wholeCodeLines(text: string, id: string): string[] {
   return [];
 }
 
+const isSuggestion = ({attributes}: SourceElement): boolean =>
+  attributes.lang?.toLowerCase() === 'suggestion';
+
 /** The code of each `suggestion` block. */
 export function suggestedCode(text: string): string[] {
   const document = wholeDocument(text);
   return [...elementsOf(document.root, document)]
-    .filter(({attributes}) => attributes.lang?.toLowerCase() === 'suggestion')
+    .filter(isSuggestion)
     .map(element => textOf(element, document.definitions).replace(/\n$/, ''));
+}
+
+/** The words of a text without its markup, with a line for each block. */
+export function plainWords(text: string): string {
+  const {root, definitions} = wholeDocument(text);
+  function wordsOf(element: SourceElement): string {
+    const {tag, attributes, children} = element;
+    if (tag === '#inline') return wordsOf(expandInline(element, definitions));
+    if (tag === 'img') return attributes.alt || 'Image';
+    if (!children.length && !BLOCK_TAGS.has(tag))
+      return textOf(element, definitions);
+    const words = children.map(wordsOf).join('');
+    if (isSuggestion(element))
+      return `\nSuggested change:\n${words.trim() ? words : 'remove these lines'}\n`;
+    return BLOCK_TAGS.has(tag) ? `\n${words}\n` : words;
+  }
+  return wordsOf(root)
+    .replace(/\n\s*\n/g, '\n')
+    .trim();
 }

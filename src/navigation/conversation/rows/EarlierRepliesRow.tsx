@@ -6,6 +6,7 @@ import {Icon} from 'src/components/labels/Icon';
 import {Text} from 'src/components/labels/Text';
 import type {Comment} from 'src/domain/thread/types';
 import {counted} from 'src/domain/wording';
+import {plainWords} from 'src/markdown/parse/find';
 import {TOUCH_TARGET} from 'src/theme/metrics';
 
 import {useRowContext} from './RowContext';
@@ -37,7 +38,7 @@ export function EarlierRepliesRow({
     <View style={[bubble.part, first && [bubble.top, bubble.bottom]]}>
       {quoted && (
         <Text variant="small" numberOfLines={2} style={styles.excerpt}>
-          {`${quoted.author.login}: ${quoted.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}`}
+          {`${quoted.author.login}: ${plainWords(quoted.body.slice(0, EXCERPT_LENGTH)).replace(/\s+/g, ' ')}`}
         </Text>
       )}
       <Touchable

@@ -1,4 +1,4 @@
-import {type ReactElement, memo, useState} from 'react';
+import {type ReactElement, memo, useMemo, useState} from 'react';
 import {View} from 'react-native';
 
 import {Touchable} from 'src/components/buttons/Touchable';
@@ -6,6 +6,7 @@ import {Icon} from 'src/components/labels/Icon';
 import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
 import type {Comment} from 'src/domain/thread/types';
+import {plainWords} from 'src/markdown/parse/find';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
@@ -23,6 +24,8 @@ export const Answering = memo(function Answering({
 }: Props): ReactElement | null {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
+  const body = comment?.body ?? '';
+  const words = useMemo(() => plainWords(body), [body]);
   if (!title) return null;
   const heading = (
     <Text
@@ -34,9 +37,7 @@ export const Answering = memo(function Answering({
   );
   if (!comment) return <View style={styles.row}>{heading}</View>;
 
-  // Templates are full of HTML comments, which GitHub does not show.
-  const body = comment.body.replace(/<!--[^]*?(-->|$)/g, '').trim();
-  const text = `${comment.author.login}: ${body}`;
+  const text = `${comment.author.login}: ${words}`;
   const excerpt = text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
   return (
     <>

@@ -9,7 +9,7 @@ import {themedStyles} from 'src/theme/useColors';
 /** `children` go above the text, and scroll with it. */
 type Props = {text: string; children?: ReactNode};
 
-/** A post's Markdown source above the editor, to read and to copy from. */
+/** A post's text above the editor, to read and to copy from. */
 export function SourceText({text, children}: Props): ReactElement {
   const styles = useStyles();
   return (
