@@ -77,8 +77,9 @@ function postOnce(
         ? selectReviewStatus(getState(), target.subjectId)
         : undefined;
     const unconfirmedSend = selectDraft(getState(), target)?.unconfirmed;
+    const baseline = unconfirmedSend ?? (await fetchBaseline(github, location));
     if (unconfirmedSend) {
-      const since = await fetchOwnPostsSince(github, location, unconfirmedSend);
+      const since = await fetchOwnPostsSince(github, location, baseline);
       const same = since.find(one => isPostOf(one, writing));
       if (same) return same;
       if (since[0]) {
@@ -87,16 +88,21 @@ function postOnce(
         throw postedWithOtherText(since[0]);
       }
     } else {
-      const baseline = await fetchBaseline(github, location);
       dispatch(unconfirmedSendChanged({key, baseline}));
       await flushStorage();
     }
     try {
       return await post(github, target, writing, shown);
     } catch (error) {
+      if (mayHaveLanded(toFailure(error))) throw error;
+      if (shown?.pending) {
+        // A browser resends a dropped request, and a second submit is refused.
+        const since = await fetchOwnPostsSince(github, location, baseline);
+        const same = since.find(one => isPostOf(one, writing));
+        if (same) return same;
+      }
       // A refusal says nothing of an earlier try, which may still arrive.
-      if (!unconfirmedSend && !mayHaveLanded(toFailure(error)))
-        dispatch(unconfirmedSendChanged({key}));
+      if (!unconfirmedSend) dispatch(unconfirmedSendChanged({key}));
       throw error;
     }
   };

@@ -164,6 +164,33 @@ test('a pending review is submitted whole and once, after I am told', async () =
   expect(pending.comments.length).toBe(2);
 });
 
+test('a submit that the network repeats, and GitHub then refuses, counts as sent', async () => {
+  const {world, faults, pull, reviews} = await openPull();
+  const pending = world.addReview(pull, {
+    author: 'ana',
+    state: 'PENDING',
+    body: '',
+  });
+  await press('Actions');
+  await press('Review');
+  await screen.findByText(/Send also submits your pending review/);
+  type('Once');
+  const applyFirstCopy = () => {
+    Object.assign(pending, {state: 'COMMENTED', body: 'Once'});
+    return false;
+  };
+  faults.once(
+    {
+      operation: 'SubmitReview',
+      where: call => call.operation === 'SubmitReview' && applyFirstCopy(),
+    },
+    'drop',
+  );
+  await press('Send');
+  await closed();
+  expect(reviews()).toMatchObject([{state: 'COMMENTED', body: 'Once'}]);
+});
+
 test.each([
   ['apply-then-drop', 'Approve', ['APPROVED']],
   ['drop', 'Approve', ['APPROVED']],
