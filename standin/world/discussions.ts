@@ -1,4 +1,4 @@
-import {type PostSeed, postFields} from './post';
+import {type PostSeed, moveOwnThread, postFields} from './post';
 import {addLabel, addRepo} from './repos';
 import {type WorldState, register} from './state';
 import type {Discussion, DiscussionComment, Repo} from './types';
@@ -53,5 +53,6 @@ export function addDiscussionComment(
   // GitHub does not promise that a reply moves the discussion's time.
   if (!replyTo && topic.updatedAt < comment.createdAt)
     topic.updatedAt = comment.createdAt;
+  moveOwnThread(store, topic, comment.author, comment.createdAt);
   return comment;
 }

@@ -105,9 +105,10 @@ export function notify(
     topic,
   };
   store.notifications.set(notification.id, notification);
-  if (topic) {
-    const others = store.notificationsByTopic.get(topic) ?? [];
-    store.notificationsByTopic.set(topic, [...others, notification]);
+  const about = topic ?? other;
+  if (about) {
+    const others = store.notificationsBySubject.get(about) ?? [];
+    store.notificationsBySubject.set(about, [...others, notification]);
   }
   return notification;
 }

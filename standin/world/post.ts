@@ -1,7 +1,17 @@
 import type {Time} from './clock';
 import {actorOf, addUser} from './people';
 import type {WorldState} from './state';
-import type {ActorRef, AnyPost, Comment, Repo, TimelineItem} from './types';
+import type {
+  Actor,
+  ActorRef,
+  AnyPost,
+  Comment,
+  Commit,
+  Discussion,
+  Repo,
+  TimelineItem,
+  Topic,
+} from './types';
 
 export type PostSeed = {
   author?: ActorRef;
@@ -35,6 +45,18 @@ export function postFields(
   };
 }
 
+/** A user's own activity moves their thread without making it unread. */
+export function moveOwnThread(
+  store: WorldState,
+  subject: Topic | Discussion | Commit,
+  actor: Actor | null,
+  at: Time,
+): void {
+  for (const thread of store.notificationsBySubject.get(subject) ?? []) {
+    if (thread.user === actor && thread.updatedAt < at) thread.updatedAt = at;
+  }
+}
+
 /** Adds an item to its timeline, in order of time. */
 export function append<Item extends TimelineItem>(
   store: WorldState,
@@ -46,14 +68,8 @@ export function append<Item extends TimelineItem>(
   );
   topic.timeline.splice(before + 1, 0, item);
   if (topic.updatedAt < createdAt) topic.updatedAt = createdAt;
-
-  // A user's own activity moves their thread without making it unread.
   const actor = 'actor' in item ? item.actor : item.author;
-  for (const thread of store.notificationsByTopic.get(topic) ?? []) {
-    if (thread.user === actor && thread.updatedAt < createdAt) {
-      thread.updatedAt = createdAt;
-    }
-  }
+  moveOwnThread(store, topic, actor, createdAt);
   return item;
 }
 

@@ -4,8 +4,11 @@ import {createHash} from 'node:crypto';
 import {Clock, type Time} from './clock';
 import type {
   Actor,
+  Commit,
+  Discussion,
   GraphNode,
   Notification,
+  Release,
   Repo,
   Team,
   Token,
@@ -26,7 +29,10 @@ export class WorldState {
   /** By full name in lower case, former names included. */
   repos = new Map<string, Repo>();
   notifications = new Map<string, Notification>();
-  notificationsByTopic = new Map<Topic, Notification[]>();
+  notificationsBySubject = new Map<
+    Topic | Discussion | Release | Commit,
+    Notification[]
+  >();
   budgets = new Map<string, Budget>();
   /** Mark-all calls that were answered 202 and have yet to finish. */
   sweeps: {dueAt: number; cutOff: Time; threads: Notification[]}[] = [];

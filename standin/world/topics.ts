@@ -1,7 +1,7 @@
 import type {Time} from './clock';
 import {headOid} from './files';
 import {actorOf, addTeam, addUser} from './people';
-import {type PostSeed, append, postFields} from './post';
+import {type PostSeed, append, moveOwnThread, postFields} from './post';
 import {addLabel, addMilestone, addRepo, findRepo} from './repos';
 import {type WorldState, register, sha} from './state';
 import type {
@@ -164,6 +164,8 @@ export function commentOnCommit(
     }),
   );
   commit.comments.push(...comments);
+  for (const {author, createdAt} of comments)
+    moveOwnThread(store, commit, author, createdAt);
   if (!commit.pull) return;
   addEvent(store, commit.pull, 'PullRequestCommitCommentThread', {
     actor: seeds[0]?.author,

@@ -1,9 +1,27 @@
 import type {GitHubClient} from 'src/apis/github/client';
 import {nodesOf, query} from 'src/apis/github/graphql';
 import {RecentActivityDocument} from 'src/apis/github/operations.generated';
-import {type Notification, issueOrPullOf} from 'src/domain/inbox/notification';
+import {fetchThread} from 'src/apis/github/thread/fetchThread';
+import {type Notification, subjectOf} from 'src/domain/inbox/notification';
 import type {Activity} from 'src/domain/inbox/ownActivity';
-import {splitRepo} from 'src/domain/subject';
+import {type SubjectRef, isIssueOrPull, splitRepo} from 'src/domain/subject';
+import {commentsOf} from 'src/domain/thread/timeline';
+
+/** For a subject that has no timeline to ask, and whose comments load whole. */
+async function fetchCommentActivity(
+  github: GitHubClient,
+  subject: SubjectRef,
+): Promise<Activity[] | null> {
+  const thread = await fetchThread(github, subject, {});
+  if (thread.missing) return null;
+  return commentsOf(thread)
+    .filter(({isCommitMessage}) => !isCommitMessage)
+    .flatMap(({createdAt, editedAt, viewerDidAuthor}) => [
+      {at: createdAt, isViewer: viewerDidAuthor},
+      // The editor is not known, and an edit can add a mention.
+      ...(editedAt ? [{at: editedAt, isViewer: false}] : []),
+    ]);
+}
 
 /** What has happened in a row's thread since a time. Null if not all is known. */
 export async function fetchActivity(
@@ -11,8 +29,9 @@ export async function fetchActivity(
   row: Notification,
   since: number,
 ): Promise<Activity[] | null> {
-  const subject = issueOrPullOf(row);
+  const subject = subjectOf(row);
   if (!subject) return null;
+  if (!isIssueOrPull(subject)) return fetchCommentActivity(github, subject);
   const {data, errors} = await query(github, RecentActivityDocument, {
     ...splitRepo(subject.repo),
     number: subject.number,
