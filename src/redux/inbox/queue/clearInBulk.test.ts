@@ -124,6 +124,19 @@ describe('mark all', () => {
     expect([sim.world.unreadIds('ana'), rows(sim)]).toEqual([[], []]);
   });
 
+  test('reads a short list, and does not count it, also just after a long one was cleared', async () => {
+    const sim = await simulateInbox(130);
+    markAll(sim);
+    await untilSent(sim);
+    const [readElsewhere] = [1, 2, 3].map(() => sim.world.notify('ana').id);
+    await sim.until(() => rows(sim).length === 3);
+    markAll(sim);
+    sim.world.markRead(readElsewhere);
+    const late = notifyOld(sim.world);
+    await untilSent(sim);
+    expect(sim.world.unreadIds('ana')).toEqual([late]);
+  });
+
   test('clears only what its question counted, once', async () => {
     const sim = await simulateInbox(5);
     const sweep = sim.dispatch(prepareSweep());

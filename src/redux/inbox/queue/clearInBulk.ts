@@ -102,8 +102,8 @@ const checkInbox =
       const isAlone = selectTasks(getState()).every(
         ({key, kind}) => kind === 'inbox' || !startedKeys.includes(key),
       );
-      if (verdict === 'exact' && isSameByAge && isAlone) return 'safe';
       if (count > PAGE_SIZE) {
+        if (verdict === 'exact' && isSameByAge && isAlone) return 'safe';
         return verdict === 'exact' || verdict === 'plausible'
           ? 'notYet'
           : 'unsafe';
