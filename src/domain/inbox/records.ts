@@ -60,9 +60,16 @@ export function hasMovedDuringLag(
   {updatedAt}: Version,
   record: ThreadRecord | undefined,
   now: number,
+  lastPollAt: number | null,
 ): boolean {
   if (record?.cleared === undefined || record.reminder) return false;
-  return updatedAt > record.cleared && mayLag(record, Math.min(updatedAt, now));
+  // GitHub's time of the last poll still holds if the phone's clock is wrong.
+  const isInSweep =
+    !!record.isSweeping && updatedAt - (lastPollAt ?? 0) < TIMING.sweepLag;
+  return (
+    updatedAt > record.cleared &&
+    (isInSweep || mayLag(record, Math.min(updatedAt, now)))
+  );
 }
 
 /** The clears that GitHub's list may not show yet, the latest first. */

@@ -2,7 +2,7 @@ import type {Version} from 'src/domain/inbox/notification';
 import {versionsOf} from 'src/domain/inbox/queue';
 import {hasMovedDuringLag} from 'src/domain/inbox/records';
 import {batchQueued} from 'src/redux/inbox/queue/queueSlice';
-import {selectQueuedIds} from 'src/redux/inbox/selectors';
+import {selectCutoff, selectQueuedIds} from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 /**
@@ -16,7 +16,12 @@ export const requeueMoved =
     const {inbox, queue} = getState();
     const at = Date.now();
     const moved = fetched.filter(row =>
-      hasMovedDuringLag(row, queue.records[row.id], at),
+      hasMovedDuringLag(
+        row,
+        queue.records[row.id],
+        at,
+        selectCutoff(getState()),
+      ),
     );
     if (!moved.length) return;
     const known = versionsOf(inbox.rows);

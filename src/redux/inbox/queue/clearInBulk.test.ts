@@ -137,6 +137,24 @@ describe('mark all', () => {
     expect(sim.world.unreadIds('ana')).toEqual([late]);
   });
 
+  test('keeps cleared a thread whose new version, by me, is listed while the write is in flight', async () => {
+    const sim = await simulateInbox(120);
+    const {topic} = sim.world.inboxOf('ana').find(thread => thread.topic);
+    const write = sim.faults.hold(PUT);
+    markAll(sim);
+    await sim.until(() => sim.requests.find(PUT).length);
+    await sim.advance(2000);
+    const activity = sim.faults.hold({operation: 'RecentActivity'});
+    sim.world.addComment(topic, {author: 'ana', body: 'Thanks'});
+    await sim.wait(sim.session.inbox.refresh());
+    await sim.advance(2000);
+    write.release();
+    await sim.advance(1000);
+    activity.release();
+    expect(await sim.runUntil(() => rows(sim).length, 3 * MINUTE)).toBe(false);
+    expect(sim.world.unreadIds('ana')).toEqual([]);
+  });
+
   test('clears only what its question counted, once', async () => {
     const sim = await simulateInbox(5);
     const sweep = sim.dispatch(prepareSweep());

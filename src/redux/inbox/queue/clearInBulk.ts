@@ -15,7 +15,8 @@ import {selectCutoff, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import type {Attempt, Paced} from './attempt';
-import {clearsConfirmed, inboxCallClosed} from './queueSlice';
+import {confirmWrite} from './confirmWrite';
+import {inboxCallClosed} from './queueSlice';
 import {selectTasks} from './selectors';
 import {
   agesCounted,
@@ -149,14 +150,7 @@ export const clearInBulk =
       if (hasSlept || planned.batch.id !== batch.id) return 'interrupted';
       const {rows, cutoff} = planned;
       const {isFinished} = await markReadUpTo(github, cutoff, repo);
-      dispatch(
-        clearsConfirmed({
-          rows,
-          action: 'read',
-          isSweeping: !isFinished,
-          now: Date.now(),
-        }),
-      );
+      dispatch(confirmWrite({rows, action: 'read', isSweeping: !isFinished}));
       if (!repo) dispatch(inboxCallClosed(batch.id));
       return 'ended';
     });

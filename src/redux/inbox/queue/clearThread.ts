@@ -11,6 +11,7 @@ import {isOwnVersion} from 'src/redux/inbox/isOwnVersion';
 import {selectQueuedIds} from 'src/redux/inbox/selectors';
 
 import type {Attempt, Paced} from './attempt';
+import {confirmWrite} from './confirmWrite';
 import {
   clearsConfirmed,
   clearsOvertaken,
@@ -76,7 +77,7 @@ export const clearThread =
       // The user may have snoozed it, or put it back, since the check.
       if (!selectQueuedIds(getState()).has(id)) return 'ended';
       await markThread(github, id, batch.action === 'done' ? 'done' : 'read');
-      dispatch(clearsConfirmed({rows, action: batch.action, now: Date.now()}));
+      dispatch(confirmWrite({rows, action: batch.action}));
       return 'ended';
     });
   };
