@@ -153,7 +153,12 @@ export const queueSlice = createSlice({
       (state, {payload: {rows, areKnownRead, now}}) => {
         // A thread that is read already needs no call to mark it read.
         const reads = plain(state).batches.filter(it => it.action === 'read');
-        const queued = pickBy(rows, (_, id) => reads.some(it => id in it.rows));
+        const queued = pickBy(
+          rows, // One that was put back or snoozed stays queued, so that "Undo" can return it.
+          (_, id) =>
+            reads.some(it => id in it.rows) &&
+            !plain(state).records[id]?.reminder,
+        );
         if (!areKnownRead || !Object.keys(queued).length) return;
         settle(
           state,

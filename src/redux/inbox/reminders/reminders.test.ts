@@ -41,6 +41,18 @@ async function goAway(sim, ms: number) {
 }
 
 describe('put back', () => {
+  test('outlasts an undone clear, though a refresh finds the thread read meanwhile', async () => {
+    const sim = await withIssues(1);
+    const [row] = rows(sim);
+    sim.dispatch(markOpened(row));
+    await untilSent(sim);
+    sim.dispatch(putBack(row));
+    swipe(sim, row.id);
+    await sim.wait(sim.session.inbox.refresh());
+    sim.dispatch(undo());
+    expect(ids(sim)).toEqual([row.id]);
+  });
+
   test('keeps a row through polls, restarts and weeks, until it is cleared again', async () => {
     const sim = await withIssues(1);
     const [row] = rows(sim);
