@@ -80,10 +80,10 @@ test('a refresh keeps both loaded ends of the gap, and an edit made meanwhile', 
   store.dispatch(editThread(ref, {type: 'removeComment', id: tail[139].id}));
   release();
   await refresh;
-  expect(thread().timeline).toMatchObject({
+  expect(thread().timeline).toEqual({
     head,
-    gap: {count: gap.count},
-    tail: [...tail.slice(0, -1), {body: 'later'}],
+    gap: expect.objectContaining({count: gap.count}),
+    tail: [...tail.slice(0, -1), expect.objectContaining({body: 'later'})],
   });
 });
 

@@ -1,4 +1,5 @@
-import {lruMemoize} from '@reduxjs/toolkit';
+import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 import {fetchThread} from 'src/apis/github/thread/fetchThread';
 import {type SubjectRef, refOf, subjectKey} from 'src/domain/subject';
@@ -53,17 +54,22 @@ const endpoint = threadApi.endpoints.thread;
 /** Reads the state of a thread that `openThread` has subscribed to. */
 export const useThreadState = endpoint.useQueryState;
 
+// Rows select their thread at every action, and making a selector is slow.
+const selectorOf = weakMapMemoize((subject: SubjectRef) =>
+  endpoint.select({subject}),
+);
+
 /** A thread of a renamed repository is cached under the name that led to it. */
 function findQuery(
   state: AccountState,
   subject: SubjectRef,
 ): ReturnType<ReturnType<typeof endpoint.select>> | undefined {
-  const key = subjectKey(subject);
-  const exact = endpoint.select({subject})(state);
+  const exact = selectorOf(subject)(state);
   if (!exact.isUninitialized) return exact;
+  const key = subjectKey(subject);
   return threadApi.util
     .selectCachedArgsForQuery(state, 'thread')
-    .map(request => endpoint.select(request)(state))
+    .map(request => selectorOf(request.subject)(state))
     .find(({data}) => data && subjectKey(data.thread) === key);
 }
 
@@ -123,6 +129,14 @@ export function updateThreadEntry(
   };
 }
 
+/**
+ * Reuses each part of `known` that has not changed, so that its rows are not
+ * drawn again. A stored copy has lost its undefined fields, so both must.
+ */
+function withKnownParts(thread: Thread, known: Thread | null): Thread {
+  return copyWithStructuralSharing(known, JSON.parse(JSON.stringify(thread)));
+}
+
 /** Fetches a thread. Until it arrives, the offline copy or first page shows. */
 function loadThread(
   {subject, landing = {}}: ThreadRequest,
@@ -152,8 +166,7 @@ function loadThread(
       const isUsable =
         isCurrent(copy, landing) && includesLanding(copy, landing);
       if (isUsable || !wasOnline) preview(copy);
-      // Marks it as recently used.
-      void cache.update(key, 'opened', stored => stored);
+      void cache.markOpened(key);
     }
 
     const known = shown ?? copy;
@@ -173,9 +186,9 @@ function loadThread(
         recentWrites = [],
         addedId,
       } = findQuery(getState(), subject)?.data ?? {};
-      const thread = edits.reduce(applyEdit, fetched);
+      const thread = withKnownParts(edits.reduce(applyEdit, fetched), known);
       if (!signal.aborted) {
-        void cache.update(key, 'opened', () => thread);
+        if (thread !== copy) void cache.update(key, 'opened', () => thread);
         dispatch(updateInboxRow(thread));
       }
       return {thread, edits: [], recentWrites, addedId, isFetched: true};
@@ -222,7 +235,7 @@ export function openThread(
 ): AccountThunk<() => void> {
   return (dispatch, getState) => {
     const request = {subject: refOf(ref), landing};
-    const {isLoading} = endpoint.select(request)(getState());
+    const {isLoading} = selectorOf(request.subject)(getState());
     const {unsubscribe} = dispatch(
       endpoint.initiate(request, {forceRefetch: true}),
     );

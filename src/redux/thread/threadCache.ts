@@ -34,6 +34,8 @@ export type ThreadCache = {
   read(key: string): Promise<Thread | null>;
   /** Stores what `change` returns, if anything, as the most recently used. */
   update(key: string, pool: Pool, change: Change): Promise<void>;
+  /** Makes a stored thread the most recently opened, without writing it again. */
+  markOpened(key: string): Promise<void>;
   readDiff(key: string): Promise<StoredDiff | null>;
   /** Resolves to false if there was no room. */
   writeDiff(stored: StoredDiff, diff: IndexEntry['diff']): Promise<boolean>;
@@ -93,6 +95,24 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
     return stored && migrate(stored);
   }
 
+  /** Resolves to the entry's slot, or to null if there is no room. */
+  async function addToIndex(
+    entries: IndexEntry[],
+    entry: NewEntry,
+  ): Promise<number | null> {
+    const result = insertAndEvict(entries, entry, order);
+    for (const one of result?.evicted ?? [entry]) {
+      if (one.pool !== 'ahead') continue;
+      displaced.set(one.key, one);
+      threadCache.onDisplaced?.(one);
+    }
+    if (!result) return null;
+    const {index, slot, evicted} = result;
+    await Promise.all(evicted.map(one => cache.remove(nameOf(one.slot))));
+    await cache.write(INDEX, index);
+    return slot;
+  }
+
   async function write(
     stored: Stored | StoredDiff,
     place: Pick<IndexEntry, 'pool' | 'diff'>,
@@ -100,17 +120,14 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
     const entry = {key: stored.key, bytes: bytesOf(stored), ...place};
     displaced.delete(entry.key);
     if (entry.bytes > BUDGET.oneThread) return false;
-    const result = insertAndEvict(await readIndex(), entry, order);
-    for (const one of result?.evicted ?? [entry]) {
-      if (one.pool !== 'ahead') continue;
-      displaced.set(one.key, one);
-      threadCache.onDisplaced?.(one);
-    }
-    if (!result) return false;
-    const {index, slot, evicted} = result;
-    await Promise.all(evicted.map(one => cache.remove(nameOf(one.slot))));
-    await cache.write(INDEX, index);
-    return cache.write(nameOf(slot), stored);
+    const slot = await addToIndex(await readIndex(), entry);
+    return slot !== null && cache.write(nameOf(slot), stored);
+  }
+
+  async function markOpened(key: string): Promise<void> {
+    const entries = await readIndex();
+    const entry = entries.find(one => one.key === key);
+    if (entry) await addToIndex(entries, {...entry, pool: 'opened'});
   }
 
   async function update(
@@ -133,6 +150,7 @@ function createThreadCache(cache: KeyValueStore): ThreadCache {
   const threadCache: ThreadCache = {
     read: key => exclusively(() => read(key)),
     update: (key, pool, change) => exclusively(() => update(key, pool, change)),
+    markOpened: key => exclusively(() => markOpened(key)),
     readDiff: key => exclusively(() => readEntry<StoredDiff>(key, STORED_DIFF)),
     writeDiff: (stored, diff) =>
       exclusively(() => write(stored, {pool: 'ahead', diff})),
