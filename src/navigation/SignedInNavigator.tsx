@@ -10,6 +10,7 @@ import {DraftsScreen} from './screens/drafts/DraftsScreen';
 import {NoticeScreen} from './screens/inbox/NoticeScreen';
 import {QueueToast} from './screens/inbox/components/QueueToast';
 import {SignInScreen} from './screens/signIn/SignInScreen';
+import {threadOptions} from './screens/thread/threadOptions';
 import {Stack, renderScreenLayout, stackOptions} from './stack';
 
 const Composer = lazyScreen('ComposerScreen');
@@ -53,7 +54,11 @@ export function SignedInNavigator(): ReactElement {
           />
           <Stack.Screen name="Notice" component={NoticeScreen} />
           <Stack.Screen name="Diff" component={Diff} />
-          <Stack.Screen name="Thread" component={Thread} />
+          <Stack.Screen
+            name="Thread"
+            component={Thread}
+            options={threadOptions}
+          />
 
           <Stack.Screen name="Repository" component={Repository} />
           <Stack.Screen name="Code" component={Code} />

@@ -3,6 +3,7 @@
 export {ComposerScreen} from './screens/composer/ComposerScreen';
 export {HistoryScreen} from './screens/history/HistoryScreen';
 export {DiffScreen} from './screens/files/DiffScreen';
+export {ActionsButton} from './screens/thread/actions/ActionsSheet';
 export {ThreadScreen} from './screens/thread/ThreadScreen';
 
 export {RepositoryScreen} from './screens/repository/RepositoryScreen';

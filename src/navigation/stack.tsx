@@ -5,7 +5,7 @@ import {
   createStackNavigator,
 } from '@react-navigation/stack';
 import {type ReactElement, Suspense, memo} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Spinner} from 'src/components/indicators/Spinner';
@@ -26,7 +26,7 @@ export const BackButton = memo(function BackButton(): ReactElement {
   );
 });
 
-function Title({children}: {children: string}): ReactElement {
+export function Title({children}: {children: string}): ReactElement {
   return (
     <ShortenedText
       role="heading"
@@ -60,9 +60,15 @@ export const stackOptions: StackNavigationOptions = {
   cardStyle: {flex: 1},
 };
 
-function InertWhenCovered(props: ViewProps): ReactElement {
-  const isFocused = useIsFocused();
-  return <View {...props} {...inertIf(!isFocused)} />;
+function InertWhenCovered({style, ...props}: ViewProps): ReactElement {
+  const isCovered = !useIsFocused();
+  return (
+    <View
+      {...props}
+      {...inertIf(isCovered)}
+      style={[style, isCovered && styles.covered]}
+    />
+  );
 }
 
 export function renderScreenLayout({
@@ -81,5 +87,7 @@ export function renderScreenLayout({
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
+  // A browser has no transitions, and would paint every screen in the stack.
+  covered: Platform.OS === 'web' ? ({visibility: 'hidden'} as object) : {},
   title: fonts.medium,
 });

@@ -1,17 +1,16 @@
 import {LinearGradient} from 'expo-linear-gradient';
-import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {FailureState} from 'src/components/indicators/FailureState';
 import {Spinner} from 'src/components/indicators/Spinner';
 import {TopTabs} from 'src/components/layout/TopTabs';
 import {diffOf} from 'src/domain/files/source';
-import {subjectKey, subjectName, subjectUrl} from 'src/domain/subject';
+import {subjectKey, subjectUrl} from 'src/domain/subject';
 import type {ScreenProps} from 'src/navigation/routes';
 import {useSession} from 'src/redux/store/hooks';
 import {useColors} from 'src/theme/useColors';
 
-import {ActionsButton} from './actions/ActionsSheet';
 import {BottomBar} from './components/BottomBar';
 import {FilesTab} from './components/FilesTab';
 import {Summary} from './components/Summary';
@@ -19,7 +18,7 @@ import {ThreadBanner} from './components/ThreadBanner';
 import {TimelineList} from './components/TimelineList';
 import {useThread} from './hooks/useThread';
 
-function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
+function OneThread({route}: ScreenProps<'Thread'>): ReactElement {
   const {origin} = route.params;
   const colors = useColors();
   const {webUrl} = useSession().github.host;
@@ -32,30 +31,24 @@ function OneThread({navigation, route}: ScreenProps<'Thread'>): ReactElement {
     setTabLanding(landing);
     setTab(route.params.tab ?? 'conversation');
   }
-  const title = subjectName(thread ?? subject);
-  const isShown = !!thread;
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerRight: () => isShown && <ActionsButton subject={subject} />,
-    });
-  }, [navigation, title, subject, isShown]);
 
   const bar = <BottomBar thread={thread} origin={origin} />;
   if (!thread) {
     return (
       <View style={styles.fill}>
-        <ScrollView>
-          {failure ? (
+        {failure ? (
+          <ScrollView>
             <FailureState
               failure={failure}
               onRetry={refresh}
               pageUrl={subjectUrl(webUrl, subject)}
             />
-          ) : (
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>
             <Spinner />
-          )}
-        </ScrollView>
+          </View>
+        )}
         {bar}
       </View>
     );

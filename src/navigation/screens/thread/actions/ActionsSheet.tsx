@@ -4,7 +4,7 @@ import {IconButton} from 'src/components/buttons/IconButton';
 import {MenuRow} from 'src/components/buttons/MenuRow';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {openOutside} from 'src/device/browser';
-import {type SubjectRef, isIssueOrPull} from 'src/domain/subject';
+import {type SubjectRef, isIssueOrPull, refOf} from 'src/domain/subject';
 import {useShare} from 'src/hooks/useShare';
 import {NotificationRows} from 'src/navigation/screens/inbox/components/RowMenu';
 import {useAccountSelector} from 'src/redux/store/hooks';
@@ -45,7 +45,7 @@ function ActionsSheet({subject}: Props): ReactElement | null {
 
 export function ActionsButton({subject}: Props): ReactElement {
   const sheets = useSheetHost();
-  const body = <ActionsSheet subject={subject} />;
+  const body = <ActionsSheet subject={refOf(subject)} />;
   return (
     <IconButton
       label="Actions"

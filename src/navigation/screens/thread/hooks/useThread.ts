@@ -61,9 +61,24 @@ export function useThread(
     }),
     [lastRead, params],
   );
-  const {currentData, error, isFetching} = useThreadState({subject});
-  const {thread = null, addedId = null, isFetched} = currentData ?? {};
-  const failure = error && !isFetching ? toFailure(error) : null;
+  const {thread, addedId, isIncomplete, error} = useThreadState(
+    {subject},
+    {
+      // A request that finds nothing new changes none of these.
+      selectFromResult({currentData: entry, error, isFetching}) {
+        return {
+          thread: entry?.thread ?? null,
+          addedId: entry?.addedId ?? null,
+          isIncomplete:
+            !!entry?.thread.currentAsOf &&
+            !entry.isFetched &&
+            !includesAllUnread(entry.thread, landing),
+          error: isFetching ? undefined : error,
+        };
+      },
+    },
+  );
+  const failure = error ? toFailure(error) : null;
   const refresh = useCallback(
     () => dispatch(refreshThread(subject, landing)),
     [dispatch, subject, landing],
@@ -76,8 +91,6 @@ export function useThread(
   // A first page has a `currentAsOf` of 0, and more of it is on its way.
   const isWhole = !!thread?.currentAsOf;
   const isOutdated = isWhole && thread.currentAsOf < (origin?.updatedAt ?? 0);
-  const isIncomplete =
-    isWhole && !isFetched && !includesAllUnread(thread, landing);
 
   const isSeen = isWhole && isCurrent(thread, landing) && !isIncomplete;
   useEffect(() => {
