@@ -65,7 +65,8 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
     const hidden = closed.find(part => part.from < from && from < part.to);
     const end = hidden?.to ?? endOf(text, from);
     const to = Math.min(end, length);
-    const key = `${id}:${from}`;
+    // The first cell shares its row, and so its key, with a comment's byline.
+    const key = from ? `${id}:${from}` : id;
     cells.push({key, id, text, from, to, first: !from, last: to === length});
     from = to;
   }

@@ -37,10 +37,10 @@ function read(tail, landing, {opened = [], ...fields} = {} as any) {
     opened: new Map(opened),
     cellsOf: () => [],
   });
-  const names = rows.slice(3).flatMap(row => {
+  const names = rows.slice(2).flatMap(row => {
     if (row.kind === 'divider') return `[${row.count} new]`;
     if (row.kind === 'earlierReplies') return `[${row.count} earlier]`;
-    if (row.kind === 'byline') return row.key;
+    if (row.kind === 'comment') return row.key;
     return 'run' in row ? row.run.map(({id}) => id) : [];
   });
   return {names: names.join(' '), target: landingTarget(thread, rows, landing)};

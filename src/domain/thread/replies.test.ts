@@ -26,7 +26,7 @@ function rowsOf(lastReadAt, {answer = '', own = '', focusId = undefined} = {}) {
   };
   return threadRows(thread, layout)
     .flatMap(row => {
-      if (row.kind === 'reactions') return row.hasReply ? 'Reply' : [];
+      if (row.kind === 'comment' && row.hasReply) return [row.key, 'Reply'];
       return 'count' in row ? `${row.kind}:${row.count}` : row.key;
     })
     .slice(2)

@@ -3,6 +3,19 @@ import type {EventType} from './events';
 import {isBareReview} from './timeline';
 import type {Comment, ReviewThread, Thread, TimelineEvent} from './types';
 
+/** Most comments are one row. A long one has a row for each cell of its body. */
+export type CommentPart<Cell> = {
+  kind: 'comment';
+  comment: Comment;
+  /** Only the first part has it. */
+  byline?: {isNew: boolean; isFolded?: boolean};
+  cell?: Cell;
+  /** It ends with the comment's reactions. */
+  hasFoot: boolean;
+  /** The last in a reply group also has its Reply button. */
+  hasReply?: boolean;
+};
+
 /** `key` is stable, and a comment's first row has the comment's id as its key. */
 export type Row<Cell> = {key: string} & (
   | {kind: 'details'}
@@ -14,10 +27,7 @@ export type Row<Cell> = {key: string} & (
   | {kind: 'threadFoot'; thread: ReviewThread; comment?: Comment}
   /** A reply group has no head, so this row quotes its `first` comment. */
   | {kind: 'earlierReplies'; count: number; isFolded: boolean; first?: Comment}
-  | {kind: 'byline'; comment: Comment; isNew: boolean; isFolded?: boolean}
-  | {kind: 'cell'; comment: Comment; cell: Cell}
-  /** The last in a reply group also has its Reply button. */
-  | {kind: 'reactions'; comment: Comment; hasReply?: boolean}
+  | CommentPart<Cell>
 );
 
 export type Layout<Cell> = Reading & {
@@ -45,26 +55,38 @@ function commentRows<Cell extends Keyed>(
     comment.hiddenReason === undefined
       ? undefined
       : !(layout.opened.get(id) ?? id === layout.focusId);
-  const isUnread = isNew(comment, layout);
-  const cells = isFolded ? [] : layout.cellsOf(comment);
-  const rows: Row<Cell>[] = [
-    {kind: 'byline', key: id, comment, isNew: isUnread, isFolded},
+  const [cell, ...rest] = isFolded ? [] : layout.cellsOf(comment);
+  const part = {kind: 'comment', comment} as const;
+  return [
+    {
+      ...part,
+      key: id,
+      byline: {isNew: isNew(comment, layout), isFolded},
+      cell,
+      hasFoot: !isFolded && !isBareReview(comment) && !rest.length,
+    },
+    ...rest.map((cell, index) => ({
+      ...part,
+      key: cell.key,
+      cell,
+      hasFoot: index === rest.length - 1,
+    })),
   ];
-  for (const cell of cells) {
-    rows.push({kind: 'cell', key: cell.key, comment, cell});
-  }
-  if (!isFolded && !isBareReview(comment)) {
-    rows.push({kind: 'reactions', key: `${id}/end`, comment});
-  }
-  return rows;
+}
+
+function hasFoot<Cell>(row?: Row<Cell>): row is Keyed & CommentPart<Cell> {
+  return row?.kind === 'comment' && row.hasFoot;
 }
 
 function withFoot<Cell>(thread: ReviewThread, rows: Row<Cell>[]): Row<Cell>[] {
   const foot = {kind: 'threadFoot', key: `${thread.id}/end`, thread} as const;
   const last = rows[rows.length - 1];
-  return last?.kind === 'reactions'
-    ? [...rows.slice(0, -1), {...foot, comment: last.comment}]
-    : [...rows, foot];
+  if (!hasFoot(last)) return [...rows, foot];
+  return [
+    ...rows.slice(0, -1),
+    {...last, hasFoot: false},
+    {...foot, comment: last.comment},
+  ];
 }
 
 /** A run of replies, with those before its first new one folded. */
@@ -95,7 +117,7 @@ function replyGroupRows<Cell extends Keyed>(
 ): Row<Cell>[] {
   const first = comments[0]!;
   const rows = replyRows({id: first.id, comments}, layout);
-  const last = rows.findLast(({kind}) => kind === 'reactions');
+  const last = rows.findLast(hasFoot);
   return rows.map(row => {
     if (row.kind === 'earlierReplies') return {...row, first};
     return row === last ? {...row, hasReply: true} : row;

@@ -50,8 +50,10 @@ type ScrollHold = {
   >;
 };
 
+/** FlashList would draw its first screenful two rows at a time. */
+const FREE = {initialDrawBatchSize: 16};
 /** A phone's own anchoring would add its correction to that of the hold. */
-const NO_NATIVE_ANCHORING = {maintainVisibleContentPosition: undefined};
+const HELD = {...FREE, maintainVisibleContentPosition: undefined};
 
 /** One frame, which is also later than the scrolls that FlashList defers. */
 const CHECK_DELAY_MS = 16;
@@ -196,7 +198,7 @@ export function useScrollHold(
     },
     listProps: {
       initialScrollIndex: startIndex > 0 ? startIndex : undefined,
-      overrideProps: isHeld ? NO_NATIVE_ANCHORING : undefined,
+      overrideProps: isHeld ? HELD : FREE,
       contentContainerStyle: {paddingBottom: space},
       onCommitLayoutEffect() {
         onLayout();

@@ -61,9 +61,11 @@ const rules: {
   stack({key, spaced, tight}, children) {
     if (children.length < 2 && !spaced)
       return <Fragment key={key}>{children}</Fragment>;
-    const gap = tight ? TIGHT_GAP : GAP;
+    const [gaps, above] = tight
+      ? [styles.tight, styles.tightAbove]
+      : [styles.loose, styles.looseAbove];
     return (
-      <View key={key} style={{gap, paddingTop: spaced ? gap : 0}}>
+      <View key={key} style={[gaps, spaced && above]}>
         {children}
       </View>
     );
@@ -111,6 +113,10 @@ export function renderLayout(node: LayoutNode): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  loose: {gap: GAP},
+  looseAbove: {paddingTop: GAP},
+  tight: {gap: TIGHT_GAP},
+  tightAbove: {paddingTop: TIGHT_GAP},
   flow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

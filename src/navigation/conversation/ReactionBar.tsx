@@ -60,7 +60,7 @@ export function ReactionBar(props: CommentProps): ReactElement | null {
 
 const useStyles = themedStyles(colors => ({
   // The targets' spare height stands in for the bubble's padding.
-  bar: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  bar: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
   target: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

@@ -15,15 +15,17 @@ export function ReviewThreadFoot({thread, comment}: Props): ReactElement {
   const {subject} = useRowContext();
   return (
     <View style={[bubble.part, bubble.bottom, styles.foot]}>
-      <View style={styles.reactions}>
-        {comment && <ReactionBar subject={subject} comment={comment} />}
-      </View>
+      {comment && <ReactionBar subject={subject} comment={comment} />}
       <ReplyButton subject={subject} to={thread} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  foot: {flexDirection: 'row', alignItems: 'flex-end', paddingRight: 0},
-  reactions: {flex: 1},
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingRight: 0,
+  },
 });

@@ -5,8 +5,7 @@ import {isPush} from 'src/domain/files/since';
 import type {Row} from 'src/domain/thread/rows';
 import type {Cell} from 'src/markdown/cells';
 
-import {Byline} from './Byline';
-import {BodyRow, ReactionsRow} from './CommentRows';
+import {CommentRow} from './CommentRow';
 import {CommitsRow} from './CommitsRow';
 import {EarlierRepliesRow} from './EarlierRepliesRow';
 import {EventsRow, LinkRow, PointerRow} from './EventRows';
@@ -48,17 +47,7 @@ export const RowView = memo(function RowView({
           first={row.first}
         />
       );
-    case 'byline':
-      return (
-        <Byline
-          comment={row.comment}
-          isNew={row.isNew}
-          isFolded={row.isFolded}
-        />
-      );
-    case 'cell':
-      return <BodyRow comment={row.comment} cell={row.cell} />;
-    case 'reactions':
-      return <ReactionsRow comment={row.comment} hasReply={row.hasReply} />;
+    case 'comment':
+      return <CommentRow part={row} />;
   }
 }, isEqual);

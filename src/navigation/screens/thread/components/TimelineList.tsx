@@ -41,6 +41,9 @@ type Props = {
 /** How far down the list a comment that the user has added is shown. */
 const ADDED_INSET = 160;
 
+/** FlashList's default on a phone. In a browser it would be twice this. */
+const DRAW_DISTANCE = 250;
+
 const keyOf = ({key}: Row<Cell>): string => key;
 const kindOf = ({kind}: Row<Cell>): string => kind;
 
@@ -118,6 +121,7 @@ export function TimelineList(props: Props): ReactElement {
           ref={list}
           {...STILL_ON_TAP}
           {...listProps}
+          drawDistance={DRAW_DISTANCE}
           data={rows}
           keyExtractor={keyOf}
           getItemType={kindOf}
