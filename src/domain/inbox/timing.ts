@@ -8,6 +8,8 @@ export const TIMING = {
   sweepLag: 3_600_000,
   /** GitHub asks for a second between writes. */
   writeGap: 1000,
+  /** Longer than a request may take, so the phone has slept since such a check. */
+  maxCheckAge: 20_000,
   /** Doubles with each failure in a row. */
   firstRetry: 2000,
   /** How long server errors may last before cleared rows are restored. */

@@ -2,6 +2,7 @@ import {shallowEqual} from 'react-redux';
 
 import {writeWait} from 'src/domain/inbox/pacing';
 import type {Batch} from 'src/domain/inbox/queue';
+import {TIMING} from 'src/domain/inbox/timing';
 import {selectActiveAccount} from 'src/redux/accounts/accountsSlice';
 import type {AccountStore} from 'src/redux/store/accountStore';
 import {createScheduler} from 'src/redux/store/scheduler';
@@ -19,7 +20,7 @@ import {
 } from './events';
 import {requestPass, runPass} from './list/pass';
 import {poll} from './list/poll';
-import type {Paced} from './queue/attempt';
+import type {Outcome, Paced} from './queue/attempt';
 import {batchesReleased} from './queue/queueSlice';
 import {runTask} from './queue/runTask';
 import {writeStarted} from './queue/sendingSlice';
@@ -75,12 +76,15 @@ export function createInboxSync(
   const stops: (() => void)[] = [scheduler.stop, prefetch.stop];
   let isStopped = false;
 
-  const paced: Paced = write =>
-    scheduler.when(
+  const paced: Paced = (checkedAt, write) =>
+    scheduler.when<Outcome>(
       now =>
         writeWait(getState().sending, getState().presence.isForeground, now),
       () => {
-        dispatch(writeStarted(Date.now()));
+        const now = Date.now();
+        if (Math.abs(now - checkedAt) > TIMING.maxCheckAge)
+          return 'interrupted';
+        dispatch(writeStarted(now));
         return write();
       },
     );

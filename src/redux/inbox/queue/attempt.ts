@@ -9,5 +9,11 @@ export type Outcome =
 /** One try of a task. It throws if a request fails. */
 export type Attempt = AccountThunk<Promise<Outcome>>;
 
-/** Calls `write` once the pace allows a write, with no time between the two. */
-export type Paced = (write: () => Promise<Outcome>) => Promise<Outcome>;
+/**
+ * Calls `write` once the pace allows a write, with no time between the two. If
+ * the check made at `checkedAt` is out of date by then, it interrupts instead.
+ */
+export type Paced = (
+  checkedAt: number,
+  write: () => Promise<Outcome>,
+) => Promise<Outcome>;

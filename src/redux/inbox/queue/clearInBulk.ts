@@ -29,8 +29,6 @@ type BulkSafety = 'safe' | 'notYet' | 'unsafe';
 
 /** How long what a failed attempt has read is of use to the next. */
 const MAX_PASS_AGE = 180_000;
-/** Longer than a write waits for its turn, so the phone must have slept. */
-const MAX_CHECK_AGE = 20_000;
 /** A count that our own writes blur is asked for again this often, over 14 s. */
 const MAX_POSTPONEMENTS = 3;
 
@@ -131,7 +129,6 @@ export const clearInBulk =
     const verdict = await dispatch(
       repo ? checkRepository(key, repo) : checkInbox(),
     );
-    const checkedAt = Date.now();
     if (verdict !== 'safe') {
       const tries = getState().sending.retries[key]?.failureCount ?? 0;
       if (verdict === 'notYet' && tries < MAX_POSTPONEMENTS) return 'postponed';
@@ -142,12 +139,11 @@ export const clearInBulk =
     const replan = (): Task | undefined =>
       selectTasks(getState()).find(other => other.key === key);
     if (!replan()) return 'ended';
-    return paced(async () => {
+    return paced(Date.now(), async () => {
       const planned = replan();
       if (!planned || planned.kind === 'thread') return 'ended';
-      const hasSlept = Math.abs(Date.now() - checkedAt) > MAX_CHECK_AGE;
       // A later gesture has joined it, with a cut-off that the check predates.
-      if (hasSlept || planned.batch.id !== batch.id) return 'interrupted';
+      if (planned.batch.id !== batch.id) return 'interrupted';
       const {rows, cutoff} = planned;
       const {isFinished} = await markReadUpTo(github, cutoff, repo);
       dispatch(confirmWrite({rows, action: 'read', isSweeping: !isFinished}));

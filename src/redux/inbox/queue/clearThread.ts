@@ -21,9 +21,6 @@ import {
 
 type ThreadTask = Extract<Task, {kind: 'thread'}>;
 
-/** Longer than a request may take, so the phone must have slept. */
-const MAX_CHECK_AGE = 20_000;
-
 /**
  * GitHub's call for one thread takes no time limit, and would clear activity
  * that came since. So the thread is read first, and the write follows at once.
@@ -34,7 +31,7 @@ export const clearThread =
     const {id, rows, batch} = task;
     if (batch.action === 'mute') {
       // A mute stands whatever has come since, so it needs no check.
-      return paced(async () => {
+      return paced(Date.now(), async () => {
         await muteThread(github, id);
         dispatch(threadMuted(batch.id));
         return 'ended';
@@ -68,12 +65,9 @@ export const clearThread =
       return 'ended';
     }
 
-    return paced(async () => {
-      const now = Date.now();
-      const hasSlept = Math.abs(now - requestedAt) > MAX_CHECK_AGE;
+    return paced(requestedAt, async () => {
       // More than one gap means that other writes took this one's turn.
-      const hasQueued = now - checkedAt > TIMING.writeGap + 500;
-      if (hasSlept || hasQueued) return 'interrupted';
+      if (Date.now() - checkedAt > TIMING.writeGap + 500) return 'interrupted';
       // The user may have snoozed it, or put it back, since the check.
       if (!selectQueuedIds(getState()).has(id)) return 'ended';
       await markThread(github, id, batch.action === 'done' ? 'done' : 'read');
