@@ -6,10 +6,9 @@ import {toFailure} from 'src/domain/failure';
 import {PAGE_SIZE} from 'src/domain/inbox/listing';
 import {nextPagingStep} from 'src/domain/inbox/paging';
 import {passFinished} from 'src/redux/inbox/events';
-import {sweepsFinished} from 'src/redux/inbox/queue/queueSlice';
-import {selectUnconfirmedRows} from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
+import {finishSweeps} from './finishSweeps';
 import {pastUseLoaded} from './inboxSlice';
 import {dropVanished, loadPages} from './loadPages';
 import {
@@ -58,15 +57,11 @@ export const runPass =
         }
         if (step.kind !== 'unverified')
           dispatch(dropVanished(pass, {isWhole: step.kind === 'whole'}));
-        const now = Date.now();
-        // An inbox of one page is never counted, so its page tells when a sweep is over.
+        // An inbox of one page is never counted, so its page serves as the count.
         const listedCount = sumBy(pass.pages, page => page.keys.length);
-        if (
-          step.kind === 'whole' &&
-          listedCount <= selectUnconfirmedRows(getState()).length
-        ) {
-          dispatch(sweepsFinished({requestedAt: pass.startedAt, now}));
-        }
+        if (step.kind === 'whole')
+          dispatch(finishSweeps(listedCount, pass.startedAt));
+        const now = Date.now();
         const didChangeRows = getState().inbox.rows !== pass.known;
         dispatch(passFinished({outcome: step.kind, didChangeRows, now}));
       }

@@ -11,11 +11,12 @@ import {canAffordPass, isPassWanted} from 'src/domain/inbox/passBudget';
 import {versionsOf} from 'src/domain/inbox/queue';
 import {isCleared, laggingClears, mayLag} from 'src/domain/inbox/records';
 import {headLoaded, mismatchFound, rowsVanished} from 'src/redux/inbox/events';
-import {recordsPruned, sweepsFinished} from 'src/redux/inbox/queue/queueSlice';
+import {recordsPruned} from 'src/redux/inbox/queue/queueSlice';
 import {selectExpectedCount} from 'src/redux/inbox/queue/selectors';
 import {selectCutoff, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
 import type {AccountState, AccountThunk} from 'src/redux/store/accountStore';
 
+import {finishSweeps} from './finishSweeps';
 import {clearedRowsExpired} from './inboxSlice';
 import {findMarkedUnread} from './markedUnread';
 import {requestPass} from './pass';
@@ -66,11 +67,7 @@ export const readChanges =
       const [rows, now] = [versionsOf(gone), Date.now()];
       dispatch(rowsVanished({rows, areKnownRead: false, now}));
     }
-    if (count <= selectUnconfirmedRows(getState()).length) {
-      dispatch(
-        sweepsFinished({requestedAt: page.requestedAt, now: Date.now()}),
-      );
-    }
+    dispatch(finishSweeps(count, page.requestedAt));
     return {count, verdict: judge()};
   };
 
