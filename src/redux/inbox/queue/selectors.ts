@@ -5,7 +5,7 @@ import type {Failure} from 'src/domain/failure';
 import type {ExpectedCount} from 'src/domain/inbox/counting';
 import {type Batch, rowCount} from 'src/domain/inbox/queue';
 import {laggingClears} from 'src/domain/inbox/records';
-import {planTasks} from 'src/domain/inbox/tasks';
+import {type PlanInput, planTasks} from 'src/domain/inbox/tasks';
 import {
   derive,
   selectReminders,
@@ -22,36 +22,22 @@ const selectReleased = derive(
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-export const selectTasks = derive(
-  [
-    selectReleased,
-    selectUnconfirmedRows,
-    ({inbox}) =>
-      (inbox.verifiedAt !== null || inbox.isPastLimit) && !inbox.needsSso,
-    state => state.inbox.isPastLimit,
-    selectReminders,
-    state => state.queue.startedKeys,
-    state => state.sending.refusedRepos,
-  ],
-  (
-    batches,
-    listed,
-    isListTrusted,
+function selectPlanInput(state: AccountState): PlanInput {
+  const {verifiedAt, isPastLimit, needsSso} = state.inbox;
+  return {
+    batches: selectReleased(state),
+    listed: selectUnconfirmedRows(state),
+    isListTrusted: (verifiedAt !== null || isPastLimit) && !needsSso,
     isPastLimit,
-    reminders,
-    startedKeys,
-    refusedRepos,
-  ) =>
-    planTasks({
-      batches,
-      listed,
-      isListTrusted,
-      isPastLimit,
-      reminders,
-      startedKeys,
-      refusedRepos,
-    }),
-);
+    reminders: selectReminders(state),
+    startedKeys: state.queue.startedKeys,
+    refusedRepos: state.sending.refusedRepos,
+  };
+}
+
+export const selectTasks = derive([selectPlanInput], planTasks, {
+  memoizeOptions: {equalityCheck: shallowEqual},
+});
 
 /** What a count of GitHub's unread, requested at `time`, can be. */
 export function selectExpectedCount(
