@@ -87,6 +87,11 @@ fragment Activity on Node {
       }
     }
   }
+  ...EventActor
+}
+
+# GitHub's events share no interface, so each type has to be named.
+fragment EventActor on Node {
   ... on ClosedEvent {
     createdAt
     actor {

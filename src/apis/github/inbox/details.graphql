@@ -18,24 +18,7 @@ fragment RowSubject on IssueOrPullRequest {
     ) {
       nodes {
         __typename
-        ... on ClosedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on ReopenedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on AssignedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
+        ...EventActor
       }
     }
   }
@@ -86,48 +69,7 @@ fragment RowSubject on IssueOrPullRequest {
     ) {
       nodes {
         __typename
-        ... on ClosedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on MergedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on ReopenedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on AssignedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on ReviewRequestedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on ReadyForReviewEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
-        ... on HeadRefForcePushedEvent {
-          createdAt
-          actor {
-            login
-          }
-        }
+        ...EventActor
         ... on PullRequestCommit {
           commit {
             committedDate
