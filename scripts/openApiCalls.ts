@@ -39,23 +39,26 @@ export function sampleCalls(world: World): SampleCall[] {
     body,
     values: {...usual, ...values},
   });
+  const docs = {owner: 'lantern', repo: 'docs', tag: 'v3.0.0'};
   const reviewers = {reviewers: ['kenji']};
   return [
     call('GET /user'),
+    call('GET /rate_limit'),
     call('GET /notifications'),
     call(`GET ${REPO}/notifications`),
     call(`GET ${THREAD}`),
     call(`PUT ${THREAD}/subscription`, {ignored: true}),
     call(`GET ${THREAD}/subscription`),
+    call(`DELETE ${THREAD}/subscription`),
     call(`PATCH ${THREAD}`),
     call(`DELETE ${THREAD}`),
     call(`PUT ${REPO}/notifications`, {}, {repo: 'cli'}),
     call('PUT /notifications', {}),
     call(`GET ${REPO}`),
-    call(`GET ${REPO}/releases/{release_id}`, undefined, {
-      owner: 'lantern',
-      repo: 'docs',
-    }),
+    call(`DELETE ${REPO}/subscription`),
+    call(`GET ${REPO}/rules/branches/{branch}`, undefined, {branch: 'main'}),
+    call(`GET ${REPO}/releases/{release_id}`, undefined, docs),
+    call(`GET ${REPO}/releases/tags/{tag}`, undefined, docs),
     call(`GET ${REPO}/readme`),
     ...PATHS.map(path =>
       call(`GET ${REPO}/contents/{path}`, undefined, {path}),
