@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit/object';
+import {pick, pickBy} from 'es-toolkit/object';
 
 import type {Filter} from './filters';
 import type {Version} from './notification';
@@ -42,6 +42,18 @@ export type Batch = {
 
 export function versionsOf(rows: Version[]): Versions {
   return Object.fromEntries(rows.map(row => [row.id, row.updatedAt]));
+}
+
+/**
+ * Leaves out the rows that are listed in a later version. Their clears must stay
+ * queued, so that a check finds out whose activity that is.
+ */
+export function withoutMoved(rows: Versions, listed: Version[]): Versions {
+  const latest = versionsOf(listed);
+  return pickBy(
+    rows,
+    (version, id) => version >= (latest[id] ?? 0),
+  ) as Versions;
 }
 
 export const rowCount = ({rows}: Pick<Batch, 'rows'>): number =>

@@ -6,7 +6,7 @@ import {
   keyOf,
   vanishedRows,
 } from 'src/domain/inbox/paging';
-import {versionsOf} from 'src/domain/inbox/queue';
+import {versionsOf, withoutMoved} from 'src/domain/inbox/queue';
 import {headLoaded, rowsListed, rowsVanished} from 'src/redux/inbox/events';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
@@ -54,10 +54,9 @@ export const loadPages =
 export const dropVanished =
   (pass: Pass, {isWhole = true} = {}): AccountThunk =>
   (dispatch, getState) => {
-    const rows = vanishedRows(pass);
-    if (!rows.length) return;
-    const areKnownRead = isWhole && !getState().inbox.needsSso;
-    dispatch(
-      rowsVanished({rows: versionsOf(rows), areKnownRead, now: Date.now()}),
-    );
+    const {inbox} = getState();
+    const rows = withoutMoved(versionsOf(vanishedRows(pass)), inbox.rows);
+    if (!Object.keys(rows).length) return;
+    const areKnownRead = isWhole && !inbox.needsSso;
+    dispatch(rowsVanished({rows, areKnownRead, now: Date.now()}));
   };

@@ -2,6 +2,7 @@ import {accountChosen} from 'src/redux/accounts/accountsSlice';
 import {markOpened, undo} from 'src/redux/inbox/actions';
 import {simulateInbox} from 'test/simulation';
 import {
+  LATER_PAGE,
   LIST,
   MINUTE,
   PATCH,
@@ -82,6 +83,32 @@ describe('new activity before the write', () => {
     sim.setDevice({isOnline: true});
     expect(await sim.runUntil(() => rows(sim).length, 3 * MINUTE)).toBe(false);
     expect(sim.world.unreadIds('ana')).toEqual([]);
+  });
+
+  test('that is my own stays cleared when it moves the row past a pass', async () => {
+    const sim = await simulateInbox(120, {
+      prepare: world => notifyOld(world, {repo: 'a/oldest'}, '900d'),
+    });
+    const {id} = rows(sim).find(row => row.repo === 'a/oldest');
+    swipe(sim, id);
+    const laterPages = sim.faults.hold(LATER_PAGE, Infinity);
+    const activity = sim.faults.hold({operation: 'RecentActivity'});
+    sim.network.afterHandle = ({query}) => {
+      if (query.page !== '1') return;
+      sim.network.afterHandle = undefined;
+      const {topic} = sim.world.notification(id);
+      sim.world.addComment(topic, {author: 'ana', body: 'Done'});
+    };
+    const pass = sim.session.inbox.refresh();
+    await sim.until(
+      () => sim.requests.find({operation: 'RecentActivity'}).length,
+    );
+    laterPages.release();
+    await sim.wait(pass);
+    activity.release();
+    await sim.advance(3 * MINUTE);
+    expect(ids(sim)).not.toContain(id);
+    expect(sim.world.unreadIds('ana')).not.toContain(id);
   });
 
   test("returns the row if my own comment followed someone else's", async () => {

@@ -12,12 +12,7 @@ import {selectQueuedIds} from 'src/redux/inbox/selectors';
 
 import type {Attempt, Paced} from './attempt';
 import {confirmWrite} from './confirmWrite';
-import {
-  clearsConfirmed,
-  clearsOvertaken,
-  ownActivityFound,
-  threadMuted,
-} from './queueSlice';
+import {clearsOvertaken, ownActivityFound, threadMuted} from './queueSlice';
 
 type ThreadTask = Extract<Task, {kind: 'thread'}>;
 
@@ -45,13 +40,7 @@ export const clearThread =
     const checkedAt = Date.now();
 
     if (current && !current.isUnread && batch.action === 'read') {
-      dispatch(
-        clearsConfirmed({
-          rows: versionsOf([current.row]),
-          action: 'read',
-          now: checkedAt,
-        }),
-      );
+      dispatch(confirmWrite({rows: versionsOf([current.row]), action: 'read'}));
       return 'ended';
     }
     if (current?.isUnread && current.row.updatedAt > version) {
