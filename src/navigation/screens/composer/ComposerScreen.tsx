@@ -1,13 +1,11 @@
 import {type ReactElement, useState} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
-import {Button} from 'src/components/buttons/Button';
-import {IconButton} from 'src/components/buttons/IconButton';
 import {Banner} from 'src/components/indicators/Banner';
 import {Field} from 'src/components/inputs/Field';
 import {useSheetHost} from 'src/contexts/SheetHost';
-import {answeredComment} from 'src/domain/composer/answering';
 import {
   initialWriting,
   isSameWriting,
@@ -55,7 +53,8 @@ export function ComposerScreen({
   const [isPreviewing, setIsPreviewing] = useState(false);
   const {canSend, titleError, counter} = validateDraft(target, writing);
   const isIssue = target.kind === 'issue';
-  const isEdit = target.kind === 'edit';
+  const canDiscard =
+    target.kind === 'edit' && !isSameWriting(writing, initialWriting(target));
 
   function submit(replaces?: string): void {
     // A save that came after the send would bring the draft back.
@@ -63,7 +62,9 @@ export function ComposerScreen({
     send(writing, replaces);
   }
 
-  function discard(): void {
+  // Stable, so that a keystroke redraws only the field.
+  const sendWriting = useLatestCallback(() => submit());
+  const discard = useLatestCallback(() => {
     sheets.confirm({
       title: 'Discard your changes?',
       message: 'The text goes back to what is on GitHub.',
@@ -75,50 +76,32 @@ export function ComposerScreen({
         if (newerBody !== undefined) navigation.goBack();
       },
     });
-  }
-
-  function togglePreview(): void {
+  });
+  const togglePreview = useLatestCallback(() => {
     editor.restore();
     setIsPreviewing(!isPreviewing);
-  }
+  });
 
   return (
     <View style={[styles.fill, {paddingTop: top, paddingBottom: bottom}]}>
       {/* Android too: an edge-to-edge window does not shrink for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ComposerHeader target={target}>
-          {isEdit && !isSameWriting(writing, initialWriting(target)) && (
-            <IconButton
-              label="Discard changes"
-              icon="arrow-undo-outline"
-              disabled={isSending}
-              onPress={discard}
-            />
-          )}
-          <IconButton
-            label={isPreviewing ? 'Write' : 'Preview'}
-            icon={isPreviewing ? 'create-outline' : 'eye-outline'}
-            onPress={togglePreview}
-          />
-          <Button
-            compact
-            label={isEdit ? 'Save' : 'Send'}
-            disabled={!canSend || !isOnline}
-            busy={isSending}
-            style={styles.send}
-            onPress={() => submit()}
-          />
-        </ComposerHeader>
+        <ComposerHeader
+          target={target}
+          isPreviewing={isPreviewing}
+          isSending={isSending}
+          canSend={canSend && isOnline}
+          onDiscard={canDiscard ? discard : undefined}
+          onTogglePreview={togglePreview}
+          onSend={sendWriting}
+        />
         <Notices
           isOverflowing={isOverflowing}
           failure={failure}
-          onRetry={canSend && !isSending ? () => submit() : undefined}
+          onRetry={canSend && !isSending ? sendWriting : undefined}
         />
         {newerBody === undefined ? (
-          <Answering
-            title={thread?.title ?? target.threadTitle}
-            comment={thread ? answeredComment(thread, target) : undefined}
-          />
+          <Answering target={target} thread={thread} />
         ) : (
           <>
             <Banner
@@ -174,6 +157,5 @@ export function ComposerScreen({
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  send: {marginLeft: 4, minWidth: 72},
   title: {paddingHorizontal: GUTTER, paddingTop: 12},
 });

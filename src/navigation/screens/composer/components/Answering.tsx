@@ -5,7 +5,9 @@ import {Touchable} from 'src/components/buttons/Touchable';
 import {Icon} from 'src/components/labels/Icon';
 import {InlineText} from 'src/components/labels/InlineText';
 import {Text} from 'src/components/labels/Text';
-import type {Comment} from 'src/domain/thread/types';
+import {answeredComment} from 'src/domain/composer/answering';
+import type {ComposerTarget} from 'src/domain/composer/target';
+import type {Thread} from 'src/domain/thread/types';
 import {plainWords} from 'src/markdown/parse/find';
 import {GUTTER, TOUCH_TARGET} from 'src/theme/metrics';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
@@ -15,15 +17,17 @@ import {SourceText} from './SourceText';
 
 const EXCERPT_LENGTH = 300;
 
-type Props = {title?: string; comment?: Comment};
+type Props = {target: ComposerTarget; thread: Thread | null};
 
 /** The thread and the post that the text answers. A tap shows all of the post. */
 export const Answering = memo(function Answering({
-  title,
-  comment,
+  target,
+  thread,
 }: Props): ReactElement | null {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
+  const title = thread?.title ?? target.threadTitle;
+  const comment = thread && answeredComment(thread, target);
   const body = comment?.body ?? '';
   const words = useMemo(() => plainWords(body), [body]);
   if (!title) return null;

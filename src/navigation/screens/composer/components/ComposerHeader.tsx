@@ -1,6 +1,8 @@
-import type {ReactElement, ReactNode} from 'react';
+import {type ReactElement, memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {Button} from 'src/components/buttons/Button';
+import {IconButton} from 'src/components/buttons/IconButton';
 import {ShortenedText, splitEnding} from 'src/components/labels/ShortenedText';
 import {Text} from 'src/components/labels/Text';
 import {
@@ -12,10 +14,27 @@ import {BackButton} from 'src/navigation/stack';
 import {BAR_MAX_FONT_SCALE} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
-type Props = {target: ComposerTarget; children: ReactNode};
+type Props = {
+  target: ComposerTarget;
+  isPreviewing: boolean;
+  isSending: boolean;
+  canSend: boolean;
+  /** Given while there are changes to discard. */
+  onDiscard?: () => void;
+  onTogglePreview: () => void;
+  onSend: () => void;
+};
 
 /** Drawn in the screen, so that a keystroke never redraws the navigator. */
-export function ComposerHeader({target, children}: Props): ReactElement {
+export const ComposerHeader = memo(function ComposerHeader({
+  target,
+  isPreviewing,
+  isSending,
+  canSend,
+  onDiscard,
+  onTogglePreview,
+  onSend,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -36,10 +55,30 @@ export function ComposerHeader({target, children}: Props): ReactElement {
           {...splitEnding(targetPlace(target))}
         />
       </View>
-      {children}
+      {onDiscard && (
+        <IconButton
+          label="Discard changes"
+          icon="arrow-undo-outline"
+          disabled={isSending}
+          onPress={onDiscard}
+        />
+      )}
+      <IconButton
+        label={isPreviewing ? 'Write' : 'Preview'}
+        icon={isPreviewing ? 'create-outline' : 'eye-outline'}
+        onPress={onTogglePreview}
+      />
+      <Button
+        compact
+        label={target.kind === 'edit' ? 'Save' : 'Send'}
+        disabled={!canSend}
+        busy={isSending}
+        style={styles.send}
+        onPress={onSend}
+      />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   header: {
@@ -51,4 +90,5 @@ const useStyles = themedStyles(colors => ({
     borderBottomColor: colors.border,
   },
   words: {flex: 1},
+  send: {marginLeft: 4, minWidth: 72},
 }));

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, memo, useState} from 'react';
 
 import {Banner} from 'src/components/indicators/Banner';
 import {type Failure, mayHaveLanded} from 'src/domain/failure';
@@ -13,7 +13,7 @@ type Props = {
 };
 
 /** One at a time, since the keyboard leaves little room. */
-export function Notices({
+export const Notices = memo(function Notices({
   isOverflowing,
   failure,
   onRetry,
@@ -51,4 +51,4 @@ export function Notices({
     onPress: () => openLink(helpUrl),
   };
   return <Banner message={message} action={help || retry} />;
-}
+});

@@ -1,8 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
 import type {ComposerTarget} from 'src/domain/composer/target';
 import {subjectKey} from 'src/domain/subject';
 import type {Thread} from 'src/domain/thread/types';
+import type {AccountState} from 'src/redux/store/accountStore';
 import {useAccountSelector, useSession} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadApi';
 import {getThreadCache} from 'src/redux/thread/threadCache';
@@ -12,7 +13,11 @@ export function useTargetThread(target: ComposerTarget): Thread | null {
   const {storage} = useSession();
   const subject = target.kind === 'issue' ? null : target;
   const open = useAccountSelector(
-    state => subject && selectThread(state, subject),
+    // Stable, so that a keystroke does not look the thread up again.
+    useCallback(
+      (state: AccountState) => subject && selectThread(state, subject),
+      [subject],
+    ),
   );
   const [copy, setCopy] = useState<Thread | null>(null);
   const key = subject && !open ? subjectKey(subject) : null;
