@@ -149,3 +149,10 @@ test.each([
   expect(Math.max(...drawn.map(viewCount))).toBeLessThanOrEqual(600);
   expect(squeezed(drawn).match(/x/g)?.length).toBe(body.match(/x/g)?.length);
 });
+
+test('a cell that is too dense keeps a line for each empty item', () => {
+  const [cell] = markdownCells('a', '-\n+\n'.repeat(16_000));
+  const [notice, text] = layoutCell(cell, BASE_OPTIONS).children;
+  expect(notice.content).toBe(TOO_DENSE);
+  expect(words(text).split('\n').length).toBeGreaterThanOrEqual(cell.to / 2);
+});

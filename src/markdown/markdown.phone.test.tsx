@@ -172,7 +172,9 @@ test('says when a part is too dense to format, and keeps its words', () => {
   drawMarkdown(
     `<table><tr><td>${'<b>a</b><i>b</i>'.repeat(450)}${'<hr>'.repeat(150)}</table>`,
   );
-  expect(visibleText()).toMatch(/^(ab){450} This part has too much formatting/);
+  expect(visibleText()).toMatch(
+    /^This part has too much formatting.* (ab){450}$/,
+  );
 });
 
 test('a long closed details in a table row leaves no empty rows', () => {

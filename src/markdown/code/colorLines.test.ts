@@ -31,6 +31,13 @@ test('colouring never changes the code', () => {
   );
 });
 
+test('a line with hundreds of tokens is coloured only at its start', () => {
+  const [tokens] = colorLines('if"a"'.repeat(190), 'javascript');
+  expect(tokens).toHaveLength(121);
+  expect(tokens[0]).toEqual({text: 'if', color: 'syntaxKeyword'});
+  expect(tokens.at(-1).color).toBeUndefined();
+});
+
 function luminance(hex) {
   return [0.2126, 0.7152, 0.0722].reduce((total, weight, index) => {
     const value = parseInt(hex.substr(1 + 2 * index, 2), 16) / 255;

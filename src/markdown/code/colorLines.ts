@@ -11,6 +11,9 @@ export type CodeToken = {text: string; color?: ColorName};
  */
 export const MAX_COLORED_LINE = 1000;
 
+/** After this many changes of colour, the rest of a line is plain. */
+const MAX_LINE_TOKENS = 120;
+
 const COLORS: Partial<Record<TokenType, ColorName>> = {
   keyword: 'syntaxKeyword',
   string: 'syntaxString',
@@ -66,7 +69,7 @@ export function colorLines(code: string, language?: string): CodeToken[][] {
     const runs: CodeToken[] = [];
     for (const {type, value} of parsed[index]?.tokens ?? []) {
       const previous = runs.at(-1);
-      const color = COLORS[type];
+      const color = runs.length < MAX_LINE_TOKENS ? COLORS[type] : undefined;
       if (previous && (previous.color === color || type === 'space')) {
         previous.text += value;
       } else runs.push({text: value, color});

@@ -138,9 +138,9 @@ function blocksOf(container: SourceElement, outer: LayoutScope): LayoutNode[] {
         flushInline();
         blocks.push(node('snippet', permalink));
       } else if (tag === '#text') inline.addText(child.text, scope);
-      else if (tag === '#inline')
-        visit(expandInline(child, scope.definitions), scope);
-      else if (tag === '#softbreak' && scope.options.mode === 'readme')
+      else if (tag === '#inline') {
+        if (child.text) visit(expandInline(child, scope.definitions), scope);
+      } else if (tag === '#softbreak' && scope.options.mode === 'readme')
         inline.addText(' ', scope);
       else if (tag === '#softbreak' || tag === 'br') inline.addBreak();
       else if (tag === 'img' || tag === 'picture') {

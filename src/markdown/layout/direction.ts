@@ -27,6 +27,7 @@ function firstLetterDirection({text, children}: SourceElement): Direction {
 export function directionOf(element: SourceElement): Direction {
   const given = element.attributes.dir?.toLowerCase();
   if (given === 'ltr' || given === 'rtl') return given;
+  if (!element.text && !element.children.length) return null;
   if (!directions.has(element))
     directions.set(element, firstLetterDirection(element));
   return directions.get(element) ?? null;

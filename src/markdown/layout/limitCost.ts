@@ -6,6 +6,7 @@ import {type LayoutNode, type NodeType, isPlain, node} from './nodes';
 /** Roughly what each takes to draw, where a span of text is 1. */
 const COSTS: Partial<Record<NodeType, number>> = {
   item: 3,
+  quote: 3,
   details: 8,
   image: 5,
   table: 30,
@@ -25,14 +26,15 @@ function costOf(block: LayoutNode): number {
   return (COSTS[block.type] ?? 1) + sumBy(block.children, costOf);
 }
 
+/**
+ * An empty block keeps its line. A list fills the screen in one go, so cells
+ * that shrank to nothing would all be parsed and laid out at once.
+ */
 function plainText(block: LayoutNode): string {
   if ('content' in block) return block.content;
   if (block.type === 'image') return block.image.alt;
   if (block.type === 'snippet') return block.href;
-  return block.children
-    .map(plainText)
-    .filter(Boolean)
-    .join(SEPARATORS[block.type] ?? '\n');
+  return block.children.map(plainText).join(SEPARATORS[block.type] ?? '\n');
 }
 
 /** A cell that would hold up the screen keeps its words and loses its formatting. */
@@ -40,7 +42,7 @@ export function limitCost(content: LayoutNode): LayoutNode {
   if (costOf(content) <= MAX_CELL_COST) return content;
   const text = node('text', {content: plainText(content), format: {}});
   return node('stack', {spaced: false, tight: true}, [
-    node('paragraph', {format: {}}, [text]),
     node('notice', {content: TOO_DENSE}),
+    node('paragraph', {format: {}}, [text]),
   ]);
 }
