@@ -1,4 +1,4 @@
-import {Platform, type TextStyle} from 'react-native';
+import {Platform, StyleSheet, type TextStyle} from 'react-native';
 
 const monospace = Platform.select({
   ios: 'Menlo',
@@ -6,7 +6,7 @@ const monospace = Platform.select({
   default: 'ui-monospace, Menlo, "DejaVu Sans Mono", monospace',
 });
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   title: {fontSize: 24, lineHeight: 29, fontWeight: '600'},
   heading: {fontSize: 18, lineHeight: 24, fontWeight: '600'},
   strong: {fontSize: 16, lineHeight: 22, fontWeight: '700'},
@@ -16,12 +16,12 @@ export const textStyles = {
   small: {fontSize: 13, lineHeight: 18},
   caption: {fontSize: 12, lineHeight: 17},
   code: {fontSize: 12.5, lineHeight: 19, fontFamily: monospace},
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof textStyles;
 
 /** Each changes one thing about a text style, and keeps its size. */
-export const fonts = {
+export const fonts = StyleSheet.create({
   regular: {fontWeight: '400'},
   medium: {fontWeight: '500'},
   semibold: {fontWeight: '600'},
@@ -30,10 +30,10 @@ export const fonts = {
   underline: {textDecorationLine: 'underline'},
   monospace: {fontFamily: monospace},
   tabular: {fontVariant: ['tabular-nums']},
-} satisfies Record<string, TextStyle>;
+});
 
 /** Laid over a text style by the one component that each is named for. */
-export const componentText = {
+export const componentText = StyleSheet.create({
   field: {fontSize: textStyles.large.fontSize},
   emoji: {fontSize: 22, lineHeight: 28},
   lineNumber: {fontSize: 11},
@@ -44,10 +44,10 @@ export const componentText = {
     fontWeight: '700',
     letterSpacing: 2,
   },
-} satisfies Record<string, TextStyle>;
+});
 
 /** Laid over the body style in Markdown. */
-export const markdownText = {
+export const markdownText = StyleSheet.create({
   body: {lineHeight: 22},
   h1: {fontSize: 23, lineHeight: 29, fontWeight: '600'},
   h2: {fontSize: 19, lineHeight: 25, fontWeight: '600'},
@@ -55,11 +55,19 @@ export const markdownText = {
   code: {fontSize: 13},
   script: {fontSize: 12},
   raised: {verticalAlign: 'top', lineHeight: 14},
-} satisfies Record<string, TextStyle>;
+});
 
 /** The letter that fills an avatar of this size. */
 export function avatarText(size: number): TextStyle {
   return {fontSize: size / 2, lineHeight: size};
+}
+
+/** An icon's glyph. It has no family until its font has loaded. */
+export function iconText(
+  fontFamily: string | undefined,
+  size: number,
+): TextStyle {
+  return {fontFamily, fontSize: size};
 }
 
 /**

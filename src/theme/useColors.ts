@@ -1,3 +1,4 @@
+import {mapValues} from 'es-toolkit/object';
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -23,3 +24,8 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
     return sheetFor(useColors());
   };
 }
+
+/** A text style for each colour, so that no text builds one as it renders. */
+export const useTextColors = themedStyles(colors =>
+  mapValues(colors, color => ({color})),
+);

@@ -1,11 +1,11 @@
-import {Image} from 'expo-image';
-import {type ReactElement, useContext, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type ReactElement, memo, useContext, useState} from 'react';
+import {View} from 'react-native';
 
 import {OnlineContext} from 'src/components/OnlineContext';
 import {avatarText} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
+import {AvatarPicture} from './AvatarPicture';
 import {Text} from './Text';
 
 type Props = {
@@ -16,7 +16,12 @@ type Props = {
 };
 
 /** Shows the name's first letter until the picture loads, and when offline. */
-export function Avatar({name, url, size, square}: Props): ReactElement {
+export const Avatar = memo(function Avatar({
+  name,
+  url,
+  size,
+  square,
+}: Props): ReactElement {
   const styles = useStyles();
   const isOnline = useContext(OnlineContext);
   const [failedUrl, setFailedUrl] = useState<string>();
@@ -36,18 +41,15 @@ export function Avatar({name, url, size, square}: Props): ReactElement {
       </Text>
       {/* A picture that failed is mounted afresh when the connection returns. */}
       {!!url && (isOnline || url !== failedUrl) && (
-        <Image
-          source={url}
-          recyclingKey={url}
+        <AvatarPicture
+          url={url}
           onError={() => setFailedUrl(url)}
           onLoad={() => setFailedUrl(undefined)}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
         />
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   frame: {

@@ -3,7 +3,7 @@ import {Text as NativeText, type TextProps} from 'react-native';
 
 import type {ColorName} from 'src/theme/colors';
 import {MAX_FONT_SCALES, type TextVariant, textStyles} from 'src/theme/type';
-import {useColors} from 'src/theme/useColors';
+import {useTextColors} from 'src/theme/useColors';
 
 type Props = TextProps & {variant?: TextVariant; color?: ColorName};
 
@@ -13,11 +13,11 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const colors = useColors();
+  const colors = useTextColors();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[textStyles[variant], {color: colors[color]}, style]}
+      style={[textStyles[variant], colors[color], style]}
       {...rest}
     />
   );
