@@ -1,4 +1,5 @@
-import {isEqual, sumBy} from 'es-toolkit';
+import {sumBy} from 'es-toolkit';
+import {shallowEqual} from 'react-redux';
 import type {Config, Node, Yoga} from 'yoga-layout/load';
 
 import {WINDOW} from '../Device';
@@ -47,7 +48,8 @@ export class Layout {
       }
       const {left: x, top: y, width, height} = node.getComputedLayout();
       const frame = {x, y, width, height};
-      if (!known.has(view) || !isEqual(frame, view.frame)) moved.push(view);
+      if (!known.has(view) || !shallowEqual(frame, view.frame))
+        moved.push(view);
       view.frame = frame;
     }
     return moved;

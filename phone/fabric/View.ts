@@ -27,7 +27,9 @@ export class View {
 
   /** This view, its parent, and so on up. */
   get lineage(): View[] {
-    return [this, ...(this.parent?.lineage ?? [])];
+    const lineage: View[] = [this];
+    for (let view = this.parent; view; view = view.parent) lineage.push(view);
+    return lineage;
   }
 
   get text(): string {

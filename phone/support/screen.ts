@@ -55,7 +55,7 @@ export function find(app: App, query: Query): Promise<View> {
 }
 
 /** Puts a finger on a view, and returns a function that lifts it. */
-function touchDown(app: App, view: View): () => void {
+export function touchDown(app: App, view: View): () => void {
   const {x, y, width, height} = view.frameIn();
   const touch = {
     ...{identifier: 0, target: view.tag, timestamp: app.device.clock.uptime()},
