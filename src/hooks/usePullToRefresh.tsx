@@ -1,5 +1,6 @@
 import {type ReactElement, useState} from 'react';
 import {RefreshControl, type RefreshControlProps} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {useColors} from 'src/theme/useColors';
 
@@ -11,11 +12,11 @@ export function usePullToRefresh(reload: () => unknown): {
 } {
   const {accent} = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  async function refresh(): Promise<void> {
+  const refresh = useLatestCallback(async (): Promise<void> => {
     setIsRefreshing(true);
     await reload();
     setIsRefreshing(false);
-  }
+  });
   const control = (
     <RefreshControl
       refreshing={isRefreshing}

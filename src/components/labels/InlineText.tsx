@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Text as NativeText} from 'react-native';
+import {Text as NativeText, Platform} from 'react-native';
 
 import {inlineParts, withEmoji} from 'src/domain/inlineText';
 import {fonts} from 'src/theme/type';
@@ -21,5 +21,10 @@ export function InlineText({text}: {text: string}): ReactNode {
 }
 
 const useStyles = themedStyles(colors => ({
-  code: {...fonts.monospace, backgroundColor: colors.code},
+  code: {
+    ...fonts.monospace,
+    backgroundColor: colors.code,
+    // In a browser, the second font would make its line a pixel taller.
+    ...Platform.select({web: {lineHeight: 0}}),
+  },
 }));

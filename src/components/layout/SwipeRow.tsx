@@ -1,5 +1,13 @@
-import {type ComponentProps, type ReactElement, useLayoutEffect} from 'react';
-import {View} from 'react-native';
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+} from 'react';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
@@ -11,7 +19,7 @@ import {themedStyles} from 'src/theme/useColors';
 
 import {type SwipeAction, useSwipe} from './useSwipe';
 
-type Hint = {label: string; icon: IconName};
+export type SwipeHint = {label: string; icon: IconName};
 
 type Props = Omit<
   ComponentProps<typeof Touchable>,
@@ -20,9 +28,9 @@ type Props = Omit<
   /** Changes when a recycled row shows something else, which closes it. */
   itemKey: string;
   /** What the swipe uncovers. */
-  swipeHint: Hint;
+  swipeHint: SwipeHint;
   /** The same for a swipe to the right, if that does something else. */
-  rightSwipeHint?: Hint;
+  rightSwipeHint?: SwipeHint;
   /**
    * The handler from when the drag began is the one called, so it acts on the
    * row that the user saw.
@@ -32,7 +40,12 @@ type Props = Omit<
   onLongPress?: () => void;
   /** A control of its own, which slides with the row. */
   trailing?: ReactElement;
+  /** For the frame, which stays still. */
+  frameStyle?: StyleProp<ViewStyle>;
 };
+
+const ContentContext = createContext<ReactNode>(null);
+const Content = (): ReactNode => useContext(ContentContext);
 
 /** A row that can be pressed, or swiped away in either direction. */
 export function SwipeRow({
@@ -43,6 +56,7 @@ export function SwipeRow({
   onPress,
   onLongPress,
   trailing,
+  frameStyle,
   ...rest
 }: Props): ReactElement {
   const styles = useStyles();
@@ -52,7 +66,31 @@ export function SwipeRow({
     transform: [{translateX: offset.get()}],
   }));
 
-  const hint = ({label, icon}: Hint): ReactElement => (
+  // The content comes by context, so that redrawing it does not make the
+  // detector send its gesture to the native side again.
+  const face = useMemo(
+    () => (
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.face, slide]}>
+          <Content />
+        </Animated.View>
+      </GestureDetector>
+    ),
+    [gesture, styles, slide],
+  );
+  const content = (
+    <>
+      <Touchable
+        {...rest}
+        // In a browser, a swipe also presses the row.
+        onPress={() => isSwiping() || onPress()}
+        onLongPress={onLongPress && (() => isSwiping() || onLongPress())}
+      />
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </>
+  );
+
+  const hint = ({label, icon}: SwipeHint): ReactElement => (
     <View style={styles.hint}>
       <Icon name={icon} color="onAccent" />
       <Text variant="caption" color="onAccent" style={styles.bold}>
@@ -61,24 +99,14 @@ export function SwipeRow({
     </View>
   );
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, frameStyle]}>
       {isDragged && (
         <View aria-hidden style={styles.under}>
           {hint(rightSwipeHint)}
           {hint(swipeHint)}
         </View>
       )}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[styles.face, slide]}>
-          <Touchable
-            {...rest}
-            // In a browser, a swipe also presses the row.
-            onPress={() => isSwiping() || onPress()}
-            onLongPress={onLongPress && (() => isSwiping() || onLongPress())}
-          />
-          {trailing && <View style={styles.trailing}>{trailing}</View>}
-        </Animated.View>
-      </GestureDetector>
+      <ContentContext value={content}>{face}</ContentContext>
     </View>
   );
 }

@@ -31,6 +31,7 @@ import {
 } from 'src/redux/store/hooks';
 
 import {useRowActions} from '../hooks/useRowActions';
+import {useRowSettings} from '../hooks/useRowSettings';
 import {useSteadyRows} from '../hooks/useSteadyRows';
 import {CardHeader} from './CardHeader';
 import {EmptyInbox} from './EmptyInbox';
@@ -59,34 +60,38 @@ function itemsOf(cards: Card[], foldedRepos: string[]): Item[] {
 
 export function InboxList(): ReactElement {
   const {cards} = useAccountSelector(selectArrangement);
-  // The list redraws in a task of its own, which halves a swipe's longest one.
-  // Not by `useDeferredValue`: FlashList crashes if scrolled in mid-render.
-  const [drawn, setDrawn] = useState(cards);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(cards));
-    return () => clearTimeout(timer);
-  }, [cards]);
-  // An empty list would claim "Inbox zero" until then.
-  return <Cards cards={drawn.length ? drawn : cards} />;
+  const filter = useAccountSelector(state => state.inboxView.filter);
+  return <Cards cards={cards} filter={filter} />;
 }
 
-const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
+const Cards = memo(function Cards({
+  cards,
+  filter,
+}: {
+  cards: Card[];
+  filter: string;
+}): ReactElement {
   const dispatch = useAccountDispatch();
   const {inbox} = useSession();
   const list = useRef<FlashListRef<Item>>(null);
-  const filter = useAccountSelector(state => state.inboxView.filter);
   const actions = useRowActions();
+  const settings = useRowSettings();
   const {touches, onScroll} = useSteadyRows();
   useScrollToTop(list);
-  useEffect(
-    () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [filter],
-  );
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset())
+      list.current.scrollToOffset({offset: 0, animated: false});
+  }, [filter]);
 
   const {control, isRefreshing, refresh} = usePullToRefresh(async () => {
     await inbox.refresh();
     dispatch(cardsUnpinned());
   });
+
+  const footer = useMemo(
+    () => <RefreshButton isBusy={isRefreshing} onPress={refresh} />,
+    [isRefreshing, refresh],
+  );
 
   const foldedRepos = useAccountSelector(state => state.inboxView.foldedRepos);
   const items = useMemo(
@@ -111,9 +116,14 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
           }
         />
       ) : (
-        <InboxRow row={rowOf(item)} isLast={'last' in item} actions={actions} />
+        <InboxRow
+          row={rowOf(item)}
+          isLast={'last' in item}
+          actions={actions}
+          settings={settings}
+        />
       ),
-    [actions, foldedRepos],
+    [actions, settings, foldedRepos],
   );
 
   const onViewableItemsChanged = useCallback(
@@ -132,7 +142,7 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
         getItemType={typeOf}
         stickyHeaderIndices={headerIndices}
         // With no gap, the first header would stick, and so show twice, at rest.
-        ListHeaderComponent={<View style={styles.gap} />}
+        ListHeaderComponent={Gap}
         // Rows are held still by pinning their order, not by moving the scroll.
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onScroll={onScroll}
@@ -143,13 +153,13 @@ const Cards = memo(function Cards({cards}: {cards: Card[]}): ReactElement {
         }}
         refreshControl={control}
         ListEmptyComponent={EmptyInbox}
-        ListFooterComponent={
-          <RefreshButton isBusy={isRefreshing} onPress={refresh} />
-        }
+        ListFooterComponent={footer}
       />
     </View>
   );
 });
+
+const Gap = (): ReactElement => <View style={styles.gap} />;
 
 /** For those who cannot pull: a screen reader's user, or a browser's. */
 function RefreshButton({

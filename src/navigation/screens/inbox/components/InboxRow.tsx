@@ -1,5 +1,6 @@
 import {type ReactElement, memo} from 'react';
-import {View} from 'react-native';
+import {Text as NativeText, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
 
 import {Octicon} from 'src/components/labels/Icon';
 import {InlineText} from 'src/components/labels/InlineText';
@@ -17,48 +18,43 @@ import {noteOf, placeOf, previewOf, titleOf} from 'src/domain/inbox/rowWords';
 import {plainInlineText} from 'src/domain/inlineText';
 import {describeType} from 'src/domain/subjectTypes';
 import {shortAge} from 'src/domain/wording';
-import {useNow} from 'src/hooks/useNow';
 import {selectHasDraft} from 'src/redux/composer/drafts';
 import {selectReminders} from 'src/redux/inbox/selectors';
-import {
-  useAccountSelector,
-  useAppSelector,
-  useIsOnline,
-} from 'src/redux/store/hooks';
+import {useAccountSelector} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 import {fonts} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 import type {RowActions} from '../hooks/useRowActions';
-import {type RowCommand, commandsFor} from '../rowCommands';
+import type {RowSettings} from '../hooks/useRowSettings';
+import type {RowCommand} from '../rowCommands';
 import {rowLook, titleLinesOf} from '../rowLook';
 import {CARD_GAP} from './CardHeader';
 import {RowFoot} from './RowFoot';
 
-type Props = {row: Notification; isLast: boolean; actions: RowActions};
-
-const SWIPE_HINTS = {
-  read: {label: 'Read', icon: 'checkmark'},
-  done: {label: 'Done', icon: 'archive-outline'},
-  snooze: {label: 'Snooze', icon: 'alarm-outline'},
-} as const;
+type Props = {
+  row: Notification;
+  isLast: boolean;
+  actions: RowActions;
+  settings: RowSettings;
+};
 
 export const InboxRow = memo(function InboxRow({
   row,
   isLast,
   actions,
+  settings,
 }: Props): ReactElement {
   const styles = useStyles();
-  const now = useNow();
-  const isOnline = useIsOnline();
-  const details = useAccountSelector(state =>
-    currentDetails(row, state.details.byId),
-  );
-
-  const reminder = useAccountSelector(state => selectReminders(state)[row.id]);
-  const {clearAction, rightSwipe} = useAppSelector(state => state.settings);
   const subject = subjectOf(row);
-  const hasDraft = useAccountSelector(state => selectHasDraft(state, subject));
+  const {details, reminder, hasDraft} = useAccountSelector(
+    state => ({
+      details: currentDetails(row, state.details.byId),
+      reminder: selectReminders(state)[row.id],
+      hasDraft: selectHasDraft(state, subject),
+    }),
+    shallowEqual,
+  );
 
   const look = rowLook(row, details?.state);
   const isSecurity = describeType(row.type).group === 'security';
@@ -68,7 +64,7 @@ export const InboxRow = memo(function InboxRow({
   const usualColor = isForMe(row, details, reminder)
     ? 'accentInk'
     : 'secondary';
-  const age = row.updatedAt ? shortAge(row.updatedAt, now) : '';
+  const age = row.updatedAt ? shortAge(row.updatedAt, settings.now) : '';
   const preview = details ? previewOf(row, details) : '';
   const label = [
     title,
@@ -83,72 +79,61 @@ export const InboxRow = memo(function InboxRow({
   ];
 
   return (
-    <View style={[styles.slot, isLast && styles.last]}>
-      <SwipeRow
-        testID={`inbox-row-${row.id}`}
-        itemKey={row.id}
-        label={plainInlineText(label.filter(Boolean).join(', '))}
-        swipeHint={SWIPE_HINTS[clearAction]}
-        rightSwipeHint={
-          SWIPE_HINTS[rightSwipe === 'snooze' ? 'snooze' : clearAction]
-        }
-        onSwipe={direction => actions.swipe(row, direction)}
-        onPress={() => actions.open(row)}
-        onLongPress={() => actions.showMenu(row)}
-        accessibilityActions={commandsFor(
-          reminder?.kind === 'snoozed' ? 'snoozed' : 'unread',
-        )
-          .filter(({needsNetwork}) => isOnline || !needsNetwork)
-          .map(({name, label}) => ({name, label}))}
-        onAccessibilityAction={({nativeEvent}) =>
-          actions.run(nativeEvent.actionName as RowCommand, row)
-        }
-        style={[styles.row, isSecurity && styles.security]}>
-        <View style={styles.icon}>
-          <Octicon name={look.icon} color={look.color} size={17} />
+    <SwipeRow
+      testID={`inbox-row-${row.id}`}
+      itemKey={row.id}
+      label={plainInlineText(label.filter(Boolean).join(', '))}
+      swipeHint={settings.swipeHint}
+      rightSwipeHint={settings.rightSwipeHint}
+      onSwipe={direction => actions.swipe(row, direction)}
+      onPress={() => actions.open(row)}
+      onLongPress={() => actions.showMenu(row)}
+      accessibilityActions={
+        settings.commands[reminder?.kind === 'snoozed' ? 'snoozed' : 'unread']
+      }
+      onAccessibilityAction={({nativeEvent}) =>
+        actions.run(nativeEvent.actionName as RowCommand, row)
+      }
+      frameStyle={[styles.slot, isLast && styles.last]}
+      style={[styles.row, isSecurity && styles.security]}>
+      <Octicon
+        name={look.icon}
+        color={look.color}
+        size={17}
+        style={styles.icon}
+      />
+      <View style={styles.words}>
+        <View style={styles.top}>
+          <Text numberOfLines={titleLinesOf(row)} style={styles.title}>
+            <InlineText text={title} />
+          </Text>
+          <Text variant="caption" color="secondary" style={styles.age}>
+            {age}
+          </Text>
         </View>
-        <View style={styles.words}>
-          <View style={styles.top}>
-            <Text numberOfLines={titleLinesOf(row)} style={styles.title}>
-              <InlineText text={title} />
-            </Text>
-            <Text variant="caption" color="secondary" style={styles.age}>
-              {age}
-            </Text>
-          </View>
-          {/* The line is there before its words, so they move nothing. */}
-          {issueOrPullOf(row) && (
-            <View>
-              <Text variant="small">{'\u00A0'}</Text>
-              <Text
-                variant="small"
-                color="secondary"
-                numberOfLines={1}
-                style={styles.latest}>
-                <Text variant="small" color="secondary" style={styles.actor}>
-                  {details?.actor}
-                </Text>{' '}
-                <InlineText text={preview} />
-              </Text>
-            </View>
-          )}
-          <RowFoot
-            place={place}
-            note={note}
-            noteColor={isSecurity && !reminder ? 'danger' : usualColor}
-            hasDraft={hasDraft}
-            opensOutside={!subject}
-            checks={checks}
-          />
-        </View>
-      </SwipeRow>
-    </View>
+        {/* The line is there before its words, so they move nothing. */}
+        {issueOrPullOf(row) && (
+          <Text variant="small" color="secondary" numberOfLines={1}>
+            <NativeText style={fonts.semibold}>{details?.actor}</NativeText>
+            {'\u00A0'}
+            <InlineText text={preview} />
+          </Text>
+        )}
+        <RowFoot
+          place={place}
+          note={note}
+          noteColor={isSecurity && !reminder ? 'danger' : usualColor}
+          hasDraft={hasDraft}
+          opensOutside={!subject}
+          checks={checks}
+        />
+      </View>
+    </SwipeRow>
   );
 });
 
 const useStyles = themedStyles(colors => ({
   slot: {
-    overflow: 'hidden',
     marginHorizontal: GUTTER,
     borderWidth: 1,
     borderTopWidth: 0,
@@ -171,6 +156,4 @@ const useStyles = themedStyles(colors => ({
   top: {flexDirection: 'row', gap: 8},
   title: {flex: 1, ...fonts.medium},
   age: {minWidth: 28, paddingTop: 2, textAlign: 'right'},
-  latest: {position: 'absolute', left: 0, right: 0},
-  actor: fonts.semibold,
 }));
