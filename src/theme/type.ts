@@ -36,6 +36,8 @@ export const fonts = StyleSheet.create({
 export const componentText = StyleSheet.create({
   field: {fontSize: textStyles.large.fontSize},
   emoji: {fontSize: 22, lineHeight: 28},
+  // In a browser, a second font would make its line a pixel taller.
+  codeSpan: {fontFamily: monospace, ...Platform.select({web: {lineHeight: 0}})},
   lineNumber: {fontSize: 11},
   signInCode: {
     fontFamily: monospace,

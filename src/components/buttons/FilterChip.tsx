@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, type ViewProps} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import {themedStyles} from 'src/theme/useColors';
@@ -14,6 +14,7 @@ type Props = {
   isRadio?: boolean;
   disabled?: boolean;
   onPress: () => void;
+  onLayout?: ViewProps['onLayout'];
 };
 
 export function FilterChip({

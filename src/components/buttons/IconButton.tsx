@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Icon, type IconName} from 'src/components/labels/Icon';
@@ -16,13 +16,18 @@ type Props = {
   disabled?: boolean;
 };
 
-export function IconButton({icon, size, color, ...rest}: Props): ReactElement {
+export const IconButton = memo(function IconButton({
+  icon,
+  size,
+  color,
+  ...rest
+}: Props): ReactElement {
   return (
     <Touchable style={styles.button} {...rest}>
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,8 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Text as NativeText, Platform} from 'react-native';
+import {Text as NativeText} from 'react-native';
 
 import {inlineParts, withEmoji} from 'src/domain/inlineText';
-import {fonts} from 'src/theme/type';
+import {componentText} from 'src/theme/type';
 import {themedStyles} from 'src/theme/useColors';
 
 function CodeSpan({text}: {text: string}): ReactElement {
@@ -21,10 +21,5 @@ export function InlineText({text}: {text: string}): ReactNode {
 }
 
 const useStyles = themedStyles(colors => ({
-  code: {
-    ...fonts.monospace,
-    backgroundColor: colors.code,
-    // In a browser, the second font would make its line a pixel taller.
-    ...Platform.select({web: {lineHeight: 0}}),
-  },
+  code: {...componentText.codeSpan, backgroundColor: colors.code},
 }));

@@ -14,6 +14,7 @@ const NAMES = new Map([
   ['review_requested', 'Review requested'],
   ['team_mention', 'Team mentioned'],
 
+  ['subscribed', 'Subscribed'],
   ['ci_activity', 'CI activity'],
   ['comment', 'Commented'],
   ['manual', 'Subscribed'],

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, memo} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Touchable} from 'src/components/buttons/Touchable';
@@ -54,11 +55,11 @@ export const CardHeader = memo(function CardHeader({
     state => state.inboxView.filter === 'snoozed',
   );
   const name = repo || 'Other';
-  function clear(): void {
+  const clear = useLatestCallback(() => {
     hapticTick();
     onCollapse?.();
     dispatch(clearCard(rows));
-  }
+  });
   function toggleFold(): void {
     onCollapse?.();
     dispatch(foldToggled(repo));

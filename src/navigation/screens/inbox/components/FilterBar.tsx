@@ -1,14 +1,8 @@
 import {sumBy} from 'es-toolkit/math';
-import {
-  type ReactElement,
-  memo,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {type ReactElement, memo, useEffect, useRef} from 'react';
+import {Dimensions, ScrollView, StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 import {FilterChip} from 'src/components/buttons/FilterChip';
 import {
@@ -19,54 +13,82 @@ import {
 } from 'src/domain/inbox/filters';
 import {selectFilterCounts} from 'src/redux/inbox/selectors';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
-import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
+import type {AccountState} from 'src/redux/store/accountStore';
+import {
+  useAccountDispatch,
+  useAccountSelector,
+  useSession,
+} from 'src/redux/store/hooks';
 import {GUTTER} from 'src/theme/metrics';
 
 const GAP = 8;
 const GLIMPSE = 24;
 
-export function FilterBar(): ReactElement | null {
-  const counts = useAccountSelector(selectFilterCounts, shallowEqual);
-  return counts.all || counts.snoozed ? <Chips counts={counts} /> : null;
+function selectShownFilters(state: AccountState): Filter[] {
+  const counts = selectFilterCounts(state);
+  if (!counts.all && !counts.snoozed) return [];
+  return FILTER_KEYS.filter(
+    filter =>
+      counts[filter] ||
+      filter === state.inboxView.filter ||
+      !describeFilter(filter).isOptional,
+  );
 }
 
-type ChipProps = {filter: Filter; count: number; isOn: boolean};
+export function FilterBar(): ReactElement | null {
+  const filters = useAccountSelector(selectShownFilters, shallowEqual);
+  return filters.length ? <Chips filters={filters} /> : null;
+}
 
+type ChipProps = {
+  filter: Filter;
+  onMeasured: (filter: Filter, width: number) => void;
+  onChosen: () => void;
+};
+
+/** Each chip follows its own count, so that a swipe does not redraw the bar. */
 const Chip = memo(function Chip({
   filter,
-  count,
-  isOn,
+  onMeasured,
+  onChosen,
 }: ChipProps): ReactElement {
   const dispatch = useAccountDispatch();
+  const count = useAccountSelector(state => selectFilterCounts(state)[filter]);
+  const isOn = useAccountSelector(state => state.inboxView.filter === filter);
+  useEffect(() => {
+    if (isOn) onChosen();
+  }, [isOn, onChosen]);
   return (
     <FilterChip
       label={`${FILTERS[filter].name} ${count}`}
       isOn={isOn}
       onPress={() => dispatch(filterChosen(filter))}
+      onLayout={event => onMeasured(filter, event.nativeEvent.layout.width)}
     />
   );
 });
 
-function Chips({counts}: {counts: Record<Filter, number>}): ReactElement {
-  const chosen = useAccountSelector(state => state.inboxView.filter);
-  const filters = FILTER_KEYS.filter(
-    filter =>
-      counts[filter] || filter === chosen || !describeFilter(filter).isOptional,
-  );
+function Chips({filters}: {filters: Filter[]}): ReactElement {
+  const {store} = useSession();
+  const bar = useRef<ScrollView>(null);
+  const widths = useRef(new Map<Filter, number>());
 
   // Keeps the chosen chip in sight, with a glimpse of the next one.
-  const bar = useRef<ScrollView>(null);
-  const {width} = useWindowDimensions();
-  const [widths, setWidths] = useState<Partial<Record<Filter, number>>>({});
-  const upToChosen = filters.slice(0, filters.indexOf(chosen) + 1);
-  const end = GUTTER + sumBy(upToChosen, filter => (widths[filter] ?? 0) + GAP);
-  const offset = Math.max(0, end + GLIMPSE - width);
-  // A count that changes must not pull the bar from under the thumb.
-  const isMeasured = upToChosen.every(filter => filter in widths);
-  const reveal = useEffectEvent(() =>
-    bar.current?.scrollTo({x: offset, animated: false}),
-  );
-  useEffect(() => reveal(), [chosen, isMeasured]);
+  const reveal = useLatestCallback(() => {
+    const chosen = store.getState().inboxView.filter;
+    const upToChosen = filters.slice(0, filters.indexOf(chosen) + 1);
+    if (!upToChosen.every(filter => widths.current.has(filter))) return;
+    const end = GUTTER + sumBy(upToChosen, it => widths.current.get(it)! + GAP);
+    const x = Math.max(0, end + GLIMPSE - Dimensions.get('window').width);
+    bar.current?.scrollTo({x, animated: false});
+  });
+  const noteWidth = useLatestCallback((filter: Filter, width: number) => {
+    const isNew = !widths.current.has(filter);
+    widths.current.set(filter, width);
+    // A count that changes must not pull the bar from under the thumb.
+    const chosen = store.getState().inboxView.filter;
+    if (isNew && filters.indexOf(filter) <= filters.indexOf(chosen)) reveal();
+  });
 
   return (
     <View>
@@ -76,17 +98,12 @@ function Chips({counts}: {counts: Record<Filter, number>}): ReactElement {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}>
         {filters.map(filter => (
-          <View
+          <Chip
             key={filter}
-            onLayout={({nativeEvent: {layout}}) =>
-              setWidths(known => ({...known, [filter]: layout.width}))
-            }>
-            <Chip
-              filter={filter}
-              count={counts[filter]}
-              isOn={filter === chosen}
-            />
-          </View>
+            filter={filter}
+            onMeasured={noteWidth}
+            onChosen={reveal}
+          />
         ))}
       </ScrollView>
     </View>

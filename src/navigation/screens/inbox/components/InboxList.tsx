@@ -6,12 +6,10 @@ import {
 } from '@shopify/flash-list';
 import {
   type ReactElement,
-  memo,
   useCallback,
   useEffect,
   useMemo,
   useRef,
-  useState,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -58,19 +56,12 @@ function itemsOf(cards: Card[], foldedRepos: string[]): Item[] {
   return items;
 }
 
-export function InboxList(): ReactElement {
-  const {cards} = useAccountSelector(selectArrangement);
-  const filter = useAccountSelector(state => state.inboxView.filter);
-  return <Cards cards={cards} filter={filter} />;
-}
+/** The phones' default. A browser's is twice as far. */
+const DRAW_DISTANCE = 250;
 
-const Cards = memo(function Cards({
-  cards,
-  filter,
-}: {
-  cards: Card[];
-  filter: string;
-}): ReactElement {
+export function InboxList(): ReactElement {
+  const cards = useAccountSelector(state => selectArrangement(state).cards);
+  const filter = useAccountSelector(state => state.inboxView.filter);
   const dispatch = useAccountDispatch();
   const {inbox} = useSession();
   const list = useRef<FlashListRef<Item>>(null);
@@ -140,6 +131,7 @@ const Cards = memo(function Cards({
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        drawDistance={DRAW_DISTANCE}
         stickyHeaderIndices={headerIndices}
         // With no gap, the first header would stick, and so show twice, at rest.
         ListHeaderComponent={Gap}
@@ -148,16 +140,14 @@ const Cards = memo(function Cards({
         onScroll={onScroll}
         onViewableItemsChanged={onViewableItemsChanged}
         // Room for the last row to scroll clear of the toast.
-        contentContainerStyle={{
-          paddingBottom: useTabBarInset() + 72,
-        }}
+        contentContainerStyle={{paddingBottom: useTabBarInset() + 72}}
         refreshControl={control}
         ListEmptyComponent={EmptyInbox}
         ListFooterComponent={footer}
       />
     </View>
   );
-});
+}
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
