@@ -1,4 +1,4 @@
-import emojiByCode from 'markdown-it-emoji/lib/data/full.mjs';
+import {emojiByCode} from './emojiByCode';
 
 export type InlinePart = {text: string; isCode: boolean};
 

@@ -24,13 +24,12 @@ export function Root({runtime}: {runtime: Runtime}): ReactElement {
     () => watchNetwork(isOnline => app.dispatch(deviceChanged({isOnline}))),
     [app],
   );
-  useEffect(
-    () =>
-      watchForeground(isForeground =>
-        app.dispatch(deviceChanged({isForeground})),
-      ),
-    [app],
-  );
+  useEffect(() => {
+    app.dispatch(deviceChanged({isLaunching: true}));
+    return watchForeground(isForeground =>
+      app.dispatch(deviceChanged({isForeground})),
+    );
+  }, [app]);
 
   return (
     <GestureHandlerRootView style={{flex: 1, backgroundColor: colors.page}}>

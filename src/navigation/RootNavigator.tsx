@@ -2,6 +2,7 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {type ReactElement, useEffect, useMemo, useState} from 'react';
 import {Provider} from 'react-redux';
 
+import {deviceChanged} from 'src/redux/device/deviceSlice';
 import {
   SessionContext,
   useAppSelector,
@@ -29,6 +30,15 @@ export function RootNavigator(): ReactElement {
   const isSessionLoaded = useHasResolved(
     session?.persistence.loaded ?? runtime.loaded,
   );
+  const isLoaded = isAppLoaded && isSessionLoaded;
+  useEffect(() => {
+    if (!isLoaded) return;
+    // A task later, so that the first screen is drawn before the sync starts.
+    const timer = setTimeout(() =>
+      runtime.app.dispatch(deviceChanged({isLaunching: false})),
+    );
+    return () => clearTimeout(timer);
+  }, [runtime, isLoaded]);
   const {page, ink, border, accent} = useColors();
   const theme = useMemo(() => {
     const colors = {background: page, card: page, text: ink, border};
@@ -38,7 +48,7 @@ export function RootNavigator(): ReactElement {
     };
   }, [page, ink, border, accent]);
 
-  if (!isAppLoaded || !isSessionLoaded) return <StorageReadFailure />;
+  if (!isLoaded) return <StorageReadFailure />;
   // The key drops one account's screens when another takes over.
   return (
     <NavigationContainer

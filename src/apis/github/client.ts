@@ -1,4 +1,5 @@
 import type {AxiosRequestConfig} from 'axios';
+import {once} from 'es-toolkit/function';
 import PQueue from 'p-queue';
 
 import {type Reply, createHttp, exchange} from 'src/apis/http';
@@ -73,15 +74,19 @@ export function createGitHubClient(
   host: Host,
   owner: ClientOwner,
 ): GitHubClient {
-  const http = createHttp(host.apiUrl);
   const slots = new PQueue({concurrency: MAX_IN_FLIGHT});
   const closing = new AbortController();
   const budgets = new Map<Resource, {left: number; resetAt: number}>();
   const responseTimes = createResponseTimeBudget();
 
-  http.interceptors.request.use(async request => {
-    request.headers.set('Authorization', `Bearer ${await owner.token()}`);
-    return request;
+  // Made by the first call, so that stored rows do not wait for axios to load.
+  const getHttp = once(() => {
+    const http = createHttp(host.apiUrl);
+    http.interceptors.request.use(async request => {
+      request.headers.set('Authorization', `Bearer ${await owner.token()}`);
+      return request;
+    });
+    return http;
   });
 
   function noteBudget(resource: Resource, reply: Reply): void {
@@ -105,7 +110,7 @@ export function createGitHubClient(
       signal: closing.signal,
     };
     const startedAt = Date.now();
-    const reply = await exchange(http, request, call.isHtml)
+    const reply = await exchange(getHttp(), request, call.isHtml)
       .catch((error: unknown) => {
         if (toFailure(error).kind === 'unreachable') owner.onReach?.(false);
         throw error;

@@ -1,5 +1,5 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
-import {pull} from 'es-toolkit';
+import {pull} from 'es-toolkit/array';
 
 import type {Account} from 'src/domain/account';
 

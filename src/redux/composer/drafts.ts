@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {omit} from 'es-toolkit';
+import {omit} from 'es-toolkit/object';
 
 import {
   type Draft,

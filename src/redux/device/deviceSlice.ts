@@ -3,6 +3,8 @@ import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 type DeviceState = {
   isOnline: boolean;
   isForeground: boolean;
+  /** The screen has yet to show what is stored. Fetching waits until it has. */
+  isLaunching: boolean;
   isBadgeDenied: boolean;
   /** Many Android launchers show no count. Null until one has been written. */
   canShowBadge: boolean | null;
@@ -11,6 +13,7 @@ type DeviceState = {
 const initialState: DeviceState = {
   isOnline: true,
   isForeground: false,
+  isLaunching: false,
   isBadgeDenied: false,
   canShowBadge: null,
 };

@@ -53,12 +53,12 @@ export type InboxSync = {
 };
 
 function presenceOf({app, account}: Services): Presence {
-  const {isOnline, isForeground} = app.getState().device;
+  const {isOnline, isForeground, isLaunching} = app.getState().device;
   const isActive = selectActiveAccount(app.getState())?.id === account().id;
   return {
     isOnline: isOnline && !account().isSignedOut,
     isForeground,
-    isOnScreen: isForeground && isActive,
+    isOnScreen: isForeground && isActive && !isLaunching,
   };
 }
 

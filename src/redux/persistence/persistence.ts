@@ -92,7 +92,7 @@ export function startPersistence(store: Store, storage: Storage): Persistence {
   const names = Object.keys(STORED_ENTRIES);
   let flushed = {};
   const unsubscribe = store.subscribe(async () => {
-    await Promise.resolve();
+    await loaded;
     const slices = pick(store.getState(), names);
     if (shallowEqual(flushed, slices)) return;
     flushed = slices;
