@@ -1,5 +1,5 @@
 import {existsSync} from 'node:fs';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {type AppConfig, configFrom} from 'src/domain/config';
 
@@ -13,25 +13,32 @@ export type Settings = {
   app: AppConfig;
 };
 
-const address = z.optional(
-  z.url({
-    protocol: /^https?$/,
-    error: 'must be an address that starts with https:// or http://',
-  }),
+const address = v.optional(
+  v.pipe(
+    v.string(),
+    v.check(
+      text => /^https?:\/\//i.test(text) && URL.canParse(text),
+      'must be an address that starts with https:// or http://',
+    ),
+  ),
 );
 
-const schema = z.object({
-  PORT: z._default(
-    z.string().check(
-      z.refine(port => /^\d+$/.test(port) && Number(port) <= 65_535, {
-        error: 'must be a number from 0 to 65535',
-      }),
+const schema = v.object({
+  PORT: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        port => /^\d+$/.test(port) && Number(port) <= 65_535,
+        'must be a number from 0 to 65535',
+      ),
     ),
     '8081',
   ),
-  HOST: z._default(z.string(), '127.0.0.1'),
-  DATA_DIR: z._default(z.string(), 'data'),
-  TRUST_PROXY: z.optional(z.stringbool({error: 'must be true or false'})),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  DATA_DIR: v.optional(v.string(), 'data'),
+  TRUST_PROXY: v.optional(
+    v.pipe(v.string(), v.parseBoolean(undefined, 'must be true or false')),
+  ),
   GITHUB_API_URL: address,
   GITHUB_WEB_URL: address,
   GITHUB_STATUS_URL: address,
@@ -55,11 +62,11 @@ export function readSettings(env: Environment): Settings {
       text?.trim() || undefined,
     ]),
   );
-  const {data, error} = schema.safeParse(given);
-  if (error) {
-    const problems = error.issues.map(({path, message}) => {
-      const name = String(path[0]);
-      return `${name} ${message}, not "${given[name]}".`;
+  const {success, output: data, issues} = v.safeParse(schema, given);
+  if (!success) {
+    const problems = issues.map(issue => {
+      const name = String(v.getDotPath(issue));
+      return `${name} ${issue.message}, not "${given[name]}".`;
     });
     throw new Error(problems.join('\n'));
   }

@@ -3,7 +3,7 @@ import {bodyLimit} from 'hono/body-limit';
 import {createMiddleware} from 'hono/factory';
 import {HTTPException} from 'hono/http-exception';
 import {RateLimiterMemory, type RateLimiterRes} from 'rate-limiter-flexible';
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {hashSecret} from 'server/store/hashSecret';
 
@@ -35,11 +35,12 @@ export const limitBody = bodyLimit({
 
 export async function readBody<Body>(
   c: Context,
-  schema: z.ZodMiniType<Body>,
+  schema: v.GenericSchema<unknown, Body>,
 ): Promise<Body> {
-  const {data, error} = schema.safeParse(await c.req.json().catch(() => null));
-  if (!error) return data;
-  const field = error.issues[0]?.path.join('.');
+  const json: unknown = await c.req.json().catch(() => null);
+  const body = v.safeParse(schema, json);
+  if (body.success) return body.output;
+  const field = !Array.isArray(json) && v.getDotPath(body.issues[0]);
   throw new HTTPException(400, {
     message: field
       ? `The body's "${field}" is missing or not valid.`

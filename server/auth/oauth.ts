@@ -1,5 +1,5 @@
 import {HTTPException} from 'hono/http-exception';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type {Credentials} from 'src/domain/backendContract';
 import {SCOPES} from 'src/domain/config';
@@ -7,25 +7,25 @@ import {SCOPES} from 'src/domain/config';
 import {type OAuthProvider, ProviderRefusal, callProvider} from './provider';
 
 // GitHub reports an OAuth failure in the body, mostly with status 200.
-const failure = z.object({error: z.string(), interval: z.optional(z.number())});
+const failure = v.object({error: v.string(), interval: v.optional(v.number())});
 
-const deviceCode = z.object({
-  device_code: z.string(),
-  user_code: z.string(),
-  verification_uri: z.string(),
-  expires_in: z.number(),
-  interval: z._default(z.number(), 5),
+const deviceCode = v.object({
+  device_code: v.string(),
+  user_code: v.string(),
+  verification_uri: v.string(),
+  expires_in: v.number(),
+  interval: v.optional(v.number(), 5),
 });
 
-const tokens = z.object({
-  access_token: z.string(),
-  refresh_token: z.nullish(z.string()),
+const tokens = v.object({
+  access_token: v.string(),
+  refresh_token: v.nullish(v.string()),
 });
 
-const user = z.object({
-  id: z.number(),
-  login: z.string(),
-  avatar_url: z.string(),
+const user = v.object({
+  id: v.number(),
+  login: v.string(),
+  avatar_url: v.string(),
 });
 
 const UNKNOWN_APP = "GitHub does not know this server's GITHUB_CLIENT_ID.";
@@ -47,20 +47,20 @@ function post<Reply>(
   provider: OAuthProvider,
   path: string,
   fields: Record<string, string>,
-  schema: z.ZodMiniType<Reply>,
-): Promise<Reply | z.infer<typeof failure>> {
+  schema: v.GenericSchema<unknown, Reply>,
+): Promise<Reply | v.InferOutput<typeof failure>> {
   const body = new URLSearchParams({client_id: provider.clientId, ...fields});
   return callProvider(
     provider,
     `${provider.host.webUrl}/login/${path}`,
     {method: 'POST', body},
-    z.union([schema, failure]),
+    v.union([schema, failure]),
   );
 }
 
 export async function requestCode(
   provider: OAuthProvider,
-): Promise<z.infer<typeof deviceCode>> {
+): Promise<v.InferOutput<typeof deviceCode>> {
   const fields = {scope: SCOPES.join(' ')};
   const reply = await post(provider, 'device/code', fields, deviceCode);
   if ('error' in reply) throw oauthError(reply.error);
@@ -71,7 +71,7 @@ export async function requestCode(
 export async function exchange(
   provider: OAuthProvider,
   grant: Record<string, string>,
-): Promise<Credentials | z.infer<typeof failure>> {
+): Promise<Credentials | v.InferOutput<typeof failure>> {
   const reply = await post(provider, 'oauth/access_token', grant, tokens);
   if ('error' in reply) return reply;
   return {token: reply.access_token, refreshToken: reply.refresh_token || null};
@@ -80,7 +80,7 @@ export async function exchange(
 export function readUser(
   provider: OAuthProvider,
   token: string,
-): Promise<z.infer<typeof user>> {
+): Promise<v.InferOutput<typeof user>> {
   const headers = {Authorization: `Bearer ${token}`};
   return callProvider(
     provider,

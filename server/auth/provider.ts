@@ -1,5 +1,5 @@
 import {HTTPException} from 'hono/http-exception';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type {Host} from 'src/domain/config';
 
@@ -31,7 +31,7 @@ export async function callProvider<Reply>(
   provider: OAuthProvider,
   url: string,
   init: {method?: string; body?: URLSearchParams; headers?: object},
-  schema: z.ZodMiniType<Reply>,
+  schema: v.GenericSchema<unknown, Reply>,
 ): Promise<Reply> {
   let response: Response;
   try {
@@ -53,8 +53,8 @@ export async function callProvider<Reply>(
       message: 'The sign-in server cannot reach GitHub. Try again.',
     });
   }
-  const {data} = schema.safeParse(await response.json().catch(() => null));
-  if (data === undefined) {
+  const reply = v.safeParse(schema, await response.json().catch(() => null));
+  if (!reply.success) {
     if ([400, 401, 403, 404, 422].includes(response.status)) {
       throw new ProviderRefusal(
         `GitHub refused sign-in (${response.status}). Try again, or use a token.`,
@@ -67,5 +67,5 @@ export async function callProvider<Reply>(
           : `GitHub gave an unexpected reply (${response.status}). Try again.`,
     });
   }
-  return data;
+  return reply.output;
 }

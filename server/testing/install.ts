@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {parse} from 'valibot';
 
 import {
   type AccountRecord,
@@ -41,12 +42,12 @@ export class Install {
   }
 
   async begin(): Promise<DeviceReply> {
-    return deviceReply.parse((await this.call('POST', '/auth/device')).body);
+    return parse(deviceReply, (await this.call('POST', '/auth/device')).body);
   }
 
   async poll(signInId: string): Promise<PollReply> {
     const {body} = await this.call('POST', '/auth/poll', {signInId});
-    return pollReply.parse(body);
+    return parse(pollReply, body);
   }
 
   async signIn(): Promise<Extract<PollReply, {status: 'granted'}>> {
@@ -60,6 +61,6 @@ export class Install {
 
   async accounts(): Promise<AccountRecord[]> {
     const {body} = await this.call('GET', '/accounts');
-    return accountsReply.parse(body).accounts;
+    return parse(accountsReply, body).accounts;
   }
 }

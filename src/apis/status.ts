@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {FAILURES, RequestError} from 'src/domain/failure';
 
@@ -11,14 +11,14 @@ export type ApiStatus = {
   fetchedAt: number;
 };
 
-const statusReply = z.object({
-  status: z.object({indicator: z.string(), description: z.string()}),
+const statusReply = v.object({
+  status: v.object({indicator: v.string(), description: v.string()}),
 });
 
 /** The status page is another host, so this client has no token to send. */
 export async function fetchApiStatus(url: string): Promise<ApiStatus> {
   const {body} = await exchange(createHttp(), {url});
-  const {data} = statusReply.safeParse(body);
-  if (!data) throw new RequestError(FAILURES.garbled);
-  return {...data.status, fetchedAt: Date.now()};
+  const reply = v.safeParse(statusReply, body);
+  if (!reply.success) throw new RequestError(FAILURES.garbled);
+  return {...reply.output.status, fetchedAt: Date.now()};
 }

@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {nanoid} from '@reduxjs/toolkit';
-
-type Schema = {safeParse(value: unknown): {success: boolean}};
+import {type GenericSchema, is} from 'valibot';
 
 /** JSON entries. One that is missing, damaged or invalid reads as undefined. */
 export type KeyValueStore = {
-  read<T extends object>(name: string, schema?: Schema): Promise<T | undefined>;
+  read<T extends object>(
+    name: string,
+    schema?: GenericSchema,
+  ): Promise<T | undefined>;
   /** Resolves to false when the device would not take the entry. */
   write(name: string, value: object): Promise<boolean>;
   remove(name: string): Promise<void>;
@@ -160,11 +162,11 @@ export function openStorage(owner: string, listener: StorageListener): Storage {
       },
     },
     cache: {
-      async read<T extends object>(name: string, schema?: Schema) {
+      async read<T extends object>(name: string, schema?: GenericSchema) {
         try {
           const text = await AsyncStorage.getItem(keyOf(PREFIXES.cache, name));
           const value: unknown = JSON.parse(text ?? '');
-          if (schema && !schema.safeParse(value).success) return undefined;
+          if (schema && !is(schema, value)) return undefined;
           return value && typeof value === 'object' ? (value as T) : undefined;
         } catch {
           return undefined;

@@ -1,61 +1,61 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 // The backend's calls, declared once for the app and the server. Each call
 // carries the install's secret as `Authorization: Bearer <secret>`.
 
-const text = z.string().check(z.minLength(1), z.maxLength(512));
+const text = v.pipe(v.string(), v.minLength(1), v.maxLength(512));
 
-const host = z.object({
-  apiUrl: z.string(),
-  webUrl: z.string(),
-  statusUrl: z.string(),
-  isDemo: z.boolean(),
+const host = v.object({
+  apiUrl: v.string(),
+  webUrl: v.string(),
+  statusUrl: v.string(),
+  isDemo: v.boolean(),
 });
 
-const credentials = z.object({
+const credentials = v.object({
   token: text,
-  refreshToken: z.nullable(text),
+  refreshToken: v.nullable(text),
 });
-export type Credentials = z.infer<typeof credentials>;
+export type Credentials = v.InferOutput<typeof credentials>;
 
-const accountRecord = z.object({
-  id: z.string(),
-  userId: z.number(),
-  login: z.string(),
-  avatarUrl: z.string(),
+const accountRecord = v.object({
+  id: v.string(),
+  userId: v.number(),
+  login: v.string(),
+  avatarUrl: v.string(),
   host,
-  addedAt: z.string(),
+  addedAt: v.string(),
 });
-export type AccountRecord = z.infer<typeof accountRecord>;
+export type AccountRecord = v.InferOutput<typeof accountRecord>;
 
 /** POST /auth/device. Times are in seconds. */
-export const deviceReply = z.object({
-  signInId: z.string(),
-  userCode: z.string(),
-  verificationUrl: z.string(),
-  expiresIn: z.number(),
-  interval: z.number(),
-  isDemo: z.boolean(),
+export const deviceReply = v.object({
+  signInId: v.string(),
+  userCode: v.string(),
+  verificationUrl: v.string(),
+  expiresIn: v.number(),
+  interval: v.number(),
+  isDemo: v.boolean(),
 });
-export type DeviceReply = z.infer<typeof deviceReply>;
+export type DeviceReply = v.InferOutput<typeof deviceReply>;
 
 /** POST /auth/poll */
-export const pollBody = z.object({signInId: text});
-export const pollReply = z.discriminatedUnion('status', [
-  z.object({status: z.literal('pending'), interval: z.number()}),
-  z.object({status: z.literal('expired')}),
-  z.object({status: z.literal('denied')}),
-  z.object({status: z.literal('granted'), credentials, account: accountRecord}),
+export const pollBody = v.object({signInId: text});
+export const pollReply = v.variant('status', [
+  v.object({status: v.literal('pending'), interval: v.number()}),
+  v.object({status: v.literal('expired')}),
+  v.object({status: v.literal('denied')}),
+  v.object({status: v.literal('granted'), credentials, account: accountRecord}),
 ]);
-export type PollReply = z.infer<typeof pollReply>;
+export type PollReply = v.InferOutput<typeof pollReply>;
 
 /** POST /auth/refresh. `denied` means that the refresh token is dead. */
-export const refreshBody = z.object({accountId: text, refreshToken: text});
-export const refreshReply = z.discriminatedUnion('status', [
-  z.object({status: z.literal('denied')}),
-  z.object({status: z.literal('granted'), credentials}),
+export const refreshBody = v.object({accountId: text, refreshToken: text});
+export const refreshReply = v.variant('status', [
+  v.object({status: v.literal('denied')}),
+  v.object({status: v.literal('granted'), credentials}),
 ]);
-export type RefreshReply = z.infer<typeof refreshReply>;
+export type RefreshReply = v.InferOutput<typeof refreshReply>;
 
 /** GET /accounts. DELETE /accounts/:id answers 204; a failure is `{message}`. */
-export const accountsReply = z.object({accounts: z.array(accountRecord)});
+export const accountsReply = v.object({accounts: v.array(accountRecord)});

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {type Credentials, refreshReply} from 'src/domain/backendContract';
 
@@ -20,5 +20,5 @@ export async function refreshCredentials(
 }
 
 export async function deleteAccountRecord(id: string): Promise<void> {
-  await callBackend('DELETE', `/accounts/${encodeURIComponent(id)}`, z.any());
+  await callBackend('DELETE', `/accounts/${encodeURIComponent(id)}`, v.any());
 }

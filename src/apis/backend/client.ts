@@ -1,6 +1,6 @@
 import {getRandomValues} from 'expo-crypto';
 import {fromUint8Array} from 'js-base64';
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {createHttp, exchange} from 'src/apis/http';
 import {config} from 'src/device/config';
@@ -24,7 +24,7 @@ async function loadSecret(): Promise<string> {
 export async function callBackend<T>(
   method: 'GET' | 'POST' | 'DELETE',
   path: string,
-  replyShape: z.ZodMiniType<T>,
+  replyShape: v.GenericSchema<unknown, T>,
   data?: object,
 ): Promise<T> {
   if (config.backendUrl === null) {
@@ -51,7 +51,7 @@ export async function callBackend<T>(
       status,
     });
   }
-  const reply = replyShape.safeParse(body);
+  const reply = v.safeParse(replyShape, body);
   if (!reply.success) throw new RequestError(FAILURES.garbled);
-  return reply.data;
+  return reply.output;
 }

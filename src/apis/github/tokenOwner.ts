@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type {Profile} from 'src/domain/account';
 import type {Host} from 'src/domain/config';
@@ -6,10 +6,10 @@ import {FAILURES, RequestError} from 'src/domain/failure';
 
 import {createGitHubClient} from './client';
 
-const userReply = z.object({
-  id: z.number(),
-  login: z.string(),
-  avatar_url: z.nullish(z.string()),
+const userReply = v.object({
+  id: v.number(),
+  login: v.string(),
+  avatar_url: v.nullish(v.string()),
 });
 
 type TokenOwner = {
@@ -25,9 +25,8 @@ export async function fetchTokenOwner(
 ): Promise<TokenOwner> {
   const github = createGitHubClient(host, {token: async () => token});
   const {body, headers} = await github.send({path: '/user'});
-  const {data: user} = userReply.safeParse(body);
-  if (!user) throw new RequestError(FAILURES.garbled);
-  const {id: userId, login, avatar_url: avatarUrl} = user;
+  if (!v.is(userReply, body)) throw new RequestError(FAILURES.garbled);
+  const {id: userId, login, avatar_url: avatarUrl} = body;
   return {
     profile: {userId, login, avatarUrl: avatarUrl ?? ''},
     scopes: headers['x-oauth-scopes']?.split(/[\s,]+/) ?? null,

@@ -3,7 +3,7 @@ import {
   type PersistedState,
   createMigrate,
 } from 'redux-persist';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 /** How one slice is stored. Every entry is declared in `storedEntries.ts`. */
 export type EntryDefinition = {
@@ -12,7 +12,7 @@ export type EntryDefinition = {
   /** What to call it when telling the user that it could not be read. */
   label?: string;
   /** The fields that are stored, as they are in the current version. */
-  schema: z.ZodMiniObject;
+  schema: v.ObjectSchema<v.ObjectEntries, undefined>;
   /**
    * `migrations[n]` turns version n - 1 into version n. An entry starts at
    * version 1, and its highest migration is its current version.
@@ -20,7 +20,9 @@ export type EntryDefinition = {
   migrations?: Record<number, (previous: never) => object>;
 };
 
-const VERSIONED = z.object({_persist: z.object({version: z.int()})});
+const VERSIONED = v.object({
+  _persist: v.object({version: v.pipe(v.number(), v.integer())}),
+});
 
 export function currentVersion({migrations = {}}: EntryDefinition): number {
   return Math.max(1, ...Object.keys(migrations).map(Number));
@@ -34,14 +36,13 @@ export async function decodeEntry(
   definition: EntryDefinition,
   json: unknown,
 ): Promise<NonNullable<PersistedState>> {
-  const {version} = VERSIONED.parse(json)._persist;
+  const {version} = v.parse(VERSIONED, json)._persist;
   const target = currentVersion(definition);
   if (version > target) throw new Error(`Version ${version} is too new`);
   const migrate = createMigrate(
     (definition.migrations ?? {}) as MigrationManifest,
   );
   const migrated = await migrate(json as PersistedState, target);
-  // Only a check: the parsed copy would lack the fields that it does not name.
-  definition.schema.parse(migrated);
+  v.assert(definition.schema, migrated);
   return {...migrated, _persist: {version, rehydrated: true}};
 }

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, render, screen} from '@testing-library/react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {Root} from 'src/navigation/Root';
 import {draftSaved} from 'src/redux/composer/draftsSlice';
@@ -55,8 +55,8 @@ async function launchWithDraft() {
 function upgrade(migration = addLanguage) {
   STORED_ENTRIES.drafts = {
     ...DRAFTS,
-    schema: z.object({
-      byKey: z.record(z.string(), z.object({language: z.string()})),
+    schema: v.object({
+      byKey: v.record(v.string(), v.object({language: v.string()})),
     }),
     migrations: {...(DRAFTS as any).migrations, [NEXT]: migration},
   } as any;

@@ -26,7 +26,7 @@ export function persisted<State extends object>(
 ): Reducer<State> {
   const definition: EntryDefinition = STORED_ENTRIES[name];
   const version = currentVersion(definition);
-  const fields = Object.keys(definition.schema.shape);
+  const fields = Object.keys(definition.schema.entries);
   const fieldsOf = (state: object): object => pick(state, fields as never[]);
   let lastStored: object | null = fieldsOf(reducer(undefined, {type: ''}));
 

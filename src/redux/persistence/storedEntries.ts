@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import {FILTER_KEYS} from 'src/domain/inbox/filters';
 import {REACTION_TYPES} from 'src/domain/reaction';
@@ -11,22 +11,28 @@ import {
 } from './inboxMigrations';
 
 const HOUR = 3_600_000;
-const [text, number, flag] = [z.string(), z.number(), z.boolean()];
-const versions = z.record(text, number);
+const [text, number, flag] = [v.string(), v.number(), v.boolean()];
+
+// Valibot takes an array for a record, and JSON would drop the keys added to it.
+const isMap = (all: unknown): boolean =>
+  all === Object(all) && !Array.isArray(all);
+const recordOf = (item: v.GenericSchema) =>
+  v.pipe(v.custom<Record<string, unknown>>(isMap), v.record(text, item));
 
 /** Checks only one key of each item, so thousands do not slow the launch. */
 const eachHas = (key: string) =>
-  z.refine<object>(all =>
-    Object.values(all).every(item => Object(item)[key] !== undefined),
+  v.check<object>(all =>
+    Object.values(all).every(item => item?.[key] !== undefined),
   );
 const listOf = (key: string) =>
-  z.custom<object>(Array.isArray).check(eachHas(key));
-
-const mapOf = (key: string) =>
-  z.custom<object>(all => all === Object(all)).check(eachHas(key));
+  v.pipe(v.custom<object>(Array.isArray), eachHas(key));
+const mapOf = (key: string) => v.pipe(v.custom<object>(isMap), eachHas(key));
 
 // No rate limit lasts over an hour, so a later end came from a wrong clock.
-const blockEnd = number.check(z.refine(time => time <= Date.now() + HOUR));
+const blockEnd = v.pipe(
+  number,
+  v.check(time => time <= Date.now() + HOUR),
+);
 
 /** The owner of the entries that belong to no account. */
 export const APP_OWNER = 'app';
@@ -36,28 +42,28 @@ export const STORED_ENTRIES = {
   accounts: {
     area: 'userData',
     label: 'accounts',
-    schema: z.object({
-      list: z.array(
-        z.object({
+    schema: v.object({
+      list: v.array(
+        v.object({
           id: text,
           login: text,
           tokenRef: text,
-          host: z.object({apiUrl: text, webUrl: text}),
+          host: v.object({apiUrl: text, webUrl: text}),
         }),
       ),
-      activeId: z.nullable(text),
-      removedRecordIds: z.optional(z.array(text)),
+      activeId: v.nullable(text),
+      removedRecordIds: v.optional(v.array(text)),
     }),
   },
   settings: {
     area: 'userData',
     label: 'settings',
-    schema: z.object({
-      defaultReaction: z.enum(REACTION_TYPES),
+    schema: v.object({
+      defaultReaction: v.picklist(REACTION_TYPES),
       badgeEnabled: flag,
       hasAskedForBadge: flag,
-      clearAction: z.enum(['read', 'done']),
-      rightSwipe: z.enum(['clear', 'snooze']),
+      clearAction: v.picklist(['read', 'done']),
+      rightSwipe: v.picklist(['clear', 'snooze']),
     }),
     migrations: {
       2: (settings: object) => ({
@@ -69,20 +75,20 @@ export const STORED_ENTRIES = {
   },
   inbox: {
     area: 'cache',
-    schema: z.object({
+    schema: v.object({
       rows: listOf('title'),
       hasLoaded: flag,
       isComplete: flag,
       isPastLimit: flag,
-      verifiedAt: z.nullable(number),
-      cutoff: z.nullable(number),
-      hasHadAny: z.nullable(flag),
+      verifiedAt: v.nullable(number),
+      cutoff: v.nullable(number),
+      hasHadAny: v.nullable(flag),
     }),
     migrations: {2: inboxToVersion2},
   },
   details: {
     area: 'cache',
-    schema: z.object({
+    schema: v.object({
       byId: mapOf('asOf'),
     }),
     migrations: {2: detailsToVersion2},
@@ -90,38 +96,43 @@ export const STORED_ENTRIES = {
   queue: {
     area: 'userData',
     label: 'cleared notifications',
-    schema: z.object({
-      batches: z.array(z.object({id: number, action: text, rows: versions})),
+    schema: v.object({
+      batches: v.array(
+        v.object({id: number, action: text, rows: recordOf(number)}),
+      ),
       nextId: number,
       records: mapOf('at'),
-      startedKeys: z.array(text),
+      startedKeys: v.array(text),
       sentCount: number,
-      notice: z.nullable(z.object({message: text})),
+      notice: v.nullable(v.object({message: text})),
     }),
     migrations: {2: queueToVersion2},
   },
   inboxView: {
     area: 'userData',
-    schema: z.object({filter: z.enum(FILTER_KEYS), foldedRepos: z.array(text)}),
+    schema: v.object({
+      filter: v.picklist(FILTER_KEYS),
+      foldedRepos: v.array(text),
+    }),
   },
   rules: {
     area: 'userData',
     label: 'rules',
-    schema: z.object({
-      all: z.array(
-        z.object({filter: z.enum(FILTER_KEYS), repo: z.optional(text)}),
+    schema: v.object({
+      all: v.array(
+        v.object({filter: v.picklist(FILTER_KEYS), repo: v.optional(text)}),
       ),
     }),
   },
   // Too large to store twice. A draft needs the room more, if the device is full.
   history: {
     area: 'cache',
-    schema: z.object({
-      clearings: z.array(
-        z.object({
+    schema: v.object({
+      clearings: v.array(
+        v.object({
           id: number,
           at: number,
-          cause: z.object({kind: text}),
+          cause: v.object({kind: text}),
           rows: listOf('title'),
         }),
       ),
@@ -130,13 +141,12 @@ export const STORED_ENTRIES = {
   drafts: {
     area: 'userData',
     label: 'drafts',
-    schema: z.object({
-      byKey: z.record(
-        text,
-        z.object({
+    schema: v.object({
+      byKey: recordOf(
+        v.object({
           title: text,
           body: text,
-          target: z.optional(z.object({kind: text, repo: text})),
+          target: v.optional(v.object({kind: text, repo: text})),
         }),
       ),
     }),
@@ -144,47 +154,47 @@ export const STORED_ENTRIES = {
   bookmarks: {
     area: 'userData',
     label: 'bookmarks',
-    schema: z.object({
-      all: z.array(
-        z.object({nodeId: text, kind: text, repo: text, title: text}),
+    schema: v.object({
+      all: v.array(
+        v.object({nodeId: text, kind: text, repo: text, title: text}),
       ),
     }),
   },
   searches: {
     area: 'userData',
     label: 'recent searches',
-    schema: z.object({recent: z.array(z.object({query: text}))}),
+    schema: v.object({recent: v.array(v.object({query: text}))}),
   },
   visits: {
     area: 'userData',
     label: 'reading positions',
-    schema: z.object({byKey: mapOf('readUpTo')}),
+    schema: v.object({byKey: mapOf('readUpTo')}),
   },
   connection: {
     area: 'userData',
-    schema: z.object({
-      blockedUntil: z.object({core: blockEnd, graphql: blockEnd}),
+    schema: v.object({
+      blockedUntil: v.object({core: blockEnd, graphql: blockEnd}),
     }),
   },
 } satisfies Record<string, EntryDefinition>;
 
 export type EntryName = keyof typeof STORED_ENTRIES;
 
-export const STORED_INDEX = z.array(
-  z.object({key: text, slot: number, bytes: number}),
+export const STORED_INDEX = v.array(
+  v.object({key: text, slot: number, bytes: number}),
 );
 
-export const STORED_DIFF = z.object({
-  page: z.object({files: listOf('path'), pageCount: number}),
+export const STORED_DIFF = v.object({
+  page: v.object({files: listOf('path'), pageCount: number}),
 });
 
-export const STORED_THREAD = z.object({
-  thread: z.object({
+export const STORED_THREAD = v.object({
+  thread: v.object({
     title: text,
-    opening: z.object({body: text}),
+    opening: v.object({body: text}),
     labels: listOf('name'),
     assignees: listOf('login'),
-    timeline: z.object({head: listOf('kind'), tail: listOf('kind')}),
+    timeline: v.object({head: listOf('kind'), tail: listOf('kind')}),
     reviewThreads: listOf('comments'),
   }),
 });
