@@ -2,7 +2,11 @@ import {StatusBar} from 'expo-status-bar';
 import {type ReactElement, useEffect} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
+import {
+  SafeAreaProvider,
+  SafeAreaView,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
 import {DoubleTapGuard} from 'src/components/buttons/DoubleTapGuard';
@@ -33,7 +37,7 @@ export function Root({runtime}: {runtime: Runtime}): ReactElement {
 
   return (
     <GestureHandlerRootView style={{flex: 1, backgroundColor: colors.page}}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ColorsContext value={colors}>
           <RuntimeContext value={runtime}>
             <Provider store={app} context={AppStoreContext}>

@@ -35,10 +35,11 @@ export function placeRows(
   pinned: Card[],
   isCleared: (row: Notification) => boolean,
 ): Placement {
+  const cardOf = new Map<string, Card>();
+  if (!pinned.length) return {placed: [], cardOf, unplaced: listed};
+
   const unplaced = new Map<string, Notification>();
   for (const row of listed) unplaced.set(row.id, row);
-
-  const cardOf = new Map<string, Card>();
   const placed = pinned.map(pinnedCard => {
     const card: Card = {...pinnedCard, rows: []};
     for (const asPinned of pinnedCard.rows) {

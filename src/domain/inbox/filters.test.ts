@@ -29,5 +29,5 @@ test.each([
   ['subscribed', 'Release', undefined, 'everythingElse releases'],
   ['mention', 'Release', undefined, 'forMe'],
 ])('%s on %s with %j is under %s', (reason, type, details, expected) => {
-  expect(filtersOf({reason, type}, details).join(' ')).toBe(expected);
+  expect(filtersOf({reason, type}, details).join(' ')).toBe(`all ${expected}`);
 });

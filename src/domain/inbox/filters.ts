@@ -44,18 +44,25 @@ export function isNoiseFilter(filter: Filter): filter is NoiseFilter {
   return filter !== 'all' && filter !== 'forMe' && filter !== 'snoozed';
 }
 
-/** The filters that show an unread row, beside "All". */
+// Most rows share one of these lists, since making thousands slows the launch.
+const SNOOZED: Filter[] = ['snoozed'];
+const FOR_ME: Filter[] = ['all', 'forMe'];
+const EVERYTHING_ELSE: Filter[] = ['all', 'everythingElse'];
+
+/** Every filter that shows a row. */
 export function filtersOf(
   row: Notification,
   details?: RowDetails,
   reminder?: Reminder,
 ): Filter[] {
-  if (isForMe(row, details, reminder)) return ['forMe'];
+  if (reminder?.kind === 'snoozed') return SNOOZED;
+  if (isForMe(row, details, reminder)) return FOR_ME;
   const {group} = describeType(row.type);
-  const filters: Filter[] = ['everythingElse'];
-  if (details && isFinished(details.state)) filters.push('finished');
-  if (details?.isBotsAlone) filters.push('bots');
-  if (group === 'ci' || group === 'releases') filters.push(group);
+  let filters = EVERYTHING_ELSE;
+  if (details && isFinished(details.state))
+    filters = filters.concat('finished');
+  if (details?.isBotsAlone) filters = filters.concat('bots');
+  if (group === 'ci' || group === 'releases') filters = filters.concat(group);
   return filters;
 }
 
@@ -67,12 +74,9 @@ export function filtersById(
 ): Map<string, Filter[]> {
   const filters = new Map<string, Filter[]>();
   for (const row of rows) {
-    const reminder = reminders[row.id];
     filters.set(
       row.id,
-      reminder?.kind === 'snoozed'
-        ? ['snoozed']
-        : ['all', ...filtersOf(row, currentDetails(row, details), reminder)],
+      filtersOf(row, currentDetails(row, details), reminders[row.id]),
     );
   }
   return filters;

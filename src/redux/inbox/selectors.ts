@@ -84,7 +84,8 @@ const selectFiltersById = derive(
 
 const selectCountsWithQueued = derive([selectFiltersById], filters => {
   const counts = mapValues(FILTERS, () => 0);
-  filters.forEach(ofRow => ofRow.forEach(filter => counts[filter]++));
+  const count = (filter: Filter): number => counts[filter]++;
+  filters.forEach(ofRow => ofRow.forEach(count));
   return counts;
 });
 

@@ -44,5 +44,6 @@ export function selectIsDetailsQueryDue(state: AccountState): boolean {
 /** Why some rows are without their details, if that is so. */
 export function selectDetailsFailure(state: AccountState): Failure | null {
   const {failure, runningCount} = state.detailsLoading;
+  if (!failure) return null;
   return runningCount || selectIsDetailsQueryDue(state) ? failure : null;
 }
