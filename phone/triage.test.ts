@@ -63,6 +63,21 @@ for (const platform of PLATFORMS) {
     assert.equal(world.unreadIds('ana').length, 2);
   });
 
+  test(`${platform}: a launch shows stored rows and polls, though the user leaves at once`, async t => {
+    const {world, device, launch} = await setUp(t, platform);
+    world.notify('ana', {repo});
+    let app = launch();
+    await signIn(app, world.addToken('ana'));
+    await app.until('the badge', () => device.badge === 1);
+    const {id} = world.notify('ana', {repo});
+
+    app = launch();
+    app.moveTo('background');
+    await expectUnread(app, 1);
+    app.moveTo('active');
+    await find(app, {testID: `inbox-row-${id}`});
+  });
+
   test(`${platform}: a card's header sticks, and clearing from it shows the next card`, async t => {
     const {world, launch} = await setUp(t, platform);
     for (const name of ['harbor/docs', repo]) {
