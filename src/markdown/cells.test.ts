@@ -156,3 +156,16 @@ test('a cell that is too dense keeps a line for each empty item', () => {
   expect(notice.content).toBe(TOO_DENSE);
   expect(words(text).split('\n').length).toBeGreaterThanOrEqual(cell.to / 2);
 });
+
+test.each(['#\n', '[]()\n\n', '>\n\n', '<div></div>'])(
+  'a few cells of %j fill a screen, though they show no words',
+  unit => {
+    const height = markdownCells('a', unit.repeat(64_000 / unit.length))
+      .slice(0, 16)
+      .reduce(
+        (sum, cell) => sum + (layoutCell(cell, BASE_OPTIONS).minHeight ?? 0),
+        0,
+      );
+    expect(height).toBeGreaterThan(844);
+  },
+);

@@ -75,6 +75,7 @@ function blockOf(
   const continued = isContinued(element, scope);
   const {depth} = scope;
   const {isRtl} = scope.format;
+  scope.onBlock?.();
   switch (element.tag) {
     case 'hr':
       return [node('rule', {})];

@@ -3,7 +3,7 @@ import type {Fold} from '../folds';
 import {MAX_CHARACTERS, TOO_LONG} from '../limits';
 import {documentUpTo} from '../parse/document';
 import {contentOf} from './blocks';
-import {limitCost} from './limitCost';
+import {limitCost, withMinHeight} from './limitCost';
 import {type LayoutNode, assignKeys, node} from './nodes';
 import type {LayoutOptions} from './scope';
 
@@ -16,6 +16,7 @@ export function layoutCell(
   const {root, definitions} = documentUpTo(text, to);
   const last = to >= Math.min(text.length, MAX_CHARACTERS);
   const range = {from, to: last ? Infinity : to};
+  let blocks = 0;
   const content = limitCost(
     contentOf(root, {
       range,
@@ -24,10 +25,11 @@ export function layoutCell(
       toggled,
       format: {},
       depth: 0,
+      onBlock: () => blocks++,
     }),
   );
   if (last && text.length > MAX_CHARACTERS) {
     content.children.push(node('notice', {content: TOO_LONG}));
   }
-  return assignKeys(content);
+  return assignKeys(withMinHeight(content, blocks));
 }

@@ -14,6 +14,10 @@ const COSTS: Partial<Record<NodeType, number>> = {
   snippet: 20,
 };
 
+const MANY_BLOCKS = 50;
+/** In points. A block that shows anything is far higher. */
+const MIN_BLOCK_HEIGHT = 2;
+
 const SEPARATORS: Partial<Record<NodeType, string>> = {
   paragraph: '',
   flow: '',
@@ -26,10 +30,7 @@ function costOf(block: LayoutNode): number {
   return (COSTS[block.type] ?? 1) + sumBy(block.children, costOf);
 }
 
-/**
- * An empty block keeps its line. A list fills the screen in one go, so cells
- * that shrank to nothing would all be parsed and laid out at once.
- */
+/** An empty block keeps its line, so that the cell keeps about its height. */
 function plainText(block: LayoutNode): string {
   if ('content' in block) return block.content;
   if (block.type === 'image') return block.image.alt;
@@ -45,4 +46,14 @@ export function limitCost(content: LayoutNode): LayoutNode {
     node('notice', {content: TOO_DENSE}),
     node('paragraph', {format: {}}, [text]),
   ]);
+}
+
+/**
+ * A list fills the screen in one go. If cells of many empty blocks had no
+ * height, it would parse and mount all of them at once.
+ */
+export function withMinHeight(content: LayoutNode, blocks: number): LayoutNode {
+  return content.type === 'stack' && blocks > MANY_BLOCKS
+    ? {...content, minHeight: blocks * MIN_BLOCK_HEIGHT}
+    : content;
 }

@@ -53,7 +53,7 @@ type Fields = {
   /** A line that holds images: a wrapping row, since a View cannot sit in a Text. */
   flow: {format: TextFormat};
   /** A column of blocks. `spaced` also puts a gap above the first. */
-  stack: {spaced: boolean; tight: boolean};
+  stack: {spaced: boolean; tight: boolean; minHeight?: number};
   quote: {alert?: string; depth: number; isRtl?: boolean};
   item: {marker: string; checked?: boolean; depth: number; isRtl?: boolean};
   details: Fold & {open: boolean};

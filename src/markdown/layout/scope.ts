@@ -18,6 +18,8 @@ export type LayoutScope = {
   format: TextFormat;
   /** The number of enclosing quotes and lists. */
   depth: number;
+  /** Called for each block that is laid out, even if it shows nothing. */
+  onBlock?: () => void;
   /** A list's items all take the list's direction. */
   isInList?: boolean;
 };

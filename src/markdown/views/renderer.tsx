@@ -58,14 +58,16 @@ const rules: {
       {children}
     </View>
   ),
-  stack({key, spaced, tight}, children) {
-    if (children.length < 2 && !spaced)
+  stack({key, spaced, tight, minHeight}, children) {
+    if (children.length < 2 && !spaced && !minHeight)
       return <Fragment key={key}>{children}</Fragment>;
     const [gaps, above] = tight
       ? [styles.tight, styles.tightAbove]
       : [styles.loose, styles.looseAbove];
     return (
-      <View key={key} style={[gaps, spaced && above]}>
+      <View
+        key={key}
+        style={[gaps, spaced && above, !!minHeight && {minHeight}]}>
         {children}
       </View>
     );
