@@ -65,6 +65,7 @@ export function MarkdownDocument({
       initialScrollIndex={start > 0 ? start : undefined}
       extraData={withJump}
       keyExtractor={cell => cell.key}
+      getItemType={cell => cell.type}
       ListHeaderComponent={header}
       ListFooterComponent={<SafeAreaView edges={['bottom']} />}
       renderItem={({item}) => (

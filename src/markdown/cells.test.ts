@@ -169,3 +169,39 @@ test.each(['#\n', '[]()\n\n', '>\n\n', '<div></div>'])(
     expect(height).toBeGreaterThan(844);
   },
 );
+
+test('the first cell numbers footnotes that are defined far below', () => {
+  const body = `a[^y] b[^x]\n\n${'text\n\n'.repeat(9000)}c[^z][^y]\n\n[^x]: X\n[^y]: Y\n[^z]: Z`;
+  const drawn = markdownCells('a', body).map(cell =>
+    layoutCell(cell, BASE_OPTIONS),
+  );
+  expect(squeezed(drawn).replaceAll('text', '')).toBe('a1b2c31Y↩↩2X↩Z↩');
+});
+
+test.each([
+  ['a closed details', `<details>\n\n${'a\n'.repeat(30_000)}</details>`],
+  ['a details in code', `~~~\n<details>\n${'a\n'.repeat(30_000)}</details>`],
+  ['a comment', `<!--${'a'.repeat(60_000)}-->`],
+  ['a definition', `[a]: data:${'a'.repeat(60_000)}`],
+])('%s gets a few cells of a bounded size', (_, body) => {
+  const sizes = markdownCells('a', body).map(({from, to}) => to - from);
+  expect(sizes.length).toBeLessThan(12);
+  expect(Math.max(...sizes)).toBe(8000);
+});
+
+test.each([
+  ['blank lines', '\n'.repeat(9000)],
+  ['definitions', lines(900, n => `[a${n}]: /b`)],
+  ['a comment', `<!--${'a\n'.repeat(9000)}-->`],
+])('cells of %s have a type of their own', (_, unseen) => {
+  const body = `${unseen}\n\n${'Some words.\n\n'.repeat(100)}End.`;
+  const types = markdownCells('a', body).map(cell => cell.type);
+  expect(types.join(' ')).toMatch(/^first( empty)+( full)+$/);
+});
+
+test.each(['Use `<!--` here.', '~~~\n<!--\n~~~'])('%j hides nothing', start => {
+  const body = `${start}\n\n${'Some words.\n\n'.repeat(900)}End.`;
+  expect(markdownCells('a', body).map(cell => cell.type)).not.toContain(
+    'empty',
+  );
+});

@@ -14,7 +14,15 @@ export type Cell = {
   to: number;
   first: boolean;
   last: boolean;
+  /**
+   * A guess, for a list's `getItemType`. A list estimates heights by type, and
+   * after a short or empty cell it would mount far too many full ones.
+   */
+  type: 'first' | 'empty' | 'full';
 };
+
+/** The start of a line that is neither blank nor a definition. */
+const SHOWN_LINE = /^(?! *$|\[[^\]\n]+\]:)/m;
 
 /**
  * A long text of very short lines gets larger cells. Otherwise it could have
@@ -40,6 +48,8 @@ export function cellLimitEnd(text: string, from: number): number {
 /** With more headings than this allows, they do not each get a cell. */
 const CHARACTERS_PER_HEADING = 300;
 const FREE_HEADINGS = 100;
+/** What is hidden is only a guess, so such a cell must not be too large to draw. */
+const HIDDEN_CELL_CHARACTERS = 8000;
 
 /** A cell ends before a heading, so that a link to the heading lands on it. */
 function cellEnd(text: string, from: number): number {
@@ -60,14 +70,25 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
   const endOf = isCrowded ? cellLimitEnd : cellEnd;
   const cells: Cell[] = [];
   for (let from = 0; from < length;) {
-    // Text inside a closed `details` becomes one cell, so the list mounts no
-    // empty rows.
+    // Hidden text gets large cells, so that the list mounts few empty rows.
     const hidden = closed.find(part => part.from < from && from < part.to);
-    const end = hidden?.to ?? endOf(text, from);
+    const end = hidden
+      ? Math.min(hidden.to, from + HIDDEN_CELL_CHARACTERS)
+      : endOf(text, from);
     const to = Math.min(end, length);
     // The first cell shares its row, and so its key, with a comment's byline.
+    const isEmpty = hidden || !SHOWN_LINE.test(text.slice(from, to));
     const key = from ? `${id}:${from}` : id;
-    cells.push({key, id, text, from, to, first: !from, last: to === length});
+    cells.push({
+      key,
+      id,
+      text,
+      from,
+      to,
+      first: !from,
+      last: to === length,
+      type: !from ? 'first' : isEmpty ? 'empty' : 'full',
+    });
     from = to;
   }
   return cells;

@@ -7,14 +7,30 @@ const DETAILS_TAG = /<(\/?)details\b([^<>`]*)>(?!`)/gi;
 const POSITION_TOLERANCE = 300;
 
 /**
- * The long `details` elements that are closed, outermost first. It is a guess
- * made without parsing: a wrong one changes only how large the cells are.
+ * A comment or a link definition that starts a line, such as a bot's state or a
+ * picture's data. An unclosed comment is matched too, so the text is read once.
+ */
+const UNSEEN = /^<!--[^]*?(?:-->|(?![^]))|^\[[^\]\n]+\]: *\S+/gm;
+
+const isUnclosed = (found: string): boolean =>
+  found.startsWith('<!--') && !found.endsWith('-->');
+
+function unseenRanges(text: string): SourceRange[] {
+  return [...text.matchAll(UNSEEN)]
+    .filter(([found]) => found.length > LONG_TEXT && !isUnclosed(found))
+    .map(({0: found, index}) => ({from: index, to: index + found.length}));
+}
+
+/**
+ * The long `details` elements that are closed, outermost first, and other long
+ * parts that show nothing. It is a guess made without parsing: a wrong one
+ * changes only how large the cells are.
  */
 export function collapsedRanges(
   text: string,
   toggled: Fold[] = [],
 ): SourceRange[] {
-  if (text.length <= LONG_TEXT || !text.includes('<details')) return [];
+  if (text.length <= LONG_TEXT) return [];
   const opening: RegExpExecArray[] = [];
   const closed: SourceRange[] = [];
   for (const tag of text.matchAll(DETAILS_TAG)) {
@@ -31,5 +47,5 @@ export function collapsedRanges(
     if (!opened && tag.index - from > LONG_TEXT)
       closed.push({from, to: tag.index});
   }
-  return closed.reverse();
+  return [...closed.reverse(), ...unseenRanges(text)];
 }

@@ -141,7 +141,11 @@ describe('details', () => {
         'Inside',
         lines(3000, index => `- entry ${index}`),
       ) + '\n\nAfter';
-    expect(markdownCells('long', long).length).toBeLessThan(4);
+    expect(
+      markdownCells('long', long)
+        .map(cell => cell.type)
+        .join(' '),
+    ).toBe('first empty empty empty empty empty full');
     render(<MarkdownDocument id="long" body={long} options={options} />);
     expect(visibleText()).toBe('More After');
     expandAllDetails();

@@ -14,24 +14,28 @@ export type ParsedDocument = {
 
 const FIRST_PARSE_LENGTH = 6000;
 const GROWTH = 4;
-const DEFINITION = /^ {0,3}\[[^\]\n]+\]:\s*.+/gm;
-const FOOTNOTE = /\[\^[^\]\s]{1,100}\]:/;
+const DEFINITION = /^ {0,3}\[(?!\^)[^\]\n]+\]:\s*.+/gm;
+const FOOTNOTE = /^[ >]*\[\^[^\]\s]+\]:/gm;
 
 const recent = lru<ParsedDocument>(8);
 
 function parsePrefix(text: string, wanted: number): ParsedDocument {
   const limit = Math.min(text.length, MAX_CHARACTERS);
-  // Footnotes move to the end, so a text that has some is read whole.
-  const length = wanted * 2 > limit || FOOTNOTE.test(text) ? limit : wanted;
+  const length = wanted * 2 > limit ? limit : wanted;
   const lineEnd = length < limit ? text.lastIndexOf('\n', length) : -1;
   const prefix = text.slice(0, lineEnd > length / 2 ? lineEnd : length);
   const definitions: Definitions = {};
-  const tokens = blockTokens(prefix, definitions);
-  // Link definitions, such as those of a README's badges, often come after the
-  // parsed part.
+  // Footnotes, and link definitions such as those of a README's badges, often
+  // come after the parsed part.
   const rest = text.slice(prefix.length, limit);
-  const later = rest.includes(']:') && rest.match(DEFINITION);
-  if (later) blockTokens(later.join('\n\n'), definitions);
+  function defineLater(pattern: RegExp): void {
+    const later = rest.includes(']:') && rest.match(pattern);
+    if (later) blockTokens(later.join('\n\n'), definitions);
+  }
+  // A footnote is numbered when its mark is parsed, and a link's first definition wins.
+  defineLater(FOOTNOTE);
+  const tokens = blockTokens(prefix, definitions);
+  defineLater(DEFINITION);
   return {root: buildTree(prefix, tokens, definitions), definitions, length};
 }
 

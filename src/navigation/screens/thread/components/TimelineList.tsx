@@ -45,7 +45,8 @@ const ADDED_INSET = 160;
 const DRAW_DISTANCE = 250;
 
 const keyOf = ({key}: Row<Cell>): string => key;
-const kindOf = ({kind}: Row<Cell>): string => kind;
+const kindOf = (row: Row<Cell>): string =>
+  'cell' in row && row.cell ? `${row.kind} ${row.cell.type}` : row.kind;
 
 export function TimelineList(props: Props): ReactElement {
   const {subject, thread, landing, addedId, onRefresh} = props;
