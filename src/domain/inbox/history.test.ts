@@ -3,6 +3,7 @@ import {
   addClearing,
   groupHistory,
   headingOf,
+  joinSettled,
   searchHistory,
   stillCleared,
 } from './history';
@@ -81,4 +82,15 @@ test('a thread is listed once, and the oldest rows make room', () => {
     clearing(0, OPENED, 't0', 'new'),
   );
   expect(history[1].rows.map(row => row.id)).toEqual(titles.slice(1, -1));
+});
+
+test('settled clears keep each thread once, and the oldest rows make room', () => {
+  const titles = Array.from({length: MAX_HISTORY_ROWS}, (_, i) => `t${i}`);
+  const newer = clearing(0, OPENED, 't0', 'new');
+  // After a kill between the two writes, a clearing is in both lists.
+  const history = joinSettled([newer], [newer, clearing(9, SWEEP, ...titles)]);
+  expect(history.map(({rows}) => rows.map(row => row.id))).toEqual([
+    ['t0', 'new'],
+    titles.slice(1, -1),
+  ]);
 });

@@ -80,6 +80,12 @@ export function addClearing(
   );
 }
 
+/** Joins clears that can no longer be undone or refused, so only a thread's last counts. */
+export function joinSettled(newer: Clearing[], older: Clearing[]): Clearing[] {
+  let room = MAX_HISTORY_ROWS;
+  return filterRows(stillCleared([...newer, ...older], []), () => room-- > 0);
+}
+
 /** Accents, invisible characters, and the quotes that a phone's keyboard curls. */
 const IGNORED = /[\u0300-\u036f]|[\u200b-\u200f\ufe0f]|[`'"‘’“”„]/g;
 

@@ -10,9 +10,14 @@ import {
   selectUnread,
 } from './selectors';
 
+const selectClearings = derive(
+  [state => state.history.clearings, state => state.settledHistory.clearings],
+  (latest, settled) => [...latest, ...settled],
+);
+
 /** What was cleared, less the threads that have come back since. */
 export const selectHistory = derive(
-  [state => state.history.clearings, selectUnread, selectSnoozed],
+  [selectClearings, selectUnread, selectSnoozed],
   (clearings, unread, snoozed) =>
     stillCleared(
       clearings,
@@ -26,7 +31,7 @@ export function selectRowAbout(
   subject: SubjectRef,
 ): Notification | undefined {
   const key = subjectKey(subject);
-  const cleared = state.history.clearings.flatMap(({rows}) => rows);
+  const cleared = selectClearings(state).flatMap(({rows}) => rows);
   return [...selectInboxRows(state), ...cleared].find(row => {
     const other = subjectOf(row);
     return other && subjectKey(other) === key;

@@ -1,11 +1,13 @@
-import {createSlice, original} from '@reduxjs/toolkit';
+import {createAction, createSlice, original} from '@reduxjs/toolkit';
 
 import {
   type Clearing,
   addClearing,
+  joinSettled,
   withoutLastClears,
   withoutOld,
 } from 'src/domain/inbox/history';
+import type {AccountThunk} from 'src/redux/store/accountStore';
 
 import {
   batchQueued,
@@ -21,7 +23,19 @@ const initialState: HistoryState = {clearings: []};
 const clearingsOf = (state: HistoryState): Clearing[] =>
   (original(state) ?? state).clearings;
 
-/** What "Recently cleared" lists. GitHub does not say what was cleared, or how. */
+function dropOld(
+  state: HistoryState,
+  {payload}: ReturnType<typeof recordsPruned>,
+): void {
+  state.clearings = withoutOld(clearingsOf(state), payload.now);
+}
+
+const historySettled = createAction<Clearing[]>('history/historySettled');
+
+/**
+ * The latest of what "Recently cleared" lists. GitHub does not say what was
+ * cleared, or how.
+ */
 export const historySlice = createSlice({
   name: 'history',
   initialState,
@@ -44,7 +58,28 @@ export const historySlice = createSlice({
           Object.keys(payload.rows),
         );
       })
-      .addCase(recordsPruned, (state, {payload}) => {
-        state.clearings = withoutOld(clearingsOf(state), payload.now);
-      }),
+      .addCase(historySettled, state => {
+        state.clearings = [];
+      })
+      .addCase(recordsPruned, dropOld),
 });
+
+/** The rest of the week. It is stored apart, so that a swipe does not rewrite it. */
+export const settledHistorySlice = createSlice({
+  name: 'settledHistory',
+  initialState,
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(historySettled, (state, {payload}) => {
+        state.clearings = joinSettled(payload, clearingsOf(state));
+      })
+      .addCase(recordsPruned, dropOld),
+});
+
+/** With nothing queued, no clear can be undone or refused any more. */
+export const settleHistory = (): AccountThunk => (dispatch, getState) => {
+  const {history, queue} = getState();
+  if (history.clearings.length && !queue.batches.length)
+    dispatch(historySettled(history.clearings));
+};

@@ -34,6 +34,24 @@ const blockEnd = v.pipe(
   v.check(time => time <= Date.now() + HOUR),
 );
 
+/** A schema for each of a week's clears would slow the launch. */
+function isClearing(json: unknown): boolean {
+  const {id, at, cause, rows} = Object(json);
+  return (
+    typeof id === 'number' &&
+    typeof at === 'number' &&
+    typeof cause?.kind === 'string' &&
+    Array.isArray(rows) &&
+    rows.every(row => row?.title !== undefined)
+  );
+}
+
+// Too large to store twice. A draft needs the room more, if the device is full.
+const HISTORY: EntryDefinition = {
+  area: 'cache',
+  schema: v.object({clearings: v.array(v.custom(isClearing))}),
+};
+
 /** The owner of the entries that belong to no account. */
 export const APP_OWNER = 'app';
 
@@ -124,20 +142,8 @@ export const STORED_ENTRIES = {
       ),
     }),
   },
-  // Too large to store twice. A draft needs the room more, if the device is full.
-  history: {
-    area: 'cache',
-    schema: v.object({
-      clearings: v.array(
-        v.object({
-          id: number,
-          at: number,
-          cause: v.object({kind: text}),
-          rows: listOf('title'),
-        }),
-      ),
-    }),
-  },
+  history: HISTORY,
+  settledHistory: HISTORY,
   drafts: {
     area: 'userData',
     label: 'drafts',

@@ -13,7 +13,7 @@ import {connectionSlice} from 'src/redux/connection/connectionSlice';
 import {viewedSlice} from 'src/redux/files/viewedSlice';
 import {detailsLoadingSlice} from 'src/redux/inbox/details/detailsLoadingSlice';
 import {detailsSlice, trimDetails} from 'src/redux/inbox/detailsSlice';
-import {historySlice} from 'src/redux/inbox/historySlice';
+import {historySlice, settledHistorySlice} from 'src/redux/inbox/historySlice';
 import {inboxSlice, trimInbox} from 'src/redux/inbox/list/inboxSlice';
 import {pollingSlice} from 'src/redux/inbox/list/pollingSlice';
 import {presenceSlice} from 'src/redux/inbox/presenceSlice';
@@ -47,6 +47,12 @@ export function createAccountStore(services: Services) {
     sending: sendingSlice.reducer,
     detailsLoading: detailsLoadingSlice.reducer,
     inboxView: persisted(storage, 'inboxView', viewSlice.reducer),
+    // Written first, so that a kill between the two writes loses no clear.
+    settledHistory: persisted(
+      storage,
+      'settledHistory',
+      settledHistorySlice.reducer,
+    ),
     history: persisted(storage, 'history', historySlice.reducer),
     rules: persisted(storage, 'rules', rulesSlice.reducer),
     connection: persisted(storage, 'connection', connectionSlice.reducer),

@@ -11,6 +11,7 @@ import {canAffordPass, isPassWanted} from 'src/domain/inbox/passBudget';
 import {versionsOf} from 'src/domain/inbox/queue';
 import {isCleared, laggingClears, mayLag} from 'src/domain/inbox/records';
 import {headLoaded, mismatchFound, rowsVanished} from 'src/redux/inbox/events';
+import {settleHistory} from 'src/redux/inbox/historySlice';
 import {recordsPruned} from 'src/redux/inbox/queue/queueSlice';
 import {selectExpectedCount} from 'src/redux/inbox/queue/selectors';
 import {selectCutoff, selectUnconfirmedRows} from 'src/redux/inbox/selectors';
@@ -141,6 +142,7 @@ export const poll =
   (): AccountThunk<Promise<void>> => async (dispatch, getState) => {
     dispatch(pollStarted());
     dispatch(prune());
+    dispatch(settleHistory());
     try {
       const state = getState();
       if (selectCutoff(state) !== null && !fitsOnePage(state)) {

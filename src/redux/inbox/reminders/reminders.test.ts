@@ -254,3 +254,23 @@ test('the history drops what was undone or refused, and the rest after a week', 
   await goAway(sim, 3 * HOUR);
   expect(history(sim)).toEqual([]);
 });
+
+test('a swipe leaves settled history alone, and a restart shows both in order', async () => {
+  const sim = await withIssues(3);
+  const [first, second, undone] = ids(sim);
+  swipe(sim, first);
+  await untilSent(sim);
+  await goAway(sim, 2 * MINUTE);
+  const settled = sim.select(state => state.settledHistory.clearings);
+  expect(settled).toMatchObject([{rows: [{id: first}]}]);
+
+  [second, undone].forEach(id => swipe(sim, id));
+  sim.dispatch(undo());
+  expect(sim.select(state => state.settledHistory.clearings)).toBe(settled);
+  await restart(sim);
+  expect(history(sim)).toEqual([`read ${second}`, `read ${first}`]);
+  await untilSent(sim);
+  await goAway(sim, 2 * MINUTE);
+  expect(sim.select(state => state.history.clearings)).toEqual([]);
+  expect(history(sim)).toEqual([`read ${second}`, `read ${first}`]);
+});
