@@ -12,6 +12,7 @@ import {QueueToast} from './screens/inbox/components/QueueToast';
 import {SignInScreen} from './screens/signIn/SignInScreen';
 import {threadOptions} from './screens/thread/threadOptions';
 import {Stack, renderScreenLayout, stackOptions} from './stack';
+import {backGestureListeners} from './useIsInSight';
 
 const Composer = lazyScreen('ComposerScreen');
 const History = lazyScreen('HistoryScreen');
@@ -30,6 +31,7 @@ export function SignedInNavigator(): ReactElement {
       <SheetHost>
         <Stack.Navigator
           screenOptions={stackOptions}
+          screenListeners={backGestureListeners}
           screenLayout={renderScreenLayout}>
           <Stack.Screen
             name="Tabs"

@@ -211,7 +211,9 @@ test('typing in a long draft redraws nothing else and parses no Markdown', async
 
   // The inbox behind first finishes with the row that was opened.
   await act(() => session.inbox.checkOnce());
-  await screen.findByText('Inbox zero', {includeHiddenElements: true});
+  await waitFor(() =>
+    expect(session.store.getState().queue.batches).toEqual([]),
+  );
   await act(() => session.persistence.flush());
 
   // A component that is drawn again gives its children new props.

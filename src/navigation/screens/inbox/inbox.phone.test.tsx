@@ -2,9 +2,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import {BackHandler} from 'react-native';
 
+import {clearRows} from 'src/redux/inbox/actions';
 import {dragRow} from 'test/gestures';
 import {setDevice, withQuickTiming} from 'test/inbox';
-import {openApp} from 'test/screens';
+import {goTo, openApp} from 'test/screens';
 
 jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
@@ -65,4 +66,35 @@ test("mark all asks first, and Android's back button declines", async () => {
   fireEvent.press(screen.getByRole('button', {name: 'Mark all as read'}));
   await screen.findByText('Inbox zero');
   await waitFor(() => expect(world.unreadIds('ana')).toEqual([]));
+});
+
+describe('a row that is cleared while the inbox is covered', () => {
+  async function clearCovered() {
+    const {id, session, world} = await openInbox(3);
+    const isDrawn = () =>
+      !!screen.queryByTestId(`inbox-row-${id}`, {includeHiddenElements: true});
+    goTo('Drafts', undefined);
+    const {store} = session;
+    const rows = store.getState().inbox.rows.filter(row => row.id === id);
+    act(() => store.dispatch(clearRows(rows)));
+    await waitFor(() => expect(world.notification(id).unread).toBe(false));
+    expect(isDrawn()).toBe(true);
+    return isDrawn;
+  }
+
+  test('is gone as soon as Back is pressed', async () => {
+    const isDrawn = await clearCovered();
+    fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+    expect(isDrawn()).toBe(false);
+  });
+
+  test('is gone as soon as a swipe back begins', async () => {
+    const isDrawn = await clearCovered();
+    const card = screen.UNSAFE_root.findAll(
+      ({props}) => props.onGestureBegin,
+    ).at(-1)!;
+    act(() => card.props.onGestureBegin());
+    expect(isDrawn()).toBe(false);
+    act(() => card.props.onGestureCanceled());
+  });
 });

@@ -6,6 +6,7 @@ import {
 } from '@shopify/flash-list';
 import {
   type ReactElement,
+  memo,
   useCallback,
   useEffect,
   useMemo,
@@ -20,7 +21,6 @@ import type {Notification} from 'src/domain/inbox/notification';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {loadDetailsFirst} from 'src/redux/inbox/details/loadDetails';
-import {selectArrangement} from 'src/redux/inbox/selectors';
 import {cardsUnpinned} from 'src/redux/inbox/viewSlice';
 import {
   useAccountDispatch,
@@ -28,6 +28,7 @@ import {
   useSession,
 } from 'src/redux/store/hooks';
 
+import {type DrawnCards, useDrawnCards} from '../hooks/useDrawnCards';
 import {useRowActions} from '../hooks/useRowActions';
 import {useRowSettings} from '../hooks/useRowSettings';
 import {useSteadyRows} from '../hooks/useSteadyRows';
@@ -60,8 +61,10 @@ function itemsOf(cards: Card[], foldedRepos: string[]): Item[] {
 const DRAW_DISTANCE = 250;
 
 export function InboxList(): ReactElement {
-  const cards = useAccountSelector(state => selectArrangement(state).cards);
-  const filter = useAccountSelector(state => state.inboxView.filter);
+  return <Cards {...useDrawnCards()} />;
+}
+
+const Cards = memo(function Cards({cards, filter}: DrawnCards): ReactElement {
   const dispatch = useAccountDispatch();
   const {inbox} = useSession();
   const list = useRef<FlashListRef<Item>>(null);
@@ -147,7 +150,7 @@ export function InboxList(): ReactElement {
       />
     </View>
   );
-}
+});
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 

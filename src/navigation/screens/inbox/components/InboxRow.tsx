@@ -102,32 +102,31 @@ export const InboxRow = memo(function InboxRow({
         size={17}
         style={styles.icon}
       />
-      <View style={styles.words}>
-        <View style={styles.top}>
-          <Text numberOfLines={titleLinesOf(row)} style={styles.title}>
-            <InlineText text={title} />
-          </Text>
-          <Text variant="caption" color="secondary" style={styles.age}>
-            {age}
-          </Text>
-        </View>
-        {/* The line is there before its words, so they move nothing. */}
-        {issueOrPullOf(row) && (
-          <Text variant="small" color="secondary" numberOfLines={1}>
-            <NativeText style={fonts.semibold}>{details?.actor}</NativeText>
-            {'\u00A0'}
-            <InlineText text={preview} />
-          </Text>
-        )}
-        <RowFoot
-          place={place}
-          note={note}
-          noteColor={isSecurity && !reminder ? 'danger' : usualColor}
-          hasDraft={hasDraft}
-          opensOutside={!subject}
-          checks={checks}
-        />
+
+      <View style={styles.top}>
+        <Text numberOfLines={titleLinesOf(row)} style={styles.title}>
+          <InlineText text={title} />
+        </Text>
+        <Text variant="caption" color="secondary" style={styles.age}>
+          {age}
+        </Text>
       </View>
+      {/* The line is there before its words, so they move nothing. */}
+      {issueOrPullOf(row) && (
+        <Text variant="small" color="secondary" numberOfLines={1}>
+          <NativeText style={fonts.semibold}>{details?.actor}</NativeText>
+          {'\u00A0'}
+          <InlineText text={preview} />
+        </Text>
+      )}
+      <RowFoot
+        place={place}
+        note={note}
+        noteColor={isSecurity && !reminder ? 'danger' : usualColor}
+        hasDraft={hasDraft}
+        opensOutside={!subject}
+        checks={checks}
+      />
     </SwipeRow>
   );
 });
@@ -145,14 +144,8 @@ const useStyles = themedStyles(colors => ({
     borderBottomLeftRadius: 8,
     borderBottomRightRadius: 8,
   },
-  row: {
-    flexDirection: 'row',
-    gap: 10,
-    paddingVertical: 10,
-    paddingHorizontal: 12,
-  },
-  icon: {width: 18, paddingTop: 2},
-  words: {flex: 1, gap: 1},
+  row: {gap: 1, paddingVertical: 10, paddingLeft: 40, paddingRight: 12},
+  icon: {position: 'absolute', top: 12, left: 12},
   top: {flexDirection: 'row', gap: 8},
   title: {flex: 1, ...fonts.medium},
   age: {minWidth: 28, paddingTop: 2, textAlign: 'right'},

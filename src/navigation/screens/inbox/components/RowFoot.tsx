@@ -6,6 +6,9 @@ import {Text} from 'src/components/labels/Text';
 import type {Look} from 'src/components/labels/stateLook';
 import type {ColorName} from 'src/theme/colors';
 
+const GAP = 6;
+const CHECKS_ICON = 12;
+
 type Props = {
   place: string;
   note: string;
@@ -34,7 +37,7 @@ export function RowFoot({
         {place}
         {!!place && !!note && ' ·'}
       </Text>
-      <View style={styles.tail}>
+      <View style={[styles.tail, !checks && styles.reserved]}>
         <Text
           variant="caption"
           color={noteColor}
@@ -53,18 +56,22 @@ export function RowFoot({
             <Icon name="open-outline" color="secondary" size={13} />
           </View>
         )}
-        <View aria-hidden style={styles.room}>
-          {checks && (
+        {checks && (
+          <View aria-hidden style={styles.room}>
             <View style={styles.checks}>
               <View style={styles.mark}>
-                <Octicon name={checks.icon} color={checks.color} size={12} />
+                <Octicon
+                  name={checks.icon}
+                  color={checks.color}
+                  size={CHECKS_ICON}
+                />
               </View>
               <Text variant="caption" color="secondary" numberOfLines={1}>
                 {checks.name}
               </Text>
             </View>
-          )}
-        </View>
+          </View>
+        )}
       </View>
     </View>
   );
@@ -72,10 +79,11 @@ export function RowFoot({
 
 const styles = StyleSheet.create({
   foot: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 4},
-  tail: {flexDirection: 'row', flexGrow: 1, maxWidth: '100%', gap: 6},
+  tail: {flexDirection: 'row', flexGrow: 1, maxWidth: '100%', gap: GAP},
   note: {flexShrink: 1},
   // Checks arrive late and take only spare room. Words that do not fit wrap out of sight.
-  room: {flexGrow: 1, minWidth: 12, overflow: 'hidden'},
+  room: {flexGrow: 1, minWidth: CHECKS_ICON, overflow: 'hidden'},
+  reserved: {paddingRight: GAP + CHECKS_ICON},
   checks: {
     position: 'absolute',
     inset: 0,
