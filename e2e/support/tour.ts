@@ -155,7 +155,10 @@ const SECTIONS = {
     await tap(/^Files/, 'tab');
     await stop('files', control(/^src\/retry.ts/));
     await open(/^src\/upload.ts/);
-    await stop('diff', page.getByTestId('diff-line').first());
+    await stop(
+      'diff',
+      page.getByTestId('diff').getByTestId('diff-line').first(),
+    );
     await tap('Diff menu');
     await stop('diff-menu', control('Fold all files'));
     await tap('Dismiss');
