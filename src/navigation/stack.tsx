@@ -1,11 +1,13 @@
+import {getDefaultHeaderHeight} from '@react-navigation/elements';
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {
-  Header,
+  type StackHeaderProps,
   type StackNavigationOptions,
   createStackNavigator,
 } from '@react-navigation/stack';
 import {type ReactElement, Suspense, memo} from 'react';
 import {Platform, StyleSheet, View, type ViewProps} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from 'src/components/buttons/IconButton';
 import {Spinner} from 'src/components/indicators/Spinner';
@@ -40,20 +42,36 @@ export function Title({children}: {children: string}): ReactElement {
   );
 }
 
-export const stackOptions: StackNavigationOptions = {
-  headerTitleAlign: 'center',
-  header: props => (
-    <InertWhenCovered>
-      <Header {...props} />
+/** The library's header has twice the views, for animations that are not used. */
+function Header({options, route, layout}: StackHeaderProps): ReactElement {
+  const {top} = useSafeAreaInsets();
+  const {headerTitle, headerRight, title = route.name} = options;
+  const height = getDefaultHeaderHeight(layout, false, top);
+  return (
+    <InertWhenCovered style={[styles.header, {height, paddingTop: top}]}>
+      <View style={styles.side}>
+        <BackButton />
+      </View>
+      <View
+        style={[
+          styles.middle,
+          options.headerTitleContainerStyle as ViewProps['style'],
+        ]}>
+        {typeof headerTitle === 'function' ? (
+          headerTitle({children: title})
+        ) : (
+          <Title>{title}</Title>
+        )}
+      </View>
+      <View style={[styles.side, styles.end]}>
+        {headerRight?.({canGoBack: true})}
+      </View>
     </InertWhenCovered>
-  ),
-  headerTitle: ({children}) => <Title>{children}</Title>,
-  // A long title shrinks, and the buttons keep their size.
-  headerTitleContainerStyle: {flexShrink: 1, marginHorizontal: 4},
-  headerLeftContainerStyle: {minWidth: TOUCH_TARGET},
-  headerRightContainerStyle: {minWidth: TOUCH_TARGET},
-  headerShadowVisible: false,
-  headerLeft: () => <BackButton />,
+  );
+}
+
+export const stackOptions: StackNavigationOptions = {
+  header: props => <Header {...props} />,
   // In a browser, a detached FlashList mounts every row.
   detachPreviousScreen: false,
   // In a browser, a screen would otherwise outgrow the window.
@@ -89,5 +107,15 @@ const styles = StyleSheet.create({
   screen: {flex: 1},
   // A browser has no transitions, and would paint every screen in the stack.
   covered: Platform.OS === 'web' ? ({visibility: 'hidden'} as object) : {},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  // A long title shrinks, and the buttons keep their size.
+  middle: {flexShrink: 1, marginHorizontal: 4},
+  side: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 0,
+    minWidth: TOUCH_TARGET,
+  },
+  end: {justifyContent: 'flex-end'},
   title: fonts.medium,
 });
