@@ -14,6 +14,7 @@ import {
   type ViewProps,
 } from 'react-native';
 
+import {ListCell} from './ListCell';
 import {
   BOTTOM_PADDING,
   type List,
@@ -42,6 +43,7 @@ type ScrollHold = {
     FlashListProps<unknown>,
     | 'initialScrollIndex'
     | 'overrideProps'
+    | 'CellRendererComponent'
     | 'contentContainerStyle'
     | 'onCommitLayoutEffect'
     | 'onContentSizeChange'
@@ -199,6 +201,7 @@ export function useScrollHold(
     listProps: {
       initialScrollIndex: startIndex > 0 ? startIndex : undefined,
       overrideProps: isHeld ? HELD : FREE,
+      CellRendererComponent: ListCell,
       contentContainerStyle: {paddingBottom: space},
       onCommitLayoutEffect() {
         onLayout();
