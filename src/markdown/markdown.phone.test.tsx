@@ -74,7 +74,9 @@ test('lays right-to-left text out from the right, with its markers and bars', ()
     .map(view => StyleSheet.flatten(view.props.style) ?? {});
   expect(
     views.filter(style => style.flexDirection === 'row-reverse'),
-  ).toHaveLength(4);
+  ).toHaveLength(2);
+  for (const marker of screen.getAllByTestId('marker'))
+    expect(marker).toHaveStyle({writingDirection: 'rtl', textAlign: 'left'});
   expect(views.filter(style => style.borderRightWidth)).toHaveLength(1);
   expect(views.filter(style => style.borderLeftWidth)).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import {type ReactElement, memo, useContext, useState} from 'react';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 
 import {OnlineContext} from 'src/components/OnlineContext';
 import {avatarText} from 'src/theme/type';
@@ -13,6 +13,7 @@ type Props = {
   url?: string | null;
   size: number;
   square?: boolean;
+  style?: ViewStyle;
 };
 
 /** Shows the name's first letter until the picture loads, and when offline. */
@@ -21,6 +22,7 @@ export const Avatar = memo(function Avatar({
   url,
   size,
   square,
+  style,
 }: Props): ReactElement {
   const styles = useStyles();
   const isOnline = useContext(OnlineContext);
@@ -31,7 +33,7 @@ export const Avatar = memo(function Avatar({
     borderRadius: size / (square ? 4 : 2),
   };
   return (
-    <View aria-hidden style={[styles.frame, shape]}>
+    <View aria-hidden style={[styles.frame, shape, style]}>
       <Text
         variant="label"
         color="accentInk"

@@ -55,10 +55,26 @@ export function Quote({node, children}: NodeProps<'quote'>): ReactElement {
   );
 }
 
+/** Such an item's paragraph sits directly beside its marker, which saves a view. */
+export function isOneParagraph({
+  type,
+  children: [content],
+}: LayoutNode): boolean {
+  return (
+    type === 'item' &&
+    content?.type === 'stack' &&
+    !content.spaced &&
+    content.children.length === 1 &&
+    content.children[0]!.type === 'paragraph'
+  );
+}
+
 export function Item({node, children}: NodeProps<'item'>): ReactElement {
   const styles = useStyles();
   const {marker, checked, continued, depth, isRtl} = node;
   const isDeep = depth >= FULL_INDENT_DEPTH;
+  const markerProps = {testID: 'marker', 'aria-hidden': continued};
+  const markerStyle = [!isDeep && styles.marker, continued && styles.unseen];
   return (
     <View
       style={[
@@ -66,21 +82,28 @@ export function Item({node, children}: NodeProps<'item'>): ReactElement {
         isDeep && styles.deepItem,
         isRtl && styles.reversed,
       ]}>
-      <View
-        testID="marker"
-        aria-hidden={continued}
-        style={[
-          styles.marker,
-          isDeep && styles.deepMarker,
-          isRtl && styles.reversed,
-          continued && styles.unseen,
-        ]}>
-        {marker !== '' && (
-          <Text color="secondary" style={[styles.number, isRtl && styles.rtl]}>
-            {marker}
-          </Text>
-        )}
-        {checked !== undefined && (
+      {checked === undefined ? (
+        <Text
+          {...markerProps}
+          color="secondary"
+          style={[
+            styles.number,
+            isRtl ? styles.rtlAlone : styles.alone,
+            markerStyle,
+          ]}>
+          {marker}
+        </Text>
+      ) : (
+        <View
+          {...markerProps}
+          style={[styles.task, isRtl && styles.reversed, markerStyle]}>
+          {marker !== '' && (
+            <Text
+              color="secondary"
+              style={[styles.number, isRtl && styles.rtl]}>
+              {marker}
+            </Text>
+          )}
           <View
             accessible
             role="checkbox"
@@ -94,9 +117,13 @@ export function Item({node, children}: NodeProps<'item'>): ReactElement {
               color={checked ? 'accent' : 'secondary'}
             />
           </View>
-        )}
-      </View>
-      <View style={styles.rest}>{children}</View>
+        </View>
+      )}
+      {isOneParagraph(node) ? (
+        children
+      ) : (
+        <View style={styles.rest}>{children}</View>
+      )}
     </View>
   );
 }
@@ -139,13 +166,10 @@ const useStyles = themedStyles(colors => ({
   alert: {flexDirection: 'row', alignItems: 'center', gap: 6, paddingBottom: 4},
   item: {flexDirection: 'row', alignItems: 'flex-start', gap: 6},
   deepItem: {gap: 3},
-  marker: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-    gap: 4,
-    minWidth: 16,
-  },
-  deepMarker: {minWidth: 0},
+  marker: {minWidth: 16},
+  alone: {textAlign: 'right'},
+  rtlAlone: {writingDirection: 'rtl', textAlign: 'left'},
+  task: {flexDirection: 'row', justifyContent: 'flex-end', gap: 4},
   unseen: {opacity: 0},
   number: {...markdownText.body, ...fonts.tabular},
   box: {minHeight: 22, justifyContent: 'center'},

@@ -10,7 +10,7 @@ import {CodeBlock} from './CodeBlock';
 import {Snippet} from './Snippet';
 import {Row, Table, TableCell} from './Table';
 import {ViewOnGitHubNotice} from './ViewOnGitHubNotice';
-import {Details, Item, Quote} from './containers';
+import {Details, Item, Quote, isOneParagraph} from './containers';
 import {Paragraph, Span} from './text';
 
 const GAP = 10;
@@ -30,6 +30,8 @@ const rules: {
   [Type in NodeType]: (
     node: LayoutNode<Type>,
     children: ReactNode[],
+    /** The nearest first. */
+    ancestors: LayoutNode[],
   ) => ReactNode;
 } = {
   text: ({key, format, content}) =>
@@ -41,8 +43,11 @@ const rules: {
       </Span>
     ),
   image: ({key, image}) => <MarkdownImage key={key} image={image} />,
-  paragraph: ({key, format}, children) => (
-    <Paragraph key={key} format={format}>
+  paragraph: ({key, format}, children, [, owner]) => (
+    <Paragraph
+      key={key}
+      format={format}
+      style={owner && isOneParagraph(owner) && styles.fill}>
       {children}
     </Paragraph>
   ),
@@ -115,6 +120,7 @@ export function renderLayout(node: LayoutNode): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
   loose: {gap: GAP},
   looseAbove: {paddingTop: GAP},
   tight: {gap: TIGHT_GAP},

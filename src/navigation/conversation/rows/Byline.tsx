@@ -46,9 +46,12 @@ export function Byline({
   const verdict = comment.verdict && VERDICT_LOOKS[comment.verdict];
   return (
     <View style={[styles.line, !isReply && styles.raised]}>
-      <View style={styles.avatar}>
-        <Avatar name={author.login} url={author.avatarUrl} size={AVATAR} />
-      </View>
+      <Avatar
+        name={author.login}
+        url={author.avatarUrl}
+        size={AVATAR}
+        style={styles.avatar}
+      />
       <View style={styles.words}>
         <Text
           variant="label"

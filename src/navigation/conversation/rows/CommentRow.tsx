@@ -10,6 +10,7 @@ import {MarkdownCell} from 'src/markdown/MarkdownCell';
 import type {Cell} from 'src/markdown/cells';
 import {useCommentMenu} from 'src/navigation/conversation/CommentMenu';
 import {ReactionBar} from 'src/navigation/conversation/ReactionBar';
+import {useReactions} from 'src/navigation/conversation/useReactions';
 import {ReplyButton} from 'src/navigation/screens/composer/entries/ReplyButton';
 import {useAccountSelector} from 'src/redux/store/hooks';
 import {selectThread} from 'src/redux/thread/threadApi';
@@ -42,10 +43,22 @@ export function CommentRow({part}: {part: CommentPart<Cell>}): ReactElement {
   const bubble = useBubbleStyles();
   const {subject} = useRowContext();
   const openMenu = useCommentMenu({subject, comment});
+  const {reactions} = useReactions({subject, comment});
   // A review thread's replies share one bubble.
   const hasCorners = kind !== 'reviewComment';
   const isOneLine = hasCorners && !cell && !hasFoot;
-  const isBlank = isDeleted || (kind === 'opening' && !body.trim());
+  const isBlank =
+    hasFoot && (isDeleted || (kind === 'opening' && !body.trim()));
+  const isLast = hasFoot || isOneLine;
+  const hasFootContent =
+    isLast &&
+    !byline?.isFolded &&
+    (hasReply || Object.values(reactions).some(Boolean));
+  const end = isOneLine
+    ? styles.oneLineEnd
+    : hasCorners
+      ? styles.end
+      : styles.replyEnd;
   return (
     <Pressable
       accessible={false}
@@ -58,26 +71,19 @@ export function CommentRow({part}: {part: CommentPart<Cell>}): ReactElement {
         bubble.part,
         !!comment.parentId && bubble.nested,
         hasCorners && byline && bubble.top,
-        hasCorners && (hasFoot || isOneLine) && bubble.bottom,
+        hasCorners && isLast && bubble.bottom,
+        isLast && !hasFootContent && !isBlank && end,
       ]}>
       {byline && <Byline comment={comment} {...byline} onMenu={openMenu} />}
       {cell && <Body comment={comment} cell={cell} />}
-      {hasFoot && isBlank && (
+      {isBlank && (
         <Text color="secondary" style={styles.blank}>
           {isDeleted ? 'This comment was deleted.' : 'No description.'}
         </Text>
       )}
-      {(hasFoot || isOneLine) && (
-        <View
-          style={[
-            styles.foot,
-            !hasCorners && styles.betweenReplies,
-            isOneLine && styles.afterOneLine,
-            hasFoot && isBlank && styles.afterBlank,
-          ]}>
-          {!byline?.isFolded && (
-            <ReactionBar subject={subject} comment={comment} />
-          )}
+      {hasFootContent && (
+        <View style={styles.foot}>
+          <ReactionBar subject={subject} comment={comment} />
           {hasReply && <ReplyButton subject={subject} to={comment} />}
         </View>
       )}
@@ -90,10 +96,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    minHeight: RADIUS,
   },
-  betweenReplies: {minHeight: 2},
-  afterOneLine: {minHeight: 4},
-  afterBlank: {minHeight: 0},
+  // These stand in for the foot, whose buttons have room to spare.
+  end: {paddingBottom: RADIUS},
+  replyEnd: {paddingBottom: 2},
+  oneLineEnd: {paddingBottom: 4},
   blank: {paddingBottom: 10},
 });

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
 import {Text} from 'src/components/labels/Text';
 import type {ColorName} from 'src/theme/colors';
@@ -9,11 +8,9 @@ type Props = {name: string; color?: ColorName};
 
 export function Tag({name, color = 'secondary'}: Props): ReactElement {
   return (
-    <View style={useStyles().tag}>
-      <Text variant="caption" color={color}>
-        {name}
-      </Text>
-    </View>
+    <Text variant="caption" color={color} style={useStyles().tag}>
+      {name}
+    </Text>
   );
 }
 
