@@ -68,6 +68,20 @@ test('acceptance 3: mark all reaches inbox zero', async ({page, github}) => {
   expect(github.requests.find({method: 'PUT'})).toHaveLength(1);
 });
 
+test('inbox zero shows a still picture if its player cannot be fetched', async ({
+  page,
+  github,
+}) => {
+  await page.route('**/lottiePlayer-*', route => route.abort());
+  seed(github.world, 1);
+  await openInbox(page, github, 1);
+  await markAll(page);
+  await expect(page.getByText('Inbox zero')).toBeVisible();
+  await expect(
+    page.getByTestId('inbox-list').locator('[aria-hidden]').last(),
+  ).toHaveCSS('font-family', 'ionicons');
+});
+
 test('acceptance 4: an offline swipe is sent on reconnecting', async ({
   page,
   github,

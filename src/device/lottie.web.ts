@@ -1,6 +1,4 @@
-import {setWasmUrl} from '@lottiefiles/dotlottie-react';
+import {lazy} from 'react';
 
-// The player would otherwise fetch its engine from a CDN.
-setWasmUrl('/dotlottie-player.wasm');
-
-export {default as Lottie} from 'lottie-react-native';
+// The player is a ninth of the app's script, and only "Inbox zero" needs it.
+export const Lottie = lazy(() => import('./lottiePlayer.web'));

@@ -46,15 +46,20 @@ const keyOf = (item: Item): string =>
   isCard(item) ? item.key : rowOf(item).id;
 const typeOf = (item: Item): string => (isCard(item) ? 'card' : 'row');
 
-function itemsOf(cards: Card[], foldedRepos: string[]): Item[] {
+function itemsOf(
+  cards: Card[],
+  foldedRepos: string[],
+): {items: Item[]; headerIndices: number[]} {
   const items: Item[] = [];
+  const headerIndices: number[] = [];
   for (const card of cards) {
+    headerIndices.push(items.length);
     items.push(card);
     if (foldedRepos.includes(card.repo)) continue;
     items.push(...card.rows);
     items.push({last: items.pop() as Notification});
   }
-  return items;
+  return {items, headerIndices};
 }
 
 /** The phones' default. A browser's is twice as far. */
@@ -88,13 +93,9 @@ const Cards = memo(function Cards({cards, filter}: DrawnCards): ReactElement {
   );
 
   const foldedRepos = useAccountSelector(state => state.inboxView.foldedRepos);
-  const items = useMemo(
+  const {items, headerIndices} = useMemo(
     () => itemsOf(cards, foldedRepos),
     [cards, foldedRepos],
-  );
-  const headerIndices = useMemo(
-    () => [...items.keys()].filter(index => isCard(items[index]!)),
-    [items],
   );
   const renderItem = useCallback(
     ({item, index, target}: ListRenderItemInfo<Item>) =>

@@ -1,6 +1,7 @@
 import animation from 'assets/inbox-zero.json';
-import type {ReactElement} from 'react';
-import {Platform} from 'react-native';
+import {type ReactElement, Suspense} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {Platform, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
 import {Icon} from 'src/components/labels/Icon';
@@ -13,15 +14,19 @@ export function InboxZeroPicture(): ReactElement {
   const isStill = useReducedMotion();
   // A browser has to fetch the player first.
   const canPlay = useIsOnline() || Platform.OS !== 'web';
-  if (isStill || !canPlay)
-    return <Icon name="checkmark-done" size={64} color="accent" />;
+  const still = <Icon name="checkmark-done" size={64} color="accent" />;
+  if (isStill || !canPlay) return still;
   return (
-    <Lottie
-      autoPlay
-      loop={false}
-      source={animation}
-      style={SIZE}
-      webStyle={SIZE}
-    />
+    <ErrorBoundary fallback={still}>
+      <Suspense fallback={<View style={SIZE} />}>
+        <Lottie
+          autoPlay
+          loop={false}
+          source={animation}
+          style={SIZE}
+          webStyle={SIZE}
+        />
+      </Suspense>
+    </ErrorBoundary>
   );
 }
