@@ -196,7 +196,7 @@ test.each([
 ])('cells of %s have a type of their own', (_, unseen) => {
   const body = `${unseen}\n\n${'Some words.\n\n'.repeat(100)}End.`;
   const types = markdownCells('a', body).map(cell => cell.type);
-  expect(types.join(' ')).toMatch(/^first( empty)+( full)+$/);
+  expect(types.join(' ')).toMatch(/^empty( empty)+( full)+$/);
 });
 
 test.each(['Use `<!--` here.', '~~~\n<!--\n~~~'])('%j hides nothing', start => {
@@ -205,3 +205,14 @@ test.each(['Use `<!--` here.', '~~~\n<!--\n~~~'])('%j hides nothing', start => {
     'empty',
   );
 });
+
+test.each(['a\n', '-\n'])(
+  'the cells of many lines of %j all get some',
+  line => {
+    const cells = markdownCells('a', line.repeat(32_000));
+    const empty = cells.filter(
+      cell => !layoutCell(cell, BASE_OPTIONS).children.length,
+    );
+    expect(empty).toEqual([]);
+  },
+);

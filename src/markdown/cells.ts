@@ -18,7 +18,7 @@ export type Cell = {
    * A guess, for a list's `getItemType`. A list estimates heights by type, and
    * after a short or empty cell it would mount far too many full ones.
    */
-  type: 'first' | 'empty' | 'full';
+  type: 'only' | 'empty' | 'full';
 };
 
 /** The start of a line that is neither blank nor a definition. */
@@ -87,9 +87,11 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
       to,
       first: !from,
       last: to === length,
-      type: !from ? 'first' : isEmpty ? 'empty' : 'full',
+      type: isEmpty ? 'empty' : 'full',
     });
     from = to;
   }
+  // A first cell may be mostly empty, which shows only in the next one.
+  cells[0]!.type = cells[1]?.type ?? 'only';
   return cells;
 }

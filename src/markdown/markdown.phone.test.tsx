@@ -147,7 +147,7 @@ describe('details', () => {
       markdownCells('long', long)
         .map(cell => cell.type)
         .join(' '),
-    ).toBe('first empty empty empty empty empty full');
+    ).toBe('empty empty empty empty empty empty full');
     render(<MarkdownDocument id="long" body={long} options={options} />);
     expect(visibleText()).toBe('More After');
     expandAllDetails();

@@ -123,7 +123,7 @@ export class TreeBuilder {
    * without its text or split a table row. Neither may delay the cut for long.
    */
   private applyPendingCut(): void {
-    const unlessEmpty = this.hasContent ? 0 : CELL_CHARACTERS;
+    const unlessEmpty = this.hasContent ? 0 : CELL_CHARACTERS / 4;
     const shortest = this.unsplittableDepth ? LONGEST_ROW : unlessEmpty;
     if (this.pendingCut - this.position > shortest) {
       this.position = this.pendingCut;

@@ -1,5 +1,5 @@
 import {cellLimitEnd} from 'src/markdown/cells';
-import {CELL_CHARACTERS, LONG_TEXT} from 'src/markdown/limits';
+import {LONG_TEXT} from 'src/markdown/limits';
 
 const MARKUP_PAIRS = [
   ['<', '>'],
@@ -29,7 +29,7 @@ function proseEnd(text: string, from: number): number {
   const ahead = text.slice(from, from + LONG_TEXT);
   let fallback: number | undefined;
   for (const gap of ['\n', ' ']) {
-    let end = CELL_CHARACTERS;
+    let end = cellLimitEnd(text, from) - from - 1;
     for (let tries = 0; tries < 12; tries++) {
       end = ahead.indexOf(gap, end) + 1;
       if (end === 0) break;
