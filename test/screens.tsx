@@ -4,6 +4,7 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
 
 import {Root} from 'src/navigation/Root';
@@ -21,6 +22,9 @@ configure({asyncUtilTimeout: 20_000});
 export async function renderApp(runtime) {
   const view = render(<Root runtime={runtime} />);
   await act(() => runtime.activeSession()?.persistence.loaded);
+  await waitFor(() =>
+    expect(runtime.app.getState().device.isLaunching).toBe(false),
+  );
   return view;
 }
 

@@ -49,14 +49,16 @@ const typeOf = (item: Item): string => (isCard(item) ? 'card' : 'row');
 function itemsOf(
   cards: Card[],
   foldedRepos: string[],
+  limit: number,
 ): {items: Item[]; headerIndices: number[]} {
   const items: Item[] = [];
   const headerIndices: number[] = [];
   for (const card of cards) {
+    if (items.length >= limit) break;
     headerIndices.push(items.length);
     items.push(card);
     if (foldedRepos.includes(card.repo)) continue;
-    items.push(...card.rows);
+    items.push(...card.rows.slice(0, limit));
     items.push({last: items.pop() as Notification});
   }
   return {items, headerIndices};
@@ -64,6 +66,8 @@ function itemsOf(
 
 /** The phones' default. A browser's is twice as far. */
 const DRAW_DISTANCE = 250;
+/** More than any screen holds. FlashList lays out every item that it is given. */
+const FIRST_ITEMS = 40;
 
 export function InboxList(): ReactElement {
   return <Cards {...useDrawnCards()} />;
@@ -93,9 +97,10 @@ const Cards = memo(function Cards({cards, filter}: DrawnCards): ReactElement {
   );
 
   const foldedRepos = useAccountSelector(state => state.inboxView.foldedRepos);
+  const limit = settings.isLaunching ? FIRST_ITEMS : Infinity;
   const {items, headerIndices} = useMemo(
-    () => itemsOf(cards, foldedRepos),
-    [cards, foldedRepos],
+    () => itemsOf(cards, foldedRepos, limit),
+    [cards, foldedRepos, limit],
   );
   const renderItem = useCallback(
     ({item, index, target}: ListRenderItemInfo<Item>) =>

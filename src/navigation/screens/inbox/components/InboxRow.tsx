@@ -81,6 +81,7 @@ export const InboxRow = memo(function InboxRow({
   return (
     <SwipeRow
       testID={`inbox-row-${row.id}`}
+      isStatic={settings.isLaunching}
       itemKey={row.id}
       label={plainInlineText(label.filter(Boolean).join(', '))}
       swipeHint={settings.swipeHint}

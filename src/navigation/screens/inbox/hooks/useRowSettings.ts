@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {AccessibilityActionInfo} from 'react-native';
 
-import type {SwipeHint} from 'src/components/layout/SwipeRow';
+import type {SwipeHint} from 'src/components/layout/Swipeable';
 import {useNow} from 'src/hooks/useNow';
 import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
 
@@ -15,6 +15,8 @@ const SWIPE_HINTS = {
 
 export type RowSettings = {
   now: number;
+  /** The first rows are drawn with the least work, and completed a task later. */
+  isLaunching: boolean;
   swipeHint: SwipeHint;
   rightSwipeHint: SwipeHint;
   commands: Record<'unread' | 'snoozed', AccessibilityActionInfo[]>;
@@ -23,6 +25,7 @@ export type RowSettings = {
 /** What is the same for every row. The list subscribes once, not each row. */
 export function useRowSettings(): RowSettings {
   const now = useNow();
+  const isLaunching = useAppSelector(state => state.device.isLaunching);
   const isOnline = useIsOnline();
   const {clearAction, rightSwipe} = useAppSelector(state => state.settings);
   return useMemo(() => {
@@ -32,10 +35,11 @@ export function useRowSettings(): RowSettings {
         .map(({name, label}) => ({name, label}));
     return {
       now,
+      isLaunching,
       swipeHint: SWIPE_HINTS[clearAction],
       rightSwipeHint:
         SWIPE_HINTS[rightSwipe === 'snooze' ? 'snooze' : clearAction],
       commands: {unread: available('unread'), snoozed: available('snoozed')},
     };
-  }, [now, isOnline, clearAction, rightSwipe]);
+  }, [now, isLaunching, isOnline, clearAction, rightSwipe]);
 }
