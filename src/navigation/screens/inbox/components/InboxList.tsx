@@ -68,6 +68,8 @@ function itemsOf(
 const DRAW_DISTANCE = 250;
 /** More than any screen holds. FlashList lays out every item that it is given. */
 const FIRST_ITEMS = 40;
+/** By default it fills the window two items at a time, with a layout for each. */
+const FIRST_BATCH = {initialDrawBatchSize: 8};
 
 export function InboxList(): ReactElement {
   return <Cards {...useDrawnCards()} />;
@@ -141,6 +143,7 @@ const Cards = memo(function Cards({cards, filter}: DrawnCards): ReactElement {
         keyExtractor={keyOf}
         getItemType={typeOf}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_BATCH}
         stickyHeaderIndices={headerIndices}
         // With no gap, the first header would stick, and so show twice, at rest.
         ListHeaderComponent={Gap}
