@@ -105,8 +105,9 @@ export function renderScreenLayout({
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  // A browser has no transitions, and would paint every screen in the stack.
-  covered: Platform.OS === 'web' ? ({visibility: 'hidden'} as object) : {},
+  // A browser has no transitions, and would style and paint the whole stack.
+  covered:
+    Platform.OS === 'web' ? ({contentVisibility: 'hidden'} as object) : {},
   header: {flexDirection: 'row', alignItems: 'center'},
   // A long title shrinks, and the buttons keep their size.
   middle: {flexShrink: 1, marginHorizontal: 4},
