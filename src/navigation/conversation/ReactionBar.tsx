@@ -10,14 +10,20 @@ import {TOUCH_TARGET} from 'src/theme/metrics';
 import {themedStyles} from 'src/theme/useColors';
 
 import {useReactionChoices} from './ReactionChoices';
-import {type CommentProps, useReactions} from './useReactions';
+import {
+  type CommentProps,
+  useReactions,
+  useToggleReaction,
+} from './useReactions';
 
 export function ReactionBar(props: CommentProps): ReactElement | null {
   const styles = useStyles();
   const offerAll = useReactionChoices(props);
   const isOnline = useIsOnline();
-  const {reactions, viewerReactions, viewerCanReact, toggle} =
-    useReactions(props);
+  const {reactions, viewerReactions, viewerCanReact} = useReactions(
+    props.comment,
+  );
+  const toggle = useToggleReaction(props);
   const types = REACTION_TYPES.filter(type => reactions[type]);
   if (!types.length) return null;
   return (

@@ -6,7 +6,11 @@ import {hapticTick} from 'src/device/haptics';
 import {selectComment} from 'src/redux/manage/reactionsApi';
 import {useAccountSelector, useIsOnline} from 'src/redux/store/hooks';
 
-import {type CommentProps, useReactions} from './useReactions';
+import {
+  type CommentProps,
+  useReactions,
+  useToggleReaction,
+} from './useReactions';
 
 /** All eight reactions, for a sheet. */
 export function ReactionChoices({
@@ -19,10 +23,8 @@ export function ReactionChoices({
   const comment = useAccountSelector(
     state => selectComment(state, subject, opened.id) ?? opened,
   );
-  const {viewerReactions, viewerCanReact, toggle} = useReactions({
-    subject,
-    comment,
-  });
+  const {viewerReactions, viewerCanReact} = useReactions(comment);
+  const toggle = useToggleReaction({subject, comment});
   if (!viewerCanReact) return null;
   return (
     <EmojiRow

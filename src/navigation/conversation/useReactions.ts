@@ -10,19 +10,23 @@ import {useAccountDispatch, useAccountSelector} from 'src/redux/store/hooks';
 export type CommentProps = {subject: SubjectRef; comment: Comment};
 
 /** A comment's reactions, with the user's unconfirmed ones counted in. */
-export function useReactions({subject, comment}: CommentProps): Reactions & {
-  toggle(type: ReactionType): Promise<void>;
-} {
-  const dispatch = useAccountDispatch();
-  const toast = useToast();
-  const pendingReactions = useAccountSelector(
+export function useReactions(comment: Comment): Reactions {
+  const pending = useAccountSelector(
     state => state.pendingReactions[comment.id],
   );
-  async function toggle(type: ReactionType): Promise<void> {
+  return withPendingReactions(comment, pending);
+}
+
+export function useToggleReaction({
+  subject,
+  comment: {id},
+}: CommentProps): (type: ReactionType) => Promise<void> {
+  const dispatch = useAccountDispatch();
+  const toast = useToast();
+  return async type => {
     const {error} = await dispatch(
-      toggleReaction.initiate({subject, id: comment.id, type}, {track: false}),
+      toggleReaction.initiate({subject, id, type}, {track: false}),
     );
     if (error) toast(`Could not react. ${toFailure(error).message}`);
-  }
-  return {...withPendingReactions(comment, pendingReactions), toggle};
+  };
 }

@@ -7,7 +7,7 @@ import {REACTIONS} from 'src/domain/reaction';
 import {useReactionChoices} from 'src/navigation/conversation/ReactionChoices';
 import {
   type CommentProps,
-  useReactions,
+  useToggleReaction,
 } from 'src/navigation/conversation/useReactions';
 import {useAppSelector, useIsOnline} from 'src/redux/store/hooks';
 import {TOUCH_TARGET} from 'src/theme/metrics';
@@ -28,9 +28,9 @@ export function BylineButton({icon, ...rest}: Props): ReactElement {
 export function ReactButton(props: CommentProps): ReactElement | null {
   const isOnline = useIsOnline();
   const usual = useAppSelector(state => state.settings.defaultReaction);
-  const {viewerCanReact, toggle} = useReactions(props);
+  const toggle = useToggleReaction(props);
   const offerAll = useReactionChoices(props);
-  if (!viewerCanReact) return null;
+  if (!props.comment.viewerCanReact) return null;
   return (
     <BylineButton
       label="React"

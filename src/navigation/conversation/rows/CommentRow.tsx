@@ -43,7 +43,7 @@ export function CommentRow({part}: {part: CommentPart<Cell>}): ReactElement {
   const bubble = useBubbleStyles();
   const {subject} = useRowContext();
   const openMenu = useCommentMenu({subject, comment});
-  const {reactions} = useReactions({subject, comment});
+  const {reactions} = useReactions(comment);
   // A review thread's replies share one bubble.
   const hasCorners = kind !== 'reviewComment';
   const isOneLine = hasCorners && !cell && !hasFoot;
