@@ -49,7 +49,7 @@ export function versionsOf(rows: Version[]): Versions {
  * queued, so that a check finds out whose activity that is.
  */
 export function withoutMoved(rows: Versions, listed: Version[]): Versions {
-  const latest = versionsOf(listed);
+  const latest = versionsOf(listed.filter(row => row.id in rows));
   return pickBy(
     rows,
     (version, id) => version >= (latest[id] ?? 0),
