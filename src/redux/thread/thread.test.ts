@@ -129,6 +129,24 @@ test('a prefetched thread is fetched once, and opens with no answer from the hos
   expect(thread().currentAsOf).toBe(2e12);
 });
 
+test('a refetch keeps the objects of a stored thread that have not changed', async () => {
+  const {open, store, thread, world, pull, faults} = await start(2);
+  const landing = {id: '1', updatedAt: 2e12, lastReadAt: null};
+  await store.dispatch(prefetchThread(ref, landing));
+  const {release} = faults.hold(THREAD);
+  await open(landing);
+  const stored = thread();
+  release();
+  await store.dispatch(refreshThread(ref));
+  expect(thread()).toBe(stored);
+
+  world.addComment(pull, {body: 'later'});
+  await store.dispatch(refreshThread(ref));
+  const comments = ({timeline}) => [...timeline.head, ...timeline.tail];
+  expect(comments(thread())).toHaveLength(3);
+  expect(comments(thread())[0]).toBe(comments(stored)[0]);
+});
+
 test('a damaged copy is fetched again', async () => {
   const {open, store, thread} = await start(1);
   await store.dispatch(
