@@ -18,6 +18,7 @@ import {Button} from 'src/components/buttons/Button';
 import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
+import {ListCell} from 'src/hooks/scrollHold/ListCell';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {loadDetailsFirst} from 'src/redux/inbox/details/loadDetails';
@@ -142,6 +143,7 @@ const Cards = memo(function Cards({cards, filter}: DrawnCards): ReactElement {
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={ListCell}
         drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_BATCH}
         stickyHeaderIndices={headerIndices}
