@@ -8,6 +8,7 @@ test.each([
   const thread: any = {
     opening: {id: 'top', body: ''},
     timeline: {head: [], gap: null, tail: []},
+    reviewThreads: [],
   };
   const rows = threadRows(thread, {
     lastReadAt: null,
