@@ -191,6 +191,8 @@ test.each([
 
 test.each([
   ['blank lines', '\n'.repeat(9000)],
+  ['short comments', '<!-- a -->\n'.repeat(900)],
+  ['a closed details', `<details>\n\n${'a\n\n'.repeat(900)}</details>`],
   ['definitions', lines(900, n => `[a${n}]: /b`)],
   ['a comment', `<!--${'a\n'.repeat(9000)}-->`],
 ])('cells of %s have a type of their own', (_, unseen) => {

@@ -21,8 +21,8 @@ export type Cell = {
   type: 'only' | 'empty' | 'full';
 };
 
-/** The start of a line that is neither blank nor a definition. */
-const SHOWN_LINE = /^(?! *$|\[[^\]\n]+\]:)/m;
+/** The start of a line that is not blank, a definition or a comment. */
+const SHOWN_LINE = /^(?! *$|\[[^\]\n]+\]:|<!--.*-->$)/m;
 
 /**
  * A long text of very short lines gets larger cells. Otherwise it could have

@@ -1,5 +1,5 @@
 import type {Fold} from './folds';
-import {LONG_TEXT} from './limits';
+import {CELL_CHARACTERS, LONG_TEXT} from './limits';
 import type {SourceRange} from './parse/element';
 
 const DETAILS_TAG = /<(\/?)details\b([^<>`]*)>(?!`)/gi;
@@ -17,7 +17,7 @@ const isUnclosed = (found: string): boolean =>
 
 function unseenRanges(text: string): SourceRange[] {
   return [...text.matchAll(UNSEEN)]
-    .filter(([found]) => found.length > LONG_TEXT && !isUnclosed(found))
+    .filter(([found]) => found.length > CELL_CHARACTERS && !isUnclosed(found))
     .map(({0: found, index}) => ({from: index, to: index + found.length}));
 }
 
@@ -44,7 +44,7 @@ export function collapsedRanges(
     const opened = toggled.some(
       ({start}) => start <= from && from - start < POSITION_TOLERANCE,
     );
-    if (!opened && tag.index - from > LONG_TEXT)
+    if (!opened && tag.index - from > CELL_CHARACTERS)
       closed.push({from, to: tag.index});
   }
   return [...closed.reverse(), ...unseenRanges(text)];
