@@ -218,3 +218,12 @@ test.each(['a\n', '-\n'])(
     expect(empty).toEqual([]);
   },
 );
+
+test('many footnotes at the end keep their formatting', () => {
+  const body = `${lines(200, n => `a[^${n}]\n`)}\n${lines(200, n => `[^${n}]: https://a.dev/${n}`)}\n`;
+  const drawn = markdownCells('a', body).map(cell =>
+    layoutCell(cell, BASE_OPTIONS),
+  );
+  expect(JSON.stringify(drawn)).not.toContain(TOO_DENSE);
+  expect(squeezed(drawn)).toContain('https://a.dev/199');
+});

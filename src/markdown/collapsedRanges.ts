@@ -7,17 +7,21 @@ const DETAILS_TAG = /<(\/?)details\b([^<>`]*)>(?!`)/gi;
 const POSITION_TOLERANCE = 300;
 
 /**
- * A comment or a link definition that starts a line, such as a bot's state or a
+ * A comment or a run of definitions that starts a line, such as a bot's state or a
  * picture's data. An unclosed comment is matched too, so the text is read once.
  */
-const UNSEEN = /^<!--[^]*?(?:-->|(?![^]))|^\[[^\]\n]+\]: *\S+/gm;
+const UNSEEN = /^<!--[^]*?(?:-->|(?![^]))|(?:^\[[^\]\n]+\]: *\S+$\n?)+/gm;
 
-const isUnclosed = (found: string): boolean =>
-  found.startsWith('<!--') && !found.endsWith('-->');
+function isUnseen({0: found, index, input}: RegExpExecArray): boolean {
+  if (found.length <= CELL_CHARACTERS) return false;
+  if (found.startsWith('<!--')) return found.endsWith('-->');
+  // Footnotes move to the end, so those that are there already do show.
+  return !found.includes('[^') || /\S/.test(input.slice(index + found.length));
+}
 
 function unseenRanges(text: string): SourceRange[] {
   return [...text.matchAll(UNSEEN)]
-    .filter(([found]) => found.length > CELL_CHARACTERS && !isUnclosed(found))
+    .filter(isUnseen)
     .map(({0: found, index}) => ({from: index, to: index + found.length}));
 }
 
