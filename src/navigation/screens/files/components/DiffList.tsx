@@ -90,7 +90,8 @@ export function DiffList(props: Props): ReactElement {
     const first = key && rows[indexOf(rows, {key})];
     if (first) return {key, inset: threadInset(first)};
     const file = path && findFile(pages.files, path);
-    return file ? {key: fileKey(file.path)} : 'top';
+    // An offset that was rounded down would leave the previous header stuck.
+    return file ? {key: fileKey(file.path), inset: -0.5} : 'top';
   }, [place, rows, pages.files]);
   const {hold, heldKey, frameProps, listProps} = useScrollHold(
     list,
