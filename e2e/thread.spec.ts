@@ -165,3 +165,22 @@ for (const [fault, message] of [
     await expect(text(page, 'Comment 1')).toBeVisible();
   });
 }
+
+test('a bubble keeps its padding in a discussion that takes no replies', async ({
+  page,
+  github,
+}) => {
+  const {world} = github;
+  world.addRepo(REPO, {permission: 'READ'});
+  const subject = world.addDiscussion(REPO, {body: 'How?', locked: true});
+  world.addDiscussionComment(subject, {body: 'Like so'});
+  await open(page, github, world.notify('ana', {subject}).id);
+  const spaceBelow = words =>
+    text(page, words).evaluate(
+      line =>
+        line.closest('[tabindex="-1"]').getBoundingClientRect().bottom -
+        line.getBoundingClientRect().bottom,
+    );
+  expect(await spaceBelow('How?')).toBe(12);
+  expect(await spaceBelow('Like so')).toBe(12);
+});

@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
+    // It is empty for someone who may not reply.
+    minHeight: RADIUS,
   },
   // These stand in for the foot, whose buttons have room to spare.
   end: {paddingBottom: RADIUS},
