@@ -1,9 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import {syncBadge} from 'src/redux/badge/badge';
 import {clearRows, markOpened, undo} from 'src/redux/inbox/actions';
 import {selectHistory} from 'src/redux/inbox/historySelectors';
 import {selectReminders, selectSnoozed} from 'src/redux/inbox/selectors';
 import {filterChosen} from 'src/redux/inbox/viewSlice';
 import {simulateInbox} from 'test/simulation';
+import {override} from 'test/simulation/clock';
 import {
   MINUTE,
   PATCH,
@@ -273,4 +276,27 @@ test('a swipe leaves settled history alone, and a restart shows both in order', 
   await goAway(sim, 2 * MINUTE);
   expect(sim.select(state => state.history.clearings)).toEqual([]);
   expect(history(sim)).toEqual([`read ${second}`, `read ${first}`]);
+});
+
+test('a kill between the two writes of settling loses no clear, and repeats none', async () => {
+  const sim = await withIssues(2);
+  const [id] = ids(sim);
+  swipe(sim, id);
+  await untilSent(sim);
+
+  // Only the first of the two reaches the device.
+  const {setItem} = AsyncStorage;
+  let writeCount = 0;
+  const restore = override(AsyncStorage, {
+    setItem: async (key, text) =>
+      /history$/i.test(key) && writeCount++ ? undefined : setItem(key, text),
+  });
+  await sim.until(() => writeCount === 2, 2 * MINUTE).finally(restore);
+
+  await sim.launch({isForeground: false});
+  expect(sim.select(state => state.history.clearings)).toHaveLength(1);
+  expect(history(sim)).toEqual([`read ${id}`]);
+  await goAway(sim, 2 * MINUTE);
+  expect(sim.select(state => state.history.clearings)).toEqual([]);
+  expect(history(sim)).toEqual([`read ${id}`]);
 });
