@@ -76,8 +76,8 @@ export function markdownCells(id: string, body: string, folds?: Folds): Cell[] {
       ? Math.min(hidden.to, from + HIDDEN_CELL_CHARACTERS)
       : endOf(text, from);
     const to = Math.min(end, length);
-    // The first cell shares its row, and so its key, with a comment's byline.
     const isEmpty = hidden || !SHOWN_LINE.test(text.slice(from, to));
+    // The first cell shares its row, and so its key, with a comment's byline.
     const key = from ? `${id}:${from}` : id;
     cells.push({
       key,

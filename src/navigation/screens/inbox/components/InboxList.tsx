@@ -15,6 +15,7 @@ import {
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {DRAW_DISTANCE} from 'src/components/layout/drawDistance';
 import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
@@ -65,8 +66,6 @@ function itemsOf(
   return {items, headerIndices};
 }
 
-/** The phones' default. A browser's is twice as far. */
-const DRAW_DISTANCE = 250;
 /** More than any screen holds. FlashList lays out every item that it is given. */
 const FIRST_ITEMS = 40;
 /** By default it fills the window two items at a time, with a layout for each. */

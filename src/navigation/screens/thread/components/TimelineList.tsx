@@ -9,6 +9,7 @@ import {
 } from 'react';
 import {View} from 'react-native';
 
+import {DRAW_DISTANCE} from 'src/components/layout/drawDistance';
 import {STILL_ON_TAP} from 'src/components/layout/stillOnTap';
 import type {SubjectRef} from 'src/domain/subject';
 import {
@@ -40,9 +41,6 @@ type Props = {
 
 /** How far down the list a comment that the user has added is shown. */
 const ADDED_INSET = 160;
-
-/** FlashList's default on a phone. In a browser it would be twice this. */
-const DRAW_DISTANCE = 250;
 
 const keyOf = ({key}: Row<Cell>): string => key;
 const kindOf = (row: Row<Cell>): string =>
