@@ -36,7 +36,7 @@ import {
   rulesWait,
   undoWait,
 } from './schedule';
-import {selectListedCount, selectListedWithQueued} from './selectors';
+import {selectListedCount, selectListedWithHidden} from './selectors';
 
 /** The one owner of an account's polling and of sending its queue. */
 export type InboxSync = {
@@ -120,7 +120,7 @@ export function createInboxSync(
         app.subscribe(updatePresence),
         watch(
           store,
-          () => selectListedWithQueued(getState()),
+          () => selectListedWithHidden(getState()),
           prefetch.restart,
         ),
         watch(store, () => selectListedCount(getState()), prefetch.restart),

@@ -1,5 +1,5 @@
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
-import {partition} from 'es-toolkit/array';
+import {difference, partition} from 'es-toolkit/array';
 import {mapValues} from 'es-toolkit/object';
 import {shallowEqual} from 'react-redux';
 
@@ -28,10 +28,17 @@ const SAME_ROWS = {
 };
 const SAME_ENTRIES = {memoizeOptions: {resultEqualityCheck: shallowEqual}};
 
+/** The stored rows whose clear is settled. They are dropped a few polls later. */
+const selectClearedRows = derive(
+  [state => state.inbox.rows, state => state.queue.records],
+  (rows, records) => rows.filter(row => isCleared(row, records)),
+  SAME_ROWS,
+);
+
 /** The rows that GitHub holds as unread: all but those whose clear it confirmed. */
 export const selectUnconfirmedRows = derive(
-  [state => state.inbox.rows, state => state.queue.records],
-  (rows, records) => rows.filter(row => !isCleared(row, records)),
+  [state => state.inbox.rows, selectClearedRows],
+  difference<Notification>,
   SAME_ROWS,
 );
 
@@ -60,10 +67,19 @@ export const selectReminders = derive(
   SAME_ENTRIES,
 );
 
-/** Every row that is not confirmed as cleared: queued and snoozed ones too. */
+/** Cleared rows that were put back or snoozed. Each shows as its reminder has it. */
+const selectRemindedRows = derive(
+  [selectClearedRows, selectReminders],
+  (cleared, reminders) => cleared.filter(row => reminders[row.id]),
+  SAME_ROWS,
+);
+
+/** Every row that is known, the hidden and the snoozed ones too. */
 export const selectInboxRows = derive(
-  [selectUnconfirmedRows, selectReminders],
-  withReminders,
+  [state => state.inbox.rows, selectRemindedRows, selectReminders],
+  (rows, reminded, reminders) =>
+    withReminders(difference(rows, reminded), reminders),
+  SAME_ROWS,
 );
 
 /**
@@ -75,21 +91,31 @@ export const selectQueuedIds = derive(
   batches => new Set(batches.flatMap(batch => Object.keys(batch.rows))),
 );
 
-// Whatever reads every row ignores the queue, so that a swipe does not rerun it.
-// The counts and the cards then take the queued rows out.
+/** The rows that are queued or cleared. */
+export const selectHiddenIds = derive(
+  [selectQueuedIds, selectClearedRows, selectReminders],
+  (queuedIds, cleared, reminders) => {
+    const ids = new Set(queuedIds);
+    for (const {id} of cleared) if (!reminders[id]) ids.add(id);
+    return ids;
+  },
+);
+
+// Whatever reads every row includes the hidden ones, so that neither a swipe nor
+// its confirmation reruns it. The counts and the cards then take them out.
 const selectFiltersById = derive(
   [selectInboxRows, state => state.details.byId, selectReminders],
   filtersById,
 );
 
-const selectCountsWithQueued = derive([selectFiltersById], filters => {
+const selectCountsWithHidden = derive([selectFiltersById], filters => {
   const counts = mapValues(FILTERS, () => 0);
   const count = (filter: Filter): number => counts[filter]++;
   filters.forEach(ofRow => ofRow.forEach(count));
   return counts;
 });
 
-const selectWithQueued = (
+const selectWithHidden = (
   filterOf: (state: AccountState) => Filter,
 ): RowsSelector =>
   derive(
@@ -99,28 +125,28 @@ const selectWithQueued = (
     SAME_ROWS,
   );
 
-export const selectUnreadWithQueued = selectWithQueued(() => 'all');
-export const selectListedWithQueued = selectWithQueued(
+export const selectUnreadWithHidden = selectWithHidden(() => 'all');
+export const selectListedWithHidden = selectWithHidden(
   state => state.inboxView.filter,
 );
 
-export const withoutQueued = (selectRows: RowsSelector): RowsSelector =>
+export const withoutHidden = (selectRows: RowsSelector): RowsSelector =>
   derive(
-    [selectRows, selectQueuedIds],
-    (rows, queuedIds) => rows.filter(row => !queuedIds.has(row.id)),
+    [selectRows, selectHiddenIds],
+    (rows, hiddenIds) => rows.filter(row => !hiddenIds.has(row.id)),
     SAME_ROWS,
   );
 
-export const selectUnread = withoutQueued(selectUnreadWithQueued);
-export const selectSnoozed = withoutQueued(selectWithQueued(() => 'snoozed'));
+export const selectUnread = withoutHidden(selectUnreadWithHidden);
+export const selectSnoozed = withoutHidden(selectWithHidden(() => 'snoozed'));
 /** The rows under the chosen filter. */
-export const selectListed = withoutQueued(selectListedWithQueued);
+export const selectListed = withoutHidden(selectListedWithHidden);
 
 export const selectFilterCounts = derive(
-  [selectCountsWithQueued, selectFiltersById, selectQueuedIds],
-  (withQueued, filters, queuedIds): Record<Filter, number> => {
-    const counts = {...withQueued};
-    for (const id of queuedIds)
+  [selectCountsWithHidden, selectFiltersById, selectHiddenIds],
+  (withHidden, filters, hiddenIds): Record<Filter, number> => {
+    const counts = {...withHidden};
+    for (const id of hiddenIds)
       filters.get(id)?.forEach(filter => counts[filter]--);
     return counts;
   },
@@ -137,18 +163,34 @@ export const selectIsForMe = (
   row: Notification,
 ): boolean => !!selectFiltersById(state).get(row.id)?.includes('forMe');
 
+/** The pinned rows that are no longer listed in that version. */
+const selectOutdatedPins = derive(
+  [state => state.inboxView.pinned, selectListedWithHidden],
+  (pinned, listed) =>
+    pinned.length
+      ? difference(
+          pinned.flatMap(card => card.rows),
+          listed,
+        )
+      : [],
+);
+
+const selectClearedPins = derive(
+  [selectOutdatedPins, state => state.queue.records],
+  (pins, records) => pins.filter(row => isCleared(row, records)),
+  SAME_ROWS,
+);
+
 const selectPlacement = derive(
-  [
-    selectListedWithQueued,
-    state => state.inboxView.pinned,
-    state => state.queue.records,
-  ],
-  (listed, pinned, records) =>
-    placeRows(listed, pinned, row => isCleared(row, records)),
+  [selectListedWithHidden, state => state.inboxView.pinned, selectClearedPins],
+  (listed, pinned, clearedPins) => {
+    const cleared = new Set(clearedPins);
+    return placeRows(listed, pinned, row => cleared.has(row));
+  },
 );
 
 export const selectArrangement = derive(
-  [selectPlacement, selectQueuedIds],
+  [selectPlacement, selectHiddenIds],
   arrange,
 );
 
@@ -164,7 +206,7 @@ export function selectRowsAhead(state: AccountState, id: string): number {
   const {filter, passedIds} = state.inboxView;
   const listed = [...new Set([id, ...passedIds])].filter(
     passed =>
-      !selectQueuedIds(state).has(passed) &&
+      !selectHiddenIds(state).has(passed) &&
       selectFiltersById(state).get(passed)?.includes(filter),
   );
   return selectListedCount(state) - listed.length;

@@ -97,11 +97,7 @@ export const loadDetails =
     const [lookUp, rows] = due.length
       ? [lookUpDetails, nextBatch(state, due, state.detailsLoading.batchSize)]
       : [lookUpChecks, nextBatch(state, selectChecksDue(state), CHECKS_BATCH)];
-    const listedIds = [
-      ...new Set(
-        [...state.inbox.rows, ...selectInboxRows(state)].map(row => row.id),
-      ),
-    ];
+    const listedIds = selectInboxRows(state).map(row => row.id);
     dispatch(detailsQueryStarted({rows: versionsOf(rows), listedIds}));
     if (
       Object.keys(state.details.byId).length >

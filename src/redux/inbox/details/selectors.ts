@@ -3,7 +3,7 @@ import {currentDetails, issueOrPullOf} from 'src/domain/inbox/notification';
 import {
   derive,
   selectInboxRows,
-  withoutQueued,
+  withoutHidden,
 } from 'src/redux/inbox/selectors';
 import type {AccountState} from 'src/redux/store/accountStore';
 
@@ -24,10 +24,10 @@ const selectUnasked = derive(
 );
 
 /** The unread rows whose details have to be asked for. */
-export const selectRowsDue = withoutQueued(selectUnasked);
+export const selectRowsDue = withoutHidden(selectUnasked);
 
 /** The unread rows whose checks need a second query. */
-export const selectChecksDue = withoutQueued(
+export const selectChecksDue = withoutHidden(
   derive([selectInboxRows, state => state.details.byId], (rows, details) =>
     rows.filter(row => currentDetails(row, details)?.uncheckedPullId),
   ),

@@ -7,8 +7,8 @@ import {clearRows} from 'src/redux/inbox/actions';
 import {
   derive,
   selectCutoff,
-  selectQueuedIds,
-  selectUnreadWithQueued,
+  selectHiddenIds,
+  selectUnreadWithHidden,
 } from 'src/redux/inbox/selectors';
 import type {AccountThunk} from 'src/redux/store/accountStore';
 
@@ -24,10 +24,10 @@ const selectActiveRules = derive(
   {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-const selectMatchesWithQueued = derive(
+const selectMatchesWithHidden = derive(
   [
     selectActiveRules,
-    selectUnreadWithQueued,
+    selectUnreadWithHidden,
     state => state.details.byId,
     state => state.queue.records,
   ],
@@ -42,11 +42,11 @@ const selectMatchesWithQueued = derive(
 
 /** The unread rows that each rule would clear now. */
 export const selectRuleMatches = derive(
-  [selectMatchesWithQueued, selectQueuedIds],
-  (all, queuedIds) => {
+  [selectMatchesWithHidden, selectHiddenIds],
+  (all, hiddenIds) => {
     const matches = new Map<Rule, Notification[]>();
     for (const {rule, row} of all) {
-      if (queuedIds.has(row.id)) continue;
+      if (hiddenIds.has(row.id)) continue;
       if (!matches.has(rule)) matches.set(rule, []);
       matches.get(rule)?.push(row);
     }
