@@ -14,7 +14,8 @@ import {
   type ViewProps,
 } from 'react-native';
 
-import {ListCell} from './ListCell';
+import {ListCell} from 'src/components/layout/ListCell';
+
 import {
   BOTTOM_PADDING,
   type List,

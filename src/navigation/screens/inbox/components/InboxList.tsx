@@ -15,11 +15,11 @@ import {
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from 'src/components/buttons/Button';
+import {ListCell} from 'src/components/layout/ListCell';
 import {DRAW_DISTANCE} from 'src/components/layout/drawDistance';
 import {NO_SCROLL_ANCHORING} from 'src/components/layout/noScrollAnchoring';
 import type {Card} from 'src/domain/inbox/cards';
 import type {Notification} from 'src/domain/inbox/notification';
-import {ListCell} from 'src/hooks/scrollHold/ListCell';
 import {usePullToRefresh} from 'src/hooks/usePullToRefresh';
 import {useTabBarInset} from 'src/hooks/useTabBarInset';
 import {loadDetailsFirst} from 'src/redux/inbox/details/loadDetails';
