@@ -153,8 +153,9 @@ export const queueSlice = createSlice({
       (state, {payload: {rows, areKnownRead, now}}) => {
         // A thread that is read already needs no call to mark it read.
         const reads = plain(state).batches.filter(it => it.action === 'read');
+        // One that was put back or snoozed stays queued, so that "Undo" can return it.
         const queued = pickBy(
-          rows, // One that was put back or snoozed stays queued, so that "Undo" can return it.
+          rows,
           (_, id) =>
             reads.some(it => id in it.rows) &&
             !plain(state).records[id]?.reminder,

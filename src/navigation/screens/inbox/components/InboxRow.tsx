@@ -103,7 +103,6 @@ export const InboxRow = memo(function InboxRow({
         size={17}
         style={styles.icon}
       />
-
       <View style={styles.top}>
         <Text numberOfLines={titleLinesOf(row)} style={styles.title}>
           <InlineText text={title} />
